@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider } from './src/design-system';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { deviceRepository } from './src/storage/deviceRepository';
+import type { Repository } from './src/storage/repository';
+import { useSettings } from './src/store/settings';
+import { useStartup } from './src/store/startup';
+
+type Props = { repository?: Repository };
+
+export default function App({ repository = deviceRepository }: Props) {
+  const isReady = useStartup(repository);
+  const theme = useSettings(settings => settings.theme);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider choice={theme}>
+          {isReady && <RootNavigator />}
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

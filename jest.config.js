@@ -1,0 +1,27 @@
+const preset = require('@react-native/jest-preset');
+const aliases = require('./scripts/aliases');
+
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@sayem314',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+  'color',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'test'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
+  testTimeout: 120_000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  moduleNameMapper: aliases,
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/setup.ts'],
+};

@@ -1,0 +1,72 @@
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { ListCard, Row, Stack, Toggle } from '../../design-system';
+import type { EventType, MatchRecord } from '../../domain/match';
+import { isCard } from '../../engine/match/events';
+import { nameInText } from '../../engine/match/people';
+import { byShirtNumber } from '../../engine/teams/squad';
+import { usePeople } from '../../store/matchHooks';
+import { FormPicker } from '../forms/FormPicker';
+import {
+  OWN_GOAL,
+  ROLES,
+  type ParsedEvent,
+  type TypedEvent,
+} from './eventForm';
+
+type Props = {
+  record: MatchRecord;
+  control: Control<TypedEvent, unknown, ParsedEvent>;
+  type: EventType;
+  /** Which event of the action. */
+  index: number;
+};
+
+/** Who one event names, and for a card whether it counts as a foul. */
+export function PeopleFields({ record, control, type, index }: Props) {
+  const people = byShirtNumber([...usePeople(record).values()]).map(person => ({
+    value: person.id,
+    label: [person.number, nameInText(person)].join(' ').trim(),
+  }));
+  const isOwnGoal =
+    useWatch({ control, name: `pairs.${index}.first` }) === OWN_GOAL;
+  const { field: foul } = useController({ control, name: 'countsAsFoul' });
+  const [first, second] = ROLES[type] ?? [];
+  const ownGoal =
+    type === 'goal' ? [{ value: OWN_GOAL, label: 'Own goal' }] : [];
+  if (!first) {
+    return null;
+  }
+  return (
+    <>
+      <Row gap="sm" align="top">
+        <Stack fill>
+          <FormPicker
+            {...first}
+            control={control}
+            name={`pairs.${index}.first`}
+            options={[...ownGoal, ...people]}
+          />
+        </Stack>
+        {second && !isOwnGoal && (
+          <Stack fill>
+            <FormPicker
+              {...second}
+              control={control}
+              name={`pairs.${index}.second`}
+              options={people}
+            />
+          </Stack>
+        )}
+      </Row>
+      {isCard({ type }) && (
+        <ListCard>
+          <Toggle
+            label="Counts as a team foul"
+            value={foul.value}
+            onChange={foul.onChange}
+          />
+        </ListCard>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+import * as v from 'valibot';
+import * as field from '../../domain/fields';
+import {
+  matchEventSchema,
+  type EventType,
+  type MatchEvent,
+} from '../../domain/match';
+import type { Command } from '../../engine/match/command';
+import { addEvent, editEvents } from '../../engine/match/corrections';
+import { isCard, type Happening } from '../../engine/match/events';
+import { MINUTE, SECOND, type Moment } from '../../engine/match/time';
+
+/** Offered among the scorers. */
+export const OWN_GOAL = 'own-goal';
+
+type Role = {
+  label: string;
+  /** The words for nobody, where that is allowed. */ blank?: string;
+};
+
+/** Who each kind of event names, as its first and second player. */
+export const ROLES: Partial<Record<EventType, [Role, Role?]>> = {
+  goal: [
+    { label: 'Scorer', blank: 'Unknown' },
+    { label: 'Assist', blank: 'No assist' },
+  ],
+  foul: [{ label: 'Player', blank: 'Unknown' }],
+  save: [{ label: 'Player' }],
+  yellow: [{ label: 'Player' }],
+  red: [{ label: 'Player' }],
+  sub: [
+    { label: 'Off', blank: 'Nobody' },
+    { label: 'On', blank: 'Nobody' },
+  ],
+  swap: [{ label: 'Player' }, { label: 'Swaps with', blank: 'Empty slot' }],
+};
+
+const typedCount = (most: number) =>
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.regex(/^\d*$/, `Enter 0 to ${most}`),
+    v.transform(Number),
+    v.maxValue(most, `Enter 0 to ${most}`),
+  );
+
+export const eventFormSchema = v.object({
+  type: matchEventSchema.entries.type,
+  period: v.pipe(v.string(), v.transform(Number)),
+  minutes: typedCount(60),
+  seconds: typedCount(59),
+  countsAsFoul: v.boolean(),
+  /** One pair for each event of the action. */
+  pairs: v.array(
+    v.object({
+      first: field.optional(field.id),
+      second: field.optional(field.id),
+    }),
+  ),
+});
+
+export type TypedEvent = v.InferInput<typeof eventFormSchema>;
+export type ParsedEvent = v.InferOutput<typeof eventFormSchema>;
+
+export const eventAsTyped = (
+  [lead, ...rest]: [Happening, ...Happening[]],
+  { period, clockMs }: Moment,
+): TypedEvent => ({
+  type: lead.type,
+  period: String(period),
+  minutes: String(Math.floor(clockMs / MINUTE)),
+  seconds: String(Math.floor((clockMs % MINUTE) / SECOND)).padStart(2, '0'),
+  countsAsFoul: Boolean(lead.countsAsFoul),
+  pairs: [lead, ...rest].map(({ playerId, secondPlayerId, ownGoal }) => ({
+    first: playerId ?? (ownGoal ? OWN_GOAL : null),
+    second: secondPlayerId ?? null,
+  })),
+});
+
+/** An event left on its second keeps its milliseconds, and so its place among the others. */
+export function momentOf(
+  { period, minutes, seconds }: ParsedEvent,
+  was: Moment,
+): Moment {
+  const clockMs = minutes * MINUTE + seconds * SECOND;
+  const isUnmoved =
+    period === was.period && clockMs === was.clockMs - (was.clockMs % SECOND);
+  return { period, clockMs: isUnmoved ? was.clockMs : clockMs };
+}
+
+function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
+  const { first, second } = parsed.pairs[index] ?? {};
+  const [firstRole, secondRole] = ROLES[type] ?? [];
+  const isOwnGoal = first === OWN_GOAL;
+  return {
+    type,
+    playerId: firstRole && !isOwnGoal ? first : undefined,
+    secondPlayerId: secondRole && !isOwnGoal ? second : undefined,
+    ownGoal: (type === 'goal' && isOwnGoal) || undefined,
+    countsAsFoul: isCard({ type }) && parsed.countsAsFoul,
+  };
+}
+
+/** The command that a filled-in form stands for: an edit of `events`, or with none an addition. */
+export const commandFor = (
+  parsed: ParsedEvent,
+  at: Moment,
+  events: MatchEvent[],
+): Command =>
+  events.length === 0
+    ? addEvent(happeningOf(parsed, 0, parsed.type), at)
+    : editEvents(
+        events.map((event, index) => ({
+          ...event,
+          ...at,
+          ...happeningOf(parsed, index, event.type),
+        })),
+      );

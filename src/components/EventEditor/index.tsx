@@ -1,0 +1,184 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import range from 'lodash/range';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  Button,
+  FieldError,
+  FormModal,
+  LinkButton,
+  optionsFrom,
+  PickerField,
+  Row,
+  Text,
+} from '../../design-system';
+import { EVENT_LABELS } from '../../domain/labels';
+import type { MatchEvent, MatchRecord } from '../../domain/match';
+import type { Command } from '../../engine/match/command';
+import {
+  deleteEvents,
+  refusalIfUnplayed,
+} from '../../engine/match/corrections';
+import { isPeriodMarker } from '../../engine/match/events';
+import { momentAt, phaseOf } from '../../engine/match/reading';
+import { periodName } from '../../engine/match/time';
+import { useRun } from '../../store/matchHooks';
+import { useSettings } from '../../store/settings';
+import { FormPicker } from '../forms/FormPicker';
+import { FormText } from '../forms/FormText';
+import { GuestModal } from '../guests';
+import { ClockToggle } from '../prompts/ClockToggle';
+import {
+  commandFor,
+  eventAsTyped,
+  eventFormSchema,
+  momentOf,
+  ROLES,
+} from './eventForm';
+import { PeopleFields } from './PeopleFields';
+
+const ADDABLE = optionsFrom(EVENT_LABELS).filter(
+  ({ value }) => !isPeriodMarker({ type: value }),
+);
+
+type Props = {
+  record: MatchRecord;
+  /** The events of one action, or none to add a missed one. */
+  events: MatchEvent[];
+  onClose: () => void;
+};
+
+export function EventEditor({ record, events, onClose }: Props) {
+  const { id: matchId, currentPeriod, settingsSnapshot } = record.match;
+  const run = useRun(matchId);
+  const countsAsFoul = useSettings(settings => settings.cardsAsFouls);
+  const [lead, ...rest] = events;
+  const [was] = useState(() => lead ?? momentAt(record, Date.now()));
+  const [isAddingGuest, setAddingGuest] = useState(false);
+  const { control, formState, handleSubmit, setError, setValue } = useForm({
+    resolver: valibotResolver(eventFormSchema),
+    defaultValues: eventAsTyped(
+      [lead ?? { type: 'goal', countsAsFoul }, ...rest],
+      was,
+    ),
+  });
+  const type = useWatch({ control, name: 'type' });
+  const { isDirty, errors } = formState;
+  const periods = range(1, Math.max(currentPeriod, was.period) + 1).map(
+    period => ({
+      value: String(period),
+      label: periodName(period, settingsSnapshot),
+    }),
+  );
+
+  function carryOut(command: Command, isTimeAtFault?: boolean) {
+    const outcome = run(command);
+    return outcome.ok
+      ? onClose()
+      : setError(isTimeAtFault ? 'root.time' : 'root.replay', {
+          message: outcome.message,
+        });
+  }
+  const save = handleSubmit(parsed => {
+    const at = momentOf(parsed, was);
+    return lead && !isDirty
+      ? onClose()
+      : carryOut(
+          commandFor(parsed, at, events),
+          Boolean(refusalIfUnplayed(record, at, Date.now())),
+        );
+  });
+  const remove = () => carryOut(deleteEvents(events.map(({ id }) => id)));
+  const digits = {
+    control,
+    inputMode: 'numeric',
+    selectTextOnFocus: true,
+    style: styles.digits,
+  } as const;
+
+  return (
+    <FormModal
+      title={lead ? `Edit ${EVENT_LABELS[type]}` : 'Add event'}
+      isDirty={isDirty}
+      onClose={onClose}
+      action={
+        phaseOf(record) === 'playing' && <ClockToggle matchId={matchId} />
+      }
+      footer={
+        <>
+          <FieldError message={errors.root?.replay?.message} />
+          <Row gap="md">
+            {lead && (
+              <Button label="Delete" icon="delete" flex={2} onPress={remove} />
+            )}
+            <Button
+              label={lead ? 'Save changes' : 'Add to log'}
+              tone="primary"
+              flex={3}
+              onPress={save}
+            />
+          </Row>
+        </>
+      }
+    >
+      {!lead && (
+        <PickerField
+          label="Event"
+          options={ADDABLE}
+          value={type}
+          onChange={(chosen = type) => {
+            setValue('type', chosen);
+            setValue('pairs', [{ first: null, second: null }]);
+          }}
+        />
+      )}
+      {(lead ? events : [{ type }]).map((event, index) => (
+        <PeopleFields
+          key={index}
+          record={record}
+          control={control}
+          type={event.type}
+          index={index}
+        />
+      ))}
+      <Row gap="sm" align="top">
+        <FormPicker
+          control={control}
+          name="period"
+          label="Period"
+          options={periods}
+          style={styles.period}
+        />
+        <FormText {...digits} name="minutes" label="Minutes" />
+        <FormText {...digits} name="seconds" label="Seconds" />
+      </Row>
+      <FieldError message={errors.root?.time?.message} />
+      <Row gap="sm">
+        <Text variant="caption" color="textSecond" style={styles.hint}>
+          Time played since the period began.
+        </Text>
+        {ROLES[type] && (
+          <LinkButton
+            label="Add guest"
+            icon="addPerson"
+            onPress={() => setAddingGuest(true)}
+          />
+        )}
+      </Row>
+      {isAddingGuest && (
+        <GuestModal
+          record={record}
+          run={run}
+          onClose={() => setAddingGuest(false)}
+        />
+      )}
+    </FormModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  period: { flex: 5 },
+  digits: { flex: 3 },
+  hint: { flex: 1 },
+});

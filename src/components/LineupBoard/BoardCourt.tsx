@@ -1,0 +1,143 @@
+import { memo, type ComponentProps } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import {
+  CardMark,
+  Court,
+  EmptyToken,
+  makeStyles,
+  PlayerToken,
+  radius,
+  Text,
+  Touchable,
+  type CardColour,
+} from '../../design-system';
+import { SLOT_LABELS } from '../../domain/labels';
+import type { MatchRecord, Slot } from '../../domain/match';
+import { shortHandedLeftMs } from '../../engine/match/advice';
+import type { Person } from '../../engine/match/people';
+import { phaseOf, type Phase } from '../../engine/match/reading';
+import { replay } from '../../engine/match/replay';
+import { formatRemaining } from '../../engine/match/time';
+import { usePeople, useTicking } from '../../store/matchHooks';
+import { cardOf, spokenPerson } from '../personMarks';
+import { StintAndTotal, useMinutesPlayed } from '../PlayerTimes';
+import { usePlace } from './usePlace';
+
+type SlotProps = {
+  matchId: string;
+  phase: Phase;
+  slot: Slot;
+  height: number;
+  person?: Person;
+  card?: CardColour;
+};
+
+function Vacancy({ matchId, slot }: Pick<SlotProps, 'matchId' | 'slot'>) {
+  const countdown = useTicking(matchId, (record, now) => {
+    const leftMs = shortHandedLeftMs(record, slot, now);
+    return leftMs ? `${formatRemaining(leftMs)} short` : leftMs;
+  });
+  return (
+    <EmptyToken>
+      {countdown ? <CardMark card="red" /> : null}
+      <Text
+        variant="eyebrow"
+        color={countdown === 0 ? 'signal' : 'white'}
+        align="center"
+        allowFontScaling={false}
+        numberOfLines={2}
+      >
+        {countdown === 0
+          ? 'A player may come on'
+          : (countdown ?? SLOT_LABELS[slot])}
+      </Text>
+    </EmptyToken>
+  );
+}
+
+const CourtSlot = memo(
+  ({ matchId, phase, slot, height, person, card }: SlotProps) => {
+    const styles = useStyles();
+    const slotName = SLOT_LABELS[slot];
+    const { gesture, touch, isSelected, isDragged } = usePlace({
+      key: slot,
+      place: { slot },
+      person,
+      caption: person ? `for ${person.shortName}` : slotName,
+    });
+    const minutes = useMinutesPlayed({ matchId, personId: person?.id });
+    const played = phase !== 'setup' && `${minutes} min`;
+    const state = isSelected && 'selected';
+    return (
+      <GestureDetector gesture={gesture}>
+        <Touchable
+          {...touch}
+          label={
+            person
+              ? spokenPerson(person, card, slotName, played, state)
+              : [slotName, 'empty', state].filter(Boolean).join(', ')
+          }
+          testID={person && `player-${person.number ?? person.id}`}
+          style={[styles.slot, isDragged && styles.faded]}
+        >
+          {isSelected && <View style={styles.ring} />}
+          {person ? (
+            <PlayerToken
+              shirt={person}
+              height={height}
+              inGoal={slot === 'GK'}
+              card={card}
+            >
+              {phase === 'playing' ? (
+                <StintAndTotal matchId={matchId} personId={person.id} />
+              ) : (
+                played || slotName
+              )}
+            </PlayerToken>
+          ) : (
+            <Vacancy matchId={matchId} slot={slot} />
+          )}
+        </Touchable>
+      </GestureDetector>
+    );
+  },
+);
+
+type Props = Omit<ComponentProps<typeof Court>, 'renderSlot'> & {
+  record: MatchRecord;
+};
+
+export function BoardCourt({ record, ...court }: Props) {
+  const people = usePeople(record);
+  const played = replay(record);
+  return (
+    <Court
+      {...court}
+      renderSlot={(slot, height) => (
+        <CourtSlot
+          matchId={record.match.id}
+          phase={phaseOf(record)}
+          slot={slot}
+          height={height}
+          person={people.get(played.lineup[slot] ?? '')}
+          card={cardOf(played, played.lineup[slot])}
+        />
+      )}
+    />
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  slot: { flex: 1 },
+  faded: { opacity: 0.35 },
+  ring: {
+    position: 'absolute',
+    top: -5,
+    left: -5,
+    right: -7,
+    bottom: -7,
+    borderRadius: radius.control + 5,
+    backgroundColor: colors.signal,
+  },
+}));

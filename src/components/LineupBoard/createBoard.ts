@@ -1,0 +1,106 @@
+import { makeMutable, withSpring } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { createStore } from 'zustand';
+import { forgetTap, spring } from '../../design-system';
+import type { Place } from '../../engine/match/lineup';
+import type { Board, BoardState, Spot } from './boardContext';
+import { visiblePart, zoneAt, type Zone } from './dropZones';
+
+/** The dragged token rides this far above the finger. */
+export const LIFT = 44;
+
+// Slots have open floor around them. A near miss must not reach a button and record an event.
+const SLOT_REACH = 28;
+const SEAT_REACH = 4;
+
+type Rules = {
+  /** Each says why it refuses, and returns whether it went ahead. */
+  move: (from: Place, to: Place) => boolean;
+  maySelect: (personId: string) => boolean;
+};
+
+const isSeat = ({ place }: Spot) => place !== undefined && !place.slot;
+
+/** What taps and drags do on the board. Both end in `rules.move`. */
+export function createBoard(rules: Rules): Board {
+  const state = createStore<BoardState>(() => ({}));
+  const spots: Board['spots'] = new Map();
+  const fingerX = makeMutable(0);
+  const fingerY = makeMutable(0);
+  const zones = makeMutable<Zone[]>([]);
+  let measured: Zone[] = [];
+
+  function tap(key: string) {
+    const { selected } = state.getState();
+    const spot = spots.get(key);
+    state.setState({ selected: undefined });
+    if (!spot?.place || selected?.key === key) {
+      return;
+    }
+    const isExchange =
+      selected &&
+      (selected.person || spot.person) &&
+      !(isSeat(selected) && isSeat(spot));
+    if (isExchange && selected.place) {
+      rules.move(selected.place, spot.place);
+    } else if (!spot.person || rules.maySelect(spot.person.id)) {
+      state.setState({ selected: spot });
+    }
+  }
+
+  function pickUp(key: string) {
+    const dragged = spots.get(key);
+    if (!dragged?.person) {
+      return;
+    }
+    measured = [...spots.values()].flatMap(spot => {
+      const frame = spot.ref.current?.getBoundingClientRect();
+      const visible =
+        frame &&
+        visiblePart(frame, spot.within?.current?.getBoundingClientRect());
+      const isTarget = spot === dragged || !(isSeat(spot) && isSeat(dragged));
+      const reach = spot.place?.slot ? SLOT_REACH : SEAT_REACH;
+      return visible && isTarget ? { ...visible, key: spot.key, reach } : [];
+    });
+    zones.set(measured);
+    forgetTap();
+    state.setState({ dragged, selected: undefined, hovered: undefined });
+  }
+
+  const putDown = () =>
+    state.setState({ dragged: undefined, hovered: undefined });
+
+  function springBack(home: Zone) {
+    fingerX.set(withSpring(home.x + home.width / 2, spring));
+    fingerY.set(
+      withSpring(home.y + home.height / 2 + LIFT, spring, hasArrived => {
+        if (hasArrived) {
+          scheduleOnRN(putDown);
+        }
+      }),
+    );
+  }
+
+  function isAccepted({ key, place, person }: Spot, target: Spot | undefined) {
+    if (!target || target.key === key || !place || !person) {
+      return false;
+    }
+    return target.place
+      ? rules.move(place, target.place)
+      : target.onDrop?.(person.id);
+  }
+
+  function drop(x: number, y: number, isCancelled: boolean) {
+    const { dragged } = state.getState();
+    const zone = isCancelled ? undefined : zoneAt(measured, x, y);
+    const home = measured.find(({ key }) => key === dragged?.key);
+    zones.set([]);
+    if (dragged && home && !isAccepted(dragged, zone && spots.get(zone.key))) {
+      springBack(home);
+    } else {
+      putDown();
+    }
+  }
+
+  return { state, spots, fingerX, fingerY, zones, tap, pickUp, drop };
+}

@@ -1,0 +1,28 @@
+import { Button, FormModal } from '../../design-system';
+import type { Match } from '../../domain/match';
+import { editDetails } from '../../engine/match/setup';
+import { runOnMatch } from '../../store/matches';
+import { DetailsFields, OpponentField } from './DetailsFields';
+import { useDetailsForm } from './detailsForm';
+
+type Props = { match: Match; onClose: () => void };
+
+/** Edits the details of a match that has kicked off. */
+export function EditDetailsModal({ match, onClose }: Props) {
+  const details = useDetailsForm(match);
+  const save = details.form.handleSubmit(typed => {
+    runOnMatch(match.id, editDetails(details.settle(typed)));
+    onClose();
+  });
+  return (
+    <FormModal
+      title="Edit details"
+      isDirty={details.form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label="Save" tone="primary" onPress={save} />}
+    >
+      <OpponentField details={details} />
+      <DetailsFields details={details} />
+    </FormModal>
+  );
+}

@@ -1,0 +1,68 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import sortBy from 'lodash/sortBy';
+import { useForm } from 'react-hook-form';
+import * as v from 'valibot';
+import { requiredText } from '../../domain/fields';
+import { matchSchema, type Match } from '../../domain/match';
+import { seasonOf } from '../../engine/dates';
+import { knownSpelling, valuesUsed } from '../../engine/match/history';
+import type { MatchDetails } from '../../engine/match/setup';
+import { foldText } from '../../engine/text';
+import { useHistory } from '../../store/history';
+import { saveOpponent, useAllTeams, useTeam } from '../../store/teams';
+
+const { season, competition, dateTime, homeAway, venue } = matchSchema.entries;
+
+const detailsSchema = v.object({
+  opponent: requiredText('Enter or pick an opponent'),
+  season,
+  competition,
+  dateTime,
+  homeAway,
+  venue,
+});
+
+/** The form for a match's details, in setup or afterwards. */
+export function useDetailsForm(match: Match) {
+  const opponent = useTeam(match.opponentId)?.team.name ?? '';
+  const form = useForm({
+    resolver: valibotResolver(detailsSchema),
+    defaultValues: {
+      opponent,
+      season: match.season,
+      competition: match.competition ?? '',
+      dateTime: match.dateTime,
+      homeAway: match.homeAway,
+      venue: match.venue ?? '',
+    },
+  });
+  const others = (useHistory() ?? []).filter(
+    each => each.match.id !== match.id,
+  );
+  const opponents = useAllTeams().flatMap(({ team }) =>
+    team.kind === 'opponent' && !team.archived ? team.name : [],
+  );
+  const known = {
+    opponent: sortBy([...new Set(opponents)], foldText),
+    season: [
+      ...new Set([seasonOf(new Date()), ...valuesUsed(others, 'season')]),
+    ],
+    competition: valuesUsed(others, 'competition'),
+  };
+
+  /** Gives the details their known spellings, and saves an opponent that is new. */
+  const settle = ({
+    opponent: opponentName,
+    ...typed
+  }: v.InferOutput<typeof detailsSchema>): MatchDetails => ({
+    ...typed,
+    opponentId: saveOpponent(opponentName, match.opponentId),
+    season: knownSpelling(typed.season, known.season),
+    competition:
+      typed.competition && knownSpelling(typed.competition, known.competition),
+  });
+
+  return { form, known, settle };
+}
+
+export type DetailsForm = ReturnType<typeof useDetailsForm>;

@@ -1,0 +1,61 @@
+import { StyleSheet, Text as Span } from 'react-native';
+import { fonts, useTheme } from '../design-system';
+import {
+  currentStintMs,
+  restMs,
+  timeOnCourtMs,
+  type PlayerFigures,
+} from '../engine/match/figures';
+import { timePlayedMs } from '../engine/match/reading';
+import { figuresOf, replay } from '../engine/match/replay';
+import { formatElapsed, MINUTE } from '../engine/match/time';
+import { useTicking } from '../store/matchHooks';
+
+type Props = { matchId: string; personId: string | undefined };
+
+const usePlayerTime = <Value extends string | number>(
+  { matchId, personId }: Props,
+  read: (figures: PlayerFigures, playedMs: number) => Value,
+) =>
+  useTicking(matchId, (record, now) =>
+    read(figuresOf(replay(record), personId), timePlayedMs(record, now)),
+  );
+
+export const useMinutesPlayed = (props: Props) =>
+  usePlayerTime(props, (figures, playedMs) =>
+    Math.floor(timeOnCourtMs(figures, playedMs) / MINUTE),
+  );
+
+/** These go inside a Text, and are all that a tick redraws. */
+export function StintTime(props: Props) {
+  return usePlayerTime(props, (figures, playedMs) =>
+    formatElapsed(currentStintMs(figures, playedMs)),
+  );
+}
+
+export function StintAndTotal(props: Props) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Span style={[styles.stint, { color: colors.ink }]}>
+        <StintTime {...props} />
+      </Span>
+      {` · ${useMinutesPlayed(props)} min`}
+    </>
+  );
+}
+
+/** `brief` gives whole minutes, for a narrow seat. */
+export function RestTime({ brief, ...props }: Props & { brief?: boolean }) {
+  return usePlayerTime(props, (figures, playedMs) => {
+    const ms = restMs(figures, playedMs);
+    if (ms === undefined) {
+      return '–';
+    }
+    return brief ? `${Math.floor(ms / MINUTE)}′` : formatElapsed(ms);
+  });
+}
+
+const styles = StyleSheet.create({
+  stint: { fontFamily: fonts.condensedBold },
+});

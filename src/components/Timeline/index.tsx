@@ -1,0 +1,97 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import {
+  Chip,
+  deferred,
+  LinkButton,
+  ListCard,
+  ListRow,
+  Row,
+  Stack,
+  Text,
+} from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { timelineOf, type TimelineRow } from '../../engine/match/timeline';
+import { useCast } from '../../store/matchHooks';
+import { EventRow } from './EventRow';
+
+const EventEditor = deferred(
+  async () => (await import('../EventEditor')).EventEditor,
+);
+
+const FIRST_ROWS = { log: 12, story: 60 };
+
+type Props = {
+  record: MatchRecord;
+  /** A log has everything, latest first. A story runs from kick-off, with substitutions a tap away. */
+  as: 'log' | 'story';
+  /** A control beside "Add event". */
+  action?: ReactNode;
+};
+
+const isChangeRow = ({ kind }: TimelineRow) =>
+  kind === 'sub' || kind === 'swap';
+
+/** A match's events. Any of them can be edited or deleted here, and a missed one added. */
+export function Timeline({ record, as, action }: Props) {
+  const cast = useCast(record);
+  const [showsChanges, setShowsChanges] = useState(as === 'log');
+  const [limit, setLimit] = useState(FIRST_ROWS[as]);
+  const [edited, setEdited] = useState<Pick<TimelineRow, 'events'>>();
+  const all = useMemo(() => timelineOf(record, cast), [record, cast]);
+  const rows = all.filter(row => showsChanges || !isChangeRow(row));
+  if (as === 'log') {
+    rows.reverse();
+  }
+
+  return (
+    <Stack gap="sm">
+      <Row gap="sm">
+        <Row fill>
+          {as === 'story' && all.some(isChangeRow) ? (
+            <Chip
+              label="Substitutions"
+              icon={showsChanges ? 'check' : 'sub'}
+              selected={showsChanges}
+              onPress={() => setShowsChanges(!showsChanges)}
+            />
+          ) : (
+            <Text variant="eyebrow" color="textSecond" numberOfLines={1}>
+              {all.length > 0 && 'Tap a row to edit'}
+            </Text>
+          )}
+        </Row>
+        <LinkButton
+          label="Add event"
+          icon="add"
+          onPress={() => setEdited({ events: [] })}
+        />
+        {action}
+      </Row>
+      <ListCard>
+        {rows.length === 0 && (
+          <ListRow
+            title="No events yet"
+            detail="Goals, fouls, cards and changes show here as you enter them."
+          />
+        )}
+        {rows.slice(0, limit).map(row => (
+          <EventRow key={row.key} row={row} onPress={setEdited} />
+        ))}
+        {rows.length > limit && (
+          <LinkButton
+            label={as === 'log' ? 'Show earlier events' : 'Show later events'}
+            icon="expand"
+            onPress={() => setLimit(limit * 4)}
+          />
+        )}
+      </ListCard>
+      {edited && (
+        <EventEditor
+          record={record}
+          events={edited.events}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,111 @@
+import { useWatch } from 'react-hook-form';
+import {
+  Button,
+  Chip,
+  FormModal,
+  Row,
+  Section,
+  Text,
+} from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { earlierGuests } from '../../engine/guests/earlierGuests';
+import { addGuest, type Guest } from '../../engine/guests/roster';
+import type { RunCommand } from '../../engine/match/command';
+import { foldText } from '../../engine/text';
+import { useHistory } from '../../store/history';
+import { usePeople } from '../../store/matchHooks';
+import { useSquad } from '../../store/teams';
+import { Absentees } from './Absentees';
+import { GuestFields } from './GuestFields';
+import { guestAsTyped, useGuestForm } from './useGuestForm';
+
+/** Typing a name finds the others. */
+const EARLIER_GUESTS_SHOWN = 6;
+
+const chipLabel = ({ name, number }: Guest) =>
+  number ? `${name} · ${number}` : name;
+
+type Props = {
+  record: MatchRecord;
+  run: RunCommand;
+  onEdit: (guestId: string) => void;
+  onClose: () => void;
+};
+
+export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
+  const { form, clash } = useGuestForm(record);
+  const typed = foldText(useWatch({ control: form.control, name: 'name' }));
+  const earlier = earlierGuests(
+    useHistory() ?? [],
+    record,
+    useSquad(record.match.teamId),
+  );
+  const offered = [
+    ...new Set([
+      ...earlier.filter(({ name }) => foldText(name).includes(typed)),
+      ...earlier,
+    ]),
+  ].slice(0, EARLIER_GUESTS_SHOWN);
+  const guests = [...usePeople(record).values()].filter(
+    ({ isGuest }) => isGuest,
+  );
+
+  // A guest whose number is taken goes into the form, which shows the clash and a free number.
+  const add = (guest: Guest) =>
+    run(addGuest(guest)).ok
+      ? onClose()
+      : form.reset(guestAsTyped(guest), { keepDefaultValues: true });
+  const submit = form.handleSubmit(add);
+
+  return (
+    <FormModal
+      title="Add guest"
+      note="Plays this match only"
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label="Add to bench" tone="primary" onPress={submit} />}
+    >
+      {offered.length > 0 && (
+        <Section title="Played with you before">
+          <Row gap="sm" wrap>
+            {offered.map(guest => (
+              <Chip
+                key={chipLabel(guest)}
+                icon="add"
+                label={chipLabel(guest)}
+                onPress={() => add(guest)}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
+      <GuestFields form={form} clash={clash} onSubmit={submit} />
+      <Text variant="caption" color="textSecond">
+        Guests count in the score and the match summary, never in squad
+        rankings.
+      </Text>
+      {record.match.status !== 'setup' && (
+        <Absentees
+          title="Or someone from the squad"
+          record={record}
+          run={run}
+          onAdded={onClose}
+        />
+      )}
+      {guests.length > 0 && (
+        <Section title="Edit a guest in this match">
+          <Row gap="sm" wrap>
+            {guests.map(guest => (
+              <Chip
+                key={guest.id}
+                icon="edit"
+                label={chipLabel(guest)}
+                onPress={() => onEdit(guest.id)}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
+    </FormModal>
+  );
+}

@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+import { guardTap } from '../primitives/doubleTap';
+import { Icon } from '../primitives/Icon';
+import type { IconName } from '../primitives/icons';
+import { makeStyles, sunk, useTheme } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+import { typography } from '../tokens/typography';
+import { TONES, useBlockStyles, type Tone } from './tones';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  tone?: Tone;
+  icon?: IconName;
+  /** Shown after the label, and left out of its spoken name. */
+  note?: string;
+  disabled?: boolean;
+  busy?: boolean;
+  /** Its share of a row's width. */
+  flex?: number;
+  style?: StyleProp<ViewStyle>;
+  testID?: string;
+};
+
+export function Button({
+  label,
+  onPress,
+  tone = 'plain',
+  icon,
+  note,
+  disabled,
+  busy,
+  flex,
+  style,
+  testID,
+}: Props) {
+  const [isPressed, setPressed] = useState(false);
+  const { colors } = useTheme();
+  const blocks = useBlockStyles();
+  const styles = useStyles();
+  const ink = disabled ? 'textSecond' : TONES[tone].text;
+  const drawIcon = icon && (() => <Icon name={icon} size={18} color={ink} />);
+  return (
+    <View
+      style={[
+        blocks[tone],
+        disabled && styles.disabled,
+        isPressed && styles.pressed,
+        { flex },
+        style,
+      ]}
+    >
+      <PaperButton
+        compact
+        accessibilityLabel={label}
+        testID={testID}
+        icon={drawIcon}
+        loading={busy}
+        disabled={disabled || busy}
+        onPress={guardTap({ onPress })}
+        onPressIn={() => setPressed(true)}
+        onPressOut={() => setPressed(false)}
+        rippleColor="transparent"
+        maxFontSizeMultiplier={1.3}
+        style={styles.button}
+        contentStyle={styles.content}
+        labelStyle={[styles.label, { color: colors[ink] }]}
+      >
+        {note ? `${label} · ${note}` : label}
+      </PaperButton>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  button: { borderRadius: radius.tag },
+  content: { minHeight: size.touch + 2 },
+  label: { ...typography.button, flexShrink: 1, marginHorizontal: space.sm },
+  pressed: sunk,
+  disabled: {
+    boxShadow: sunk.boxShadow,
+    backgroundColor: colors.inset,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,65 @@
+import { Children, Fragment, isValidElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { inkFrame, makeStyles } from '../themes/theme';
+import { radius, space } from '../tokens/measures';
+
+/** A framed card with padding. Cards are not nested. */
+export function Card({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  return <View {...props} style={[styles.card, styles.padded, style]} />;
+}
+
+/** One framed card with a hairline between its rows. */
+export function ListCard({ style, children, ...props }: ViewProps) {
+  const styles = useStyles();
+  return (
+    <View {...props} style={[styles.card, style]}>
+      {Children.toArray(children).map((row, index) => (
+        <Fragment key={isValidElement(row) ? row.key : index}>
+          {index > 0 && <View style={styles.hairline} />}
+          {row}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+type SliceProps = ViewProps & { isFirst: boolean; isLast: boolean };
+
+/** One row's part of a ListCard, for lists that draw only the rows in view. */
+export function ListCardSlice({ isFirst, isLast, children }: SliceProps) {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.card,
+        !isFirst && styles.openTop,
+        !isLast && styles.openBottom,
+      ]}
+    >
+      {!isFirst && <View style={styles.hairline} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  card: {
+    ...inkFrame(colors),
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  padded: { padding: space.md },
+  hairline: { height: 1, backgroundColor: colors.hairline },
+  openTop: {
+    borderTopWidth: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
+  },
+  openBottom: {
+    borderBottomWidth: 0,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+}));

@@ -1,0 +1,70 @@
+import { View } from 'react-native';
+import { Icon } from '../primitives/Icon';
+import type { IconName } from '../primitives/icons';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { makeStyles } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+
+type FaceProps = {
+  label: string;
+  icon?: IconName;
+  endIcon?: IconName;
+  /** Given only for a chip that is on or off; a screen reader then says which. */
+  selected?: boolean;
+  /** Greyed, but still there to be chosen. */
+  muted?: boolean;
+};
+
+/** A chip's look alone, for a picker to lay its own touch target over. */
+export function ChipFace({ label, icon, endIcon, selected, muted }: FaceProps) {
+  const styles = useStyles();
+  const ink = muted ? 'textSecond' : 'text';
+  return (
+    <View
+      style={[styles.chip, selected && styles.selected, muted && styles.muted]}
+    >
+      {icon && <Icon name={icon} size={16} color={ink} />}
+      <Text variant="label" color={ink} numberOfLines={1}>
+        {label}
+      </Text>
+      {endIcon && <Icon name={endIcon} size={16} color={ink} />}
+    </View>
+  );
+}
+
+export function Chip({
+  onPress,
+  ...face
+}: FaceProps & { onPress: () => void }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      label={face.label}
+      role={face.selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={face.selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <ChipFace {...face} />
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  target: { maxWidth: '100%' },
+  chip: {
+    minHeight: size.touch,
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    borderWidth: size.frame,
+    borderColor: colors.hairline,
+    borderRadius: radius.pill,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.actionTint, borderColor: colors.frame },
+  muted: { backgroundColor: colors.inset },
+}));

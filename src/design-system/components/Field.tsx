@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../primitives/Icon';
+import type { IconName } from '../primitives/icons';
+import { Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { inkFrame, makeStyles } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+
+export type FieldProps = {
+  label: string;
+  /** A message, or true where the message is shown elsewhere. */
+  error?: string | boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function FieldError({ message }: { message?: string }) {
+  return message ? (
+    <Text variant="label" color="danger" role="alert" aria-live="polite">
+      {message}
+    </Text>
+  ) : null;
+}
+
+/** A control with its label above and its error below. */
+export function Field({
+  label,
+  error,
+  style,
+  children,
+}: FieldProps & { children: ReactNode }) {
+  return (
+    <Stack gap="xs" style={style}>
+      <Text variant="eyebrow" color="textSecond" numberOfLines={1} aria-hidden>
+        {label}
+      </Text>
+      {children}
+      {typeof error === 'string' && <FieldError message={error} />}
+    </Stack>
+  );
+}
+
+type FaceProps = { text: string; isBlank?: boolean; icon: IconName };
+
+/** Looks like a text field, for controls that open something. */
+export function FieldFace({ text, isBlank, icon }: FaceProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.face}>
+      <Text color={isBlank ? 'textSecond' : 'text'} numberOfLines={1}>
+        {text}
+      </Text>
+      <Icon name={icon} size={18} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  face: {
+    ...inkFrame(colors),
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.card,
+  },
+}));

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '../primitives/Text';
+import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { size, space } from '../tokens/measures';
+import { TONES, useBlockStyles, type Tone } from './tones';
+
+type Props = TouchableProps & {
+  label: string;
+  /** What is printed on it, where that differs from its spoken name. */
+  text?: string;
+  tone?: Tone;
+  /** An icon or a card, before the words. */
+  mark?: ReactNode;
+  large?: boolean;
+};
+
+/** A button for entries during play: it fills its cell, and is far cheaper to draw than Paper's. */
+export function Key({
+  label,
+  text = label,
+  tone = 'plain',
+  mark,
+  large,
+  style,
+  ...props
+}: Props) {
+  const blocks = useBlockStyles();
+  return (
+    <Touchable
+      {...props}
+      label={label}
+      feedback="sink"
+      style={[blocks[tone], styles.key, style]}
+    >
+      {mark}
+      <Text
+        variant={large ? 'title' : 'button'}
+        color={TONES[tone].text}
+        align="center"
+        maxFontSizeMultiplier={1}
+        selectable={false}
+        style={!large && styles.text}
+      >
+        {text}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+  },
+  text: { fontSize: 17, lineHeight: 18, letterSpacing: 0.2 },
+});

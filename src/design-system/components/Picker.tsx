@@ -1,0 +1,122 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import PickerSelect from 'react-native-picker-select';
+import { useTheme } from '../themes/theme';
+import { ChipFace } from './Chip';
+import { Field, FieldFace, type FieldProps } from './Field';
+
+export type Option<Value> = { value: Value; label: string };
+
+type Props<Value> = {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value | undefined) => void;
+  /** The words for no choice. Without them, a choice is required. */
+  blank?: string;
+};
+
+const NO_CHOICE = '';
+const NO_PLACEHOLDER = {};
+
+/** The platform's own picker, laid invisibly over a face in the app's style. */
+export function Picker<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  blank,
+  children,
+}: Props<Value> & { children: ReactNode }) {
+  const { isDark } = useTheme();
+  const current = value ?? NO_CHOICE;
+  const items: Option<string>[] = [
+    ...(blank ? [{ value: NO_CHOICE, label: blank }] : []),
+    ...options,
+  ];
+  // The library picks the first item by itself when the value is not among them.
+  if (!items.some(item => item.value === current)) {
+    items.unshift({ value: current, label: current });
+  }
+  const spoken = `${label}, ${items.find(item => item.value === current)?.label}`;
+  return (
+    <View>
+      <View aria-hidden>{children}</View>
+      <View style={StyleSheet.absoluteFill}>
+        <PickerSelect
+          items={items.map(item => ({ ...item, key: `:${item.value}` }))}
+          value={current}
+          placeholder={NO_PLACEHOLDER}
+          darkTheme={isDark}
+          fixAndroidTouchableBug
+          onValueChange={(next: Value) => {
+            if (next !== current) {
+              onChange(next === NO_CHOICE ? undefined : next);
+            }
+          }}
+          pickerProps={{ accessibilityLabel: label, prompt: label }}
+          touchableWrapperProps={{
+            accessibilityLabel: spoken,
+            accessibilityRole: 'button',
+            style: styles.viewContainer,
+          }}
+          style={styles}
+        >
+          <View />
+        </PickerSelect>
+      </View>
+    </View>
+  );
+}
+
+const labelOf = <Value extends string>({ options, value }: Props<Value>) =>
+  options.find(option => option.value === value)?.label ?? value;
+
+/** A picker in a form. */
+export function PickerField<Value extends string>({
+  error,
+  style,
+  ...props
+}: Props<Value> & FieldProps) {
+  const chosen = labelOf(props);
+  return (
+    <Field label={props.label} error={error} style={style}>
+      <Picker {...props}>
+        <FieldFace
+          text={chosen ?? props.blank ?? 'Choose'}
+          isBlank={!chosen}
+          icon="expand"
+        />
+      </Picker>
+    </Field>
+  );
+}
+
+/** A picker as a filter: it shows its label until something is chosen. */
+export function PickerChip<Value extends string>(props: Props<Value>) {
+  const chosen = labelOf(props);
+  return (
+    <Picker {...props}>
+      <ChipFace
+        label={chosen ?? props.label}
+        selected={Boolean(chosen)}
+        endIcon="expand"
+      />
+    </Picker>
+  );
+}
+
+/** Options from a map of values to their words. */
+export const optionsFrom = <Value extends string>(
+  labels: Record<Value, string>,
+) =>
+  (Object.keys(labels) as Value[]).map(value => ({
+    value,
+    label: labels[value],
+  }));
+
+const styles = StyleSheet.create({
+  viewContainer: { flex: 1 },
+  headlessAndroidContainer: { height: '100%' },
+  inputWeb: { flex: 1, opacity: 0 },
+});

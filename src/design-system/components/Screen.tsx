@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { makeStyles } from '../themes/theme';
+import { size, space } from '../tokens/measures';
+
+type Props = {
+  header?: ReactNode;
+  /** Buttons that stay in view, above the keyboard. */
+  footer?: ReactNode;
+  /** A tab bar lies below, and keeps clear of the home bar itself. */
+  aboveTabs?: boolean;
+  /** Keeps a form or prose to a readable width. */
+  narrow?: boolean;
+  /** Off for content that scrolls by itself, which then pads itself too. */
+  scrolls?: boolean;
+  children: ReactNode;
+};
+
+/** A page that stays clear of the system's bars and the keyboard. */
+export function Screen({
+  header,
+  footer,
+  aboveTabs,
+  narrow,
+  scrolls = true,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top,
+    paddingLeft: left,
+    paddingRight: right,
+    paddingBottom: aboveTabs ? undefined : bottom,
+  };
+  const width = narrow && styles.narrow;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.fill, insets]}>
+        {header}
+        {scrolls ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, width]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? (
+          <View style={styles.footer}>
+            <View style={[styles.buttons, width]}>{footer}</View>
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.md,
+  },
+  narrow: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
+  footer: { borderTopWidth: 1, borderColor: colors.hairline },
+  buttons: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm + 2,
+    paddingBottom: space.md + 1,
+  },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Row, Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { size } from '../tokens/measures';
+
+type Props = {
+  title: string;
+  /** A LinkButton at the end of the title's line. */
+  action?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+};
+
+export function Section({ title, action, style, children }: Props) {
+  return (
+    <Stack gap={action ? undefined : 'sm'} style={style}>
+      <Row
+        gap="sm"
+        style={[styles.heading, Boolean(action) && styles.withAction]}
+      >
+        <Text
+          variant="eyebrow"
+          color="textSecond"
+          role="heading"
+          numberOfLines={1}
+        >
+          {title}
+        </Text>
+        {action}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
+  withAction: { minHeight: size.touch },
+});

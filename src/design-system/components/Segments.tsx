@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { SegmentedButtons } from 'react-native-paper';
+import { makeStyles, useTheme } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+import { typography } from '../tokens/typography';
+import type { Option } from './Picker';
+
+type Props<Value> = {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View role="tablist" aria-label={label}>
+      <SegmentedButtons
+        value={value}
+        onValueChange={onChange}
+        style={styles.group}
+        buttons={options.map(option => ({
+          ...option,
+          accessibilityLabel: option.label,
+          checkedColor: colors.onAction,
+          uncheckedColor: colors.text,
+          labelMaxFontSizeMultiplier: 1.15,
+          labelStyle: styles.label,
+          style: [styles.segment, option.value === value && styles.chosen],
+        }))}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  group: { gap: space.sm },
+  segment: {
+    minWidth: size.touch,
+    borderWidth: size.frame,
+    borderEndWidth: size.frame,
+    borderColor: colors.hairline,
+    borderRadius: radius.pill,
+    borderTopLeftRadius: radius.pill,
+    borderTopRightRadius: radius.pill,
+    borderBottomLeftRadius: radius.pill,
+    borderBottomRightRadius: radius.pill,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  chosen: { backgroundColor: colors.action, borderColor: colors.frame },
+  // The line height makes a 44-point target; the margin wins back Paper's side padding.
+  label: {
+    ...typography.button,
+    fontSize: 17,
+    lineHeight: 26,
+    marginHorizontal: -space.md,
+    maxWidth: size.readable,
+  },
+}));

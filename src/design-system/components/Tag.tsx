@@ -1,0 +1,44 @@
+import { StyleSheet } from 'react-native';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../themes/theme';
+import type { ColorRole } from '../tokens/colors';
+import { radius } from '../tokens/measures';
+
+type Props = {
+  label: string;
+  fill?: ColorRole;
+  color?: ColorRole;
+  large?: boolean;
+};
+
+export function Tag({
+  label,
+  fill = 'inset',
+  color = 'textSecond',
+  large,
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      variant="tag"
+      color={color}
+      style={[
+        styles.tag,
+        large && styles.large,
+        { backgroundColor: colors[fill] },
+      ]}
+    >
+      {label}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    paddingHorizontal: 4,
+    borderRadius: radius.tag,
+    overflow: 'hidden',
+    flexShrink: 0,
+  },
+  large: { fontSize: 14, lineHeight: 22, paddingHorizontal: 6 },
+});

@@ -1,0 +1,63 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { forgetTap } from '../primitives/doubleTap';
+import { makeStyles, useTheme } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+import { fonts } from '../tokens/typography';
+import { Field, type FieldProps } from './Field';
+
+export type TextFieldProps = FieldProps &
+  Omit<ComponentProps<typeof TextInput>, keyof FieldProps> & {
+    /** A control inside the field's right end. */
+    accessory?: ReactNode;
+  };
+
+export function TextField({
+  label,
+  error,
+  style,
+  accessory,
+  onChangeText,
+  ...input
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  return (
+    <Field label={label} error={error} style={style}>
+      <View>
+        <TextInput
+          mode="outlined"
+          aria-label={label}
+          autoCorrect={false}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          placeholderTextColor={colors.textSecond}
+          {...input}
+          error={Boolean(error)}
+          onChangeText={text => {
+            forgetTap();
+            onChangeText?.(text);
+          }}
+          style={[styles.input, !input.multiline && styles.oneLine]}
+          contentStyle={[
+            styles.text,
+            input.multiline && styles.manyLines,
+            Boolean(accessory) && styles.besideAccessory,
+          ]}
+          outlineStyle={styles.outline}
+        />
+        {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  input: { backgroundColor: colors.card, fontSize: 16 },
+  oneLine: { height: size.control },
+  manyLines: { minHeight: 96, paddingTop: space.md, paddingBottom: space.md },
+  text: { fontFamily: fonts.medium, minWidth: 0 },
+  besideAccessory: { marginRight: space.xxl },
+  accessory: { position: 'absolute', top: 0, right: 0 },
+  outline: { borderWidth: size.frame, borderRadius: radius.control },
+}));

@@ -1,0 +1,87 @@
+import { ScrollView } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+import { Button } from '../components/Button';
+import { LinkButton } from '../components/LinkButton';
+import { Stack } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { inkFrame, makeStyles } from '../themes/theme';
+import { radius, space } from '../tokens/measures';
+import type { OpenQuestion } from './confirmation';
+import { useOverlay } from './useOverlay';
+
+export function ConfirmationDialog({
+  title,
+  message,
+  confirm,
+  destructive,
+  alternative,
+  cancel = 'Cancel',
+  answer,
+}: OpenQuestion) {
+  const styles = useStyles();
+  const dismiss = () => answer();
+  useOverlay(dismiss);
+  return (
+    <Portal>
+      {/* Not dismissable by its backdrop, where a double tap's second half would land. */}
+      <Dialog
+        visible
+        dismissable={false}
+        dismissableBackButton
+        onDismiss={dismiss}
+        style={styles.dialog}
+      >
+        <ScrollView style={styles.scroller}>
+          <Stack
+            role="alertdialog"
+            aria-modal
+            aria-label={title}
+            gap="md"
+            style={styles.content}
+          >
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {message ? <Text color="textSecond">{message}</Text> : null}
+            <Button
+              testID="confirm"
+              label={confirm}
+              tone={destructive ? 'danger' : 'primary'}
+              onPress={() => answer('confirm')}
+            />
+            {alternative ? (
+              <Button
+                label={alternative}
+                onPress={() => answer('alternative')}
+              />
+            ) : null}
+            {cancel ? (
+              <LinkButton
+                label={cancel}
+                color="text"
+                onPress={dismiss}
+                style={styles.cancel}
+              />
+            ) : null}
+          </Stack>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  dialog: {
+    ...inkFrame(colors),
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '96%',
+    alignSelf: 'center',
+    marginVertical: 0,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  scroller: { marginTop: 0 },
+  content: { padding: space.lg + space.xs },
+  cancel: { marginBottom: -space.sm },
+}));

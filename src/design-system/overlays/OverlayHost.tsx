@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { deferred } from '../primitives/deferred';
+import { makeStyles } from '../themes/theme';
+import { useOpenQuestion } from './confirmation';
+import { useToast } from './toast';
+import { ToastView } from './ToastView';
+import { useIsOverlayOpen } from './useOverlay';
+
+const SheetHost = deferred(async () => (await import('./SheetHost')).SheetHost);
+const ConfirmationDialog = deferred(
+  async () => (await import('./ConfirmationDialog')).ConfirmationDialog,
+);
+
+function Underlay({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={useIsOverlayOpen()}
+      style={styles.page}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** Draws the sheet, confirmations and toasts over the app. */
+export function OverlayHost({ children }: { children: ReactNode }) {
+  const question = useOpenQuestion(state => state.question);
+  const toast = useToast(state => state.toast);
+  return (
+    <Portal.Host>
+      <Underlay>{children}</Underlay>
+      <SheetHost />
+      {question && <ConfirmationDialog {...question} />}
+      {toast && <ToastView key={toast.id} {...toast} />}
+    </Portal.Host>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+}));

@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../components/IconButton';
+import { Row } from '../primitives/Stack';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { inkFrame, makeStyles } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+
+export type PanelProps = {
+  title: string;
+  /** A few words beside the title. */
+  note?: ReactNode;
+  /** A control beside the close button. */
+  action?: ReactNode;
+  /** Buttons that stay in view while the content scrolls. */
+  footer?: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+};
+
+/** The scrim and the framed panel that sheets and forms share. */
+export function Panel({
+  title,
+  note,
+  action,
+  footer,
+  onClose,
+  children,
+}: PanelProps) {
+  const styles = useStyles();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top + space.sm,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <View style={[styles.scrim, insets]}>
+      <Touchable
+        role="none"
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: bottom }]}
+      >
+        <View style={styles.grip} />
+        <Row gap="sm" style={styles.heading}>
+          <Row fill wrap style={styles.words}>
+            <Text variant="title" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="label" color="textSecond" numberOfLines={1}>
+              {note}
+            </Text>
+          </Row>
+          {action}
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        </Row>
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </View>
+  );
+}
+
+/** For the scroll view inside a Panel. */
+export const panelStyles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
+  content: {
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
+  },
+});
+
+const useStyles = makeStyles(colors => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    ...inkFrame(colors),
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.readable + 120,
+    alignSelf: 'center',
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  grip: {
+    width: 40,
+    height: 4,
+    marginTop: space.xs + 2,
+    alignSelf: 'center',
+    borderRadius: 2,
+    backgroundColor: colors.hairline,
+  },
+  heading: { minHeight: 52, paddingLeft: space.lg, paddingRight: space.xs },
+  words: { columnGap: space.sm, alignItems: 'baseline' },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md + 1,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,0 +1,72 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import noop from 'lodash/noop';
+import { memo, useReducer } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Panel, panelStyles } from './Panel';
+import { useShownSheet } from './Sheet';
+
+// The sheet is clear and fills the screen, and the panel sits at its foot, so no content waits to be measured.
+const FULL_HEIGHT = ['100%'];
+
+function SheetContent() {
+  const sheet = useShownSheet(state => state.sheet);
+  return (
+    <Panel title="" onClose={noop} {...sheet}>
+      <BottomSheetScrollView
+        tabIndex={0}
+        style={panelStyles.scroller}
+        contentContainerStyle={panelStyles.content}
+      >
+        {sheet?.children}
+      </BottomSheetScrollView>
+    </Panel>
+  );
+}
+
+const StandingSheet = memo(() => {
+  const [generation, renew] = useReducer((count: number) => count + 1, 0);
+  return (
+    <BottomSheet
+      key={generation}
+      snapPoints={FULL_HEIGHT}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      enableOverDrag={false}
+      enablePanDownToClose
+      activeOffsetY={16}
+      handleComponent={null}
+      backgroundComponent={null}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      onClose={() => {
+        useShownSheet.getState().sheet?.onClose();
+        renew();
+      }}
+    >
+      <SheetContent />
+    </BottomSheet>
+  );
+});
+
+/**
+ * The one bottom sheet. It stands ready, since mounting it takes several frames.
+ * While empty it is unseen, and its wrapper lets every touch through.
+ */
+export function SheetHost() {
+  const isShown = useShownSheet(({ sheet }) => sheet !== undefined);
+  const isCovered = useShownSheet(state => state.isCovered);
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={!isShown || isCovered}
+      style={[StyleSheet.absoluteFill, !isShown && styles.empty]}
+    >
+      <StandingSheet />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { opacity: 0, zIndex: -1 },
+});

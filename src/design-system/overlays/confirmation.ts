@@ -1,0 +1,43 @@
+import { Keyboard } from 'react-native';
+import { create } from 'zustand';
+
+export type Question = {
+  title: string;
+  message?: string;
+  /** The button that goes ahead. */
+  confirm: string;
+  /** Going ahead loses something. */
+  destructive?: boolean;
+  /** A second way ahead. */
+  alternative?: string;
+  /** Null for a notice that can only be acknowledged. */
+  cancel?: string | null;
+};
+
+/** Undefined when the question is cancelled. */
+export type Answer = 'confirm' | 'alternative' | undefined;
+
+export type OpenQuestion = Question & { answer: (answer?: Answer) => void };
+
+export const useOpenQuestion = create<{ question?: OpenQuestion }>(() => ({}));
+
+export function ask(question: Question) {
+  useOpenQuestion.getState().question?.answer();
+  Keyboard.dismiss();
+  return new Promise<Answer>(resolve => {
+    const answer = (given?: Answer) => {
+      useOpenQuestion.setState({ question: undefined });
+      resolve(given);
+    };
+    useOpenQuestion.setState({ question: { ...question, answer } });
+  });
+}
+
+export const askToDiscard = () =>
+  ask({
+    title: 'Discard changes?',
+    message: 'What you have entered here has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+    destructive: true,
+  });

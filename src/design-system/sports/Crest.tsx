@@ -1,0 +1,48 @@
+import Color from 'color';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../primitives/Text';
+import { useTheme } from '../themes/theme';
+
+export type CrestTeam = { initials: string; colour: string };
+
+type Props = { team: CrestTeam; size?: number; onSlab?: boolean };
+
+/** A team's diamond, in its colour and with its initials. */
+export const Crest = memo(({ team, size = 36, onSlab }: Props) => {
+  const { colors } = useTheme();
+  const side = size * 0.76;
+  const isDark = Color(team.colour).contrast(Color(colors.white)) >= 4.5;
+  const diamond = {
+    width: side,
+    height: side,
+    borderRadius: size / 10,
+    borderWidth: size > 48 ? 3 : 2,
+    borderColor: onSlab ? colors.onSlab : colors.frame,
+    backgroundColor: team.colour,
+  };
+  const letters = {
+    fontSize: size * 0.34,
+    lineHeight: size * 0.42,
+    color: isDark ? colors.white : 'black',
+  };
+  return (
+    <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
+      <View style={[styles.centre, styles.turned, diamond]}>
+        <Text
+          variant="figure"
+          allowFontScaling={false}
+          style={[styles.upright, letters]}
+        >
+          {team.initials}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  turned: { transform: [{ rotate: '45deg' }] },
+  upright: { transform: [{ rotate: '-45deg' }] },
+});

@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../primitives/Text';
+import { makeStyles, solidShadow } from '../themes/theme';
+import { radius, size, space } from '../tokens/measures';
+import { ShirtMarks, type CardColour, type Shirt } from './marks';
+
+type Props = {
+  shirt: Shirt;
+  /** The type grows with it. */
+  height: number;
+  inGoal?: boolean;
+  card?: CardColour;
+  /** The line under the name. */
+  children?: ReactNode;
+};
+
+const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.2 });
+
+/** A player on the court. It fills its slot, and keeps its paper colour in both themes. */
+export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.token}>
+      <View
+        style={[
+          styles.number,
+          inGoal && styles.keeper,
+          shirt.isGuest && styles.guest,
+          { width: height * 0.72 },
+        ]}
+      >
+        <Text
+          variant="figure"
+          color="white"
+          allowFontScaling={false}
+          style={sized(height * 0.52)}
+        >
+          {shirt.number ?? '–'}
+        </Text>
+      </View>
+      <View style={[styles.words, { paddingLeft: height * 0.12 }]}>
+        <Text
+          variant="name"
+          color="ink"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={sized(height * 0.22 + 4)}
+        >
+          {shirt.shortName}
+        </Text>
+        <Text
+          variant="time"
+          color="inkSecond"
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={sized(height * 0.25 + 2)}
+        >
+          {children}
+        </Text>
+      </View>
+      <ShirtMarks shirt={shirt} card={card} />
+    </View>
+  );
+}
+
+/** A slot with nobody in it. */
+export function EmptyToken({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return <View style={styles.empty}>{children}</View>;
+}
+
+const useStyles = makeStyles(colors => ({
+  token: {
+    ...solidShadow(colors.ink),
+    flex: 1,
+    flexDirection: 'row',
+    borderWidth: size.frame,
+    borderColor: colors.ink,
+    borderRadius: radius.control,
+    backgroundColor: colors.paper,
+  },
+  number: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: 2,
+    borderBottomLeftRadius: 2,
+    backgroundColor: colors.ink,
+  },
+  keeper: { backgroundColor: colors.keeper },
+  guest: { backgroundColor: colors.guest },
+  words: { flex: 1, justifyContent: 'center' },
+  empty: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+    borderWidth: size.frame,
+    borderStyle: 'dashed',
+    borderColor: colors.white,
+    borderRadius: radius.control,
+    backgroundColor: colors.courtArea,
+  },
+}));

@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+import type { Position } from '../../domain/team';
+import { Tag } from '../components/Tag';
+import { makeStyles } from '../themes/theme';
+import type { ColorRole } from '../tokens/colors';
+
+export const GuestTag = () => <Tag label="Guest" fill="guest" color="white" />;
+
+export const CaptainTag = () => <Tag label="C" fill="text" color="page" />;
+
+const POSITION_TINTS: Record<Position, { color: ColorRole; fill: ColorRole }> =
+  {
+    GK: { color: 'violet', fill: 'violetTint' },
+    DEF: { color: 'blue', fill: 'blueTint' },
+    WING: { color: 'action', fill: 'actionTint' },
+    PIV: { color: 'red', fill: 'redTint' },
+  };
+
+export const PositionTag = ({ position }: { position: Position }) => (
+  <Tag label={position} large {...POSITION_TINTS[position]} />
+);
+
+export type CardColour = 'yellow' | 'red';
+
+/** A referee's card. Whatever holds it carries the words. */
+export function CardMark({ card }: { card: CardColour }) {
+  const cards = useCardStyles();
+  return <View style={[cards.card, cards[card]]} />;
+}
+
+/** What a token shows of a player. */
+export type Shirt = {
+  number?: number;
+  shortName: string;
+  isGuest: boolean;
+  captain: boolean;
+};
+
+/** Guest, captain and card, pinned to a token's top edge. */
+export function ShirtMarks({
+  shirt,
+  card,
+}: {
+  shirt: Shirt;
+  card?: CardColour;
+}) {
+  if (!shirt.isGuest && !shirt.captain && !card) {
+    return null;
+  }
+  return (
+    <View style={styles.marks}>
+      {shirt.isGuest && <GuestTag />}
+      {shirt.captain && <CaptainTag />}
+      {card && <CardMark card={card} />}
+    </View>
+  );
+}
+
+const useCardStyles = makeStyles(colors => ({
+  card: {
+    width: 12,
+    height: 16,
+    borderWidth: 1,
+    borderColor: colors.ink,
+    borderRadius: 2,
+  },
+  yellow: { backgroundColor: colors.signal },
+  red: { backgroundColor: colors.redCard },
+}));
+
+const styles = StyleSheet.create({
+  marks: {
+    position: 'absolute',
+    top: -9,
+    right: 3,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,71 @@
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
+import { LIMITS } from './limits';
+
+/** Absent, null and blank all come out as undefined. */
+export const optional = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.optional(
+    v.pipe(
+      v.nullable(schema),
+      v.transform((value): v.InferOutput<Schema> | undefined =>
+        value === null || value === '' ? undefined : value,
+      ),
+    ),
+  );
+
+export const wholeNumber = (min: number, max: number) => {
+  const message = `Enter a whole number from ${min} to ${max}`;
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
+};
+
+const textUpTo = (limit: number) =>
+  v.pipe(
+    v.string(),
+    v.normalize(),
+    v.trim(),
+    v.maxCodePoints(limit, `Use at most ${limit} characters`),
+  );
+
+export const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
+export const shortText = textUpTo(LIMITS.name);
+export const notes = textUpTo(LIMITS.notes);
+export const requiredText = (message: string) =>
+  v.pipe(shortText, v.nonEmpty(message));
+export const name = requiredText('Enter a name');
+
+export const shirtNumber = wholeNumber(1, LIMITS.shirtNumber);
+
+/** A shirt number as typed in a form, where blank means none. */
+export const typedShirtNumber = v.pipe(
+  v.string(),
+  v.normalize('NFKC'),
+  v.trim(),
+  v.regex(/^(#?\d+)?$/, `Enter a whole number from 1 to ${LIMITS.shirtNumber}`),
+  v.transform(text => (text ? Number(text.replace('#', '')) : undefined)),
+  v.optional(shirtNumber),
+);
+
+const realDate = v.check<string, string>(
+  text => isValid(parseISO(text)),
+  'Enter a date that exists',
+);
+
+export const calendarDate = v.pipe(
+  v.string(),
+  v.isoDate('Write the date as YYYY-MM-DD'),
+  realDate,
+);
+
+/** For times that nothing is worked out from, so only their shape is checked. */
+export const timestamp = v.pipe(
+  v.string(),
+  v.isoTimestamp('Write the time as 2027-01-09T19:30:00+01:00'),
+);
+
+export const instant = v.pipe(timestamp, realDate);

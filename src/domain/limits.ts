@@ -1,0 +1,10 @@
+/** Forms and imported files keep to the same limits. */
+export const LIMITS = {
+  fileBytes: 100 * 1024 * 1024,
+  squad: 99,
+  events: 2000,
+  name: 80,
+  notes: 2000,
+  shirtNumber: 99,
+  journal: 50,
+} as const;

@@ -1,0 +1,112 @@
+import * as v from 'valibot';
+import * as field from './fields';
+import { matchRulesSchema, RULE_RANGES } from './settings';
+import { positionSchema } from './team';
+
+export const SLOTS = ['GK', 'DEF', 'LW', 'RW', 'PIV'] as const;
+
+const slot = v.picklist(SLOTS);
+const period = field.wholeNumber(...RULE_RANGES.periods);
+const count = v.pipe(v.number(), v.integer(), v.minValue(0));
+
+export const matchSchema = v.object({
+  id: field.id,
+  teamId: field.id,
+  opponentId: field.id,
+  season: field.requiredText('Enter a season'),
+  competition: field.optional(field.shortText),
+  dateTime: field.instant,
+  homeAway: v.picklist(['home', 'away']),
+  venue: field.optional(field.shortText),
+  status: v.picklist(['setup', 'live', 'finished']),
+  currentPeriod: field.wholeNumber(0, RULE_RANGES.periods[1]),
+  clockMs: count,
+  clockRunning: v.boolean(),
+  clockStartedAt: field.optional(field.instant),
+  scoreFor: count,
+  scoreAgainst: count,
+  settingsSnapshot: matchRulesSchema,
+});
+
+export const matchPlayerSchema = v.object({
+  id: field.id,
+  matchId: field.id,
+  playerId: field.optional(field.id),
+  nameSnapshot: field.optional(field.shortText),
+  guestName: field.optional(field.shortText),
+  number: field.optional(field.shirtNumber),
+  position: field.optional(positionSchema),
+  isGuest: v.boolean(),
+  role: v.picklist(['starter', 'bench']),
+  startSlot: field.optional(slot),
+  captain: field.optional(v.boolean()),
+});
+
+export const courtSlotSchema = v.object({
+  matchId: field.id,
+  slot,
+  matchPlayerId: field.optional(field.id),
+});
+
+export const matchEventSchema = v.object({
+  id: field.id,
+  matchId: field.id,
+  type: v.picklist([
+    'goal',
+    'oppGoal',
+    'foul',
+    'oppFoul',
+    'yellow',
+    'red',
+    'save',
+    'timeout',
+    'oppTimeout',
+    'sub',
+    'swap',
+    'periodStart',
+    'periodEnd',
+  ]),
+  period,
+  clockMs: count,
+  playerId: field.optional(field.id),
+  secondPlayerId: field.optional(field.id),
+  countsAsFoul: v.boolean(),
+  createdAt: field.timestamp,
+  groupId: field.optional(field.id),
+  slot: field.optional(slot),
+  ownGoal: field.optional(v.boolean()),
+});
+
+const listPatch = <Row extends v.GenericSchema>(row: Row) =>
+  v.object({
+    remove: v.array(field.id),
+    restore: v.array(v.object({ index: count, row })),
+  });
+
+/** What it takes to put a match back as it was before one action. */
+const journalEntrySchema = v.object({
+  label: v.string(),
+  events: listPatch(matchEventSchema),
+  players: listPatch(matchPlayerSchema),
+  progress: v.optional(
+    v.pick(matchSchema, ['status', 'currentPeriod', 'clockMs']),
+  ),
+  clockShiftMs: v.optional(v.number()),
+});
+
+/** One match as it is stored: with its players, slots, events and undo journal. */
+export const matchRecordSchema = v.object({
+  match: matchSchema,
+  players: v.array(matchPlayerSchema),
+  slots: v.array(courtSlotSchema),
+  events: v.array(matchEventSchema),
+  journal: v.array(journalEntrySchema),
+});
+
+export type Slot = (typeof SLOTS)[number];
+export type Match = v.InferOutput<typeof matchSchema>;
+export type MatchPlayer = v.InferOutput<typeof matchPlayerSchema>;
+export type MatchEvent = v.InferOutput<typeof matchEventSchema>;
+export type EventType = MatchEvent['type'];
+export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;
+export type MatchRecord = v.InferOutput<typeof matchRecordSchema>;

@@ -1,0 +1,43 @@
+import * as v from 'valibot';
+import * as field from './fields';
+
+export const SCHEMA_VERSION = 1;
+
+export const RULE_RANGES = {
+  periodMin: [1, 60],
+  periods: [1, 4],
+  timeouts: [0, 3],
+  foulThreshold: [1, 10],
+} as const;
+
+/** The settings that a match takes a snapshot of at kick-off. */
+export const matchRulesSchema = v.object({
+  periodMin: field.wholeNumber(...RULE_RANGES.periodMin),
+  periods: field.wholeNumber(...RULE_RANGES.periods),
+  timeouts: field.wholeNumber(...RULE_RANGES.timeouts),
+  foulThreshold: field.wholeNumber(...RULE_RANGES.foulThreshold),
+  cardsAsFouls: v.boolean(),
+});
+
+export const settingsSchema = v.object({
+  ...matchRulesSchema.entries,
+  clockDirection: v.picklist(['up', 'down']),
+  theme: v.nullish(v.picklist(['system', 'light', 'dark']), 'system'),
+  schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  openMatchId: field.optional(field.id),
+  lastExportAt: field.optional(field.instant),
+});
+
+export type MatchRules = v.InferOutput<typeof matchRulesSchema>;
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  periodMin: 20,
+  periods: 2,
+  timeouts: 1,
+  foulThreshold: 5,
+  cardsAsFouls: true,
+  clockDirection: 'down',
+  theme: 'system',
+  schemaVersion: SCHEMA_VERSION,
+};

@@ -1,0 +1,64 @@
+import * as v from 'valibot';
+import * as field from './fields';
+
+export const POSITIONS = ['GK', 'DEF', 'WING', 'PIV'] as const;
+export const FEET = ['L', 'R', 'B'] as const;
+export const AVAILABILITIES = [
+  'available',
+  'injured',
+  'suspended',
+  'unavailable',
+] as const;
+
+export const positionSchema = v.picklist(POSITIONS);
+
+export const teamSchema = v.object({
+  id: field.id,
+  kind: v.picklist(['own', 'opponent']),
+  name: field.name,
+  shortName: field.optional(field.shortText),
+  colour: field.optional(
+    v.pipe(
+      v.string(),
+      v.regex(/^(#([\da-f]{3}){1,2})?$/i, 'Write the colour as #RRGGBB'),
+    ),
+  ),
+  notes: field.optional(field.notes),
+  archived: v.boolean(),
+  createdAt: field.timestamp,
+  updatedAt: field.timestamp,
+});
+
+export const staffMemberSchema = v.object({
+  id: field.id,
+  teamId: field.id,
+  name: field.name,
+  role: field.shortText,
+});
+
+export const playerSchema = v.object({
+  id: field.id,
+  teamId: field.id,
+  name: field.name,
+  number: field.optional(field.shirtNumber),
+  position: field.optional(positionSchema),
+  foot: field.optional(v.picklist(FEET)),
+  availability: v.picklist(AVAILABILITIES),
+  captain: v.boolean(),
+  birthDate: field.optional(field.calendarDate),
+  notes: field.optional(field.notes),
+});
+
+/** One team as it is stored: with its staff and players. */
+export const teamRecordSchema = v.object({
+  team: teamSchema,
+  staff: v.array(staffMemberSchema),
+  players: v.array(playerSchema),
+});
+
+export type Position = (typeof POSITIONS)[number];
+export type Availability = (typeof AVAILABILITIES)[number];
+export type Team = v.InferOutput<typeof teamSchema>;
+export type StaffMember = v.InferOutput<typeof staffMemberSchema>;
+export type Player = v.InferOutput<typeof playerSchema>;
+export type TeamRecord = v.InferOutput<typeof teamRecordSchema>;

@@ -1,0 +1,21 @@
+import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+const JULY = 6;
+
+/** "2026/27", turning on 1 July, local time. */
+export function seasonOf(date: Date) {
+  const first = date.getFullYear() - (date.getMonth() < JULY ? 1 : 0);
+  return `${first}/${String(first + 1).slice(-2)}`;
+}
+
+/** A match's `dateTime`: local time with its offset. */
+export const toDateTime = (date: Date) => formatISO(date);
+
+/** The day and hour as they were written, whatever zone the device is in now. */
+export const asWritten = (dateTime: string) => parseISO(dateTime.slice(0, 19));
+
+/** `pattern` is a date-fns pattern, such as "d MMM yyyy". */
+export const formatAsWritten = (dateTime: string, pattern: string) =>
+  format(asWritten(dateTime), pattern);

@@ -1,0 +1,67 @@
+import countBy from 'lodash/countBy';
+import type { MatchPlayer } from '../../domain/match';
+import type { Player, Position } from '../../domain/team';
+import { foldText } from '../text';
+
+/** Someone in a match, squad player or guest, as screens show them. */
+export type Person = {
+  /** The MatchPlayer's id. */
+  id: string;
+  playerId?: string;
+  name: string;
+  /** The shortest name that tells them from their team-mates. */
+  shortName: string;
+  number?: number;
+  position?: Position;
+  isGuest: boolean;
+  captain: boolean;
+};
+
+export type People = ReadonlyMap<string, Person>;
+
+export const storedName = (player: MatchPlayer) =>
+  player.guestName ?? player.nameSnapshot ?? 'Former player';
+
+/** "Dani", "Dani C.", "Dani Castro". */
+function nameForms(name: string) {
+  const [first = name, second] = name.split(/\s+/);
+  return [first, second ? `${first} ${[...second][0]}.` : first, name];
+}
+
+/** The match's own list. A squad player who still exists goes by today's name. */
+export function peopleOf(players: MatchPlayer[], squad: Player[] = []): People {
+  const named = players.map(player => {
+    const name =
+      squad.find(({ id }) => id === player.playerId)?.name ??
+      storedName(player);
+    return { player, name, forms: nameForms(name) };
+  });
+  const uses = countBy(
+    named.flatMap(({ forms }) => [...new Set(forms.map(foldText))]),
+  );
+  const namesakes = new Map<string, number>();
+  return new Map(
+    named.map(({ player, name, forms }) => {
+      let shortName = forms.find(form => uses[foldText(form)] === 1) ?? name;
+      // Namesakes are told apart by their shirts, or failing that by a count.
+      if (player.number === undefined) {
+        const place = (namesakes.get(foldText(name)) ?? 0) + 1;
+        namesakes.set(foldText(name), place);
+        shortName += place > 1 ? ` (${place})` : '';
+      }
+      const { id, playerId, number, position, isGuest } = player;
+      const captain = Boolean(player.captain);
+      return [
+        id,
+        { id, playerId, name, shortName, number, position, isGuest, captain },
+      ];
+    }),
+  );
+}
+
+/** A name for running text, where there is no room for the Guest tag. */
+export const nameInText = (person: Person | undefined) =>
+  person ? `${person.shortName}${person.isGuest ? ' (Guest)' : ''}` : 'Unknown';
+
+export const nameInMatch = (players: MatchPlayer[], personId = '') =>
+  nameInText(peopleOf(players).get(personId));

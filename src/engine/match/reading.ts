@@ -1,0 +1,45 @@
+import clamp from 'lodash/clamp';
+import type { MatchRecord } from '../../domain/match';
+import { latestPeriod, replay } from './replay';
+import { periodLengthMs, type Moment } from './time';
+
+export type Phase = 'setup' | 'playing' | 'interval' | 'finished';
+
+export function phaseOf(record: MatchRecord): Phase {
+  if (record.match.status !== 'live') {
+    return record.match.status;
+  }
+  return latestPeriod(replay(record)).toMs === undefined
+    ? 'playing'
+    : 'interval';
+}
+
+/** The clock by the device's time alone, which can jump either way. */
+export const unclampedClock = ({ match }: MatchRecord, now: number) =>
+  match.clockRunning && match.clockStartedAt
+    ? match.clockMs + now - Date.parse(match.clockStartedAt)
+    : match.clockMs;
+
+/** Time elapsed in the current period. */
+export function readClock(record: MatchRecord, now: number) {
+  const { fromMs, toMs, lastEventMs } = latestPeriod(replay(record));
+  if (toMs !== undefined) {
+    return toMs - fromMs;
+  }
+  return clamp(
+    Math.max(unclampedClock(record, now), record.match.clockMs, lastEventMs),
+    periodLengthMs(record.match.settingsSnapshot),
+  );
+}
+
+/** Time played since kick-off, over all periods. `now` matters only while the clock runs. */
+export const timePlayedMs = (record: MatchRecord, now = 0) =>
+  latestPeriod(replay(record)).fromMs + readClock(record, now);
+
+export const momentAt = (record: MatchRecord, now: number): Moment => ({
+  period: record.match.currentPeriod,
+  clockMs: readClock(record, now),
+});
+
+export const isTimeUp = (record: MatchRecord, now: number) =>
+  readClock(record, now) >= periodLengthMs(record.match.settingsSnapshot);

@@ -1,0 +1,101 @@
+import sortBy from 'lodash/sortBy';
+import { SLOTS, type MatchRecord } from '../../domain/match';
+import { accept, refuse, type Outcome } from '../outcome';
+import { plural } from '../text';
+import { NOT_IN_PLAY } from './clock';
+import { withCaches, type Command } from './command';
+import { createEvents, type Happening } from './events';
+import {
+  changesBetween,
+  exchange,
+  onCourt,
+  slotOf,
+  type Lineup,
+  type Place,
+} from './lineup';
+import { momentAt, phaseOf } from './reading';
+import { refusalIfSentOff } from './recording';
+import { replay } from './replay';
+import { reviseEvents } from './revise';
+import type { Moment } from './time';
+
+function labelFor(changes: Happening[]) {
+  const substitutions = changes.filter(({ type }) => type === 'sub').length;
+  return ['swap', 'substitution'][substitutions] ?? 'line change';
+}
+
+const withStarters = (record: MatchRecord, lineup: Lineup) =>
+  withCaches({
+    ...record,
+    players: record.players.map(player => {
+      const startSlot = slotOf(lineup, player.id);
+      return { ...player, startSlot, role: startSlot ? 'starter' : 'bench' };
+    }),
+  });
+
+/** Puts a line-up on court as one action: in setup, during play or at the interval. */
+export const changeLineup =
+  (lineup: Lineup, at?: Moment): Command =>
+  (record, context) => {
+    const phase = phaseOf(record);
+    if (phase === 'setup') {
+      return accept(withStarters(record, lineup));
+    }
+    if (phase === 'finished') {
+      return NOT_IN_PLAY;
+    }
+    const changes = changesBetween(replay(record).lineup, lineup);
+    if (changes.length === 0) {
+      return accept(record);
+    }
+    const { id, currentPeriod } = record.match;
+    const moment =
+      phase === 'interval'
+        ? { period: currentPeriod + 1, clockMs: 0 }
+        : (at ?? momentAt(record, context.now));
+    return (
+      refusalIfSentOff(record, onCourt(lineup)) ??
+      reviseEvents(
+        record,
+        [...record.events, ...createEvents(id, moment, changes, context)],
+        labelFor(changes),
+        context,
+      )
+    );
+  };
+
+/** A drag, or a pair of taps, from one place to another. */
+export const movePlayer =
+  (from: Place, to: Place): Command =>
+  (record, context) =>
+    changeLineup(exchange(replay(record).lineup, from, to))(record, context);
+
+/**
+ * The line-up after several players go off and others come on. A goalkeeper
+ * takes an open goal; the rest pair up in the order in which they were picked.
+ */
+export function planChanges(
+  record: MatchRecord,
+  off: string[],
+  on: string[],
+): Outcome<Lineup> {
+  const { lineup } = replay(record);
+  const open = [
+    ...off.flatMap(id => slotOf(lineup, id) ?? []),
+    ...SLOTS.filter(slot => !lineup[slot]),
+  ];
+  if (on.length > open.length) {
+    const missing = plural(on.length - open.length, 'more player');
+    return refuse(`Pick ${missing} to come off.`);
+  }
+  const keeper = record.players.find(
+    ({ id, position }) => on.includes(id) && position === 'GK',
+  )?.id;
+  const goalFirst = keeper !== undefined && open.includes('GK');
+  const slots = sortBy(open, slot => !(goalFirst && slot === 'GK'));
+  const incoming = sortBy(on, id => !(goalFirst && id === keeper));
+  return accept({
+    ...lineup,
+    ...Object.fromEntries(slots.map((slot, index) => [slot, incoming[index]])),
+  });
+}

@@ -1,0 +1,88 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
+import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
+import type { Player } from '../../domain/team';
+import { listInWords, plural } from '../text';
+
+export type Result = 'win' | 'draw' | 'loss';
+
+export function resultOf({ scoreFor, scoreAgainst }: Match): Result {
+  if (scoreFor === scoreAgainst) {
+    return 'draw';
+  }
+  return scoreFor > scoreAgainst ? 'win' : 'loss';
+}
+
+const finished = (digests: MatchDigest[]) =>
+  digests.filter(({ match }) => match.status === 'finished');
+
+/** The team's record over the finished matches, guests included. */
+export function teamTotals(digests: MatchDigest[]) {
+  const counted = finished(digests);
+  const results = counted.map(({ match }) => resultOf(match));
+  const times = (result: Result) =>
+    results.filter(each => each === result).length;
+  const total = (key: keyof MatchDigest['totals']) =>
+    sumBy(counted, ({ totals }) => totals[key]);
+  return {
+    results,
+    wins: times('win'),
+    draws: times('draw'),
+    losses: times('loss'),
+    goalsFor: sumBy(counted, ({ match }) => match.scoreFor),
+    goalsAgainst: sumBy(counted, ({ match }) => match.scoreAgainst),
+    fouls: total('fouls'),
+    yellows: total('yellows'),
+    reds: total('reds'),
+    guestGoals: total('guestGoals'),
+    ownGoals: total('ownGoals'),
+    unknownGoals: total('unknownGoals'),
+  };
+}
+
+export type TeamTotals = ReturnType<typeof teamTotals>;
+
+/** One line per squad player, under today's name. `digests` is newest first. */
+export function playerTotals(digests: MatchDigest[], squad: Player[]) {
+  const lines = finished(digests).flatMap(digest => digest.squad);
+  return Object.entries(groupBy(lines, 'playerId')).map(([playerId, own]) => {
+    const player = squad.find(({ id }) => id === playerId);
+    const known = player ?? own[0];
+    return {
+      playerId,
+      name: known?.name ?? '',
+      number: known?.number,
+      isFormer: !player,
+      matches: own.filter(({ appeared }) => appeared).length,
+      playedMs: sumBy(own, 'playedMs'),
+      goals: sumBy(own, 'goals'),
+      assists: sumBy(own, 'assists'),
+      saves: sumBy(own, 'saves'),
+      fouls: sumBy(own, 'fouls'),
+      yellows: sumBy(own, 'yellows'),
+      reds: sumBy(own, 'reds'),
+    };
+  });
+}
+
+export type PlayerTotals = ReturnType<typeof playerTotals>[number];
+
+/** Explains the goals that are in the team's total and in no player's line. */
+export function unrankedGoalsNote({
+  guestGoals,
+  ownGoals,
+  unknownGoals,
+}: TeamTotals) {
+  const parts = [
+    guestGoals > 0 && plural(guestGoals, 'goal by a guest', 'goals by guests'),
+    ownGoals > 0 && plural(ownGoals, 'own goal'),
+    unknownGoals > 0 &&
+      plural(
+        unknownGoals,
+        'goal by an unknown scorer',
+        'goals by unknown scorers',
+      ),
+  ].filter(part => part !== false);
+  return parts.length > 0 ? `Includes ${listInWords(parts)}.` : undefined;
+}

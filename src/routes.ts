@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Player, Team } from './domain/team';
+
+export type TeamsStackParams = {
+  TeamList: undefined;
+  TeamDetail: { teamId: string };
+};
+
+export type SettingsStackParams = {
+  SettingsHome: undefined;
+  Info: undefined;
+};
+
+export type TabParams = {
+  Teams: NavigatorScreenParams<TeamsStackParams> | undefined;
+  Matches: undefined;
+  Stats: undefined;
+  Settings: NavigatorScreenParams<SettingsStackParams> | undefined;
+};
+
+export type RootParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  TeamEditor: { teamId: string } | { kind: Team['kind'] };
+  PlayerEditor: {
+    teamId: string;
+    playerId?: string;
+    /** Starts a new player from a guest's details. */
+    guest?: Pick<Player, 'name' | 'number' | 'position'>;
+  };
+  /** A new match for a team, or a saved draft. */
+  MatchSetup: { teamId?: string; draftId?: string };
+  /** Live, the interval or the summary, as the match stands. */
+  Match: { matchId: string };
+};
+
+export type RootScreenProps<Name extends keyof RootParams> =
+  NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import { explainRefusal } from '../../components/explainRefusal';
+import { MatchClock } from '../../components/MatchClock';
+import { ClockToggle } from '../../components/prompts/ClockToggle';
+import { Key, Row, Sheet, Slab, Text } from '../../design-system';
+import { adjustClock } from '../../engine/match/clock';
+import { SECOND } from '../../engine/match/time';
+import { signed } from '../../engine/text';
+import { runOnMatch } from '../../store/matches';
+import { useSettings } from '../../store/settings';
+
+const STEPS = [-10, -1, 1, 10];
+
+type Props = { matchId: string; onClose: () => void };
+
+export function AdjustClockSheet({ matchId, onClose }: Props) {
+  // Plus and minus act on the figure shown, which the coach is matching to the hall's clock.
+  const countsDown = useSettings(
+    ({ clockDirection }) => clockDirection === 'down',
+  );
+  const adjust = (seconds: number) =>
+    explainRefusal(
+      runOnMatch(
+        matchId,
+        adjustClock((countsDown ? -seconds : seconds) * SECOND),
+      ),
+    );
+  return (
+    <Sheet
+      title="Adjust clock"
+      action={<ClockToggle matchId={matchId} />}
+      onClose={onClose}
+    >
+      <Slab>
+        <Text variant="score" color="signal" align="center">
+          <MatchClock matchId={matchId} />
+        </Text>
+        <Text variant="eyebrow" color="onSlabSecond" align="center">
+          {countsDown ? 'Time left' : 'Time played'}
+        </Text>
+      </Slab>
+      <Row gap="sm">
+        {STEPS.map(seconds => (
+          <Key
+            key={seconds}
+            label={`${signed(seconds)} s`}
+            large
+            repeatable
+            onPress={() => adjust(seconds)}
+            style={styles.step}
+          />
+        ))}
+      </Row>
+      <Text variant="caption" color="textSecond">
+        The players’ minutes follow the clock. Going back past an event takes
+        the event back too.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ step: { flex: 1, minHeight: 60 } });

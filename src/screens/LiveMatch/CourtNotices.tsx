@@ -1,0 +1,101 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, radius, size, space, Text } from '../../design-system';
+import {
+  foulLevel,
+  hasTooFewPlayers,
+  isClockForgotten,
+  timeoutLeftMs,
+} from '../../engine/match/advice';
+import { formatRemaining } from '../../engine/match/time';
+import { useTicking } from '../../store/matchHooks';
+import { useTeamIdentity } from '../../store/teams';
+
+function Notice({
+  isAlarm,
+  children,
+}: {
+  isAlarm?: boolean;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  return (
+    <Text
+      variant="button"
+      color="ink"
+      align="center"
+      role={isAlarm ? 'alert' : undefined}
+      numberOfLines={3}
+      maxFontSizeMultiplier={1}
+      style={[styles.notice, isAlarm && styles.alarm]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+function TimeoutMinute({ matchId }: { matchId: string }) {
+  const left = useTicking(matchId, (record, now) => {
+    const ms = timeoutLeftMs(record, now);
+    return ms && formatRemaining(ms);
+  });
+  return left ? <Notice>Timeout {left}</Notice> : null;
+}
+
+type Props = { matchId: string; teamId: string; opponentId: string };
+
+/** Warnings stand in the court's free corners, where they hide nothing and move nothing. */
+export const CourtNotices = memo(({ matchId, teamId, opponentId }: Props) => {
+  const styles = useStyles();
+  const team = useTeamIdentity(teamId).code;
+  const opponent = useTeamIdentity(opponentId).code;
+  const areWeOver = useTicking(
+    matchId,
+    record => foulLevel(record, 'for') === 'above',
+  );
+  const areTheyOver = useTicking(
+    matchId,
+    record => foulLevel(record, 'against') === 'above',
+  );
+  const isTooFew = useTicking(matchId, hasTooFewPlayers);
+  const isForgotten = useTicking(matchId, isClockForgotten);
+  return (
+    <>
+      <View style={[styles.corner, styles.left]}>
+        {isTooFew && <Notice isAlarm>Fewer than three on court</Notice>}
+        {areWeOver && <Notice isAlarm>Direct free kick to {opponent}</Notice>}
+        <TimeoutMinute matchId={matchId} />
+      </View>
+      <View style={[styles.corner, styles.right]}>
+        {isForgotten && <Notice>The clock is stopped</Notice>}
+        {areTheyOver && <Notice isAlarm>Direct free kick to {team}</Notice>}
+      </View>
+    </>
+  );
+});
+
+const useStyles = makeStyles(colors => ({
+  corner: {
+    position: 'absolute',
+    bottom: space.xs,
+    width: '28%',
+    maxWidth: 140,
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
+  left: { left: space.xs },
+  right: { right: space.xs },
+  notice: {
+    fontSize: 15,
+    lineHeight: 16,
+    letterSpacing: 0,
+    paddingVertical: 3,
+    paddingHorizontal: 2,
+    borderWidth: size.frame,
+    borderColor: colors.ink,
+    borderRadius: radius.tag,
+    backgroundColor: colors.signal,
+    overflow: 'hidden',
+  },
+  alarm: { backgroundColor: colors.alarm },
+}));

@@ -1,0 +1,87 @@
+import { askToEnd } from '../../components/askToEnd';
+import { GuestModal } from '../../components/guests';
+import { ClockToggle } from '../../components/prompts/ClockToggle';
+import { Timeline } from '../../components/Timeline';
+import { UndoButton } from '../../components/UndoButton';
+import { Menu, Sheet } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { useLastMatch, useRun } from '../../store/matchHooks';
+import { AdjustClockSheet } from './AdjustClockSheet';
+import { SubSheet } from './SubSheet';
+import { useTimeUpQuestion } from './useTimeUpQuestion';
+
+export type LivePanel = 'menu' | 'clock' | 'sub' | 'log' | { guestId?: string };
+
+type Props = {
+  record: MatchRecord;
+  panel: LivePanel | undefined;
+  onChange: (panel: LivePanel | undefined) => void;
+};
+
+/** Whatever is open over the live screen, apart from the player prompts. */
+export function LivePanels({ record, panel, onChange }: Props) {
+  const matchId = record.match.id;
+  const run = useRun(matchId);
+  const lastMatch = useLastMatch(record.match);
+  useTimeUpQuestion(matchId);
+  const close = () => onChange(undefined);
+  const clock = <ClockToggle matchId={matchId} />;
+
+  switch (panel) {
+    case undefined:
+      return null;
+    case 'clock':
+      return <AdjustClockSheet matchId={matchId} onClose={close} />;
+    case 'sub':
+      return <SubSheet record={record} lastMatch={lastMatch} onClose={close} />;
+    case 'log':
+      return (
+        <Sheet title="Event log" action={clock} onClose={close}>
+          <Timeline
+            record={record}
+            as="log"
+            action={<UndoButton matchId={matchId} />}
+          />
+        </Sheet>
+      );
+    case 'menu':
+      return (
+        <Menu
+          title="Match"
+          action={clock}
+          onClose={close}
+          items={[
+            {
+              label: 'Adjust clock',
+              icon: 'clock',
+              onPress: () => onChange('clock'),
+            },
+            {
+              label: 'Guests and late arrivals',
+              icon: 'addPerson',
+              onPress: () => onChange({}),
+            },
+            {
+              label: 'End period',
+              icon: 'timeout',
+              onPress: () => askToEnd(matchId, 'period'),
+            },
+            {
+              label: 'End match',
+              icon: 'stop',
+              onPress: () => askToEnd(matchId, 'match'),
+            },
+          ]}
+        />
+      );
+    default:
+      return (
+        <GuestModal
+          record={record}
+          run={run}
+          guestId={panel.guestId}
+          onClose={close}
+        />
+      );
+  }
+}

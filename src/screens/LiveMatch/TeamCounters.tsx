@@ -1,0 +1,75 @@
+import range from 'lodash/range';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row, Text, useTheme, type ColorRole } from '../../design-system';
+import type { FoulLevel } from '../../engine/match/advice';
+import type { Side } from '../../engine/match/events';
+
+const LEVEL_COLORS: Record<FoulLevel, ColorRole> = {
+  below: 'onSlab',
+  at: 'amber',
+  above: 'alarm',
+};
+
+const PIPS_PER_ROW = 5;
+
+type Props = {
+  side: Side;
+  fouls: number;
+  level: FoulLevel;
+  threshold: number;
+  timeouts: number;
+  timeoutsAllowed: number;
+};
+
+/** One team's fouls and timeouts in this period. */
+export const TeamCounters = memo((props: Props) => {
+  const { side, fouls, level, threshold } = props;
+  const color = LEVEL_COLORS[level];
+  const ink = useTheme().colors[color];
+  return (
+    <View style={[styles.counters, side === 'against' && styles.theirs]}>
+      <Row gap="xs">
+        <Text variant="eyebrow" color={color} maxFontSizeMultiplier={1.1}>
+          Fouls
+        </Text>
+        <Text
+          variant="figure"
+          color={color}
+          testID={`fouls-${side}`}
+          maxFontSizeMultiplier={1.1}
+        >
+          {fouls}
+        </Text>
+        <Row wrap style={styles.pips}>
+          {range(threshold).map(pip => (
+            <View
+              key={pip}
+              style={[
+                styles.pip,
+                { borderColor: ink },
+                pip < fouls && { backgroundColor: ink },
+              ]}
+            />
+          ))}
+        </Row>
+      </Row>
+      <Text variant="eyebrow" color="onSlabSecond" maxFontSizeMultiplier={1.1}>
+        Timeouts {props.timeouts}/{props.timeoutsAllowed}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  counters: { flex: 1, alignItems: 'flex-start' },
+  theirs: { alignItems: 'flex-end' },
+  pips: { maxWidth: PIPS_PER_ROW * 11 },
+  pip: {
+    width: 7,
+    height: 7,
+    margin: 2,
+    borderWidth: 1,
+    transform: [{ rotate: '45deg' }],
+  },
+});

@@ -1,0 +1,5 @@
+import { Header, Screen } from '../../design-system';
+
+export function MatchList() {
+  return <Screen header={<Header title="MatchList" />}>{null}</Screen>;
+}

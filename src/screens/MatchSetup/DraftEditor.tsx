@@ -1,0 +1,148 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { GuestModal } from '../../components/guests';
+import { Absentees } from '../../components/guests/Absentees';
+import { LineupBoard } from '../../components/LineupBoard';
+import { BoardBench } from '../../components/LineupBoard/BoardBench';
+import { BoardPage } from '../../components/LineupBoard/BoardPage';
+import { useDetailsForm } from '../../components/MatchDetails/detailsForm';
+import {
+  ask,
+  Button,
+  Header,
+  IconButton,
+  Row,
+  Section,
+  Text,
+} from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import type { TeamRecord } from '../../domain/team';
+import { replay } from '../../engine/match/replay';
+import { changeTeam, lineupProblem } from '../../engine/match/setup';
+import { deleteMatch } from '../../store/matches';
+import { useSettings } from '../../store/settings';
+import { useTeamIdentity } from '../../store/teams';
+import { Fixture } from './Fixture';
+import { LineupActions } from './LineupActions';
+import { useDraft } from './useDraft';
+import { useFinishSetup } from './useFinishSetup';
+
+type Props = { initial: MatchRecord; isSaved: boolean; teams: TeamRecord[] };
+
+export function DraftEditor({ initial, isSaved, teams }: Props) {
+  const navigation = useNavigation();
+  const format = useSettings(
+    ({ periods, periodMin }) => `${periods} × ${periodMin}`,
+  );
+  const draft = useDraft(initial);
+  const { record, run } = draft;
+  const teamName = useTeamIdentity(record.match.teamId).name;
+  const details = useDetailsForm(record.match);
+  const [isEditingDetails, setEditingDetails] = useState(false);
+  const [guestForm, setGuestForm] = useState<{ guestId?: string }>();
+  const finish = useFinishSetup(draft, details, () => setEditingDetails(true));
+  const problem = lineupProblem(record);
+
+  async function deleteDraft() {
+    if (
+      await ask({
+        title: 'Delete this draft?',
+        confirm: 'Delete',
+        destructive: true,
+      })
+    ) {
+      finish.release();
+      navigation.goBack();
+      deleteMatch(record.match.id);
+    }
+  }
+
+  return (
+    <LineupBoard record={record} run={run}>
+      <BoardPage
+        record={record}
+        header={
+          <Header
+            title={isSaved ? 'Draft match' : 'New match'}
+            onBack={() => navigation.goBack()}
+            actions={
+              isSaved && (
+                <IconButton
+                  icon="delete"
+                  label="Delete draft"
+                  onPress={deleteDraft}
+                />
+              )
+            }
+          />
+        }
+        above={
+          <Fixture
+            details={details}
+            teams={teams}
+            teamId={record.match.teamId}
+            onChangeTeam={team => run(changeTeam(team))}
+            isEditing={isEditingDetails}
+            onEdit={setEditingDetails}
+          />
+        }
+        courtHeading={
+          <LineupActions
+            record={record}
+            run={run}
+            onEditGuest={guestId => setGuestForm({ guestId })}
+          />
+        }
+        footer={
+          <Row gap="md">
+            <Button label="Save draft" flex={1} onPress={finish.saveDraft} />
+            <Button
+              label="Start match"
+              note={format}
+              tone="primary"
+              icon="play"
+              flex={2}
+              disabled={Boolean(problem)}
+              onPress={finish.start}
+            />
+          </Row>
+        }
+        hint={
+          <Text
+            variant="label"
+            color="textSecond"
+            align="center"
+            numberOfLines={1}
+            aria-live="polite"
+          >
+            {problem ?? `${teamName} are ready.`}
+          </Text>
+        }
+      >
+        <Section
+          title={`Bench · ${replay(record).bench.length} · Drag, or tap and tap`}
+        >
+          <BoardBench
+            record={record}
+            seatHeight={52}
+            onAddGuest={() => setGuestForm({})}
+          />
+        </Section>
+        <Absentees
+          title="Not playing"
+          record={record}
+          run={run}
+          onAdded={({ id }) => finish.vouchFor(id)}
+        />
+      </BoardPage>
+      {guestForm && (
+        <GuestModal
+          {...guestForm}
+          record={record}
+          run={run}
+          onClose={() => setGuestForm(undefined)}
+        />
+      )}
+    </LineupBoard>
+  );
+}

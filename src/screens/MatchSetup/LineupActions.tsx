@@ -1,0 +1,75 @@
+import { explainRefusal } from '../../components/explainRefusal';
+import { useBoardState } from '../../components/LineupBoard/boardContext';
+import { LinkButton, Row, Section } from '../../design-system';
+import { SLOTS, type MatchRecord } from '../../domain/match';
+import { removeFromMatch } from '../../engine/guests/roster';
+import type { RunCommand } from '../../engine/match/command';
+import { earlierMatches } from '../../engine/match/history';
+import { onCourt } from '../../engine/match/lineup';
+import { replay } from '../../engine/match/replay';
+import { copyLineup } from '../../engine/match/setup';
+import { movePlayer } from '../../engine/match/substitutions';
+import { useHistory } from '../../store/history';
+import { useSquad } from '../../store/teams';
+
+type Props = {
+  record: MatchRecord;
+  run: RunCommand;
+  onEditGuest: (guestId: string) => void;
+};
+
+/** The line above the court: the count of starters, or what can be done with the selected player. */
+export function LineupActions({ record, run, onEditGuest }: Props) {
+  const { person, place } = useBoardState(state => state.selected) ?? {};
+  const squad = useSquad(record.match.teamId);
+  const [lastMatch] = earlierMatches(useHistory() ?? [], record.match);
+  const starters = onCourt(replay(record).lineup).length;
+
+  if (!person) {
+    return (
+      <Section
+        title={`Starting five · ${starters} of ${SLOTS.length}`}
+        action={
+          lastMatch ? (
+            <LinkButton
+              label="Use last line-up"
+              onPress={() => run(copyLineup(lastMatch, squad))}
+            />
+          ) : (
+            <Row />
+          )
+        }
+      />
+    );
+  }
+  const remove = () => explainRefusal(run(removeFromMatch(person.id)));
+  return (
+    <Section
+      title={person.shortName}
+      action={
+        <Row gap="lg">
+          {place?.slot && (
+            <LinkButton
+              label="To bench"
+              icon="down"
+              onPress={() => run(movePlayer(place, {}))}
+            />
+          )}
+          {person.isGuest ? (
+            <LinkButton
+              label="Edit guest"
+              icon="edit"
+              onPress={() => onEditGuest(person.id)}
+            />
+          ) : (
+            <LinkButton
+              label="Leave out"
+              icon="removePerson"
+              onPress={remove}
+            />
+          )}
+        </Row>
+      }
+    />
+  );
+}

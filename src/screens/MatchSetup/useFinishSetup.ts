@@ -1,0 +1,77 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { explainRefusal } from '../../components/explainRefusal';
+import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
+import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
+import { ask, showToast } from '../../design-system';
+import { editDetails, kickOff } from '../../engine/match/setup';
+import { listInWords } from '../../engine/text';
+import { saveMatch } from '../../store/matches';
+import { useSettings } from '../../store/settings';
+import type { useDraft } from './useDraft';
+
+/** The ways out of setup. `onBadDetail` shows a mistake that is out of sight. */
+export function useFinishSetup(
+  { record, squad, run, isChanged }: ReturnType<typeof useDraft>,
+  { form, settle }: DetailsForm,
+  onBadDetail: () => void,
+) {
+  const navigation = useNavigation();
+  const release = useLeaveGuard(form.formState.isDirty || isChanged);
+  const [vouchedFor] = useState(() => new Set<string>());
+
+  const ifDetailsAreGood = (next: Parameters<typeof form.handleSubmit>[0]) =>
+    form.handleSubmit(next, errors => errors.opponent ?? onBadDetail());
+
+  /** Someone may have been injured or suspended since the draft was saved. */
+  function confirmAvailability() {
+    const doubts = squad
+      .filter(
+        ({ id, availability }) =>
+          availability !== 'available' &&
+          !vouchedFor.has(id) &&
+          record.players.some(({ playerId }) => playerId === id),
+      )
+      .map(({ name, availability }) => `${name} is ${availability}`);
+    return (
+      doubts.length === 0 ||
+      ask({
+        title: 'Start anyway?',
+        message: `${listInWords(doubts)}.`,
+        confirm: 'Start anyway',
+      })
+    );
+  }
+
+  const saveDraft = ifDetailsAreGood(typed => {
+    const outcome = run(editDetails(settle(typed)));
+    if (outcome.ok) {
+      saveMatch(outcome.value);
+      release();
+      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Matches' }));
+      showToast('Draft saved');
+    }
+  });
+
+  const start = ifDetailsAreGood(async typed => {
+    if (!(await confirmAvailability())) {
+      return;
+    }
+    run(editDetails(settle(typed)));
+    const outcome = run(kickOff(squad, useSettings.getState()));
+    if (explainRefusal(outcome)) {
+      saveMatch(outcome.value);
+      release();
+      navigation.dispatch(
+        StackActions.replace('Match', { matchId: record.match.id }),
+      );
+    }
+  });
+
+  return {
+    saveDraft,
+    start,
+    release,
+    vouchFor: (playerId: string) => vouchedFor.add(playerId),
+  };
+}

@@ -1,0 +1,4 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { createRepository } from './repository';
+
+export const deviceRepository = createRepository(createAsyncStorage('rombo'));

@@ -1,0 +1,87 @@
+import { useCallback, useEffect, useMemo } from 'react';
+import { AppState } from 'react-native';
+import type { Match, MatchRecord } from '../domain/match';
+import type { RunCommand } from '../engine/match/command';
+import { peopleOf } from '../engine/match/people';
+import { readClock } from '../engine/match/reading';
+import { SECOND } from '../engine/match/time';
+import type { Cast } from '../engine/match/timeline';
+import { useLastMatchId } from './history';
+import {
+  loadMatch,
+  matchRecord,
+  runOnMatch,
+  tick,
+  useMatches,
+} from './matches';
+import { useSquad, useTeamIdentity } from './teams';
+
+/** A match with its events: undefined while it loads, null if it is gone. */
+export function useMatch(matchId: string | undefined) {
+  const record = useMatches(({ records }) =>
+    matchId === undefined ? null : records.get(matchId),
+  );
+  const isLoaded = Boolean(record);
+  useEffect(() => {
+    if (matchId !== undefined && !isLoaded) {
+      loadMatch(matchId);
+    }
+  }, [matchId, isLoaded]);
+  return record;
+}
+
+export const useLastMatch = (match: Match) =>
+  useMatch(useLastMatchId(match)) ?? undefined;
+
+/** A value that follows a match and its clock. The component redraws only when it changes. */
+export const useTicking = <Value extends string | number | boolean | undefined>(
+  matchId: string,
+  read: (record: MatchRecord, now: number) => Value,
+) =>
+  useMatches(({ records, now }) => {
+    const record = records.get(matchId);
+    return record ? read(record, now) : undefined;
+  });
+
+/** Runs commands on a stored match. */
+export const useRun = (matchId: string): RunCommand =>
+  useCallback(command => runOnMatch(matchId, command), [matchId]);
+
+/** Ticks on each of the match clock's seconds, and on coming back to the foreground. */
+export function useClockTicks({ match }: MatchRecord) {
+  const { id, clockStartedAt } = match;
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    const schedule = () => {
+      tick(id);
+      const record = matchRecord(id);
+      const intoSecond = record?.match.clockRunning
+        ? readClock(record, Date.now()) % SECOND
+        : 0;
+      clearTimeout(timer);
+      timer = setTimeout(schedule, SECOND - intoSecond);
+    };
+    schedule();
+    const foreground = AppState.addEventListener('change', schedule);
+    return () => {
+      clearTimeout(timer);
+      foreground.remove();
+    };
+  }, [id, clockStartedAt]);
+}
+
+export function usePeople({ match, players }: MatchRecord) {
+  const squad = useSquad(match.teamId);
+  return useMemo(() => peopleOf(players, squad), [players, squad]);
+}
+
+/** The names that a match's timeline is told with. */
+export function useCast(record: MatchRecord): Cast {
+  const people = usePeople(record);
+  const teamName = useTeamIdentity(record.match.teamId).name;
+  const opponentName = useTeamIdentity(record.match.opponentId).name;
+  return useMemo(
+    () => ({ people, teamName, opponentName }),
+    [people, teamName, opponentName],
+  );
+}

@@ -1,0 +1,92 @@
+import { create } from 'zustand';
+import type { MatchRecord } from '../domain/match';
+import { settleClock } from '../engine/match/clock';
+import type { Command } from '../engine/match/command';
+import { refuse, type Outcome } from '../engine/outcome';
+import { digestOf } from '../engine/stats/digest';
+import { engineContext } from './context';
+import { noteInHistory } from './history';
+import { loadOrWarn, persist, repository } from './persistence';
+
+type Matches = {
+  /** The matches that have been opened; null for one that is gone or unreadable. */
+  records: ReadonlyMap<string, MatchRecord | null>;
+  /** The time of the latest tick or action, which every clock on screen reads. */
+  now: number;
+};
+
+export const useMatches = create<Matches>(() => ({
+  records: new Map(),
+  now: Date.now(),
+}));
+
+export const matchRecord = (matchId: string) =>
+  useMatches.getState().records.get(matchId);
+
+function keep(matchId: string, record: MatchRecord | null, now = Date.now()) {
+  useMatches.setState(({ records }) => ({
+    records: new Map(records).set(matchId, record),
+    now,
+  }));
+}
+
+export async function loadMatch(matchId: string) {
+  if (!matchRecord(matchId)) {
+    const stored = await loadOrWarn(`match:${matchId}`, 'A match');
+    // An action may have come in while it was being read.
+    if (!matchRecord(matchId)) {
+      keep(matchId, stored ?? null);
+    }
+  }
+  return matchRecord(matchId);
+}
+
+export function saveMatch(record: MatchRecord, now?: number) {
+  const { id, status } = record.match;
+  const before = matchRecord(id);
+  keep(id, record, now);
+  persist(repository().save(`match:${id}`, record));
+  // Entries during play leave the history alone, so that its length costs them nothing.
+  const isEntry =
+    status === 'live' &&
+    before?.match.status === 'live' &&
+    before.players === record.players;
+  if (!isEntry) {
+    noteInHistory(id, digestOf(record));
+  }
+}
+
+export function deleteMatch(matchId: string) {
+  keep(matchId, null);
+  persist(repository().remove(`match:${matchId}`));
+  noteInHistory(matchId);
+}
+
+/** Carries out a command on an open match, keeps the result and saves it. */
+export function runOnMatch(
+  matchId: string,
+  command: Command,
+): Outcome<MatchRecord> {
+  const record = matchRecord(matchId);
+  if (!record) {
+    return refuse('That match no longer exists.');
+  }
+  const context = engineContext();
+  const outcome = command(settleClock(record, context.now), context);
+  if (outcome.ok && outcome.value !== record) {
+    saveMatch(outcome.value, context.now);
+  }
+  return outcome;
+}
+
+/** Moves the times on screen forward, and stops the clock at the period's end. */
+export function tick(matchId: string) {
+  const record = matchRecord(matchId);
+  const now = Date.now();
+  const settled = record && settleClock(record, now);
+  if (settled && settled !== record) {
+    saveMatch(settled, now);
+  } else {
+    useMatches.setState({ now });
+  }
+}

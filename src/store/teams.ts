@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+import { create } from 'zustand';
+import type { Player, TeamRecord } from '../domain/team';
+import { identityOf } from '../engine/teams/identity';
+import { opponentNamed } from '../engine/teams/opponents';
+import { engineContext } from './context';
+import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
+
+/** Every team, own or opponent, by id. */
+export const useTeams = create<{ teams: ReadonlyMap<string, TeamRecord> }>(
+  () => ({ teams: new Map() }),
+);
+
+const NO_PLAYERS: Player[] = [];
+
+export const useTeam = (teamId = '') =>
+  useTeams(({ teams }) => teams.get(teamId));
+
+export const useSquad = (teamId: string) =>
+  useTeam(teamId)?.players ?? NO_PLAYERS;
+
+export function useAllTeams() {
+  const teams = useTeams(state => state.teams);
+  return useMemo(() => [...teams.values()], [teams]);
+}
+
+export function useTeamIdentity(teamId: string) {
+  const team = useTeam(teamId)?.team;
+  return useMemo(() => identityOf(team), [team]);
+}
+
+export async function loadTeams() {
+  const ids = await listOrWarn('team');
+  const records = await Promise.all(
+    ids.map(id => loadOrWarn(`team:${id}`, 'A team')),
+  );
+  useTeams.setState({
+    teams: new Map(
+      records.flatMap(each => (each ? [[each.team.id, each]] : [])),
+    ),
+  });
+}
+
+export function saveTeam(record: TeamRecord) {
+  useTeams.setState(({ teams }) => ({
+    teams: new Map(teams).set(record.team.id, record),
+  }));
+  persist(repository().save(`team:${record.team.id}`, record));
+}
+
+/** The id of the opponent that a typed name means. A new name is saved for later matches. */
+export function saveOpponent(name: string, currentId?: string) {
+  const { teams } = useTeams.getState();
+  const opponent = opponentNamed(
+    name,
+    [...teams.values()],
+    engineContext(),
+    currentId,
+  );
+  if (!teams.has(opponent.team.id)) {
+    saveTeam(opponent);
+  }
+  return opponent.team.id;
+}
