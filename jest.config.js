@@ -21,7 +21,11 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
-  moduleNameMapper: aliases,
+  moduleNameMapper: {
+    ...aliases,
+    // The source, as Metro takes it: the CommonJS build's worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['./test/setup.ts'],
 };

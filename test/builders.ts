@@ -44,7 +44,7 @@ export const SQUAD = [
 
 export function buildTeam({ players = SQUAD, ...fields } = {}) {
   const record = createTeam(
-    { kind: 'own', name: 'Atlético Norte', ...fields },
+    { kind: 'own', name: 'Atlético Norte', colour: '#C7362B', ...fields },
     { now: KICK_OFF, newId },
   );
   const defaults = {
@@ -59,7 +59,7 @@ export function buildTeam({ players = SQUAD, ...fields } = {}) {
 }
 
 export const buildOpponent = (name = 'Unión Sur') =>
-  buildTeam({ kind: 'opponent', name, players: [] });
+  buildTeam({ kind: 'opponent', name, colour: '#0B7A33', players: [] });
 
 /** Plays a match through the engine's own commands. People are named by shirt number. */
 class ScriptedMatch {

@@ -10,3 +10,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The bottom sheet passes Reanimated web-only arguments, and finds no native scroll view here.
+const SHEET_WARNINGS =
+  /Dependencies should only be used on the web|scrollable node handle/;
+const { warn } = console;
+console.warn = (message, ...rest) =>
+  SHEET_WARNINGS.test(message) || warn(message, ...rest);

@@ -6,7 +6,9 @@ import { Panel, panelStyles } from './Panel';
 import { useShownSheet } from './Sheet';
 
 // The sheet is clear and fills the screen, and the panel sits at its foot, so no content waits to be measured.
-const FULL_HEIGHT = ['100%'];
+// The library ignores a position of exactly zero, so it stops just short of a top that is just off screen.
+const FULL_HEIGHT = { snapPoints: ['99.9%'], topInset: -2 };
+const QUICK = { duration: 100 };
 
 function SheetContent() {
   const sheet = useShownSheet(state => state.sheet);
@@ -28,7 +30,9 @@ const StandingSheet = memo(() => {
   return (
     <BottomSheet
       key={generation}
-      snapPoints={FULL_HEIGHT}
+      {...FULL_HEIGHT}
+      animationConfigs={QUICK}
+      overDragResistanceFactor={0}
       animateOnMount={false}
       enableDynamicSizing={false}
       enableOverDrag={false}

@@ -27,7 +27,7 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           styles.number,
           inGoal && styles.keeper,
           shirt.isGuest && styles.guest,
-          { width: height * 0.72 },
+          { width: height * 0.9 - 12 },
         ]}
       >
         <Text
@@ -39,7 +39,7 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           {shirt.number ?? '–'}
         </Text>
       </View>
-      <View style={[styles.words, { paddingLeft: height * 0.12 }]}>
+      <View style={[styles.words, { paddingLeft: height * 0.17 - 4 }]}>
         <Text
           variant="name"
           color="ink"
@@ -54,7 +54,7 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           color="inkSecond"
           numberOfLines={1}
           allowFontScaling={false}
-          style={sized(height * 0.25 + 2)}
+          style={sized(Math.floor(height * 0.28))}
         >
           {children}
         </Text>

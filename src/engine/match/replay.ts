@@ -178,6 +178,7 @@ function enter(state: Replay, period: PeriodFigures, event: MatchEvent) {
   const isFoul = !obstacle && addsFoul(event);
   period.goals[side] += Number(isGoal(event));
   period.fouls[side] += Number(isFoul);
+  figuresOf(state, event.playerId).fouls += Number(isFoul && side === 'for');
   period.timeouts[side] += Number(isTimeout(event));
   period.lastEventMs = event.clockMs;
   state.entries.push({

@@ -1,0 +1,204 @@
+import {
+  buildTeam,
+  draftMatch,
+  LEO,
+  liveMatch,
+  ms,
+  SQUAD,
+  TIAGO,
+} from '../../../../test/builders';
+import { startClock } from '../../match/clock';
+import { addEvent, deleteEvents } from '../../match/corrections';
+import { peopleOf } from '../../match/people';
+import { copyLineup, kickOff, lineupProblem } from '../../match/setup';
+import { timelineOf } from '../../match/timeline';
+import { undo } from '../../match/undo';
+import { digestOf } from '../../stats/digest';
+import {
+  playerTotals,
+  teamTotals,
+  unrankedGoalsNote,
+} from '../../stats/totals';
+import { earlierGuests } from '../earlierGuests';
+import {
+  addGuest,
+  addSquadPlayer,
+  editGuest,
+  removeFromMatch,
+} from '../roster';
+
+const withInjuredJon = () =>
+  buildTeam({
+    players: [...SQUAD, { name: 'Jon', number: 14, availability: 'injured' }],
+  });
+
+test('three players and two guests can kick off, with a guest in goal', () => {
+  const team = buildTeam({ players: SQUAD.slice(1, 4) });
+  const match = liveMatch({
+    team,
+    guests: [LEO, TIAGO],
+    starters: [21, 2, 3, 4, 20],
+  });
+  match
+    .at('2:00')
+    .event('save', 21)
+    .goal(20, 21)
+    .event('foul', 20)
+    .event('yellow', 20)
+    .event('yellow', 20)
+    .at('5:00');
+
+  expect(match.figures(21)).toMatchObject({ saves: 1, assists: 1 });
+  expect(match.figures(20)).toMatchObject({
+    goals: 1,
+    fouls: 3,
+    yellows: 2,
+    reds: 1,
+  });
+  expect([match.minutes(21), match.minutes(20)]).toEqual(['5:00', '2:00']);
+});
+
+test('two guests called Leo are two people, and can be told apart', () => {
+  const { record } = liveMatch({ guests: [{ name: 'Leo' }, { name: 'Leo' }] });
+  const guests = [...peopleOf(record.players).values()].filter(
+    ({ isGuest }) => isGuest,
+  );
+  expect(guests.map(({ shortName }) => shortName)).toEqual(['Leo', 'Leo (2)']);
+});
+
+test('a guest added at 8:00 who comes on at 10:00 has 10:00, and the clock never stops', () => {
+  const match = liveMatch().run(startClock).wait(ms('8:00')).run(addGuest(LEO));
+  expect(match.record.match.clockRunning).toBe(true);
+  match.wait(ms('2:00')).sub(9, 20).wait(ms('10:00')).finish();
+  expect(match.minutes(20)).toBe('10:00');
+});
+
+test('a guest can be added to a finished match and given a missed goal', () => {
+  const match = liveMatch().finish().run(addGuest(LEO));
+  match.run(
+    addEvent(
+      { type: 'goal', playerId: match.id(20) },
+      { period: 1, clockMs: ms('3:00') },
+    ),
+  );
+  expect(digestOf(match.record).totals.guestGoals).toBe(1);
+});
+
+describe('numbers', () => {
+  test('a clash names the holder and offers a free number', () => {
+    expect(
+      liveMatch().attempt(addGuest({ name: 'Gael', number: 7 })),
+    ).toMatchObject({
+      message: 'Iker already wears 7 in this match.',
+      clash: { freeNumber: 12 },
+    });
+  });
+
+  test('a guest may wear an absent player’s number, until that player is added', () => {
+    const team = withInjuredJon();
+    const match = liveMatch({ team, guests: [{ name: 'Leo', number: 14 }] });
+    expect(match.attempt(addSquadPlayer(team.players.at(-1)))).toMatchObject({
+      message: 'Leo (Guest) already wears 14 in this match.',
+      clash: { freeNumber: 15 },
+    });
+  });
+
+  test('kick-off checks a draft against the squad’s numbers of today', () => {
+    const match = draftMatch({ guests: [LEO] });
+    const renumbered = match.team.players.map(player =>
+      player.number === 7 ? { ...player, number: 20 } : player,
+    );
+    expect(lineupProblem(match.record)).toBeUndefined();
+    expect(match.attempt(kickOff(renumbered, match.rules)).message).toBe(
+      'Iker and Leo (Guest) both wear 20.',
+    );
+  });
+});
+
+test('an edit shows in the timeline, and a guest keeps their own number through it', () => {
+  const match = liveMatch({ guests: [LEO] })
+    .sub(9, 20)
+    .goal(7, 20);
+  match.run(editGuest(match.id(20), { ...LEO, name: 'León' }));
+  const rows = timelineOf(match.record, {
+    people: peopleOf(match.record.players),
+  });
+  expect(rows.map(({ title, detail }) => `${title}: ${detail}`)).toEqual([
+    'León (Guest) for Dani: Substitution',
+    'Iker: Goal · assist León (Guest)',
+  ]);
+});
+
+describe('removing a guest', () => {
+  test('is refused for a starter, and says so', () => {
+    const match = liveMatch({ guests: [LEO], starters: [1, 4, 7, 20, 9] });
+    expect(match.attempt(removeFromMatch(match.id(20))).message).toBe(
+      'Leo (Guest) cannot be removed: they started this match.',
+    );
+  });
+
+  test('is refused while an event names them, and can be undone once it goes through', () => {
+    const match = liveMatch({ guests: [LEO] })
+      .at('6:03')
+      .event('yellow', 20);
+    const leo = match.id(20);
+    expect(match.attempt(removeFromMatch(leo)).message).toBe(
+      'Leo (Guest) cannot be removed: the yellow card at 7′ names them.',
+    );
+    match
+      .run(deleteEvents([match.record.events.at(-1).id]))
+      .run(removeFromMatch(leo));
+    expect(match.id(20)).toBeUndefined();
+    expect(match.run(undo).run(undo).figures(20).yellows).toBe(1);
+  });
+});
+
+test('earlier guests are offered once each, and never carried over unasked', () => {
+  const team = buildTeam();
+  const history = [
+    liveMatch({ team, guests: [LEO, TIAGO], starters: [1, 4, 7, 20, 9] }),
+    liveMatch({ team, guests: [LEO, { name: 'Leo', number: 30 }] }),
+    liveMatch({ guests: [{ name: 'Another team’s guest' }] }),
+  ].map(match => digestOf(match.finish().record));
+  const next = draftMatch({ team, guests: [TIAGO], starters: [] }).run(
+    copyLineup(history[0], team.players),
+  );
+
+  expect(next.onCourt).toEqual([1, 4, 7, undefined, 9]);
+  expect(earlierGuests(history, next.record, team.players)).toEqual([
+    LEO,
+    { name: 'Leo', number: 30 },
+  ]);
+  expect(earlierGuests(history, next.record, [...team.players, LEO])).toEqual([
+    { name: 'Leo', number: 30 },
+  ]);
+});
+
+test('season totals keep guests in the team’s record and out of the rankings', () => {
+  const match = liveMatch({ guests: [LEO], starters: [1, 4, 7, 20, 9] });
+  match
+    .goal(20, 9)
+    .goal(20)
+    .goal(20)
+    .goal(9, 20)
+    .event('goal', undefined, { ownGoal: true })
+    .event('yellow', 20)
+    .finish();
+  const season = [digestOf(match.record)];
+  const players = playerTotals(season, match.team.players);
+
+  expect(teamTotals(season)).toMatchObject({
+    wins: 1,
+    goalsFor: 5,
+    fouls: 1,
+    yellows: 1,
+  });
+  expect(unrankedGoalsNote(teamTotals(season))).toBe(
+    'Includes 3 goals by guests and 1 own goal.',
+  );
+  expect(players.map(({ name }) => name)).not.toContain('Leo');
+  expect(players.find(({ number }) => number === 9)).toMatchObject({
+    goals: 1,
+    assists: 1,
+  });
+});
