@@ -10,6 +10,13 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-fs', () => require('./phone').fileSystem);
+jest.mock('react-native-share', () => require('./phone').shareSheet);
+jest.mock(
+  '@react-native-documents/picker',
+  () => require('./phone').documentPicker,
+);
+beforeEach(require('./phone').resetPhone);
 
 // The bottom sheet passes Reanimated web-only arguments, and finds no native scroll view here.
 const SHEET_WARNINGS =

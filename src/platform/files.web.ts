@@ -1,0 +1,15 @@
+import type * as native from './files';
+
+/** A page has no cache directory, so files wait here until they are downloaded. */
+export const cachedFiles = new Map<string, Blob>();
+
+export const writeCacheFile: typeof native.writeCacheFile = async (
+  name,
+  parts,
+) => {
+  cachedFiles.set(name, new Blob([...parts]));
+  return name;
+};
+
+export const fileExists: typeof native.fileExists = async path =>
+  cachedFiles.has(path);

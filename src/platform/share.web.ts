@@ -1,0 +1,17 @@
+import { cachedFiles } from './files.web';
+import type * as native from './share';
+
+/** A browser gives no sign of when it has finished reading a download. */
+const DOWNLOAD_MS = 60_000;
+
+export const shareFile: typeof native.shareFile = async ({ path, type }) => {
+  const file = cachedFiles.get(path);
+  if (!file) {
+    throw new Error(`No such file: ${path}`);
+  }
+  cachedFiles.delete(path);
+  const href = URL.createObjectURL(new Blob([file], { type }));
+  Object.assign(document.createElement('a'), { href, download: path }).click();
+  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+  return true;
+};

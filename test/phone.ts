@@ -1,0 +1,101 @@
+const CACHE = '/data/cache';
+
+const blankPhone = () => ({
+  /** The text of each file, by path. */
+  files: new Map(),
+  /** The files that were shared, as `{ name, type, text }`. */
+  shared: [],
+  /** What happens in the share sheet: 'shares', 'cancels' or 'fails'. */
+  shareSheet: 'shares',
+  /** The file chosen in the picker, as `{ name, text, size?, copyError? }`. None cancels it. */
+  picked: undefined,
+  isDiskFull: false,
+});
+
+/** The phone's files, share sheet and picker. It is reset before each test. */
+export const phone = blankPhone();
+export const resetPhone = () => {
+  Object.assign(phone, blankPhone());
+};
+
+const failure = (code, message) => Object.assign(new Error(message), { code });
+const bare = path => path.replace(/^file:\/\//, '');
+
+function existing(path) {
+  if (!phone.files.has(bare(path))) {
+    throw failure('ENOENT', `ENOENT: no such file or directory, '${path}'`);
+  }
+  return phone.files.get(bare(path));
+}
+
+function store(path, text) {
+  if (phone.isDiskFull) {
+    throw failure('ENOSPC', 'ENOSPC (No space left on device)');
+  }
+  phone.files.set(bare(path), text);
+}
+
+/** Stands in for react-native-fs, which does not decode percent signs in a path. */
+export const fileSystem = {
+  CachesDirectoryPath: CACHE,
+  exists: async path => phone.files.has(bare(path)),
+  stat: async path => ({ size: Buffer.byteLength(existing(path)) }),
+  readFile: async path => existing(path),
+  // As on Android, the tail of a longer file stays.
+  writeFile: async (path, text) =>
+    store(path, text + (phone.files.get(bare(path)) ?? '').slice(text.length)),
+  appendFile: async (path, text) =>
+    store(path, (phone.files.get(bare(path)) ?? '') + text),
+  async unlink(path) {
+    existing(path);
+    phone.files.delete(bare(path));
+  },
+};
+
+/** Stands in for react-native-share on Android. */
+export const shareSheet = {
+  async open({ url, type, failOnCancel = true }) {
+    if (phone.shareSheet === 'fails') {
+      throw new Error('not_available');
+    }
+    if (phone.shareSheet === 'cancels') {
+      if (failOnCancel) {
+        throw new Error('User did not share');
+      }
+      return { success: false, dismissedAction: true, message: '' };
+    }
+    if (!url.startsWith('file://')) {
+      phone.shared.push({ type: 'text/plain', text: url });
+    } else if (url.startsWith(`file://${CACHE}/`)) {
+      const name = url.split('/').at(-1);
+      phone.shared.push({ name, type, text: existing(url) });
+    } else {
+      throw new Error(`Failed to find configured root that contains ${url}`);
+    }
+    return { success: true, message: '' };
+  },
+};
+
+/** Stands in for @react-native-documents/picker, with a file that a messenger has marked as binary. */
+export const documentPicker = {
+  types: { allFiles: '*/*', json: 'application/json' },
+  errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
+  isErrorWithCode: error => 'code' in error,
+  async pick({ type }) {
+    if (!phone.picked || !type.includes('*/*')) {
+      throw failure('OPERATION_CANCELED', 'user canceled the document picker');
+    }
+    const { name, text, size = Buffer.byteLength(text) } = phone.picked;
+    return [{ name, size, uri: `content://files/${encodeURI(name)}` }];
+  },
+  async keepLocalCopy({ files: [{ uri: sourceUri, fileName }] }) {
+    const { text, copyError } = phone.picked;
+    if (copyError) {
+      return [{ status: 'error', sourceUri, copyError }];
+    }
+    const path = `${CACHE}/Picked files/${fileName}`;
+    phone.files.set(path, text);
+    const localUri = `file://${encodeURI(path)}`;
+    return [{ status: 'success', sourceUri, localUri }];
+  },
+};
