@@ -16,6 +16,11 @@ export const toDateTime = (date: Date) => formatISO(date);
 /** The day and hour as they were written, whatever zone the device is in now. */
 export const asWritten = (dateTime: string) => parseISO(dateTime.slice(0, 19));
 
+/** "2027-01-09", which sorts and compares as text. */
+export const dayAsWritten = (dateTime: string) => dateTime.slice(0, 10);
+
+export const monthAsWritten = (dateTime: string) => dateTime.slice(0, 7);
+
 /** `pattern` is a date-fns pattern, such as "d MMM yyyy". */
 export const formatAsWritten = (dateTime: string, pattern: string) =>
   format(asWritten(dateTime), pattern);

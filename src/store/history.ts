@@ -3,7 +3,11 @@ import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import type { MatchDigest } from '../domain/digest';
 import type { Match } from '../domain/match';
-import { earlierMatches, newestFirst } from '../engine/match/history';
+import {
+  earlierMatches,
+  withChanges,
+  type HistoryChanges,
+} from '../engine/match/history';
 import { digestOf } from '../engine/stats/digest';
 import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
 
@@ -13,74 +17,89 @@ const DIGESTS_PER_READ = 25;
 type History = {
   /** Every match, newest first. Undefined until it has been read. */
   digests?: MatchDigest[];
-  loading?: Promise<MatchDigest[]>;
+  /** The read that is under way, and what has changed since it began. */
+  reading?: { done: Promise<void>; changes: HistoryChanges };
 };
 
 const useHistoryStore = create<History>(() => ({}));
 
-async function rebuildDigest(matchId: string) {
+const isCurrent = (changes: HistoryChanges) =>
+  useHistoryStore.getState().reading?.changes === changes;
+
+async function rebuildDigest(matchId: string, changes: HistoryChanges) {
   const record = await loadOrWarn(`match:${matchId}`, 'A match');
-  if (record?.match.status === 'finished') {
+  // Saving stores its digest for next time, but must not undo a change made meanwhile.
+  const isUntouched = isCurrent(changes) && !changes.has(matchId);
+  if (record?.match.status === 'finished' && isUntouched) {
     persist(repository().save(`match:${matchId}`, record));
   }
   return record && digestOf(record);
 }
 
-async function readDigests() {
-  const digests: (MatchDigest | undefined)[] = [];
+async function readDigests(changes: HistoryChanges) {
+  const read: MatchDigest[] = [];
   for (const ids of chunk(await listOrWarn('match'), DIGESTS_PER_READ)) {
     const stored = await repository()
       .loadDigests(ids)
       .catch(() => []);
     for (const [index, id] of ids.entries()) {
-      digests.push(stored[index] ?? (await rebuildDigest(id)));
+      const digest = stored[index] ?? (await rebuildDigest(id, changes));
+      if (digest) {
+        read.push(digest);
+      }
     }
   }
-  return newestFirst(digests.filter(digest => digest !== undefined));
+  if (isCurrent(changes)) {
+    useHistoryStore.setState({ digests: withChanges(read, changes) }, true);
+  }
+}
+
+function startReading() {
+  const changes: HistoryChanges = new Map();
+  const reading = { done: readDigests(changes), changes };
+  useHistoryStore.setState({ reading });
+  return reading;
 }
 
 /** Every match's digest, newest first. The first call reads them. */
 export async function loadHistory(): Promise<MatchDigest[]> {
-  const loading = useHistoryStore.getState().loading ?? readDigests();
-  useHistoryStore.setState({ loading });
-  const read = await loading;
-  const { digests = read, loading: latest } = useHistoryStore.getState();
-  if (latest === loading) {
-    useHistoryStore.setState({ digests });
-  }
-  return digests;
+  const { digests, reading } = useHistoryStore.getState();
+  return digests ?? (reading ?? startReading()).done.then(loadHistory);
 }
 
 /** Makes the next use read the history again, after the store has changed underneath. */
 export const forgetHistory = () => useHistoryStore.setState({}, true);
 
-/** Replaces a match's digest, or drops it. A read that is under way is waited for. */
-export async function noteInHistory(matchId: string, digest?: MatchDigest) {
-  const { digests, loading } = useHistoryStore.getState();
-  if (loading && !digests) {
-    await loadHistory();
+/** Replaces a match's digest, or drops it. */
+export function noteInHistory(matchId: string, digest?: MatchDigest) {
+  const { digests, reading } = useHistoryStore.getState();
+  reading?.changes.set(matchId, digest);
+  if (digests) {
+    useHistoryStore.setState({
+      digests: withChanges(digests, new Map([[matchId, digest]])),
+    });
   }
-  useHistoryStore.setState(state => {
-    const others = state.digests?.filter(({ match }) => match.id !== matchId);
-    return {
-      digests: others && newestFirst(digest ? [digest, ...others] : others),
-    };
-  });
 }
 
 /**
  * Every match's digest, newest first; undefined while loading.
  * A live match's score and clock are not kept current here: use its record.
+ * A screen that is out of view keeps what it had, and is not redrawn.
  */
-export function useHistory() {
-  const digests = useHistoryStore(state => state.digests);
-  const isUnread = useHistoryStore(state => !state.loading);
+export function useHistory(isInView = true) {
+  const held = useMemo(
+    () => (isInView ? undefined : useHistoryStore.getState()),
+    [isInView],
+  );
+  const isWanted = useHistoryStore(
+    ({ digests, reading }) => isInView && !digests && !reading,
+  );
   useEffect(() => {
-    if (isUnread) {
+    if (isWanted) {
       loadHistory();
     }
-  }, [isUnread]);
-  return digests;
+  }, [isWanted]);
+  return useHistoryStore(state => (held ?? state).digests);
 }
 
 /** The id of the team's last match. It does not start the history's read: play must not wait for that. */

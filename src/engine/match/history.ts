@@ -7,6 +7,18 @@ import { foldText } from '../text';
 export const newestFirst = (digests: MatchDigest[]) =>
   orderBy(digests, ({ match }) => Date.parse(match.dateTime), 'desc');
 
+/** By match id: its new digest, or undefined if it has been deleted. */
+export type HistoryChanges = Map<string, MatchDigest | undefined>;
+
+export const withChanges = (history: MatchDigest[], changes: HistoryChanges) =>
+  newestFirst([
+    ...[...changes.values()].filter(digest => digest !== undefined),
+    ...history.filter(({ match }) => !changes.has(match.id)),
+  ]);
+
+export const withStatus = (history: MatchDigest[], status: Match['status']) =>
+  history.filter(({ match }) => match.status === status);
+
 /** The team's other matches that have kicked off. `history` is newest first. */
 export const earlierMatches = (
   history: MatchDigest[],

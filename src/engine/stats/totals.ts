@@ -3,9 +3,16 @@ import sumBy from 'lodash/sumBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { Player } from '../../domain/team';
+import { withStatus } from '../match/history';
 import { listInWords, plural } from '../text';
 
 export type Result = 'win' | 'draw' | 'loss';
+
+export const RESULT_LABELS: Record<Result, string> = {
+  win: 'Win',
+  draw: 'Draw',
+  loss: 'Loss',
+};
 
 export function resultOf({ scoreFor, scoreAgainst }: Match): Result {
   if (scoreFor === scoreAgainst) {
@@ -14,12 +21,9 @@ export function resultOf({ scoreFor, scoreAgainst }: Match): Result {
   return scoreFor > scoreAgainst ? 'win' : 'loss';
 }
 
-const finished = (digests: MatchDigest[]) =>
-  digests.filter(({ match }) => match.status === 'finished');
-
 /** The team's record over the finished matches, guests included. */
 export function teamTotals(digests: MatchDigest[]) {
-  const counted = finished(digests);
+  const counted = withStatus(digests, 'finished');
   const results = counted.map(({ match }) => resultOf(match));
   const times = (result: Result) =>
     results.filter(each => each === result).length;
@@ -45,7 +49,7 @@ export type TeamTotals = ReturnType<typeof teamTotals>;
 
 /** One line per squad player, under today's name. `digests` is newest first. */
 export function playerTotals(digests: MatchDigest[], squad: Player[]) {
-  const lines = finished(digests).flatMap(digest => digest.squad);
+  const lines = withStatus(digests, 'finished').flatMap(digest => digest.squad);
   return Object.entries(groupBy(lines, 'playerId')).map(([playerId, own]) => {
     const player = squad.find(({ id }) => id === playerId);
     const known = player ?? own[0];

@@ -1,0 +1,17 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from '../../design-system';
+
+/** Fills a screen until the history has been read. */
+export function ReadingHistory() {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={colors.action}
+      aria-label="Loading matches"
+      style={styles.centre}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centre: { flex: 1 } });
