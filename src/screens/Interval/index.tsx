@@ -6,70 +6,123 @@ import { GuestModal } from '../../components/guests';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
+import {
+  LowMatchSlab,
+  MatchSlab,
+} from '../../components/MatchReport/MatchSlab';
+import { ReportPage } from '../../components/MatchReport/ReportPage';
+import {
+  REPORT_PANES,
+  ReportPane,
+  type ReportPaneName,
+} from '../../components/MatchReport/ReportPane';
 import { PlayerEventKey } from '../../components/prompts/PlayerEventKey';
 import { usePlayerEntry } from '../../components/prompts/usePlayerEntry';
 import { UndoButton } from '../../components/UndoButton';
-import { useLeaveMatch } from '../../components/useLeaveMatch';
-import { Button, Header, Row, Screen } from '../../design-system';
+import {
+  Button,
+  Menu,
+  Row,
+  Segments,
+  size,
+  Stack,
+  useLayout,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { startPeriod } from '../../engine/match/periods';
 import { intervalName } from '../../engine/match/time';
 import { useRun } from '../../store/matchHooks';
 
+const PANES = [{ value: 'lineup', label: 'Line-up' }, ...REPORT_PANES] as const;
+const TABLET_SEAT_HEIGHT = 64;
+
+/** The summary so far, with the board for the next period's line-up. */
 export function Interval({ record }: { record: MatchRecord }) {
   const { id: matchId, currentPeriod, settingsSnapshot } = record.match;
   const run = useRun(matchId);
-  const leave = useLeaveMatch();
+  const { isTablet, isLandscape } = useLayout();
   const { prompt, ...entry } = usePlayerEntry(record);
-  const [isAddingGuest, setAddingGuest] = useState(false);
+  const [pane, setPane] = useState<ReportPaneName | 'lineup'>('lineup');
+  const [panel, setPanel] = useState<'menu' | 'guests'>();
+  const close = () => setPanel(undefined);
+  const Slab = isTablet ? MatchSlab : LowMatchSlab;
+  const isBenchInPane = isTablet && isLandscape;
+
+  const bench = (
+    <Stack gap={isTablet ? 'lg' : 'sm'} fill={isBenchInPane}>
+      <BoardBench
+        record={record}
+        seatHeight={isTablet ? TABLET_SEAT_HEIGHT : size.control}
+        onAddGuest={() => setPanel('guests')}
+      />
+      <Row gap="md">
+        <PlayerEventKey {...entry} type="yellow" />
+        <PlayerEventKey {...entry} type="red" />
+        <UndoButton matchId={matchId} />
+      </Row>
+    </Stack>
+  );
+
   return (
     <LineupBoard record={record} run={run}>
-      <Screen
-        header={
-          <Header
-            title={intervalName(currentPeriod, settingsSnapshot)}
-            onBack={leave}
+      <ReportPage
+        title={intervalName(currentPeriod, settingsSnapshot)}
+        onMore={() => setPanel('menu')}
+        slab={<Slab record={record} />}
+        segments={
+          <Segments
+            label="Interval"
+            options={PANES}
+            value={pane}
+            onChange={setPane}
           />
         }
-        footer={
-          <Row gap="md">
-            <Button
-              label="End match"
-              flex={2}
-              onPress={() => askToEnd(matchId, 'match')}
-            />
-            <Button
-              label={`Start period ${currentPeriod + 1}`}
-              tone="primary"
-              icon="play"
-              flex={3}
-              onPress={() => explainRefusal(run(startPeriod))}
-            />
-          </Row>
+        aside={pane === 'lineup' && !isBenchInPane && bench}
+        mainButton={
+          <Button
+            label={`Start period ${currentPeriod + 1}`}
+            tone="primary"
+            icon="play"
+            onPress={() => explainRefusal(run(startPeriod))}
+          />
         }
       >
-        <BoardCourt record={record} style={styles.court} />
-        <BoardBench
-          record={record}
-          seatHeight={48}
-          onAddGuest={() => setAddingGuest(true)}
-        />
-        <Row gap="md">
-          <PlayerEventKey {...entry} type="yellow" />
-          <PlayerEventKey {...entry} type="red" />
-          <UndoButton matchId={matchId} />
-        </Row>
-      </Screen>
+        {pane === 'lineup' ? (
+          <Row gap="lg" align="stretch" style={styles.board}>
+            <BoardCourt record={record} style={styles.court} />
+            {isBenchInPane && bench}
+          </Row>
+        ) : (
+          <ReportPane record={record} pane={pane} />
+        )}
+      </ReportPage>
       {prompt}
-      {isAddingGuest && (
-        <GuestModal
-          record={record}
-          run={run}
-          onClose={() => setAddingGuest(false)}
+      {panel === 'guests' && (
+        <GuestModal record={record} run={run} onClose={close} />
+      )}
+      {panel === 'menu' && (
+        <Menu
+          title="Match"
+          onClose={close}
+          items={[
+            {
+              label: 'Guests and late arrivals',
+              icon: 'addPerson',
+              onPress: () => setPanel('guests'),
+            },
+            {
+              label: 'End match',
+              icon: 'stop',
+              onPress: () => askToEnd(matchId, 'match'),
+            },
+          ]}
         />
       )}
     </LineupBoard>
   );
 }
 
-const styles = StyleSheet.create({ court: { flex: 1 } });
+const styles = StyleSheet.create({
+  board: { flexGrow: 1 },
+  court: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { Text, useLayout, useSize } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import {
+  goalsCaveat,
+  goalsChart,
+  goalsKey,
+  goalsSummary,
+} from '../../engine/charts/goalsChart';
+import type { Cast } from '../../engine/match/timeline';
+import { ChartCard } from './ChartCard';
+import { ChartDrawing } from './ChartDrawing';
+
+type Props = { record: MatchRecord; cast: Cast };
+
+export function GoalsChart({ record, cast }: Props) {
+  const height = useLayout().isTablet ? 200 : 144;
+  const { size, measured } = useSize({ width: 0, height });
+  const caveat = goalsCaveat(record);
+  return (
+    <ChartCard
+      title="Goals over time"
+      summary={goalsSummary(record, cast)}
+      legend={[
+        { label: cast.teamName, sample: goalsKey('for') },
+        { label: cast.opponentName, sample: goalsKey('against') },
+      ]}
+    >
+      <View {...measured} style={{ height }}>
+        {size.width > 0 && (
+          <ChartDrawing {...goalsChart(record, size.width, height)} />
+        )}
+      </View>
+      {caveat ? (
+        <Text variant="caption" color="textSecond" align="center">
+          {caveat}
+        </Text>
+      ) : null}
+    </ChartCard>
+  );
+}

@@ -1,0 +1,115 @@
+import capitalize from 'lodash/capitalize';
+import { StyleSheet } from 'react-native';
+import { Crest, Row, ScoreSlab, Slab, space, Text } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { replay } from '../../engine/match/replay';
+import { intervalName } from '../../engine/match/time';
+import {
+  finalResult,
+  fixtureLine,
+  periodScores,
+} from '../../engine/report/headline';
+import { useTeamIdentity } from '../../store/teams';
+
+const RESULT_INKS = {
+  win: 'actionOnSlab',
+  draw: 'onSlab',
+  loss: 'alarm',
+} as const;
+
+type Props = { record: MatchRecord };
+
+function PeriodScores({ record }: Props) {
+  const periods = periodScores(record);
+  return periods.length > 0 ? (
+    <Row wrap testID="period-scores" style={styles.periods}>
+      {periods.map(({ name, score }) => (
+        <Text
+          key={name}
+          variant="tag"
+          color="onSlabSecond"
+          style={styles.period}
+        >
+          {name}{' '}
+          <Text variant="figureSmall" color="onSlab">
+            {score}
+          </Text>
+        </Text>
+      ))}
+    </Row>
+  ) : null;
+}
+
+/** The score of a match that is finished or at an interval. */
+export function MatchSlab({ record }: Props) {
+  const { match } = record;
+  const result = finalResult(record);
+  return (
+    <ScoreSlab
+      heading={
+        result ? (
+          <>
+            Full time ·{' '}
+            <Text variant="eyebrow" color={RESULT_INKS[result]}>
+              {capitalize(result)}
+            </Text>
+          </>
+        ) : (
+          intervalName(match.currentPeriod, match.settingsSnapshot)
+        )
+      }
+      isLive={!result}
+      team={useTeamIdentity(match.teamId)}
+      opponent={useTeamIdentity(match.opponentId)}
+      score={replay(record).score}
+      scoreTestID="score"
+    >
+      <PeriodScores record={record} />
+      <Text
+        variant="caption"
+        color="onSlabSecond"
+        align="center"
+        numberOfLines={2}
+      >
+        {fixtureLine(match)}
+      </Text>
+    </ScoreSlab>
+  );
+}
+
+/** The score in one line, where the court needs the height. */
+export function LowMatchSlab({ record }: Props) {
+  const team = useTeamIdentity(record.match.teamId);
+  const opponent = useTeamIdentity(record.match.opponentId);
+  const { score } = replay(record);
+  const name = {
+    variant: 'label',
+    color: 'onSlab',
+    numberOfLines: 2,
+    maxFontSizeMultiplier: 1.1,
+    style: styles.name,
+  } as const;
+  return (
+    <Slab style={styles.low}>
+      <Row gap="sm">
+        <Crest team={team} onSlab />
+        <Text {...name}>{team.name}</Text>
+        <Text variant="clock" color="onSlab" testID="score">
+          {score.for} – {score.against}
+        </Text>
+        <Text {...name} align="right">
+          {opponent.name}
+        </Text>
+        <Crest team={opponent} onSlab />
+      </Row>
+      <PeriodScores record={record} />
+    </Slab>
+  );
+}
+
+const styles = StyleSheet.create({
+  periods: { justifyContent: 'center', columnGap: space.lg },
+  period: { lineHeight: 22 },
+  low: { padding: space.sm },
+  name: { flex: 1 },
+});

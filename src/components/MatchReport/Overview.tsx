@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Court,
+  LinkButton,
+  ListCard,
+  ListRow,
+  PlayerToken,
+  Row,
+  Section,
+  size,
+  space,
+  Stack,
+  Text,
+} from '../../design-system';
+import { SLOT_LABELS } from '../../domain/labels';
+import type { Match, MatchRecord } from '../../domain/match';
+import { startingLineup } from '../../engine/match/lineup';
+import type { Cast } from '../../engine/match/timeline';
+import { goalRows, matchFacts } from '../../engine/report/headline';
+import { useCast } from '../../store/matchHooks';
+import { EventRow } from '../Timeline/EventRow';
+import { GoalsChart } from './GoalsChart';
+import { RotationChart } from './RotationChart';
+import { useReportLayout } from './useReportLayout';
+
+const FIRST_GOALS = 12;
+
+type PartProps = { record: MatchRecord; cast: Cast };
+
+function Goals({ record, cast }: PartProps) {
+  const [limit, setLimit] = useState(FIRST_GOALS);
+  const rows = goalRows(record, cast);
+  return (
+    <Section title="Goals">
+      <ListCard>
+        {rows.length === 0 && (
+          <ListRow
+            title="No goals"
+            detail="If one was missed, add it under Timeline."
+          />
+        )}
+        {rows.slice(0, limit).map(row => (
+          <EventRow key={row.key} row={row} />
+        ))}
+        {rows.length > limit && (
+          <LinkButton
+            label={`Show all ${rows.length} goals`}
+            icon="expand"
+            onPress={() => setLimit(Infinity)}
+          />
+        )}
+      </ListCard>
+    </Section>
+  );
+}
+
+function StartingFive({ record, cast }: PartProps) {
+  const starters = startingLineup(record.players);
+  return (
+    <Section title="Starting five">
+      <Court
+        style={styles.court}
+        renderSlot={(slot, height) => {
+          const person = cast.people.get(starters[slot] ?? '');
+          return (
+            person && (
+              <PlayerToken
+                shirt={person}
+                height={height}
+                inGoal={slot === 'GK'}
+              >
+                {SLOT_LABELS[slot]}
+              </PlayerToken>
+            )
+          );
+        }}
+      />
+    </Section>
+  );
+}
+
+function Details({ match }: { match: Match }) {
+  return (
+    <Section title="Details">
+      <ListCard>
+        {matchFacts(match).map(({ label, value }) => (
+          <Row key={label} gap="md" style={styles.fact}>
+            <Text variant="label" color="textSecond">
+              {label}
+            </Text>
+            <Text variant="name" align="right" style={styles.value}>
+              {value}
+            </Text>
+          </Row>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function Overview({ record }: { record: MatchRecord }) {
+  const cast = useCast(record);
+  const chart = <GoalsChart record={record} cast={cast} />;
+  const rotation = <RotationChart record={record} people={cast.people} />;
+  const goals = <Goals record={record} cast={cast} />;
+  const five = <StartingFive record={record} cast={cast} />;
+  const details = <Details match={record.match} />;
+  return useReportLayout().hasTwoColumns ? (
+    <Row gap="lg" align="top">
+      <Stack fill gap="md">
+        {chart}
+        {rotation}
+      </Stack>
+      <Stack fill gap="md">
+        {goals}
+        {five}
+        {details}
+      </Stack>
+    </Row>
+  ) : (
+    <Stack gap="md">
+      {chart}
+      {rotation}
+      {goals}
+      {five}
+      {details}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  court: { height: 290 },
+  fact: {
+    minHeight: size.touch,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+  value: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+import { ListCard, Stack, Text, useSize } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { rotationChart } from '../../engine/charts/rotationChart';
+import { PLUS_MINUS_MEANING } from '../../engine/report/columns';
+import { playerLines, teamLine } from '../../engine/report/playerLines';
+import { usePeople } from '../../store/matchHooks';
+import { ChartDrawing } from './ChartDrawing';
+import { HeadingRow, PlayerRow, TeamRow } from './tableRows';
+import { useReportLayout } from './useReportLayout';
+
+/** Everyone's figures. On a tablet each row goes on into that player's stints. */
+export function PlayerTable({ record }: { record: MatchRecord }) {
+  const lines = playerLines(record, usePeople(record));
+  const team = teamLine(record);
+  const { hasTwoColumns: isRoomy } = useReportLayout();
+  const hasChart = isRoomy && team.playedMs > 0;
+  const { size, measured } = useSize({ width: 0, height: 0 });
+  const chart = size.width > 0 && rotationChart(record, size.width);
+  return (
+    <Stack gap="sm">
+      <ListCard role="table" aria-label="Players">
+        <HeadingRow isRoomy={isRoomy}>
+          {hasChart && (
+            <View {...measured} style={styles.chart}>
+              {chart && <ChartDrawing {...chart.scale} />}
+            </View>
+          )}
+        </HeadingRow>
+        {lines.map(line => (
+          <PlayerRow key={line.person.id} line={line} isRoomy={isRoomy}>
+            {hasChart && (
+              <View style={styles.chart}>
+                {chart && <ChartDrawing {...chart.trackOf(line)} />}
+              </View>
+            )}
+          </PlayerRow>
+        ))}
+        <TeamRow counts={team} isRoomy={isRoomy}>
+          {hasChart && <View style={styles.chart} />}
+        </TeamRow>
+      </ListCard>
+      {team.note ? <Text variant="caption">{team.note}</Text> : null}
+      <Text variant="caption" color="textSecond">
+        G goals · A assists · SV saves · F fouls · +/- {PLUS_MINUS_MEANING}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { width: '34%', marginLeft: '2%' } });

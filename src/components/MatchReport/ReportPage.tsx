@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Header,
+  IconButton,
+  Row,
+  Screen,
+  size,
+  space,
+  useLayout,
+} from '../../design-system';
+import { useLeaveMatch } from '../useLeaveMatch';
+import { useReportLayout } from './useReportLayout';
+
+/** On a screen lower than this, blocks stand closer together. */
+const ROOMY_HEIGHT = 700;
+
+type Props = {
+  title: string;
+  onMore: () => void;
+  slab: ReactNode;
+  segments: ReactNode;
+  /** The chosen pane. */
+  children: ReactNode;
+  /** Follows the pane, or stands beside it on a phone on its side. */
+  aside?: ReactNode;
+  mainButton: ReactNode;
+};
+
+/** The page that the summary and the interval share. */
+export function ReportPage(props: Props) {
+  const { title, onMore, slab, segments, children, aside, mainButton } = props;
+  const column = [
+    styles.column,
+    useLayout().height < ROOMY_HEIGHT && styles.tight,
+  ];
+  const header = (
+    <Header
+      title={title}
+      onBack={useLeaveMatch()}
+      actions={<IconButton icon="more" label="More" onPress={onMore} />}
+    />
+  );
+  const { isSideways } = useReportLayout();
+  // The pane keeps its place in the tree, so that a form opened from it survives a turn of the phone.
+  return (
+    <Screen
+      header={header}
+      scrolls={false}
+      footer={!isSideways && <View style={styles.readable}>{mainButton}</View>}
+    >
+      <Row fill align="stretch">
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.pane}
+          contentContainerStyle={column}
+        >
+          {!isSideways && slab}
+          <View style={styles.readable}>{segments}</View>
+          {children}
+          {!isSideways && aside}
+        </ScrollView>
+        {isSideways && (
+          <View style={styles.side}>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={[column, styles.flush]}
+            >
+              {slab}
+              {aside}
+            </ScrollView>
+            <View style={styles.sideButton}>{mainButton}</View>
+          </View>
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  tight: { gap: space.sm, paddingVertical: space.sm },
+  readable: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
+  pane: { flex: 1 },
+  side: { width: '45%' },
+  flush: { paddingLeft: 0 },
+  sideButton: { paddingRight: space.lg, paddingBottom: space.md },
+});

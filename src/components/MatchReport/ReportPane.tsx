@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { Row, Stack } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { useCast } from '../../store/matchHooks';
+import { Timeline } from '../Timeline';
+import { UndoButton } from '../UndoButton';
+import { GoalsChart } from './GoalsChart';
+import { Overview } from './Overview';
+import { PlayerTable } from './PlayerTable';
+import { RotationChart } from './RotationChart';
+import { useReportLayout } from './useReportLayout';
+
+export const REPORT_PANES = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'players', label: 'Players' },
+  { value: 'timeline', label: 'Timeline' },
+] as const;
+
+export type ReportPaneName = (typeof REPORT_PANES)[number]['value'];
+
+/** On a tablet the charts stay beside the events, and follow each correction. */
+function Story({ record }: { record: MatchRecord }) {
+  const cast = useCast(record);
+  const { hasTwoColumns } = useReportLayout();
+  return (
+    <Row gap="lg" align="top">
+      {hasTwoColumns && (
+        <Stack fill gap="md">
+          <GoalsChart record={record} cast={cast} />
+          <RotationChart record={record} people={cast.people} />
+        </Stack>
+      )}
+      <View style={styles.events}>
+        <Timeline
+          record={record}
+          as="story"
+          action={
+            record.journal.length > 0 && (
+              <UndoButton matchId={record.match.id} />
+            )
+          }
+        />
+      </View>
+    </Row>
+  );
+}
+
+const PANES = { overview: Overview, players: PlayerTable, timeline: Story };
+
+type Props = { record: MatchRecord; pane: ReportPaneName };
+
+export function ReportPane({ record, pane }: Props) {
+  const Pane = PANES[pane];
+  return <Pane record={record} />;
+}
+
+const styles = StyleSheet.create({ events: { flex: 1 } });

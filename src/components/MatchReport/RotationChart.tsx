@@ -1,0 +1,111 @@
+import { StyleSheet, View } from 'react-native';
+import {
+  Card,
+  GuestTag,
+  Row,
+  Section,
+  Text,
+  useSize,
+} from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import {
+  inOrderOfPlay,
+  NO_MINUTES,
+  ROTATION_KEYS,
+  rotationChart,
+  rotationSummary,
+} from '../../engine/charts/rotationChart';
+import type { People } from '../../engine/match/people';
+import { timePlayedMs } from '../../engine/match/reading';
+import { formatDuration } from '../../engine/match/time';
+import { playerLines, type PlayerLine } from '../../engine/report/playerLines';
+import { ChartCard } from './ChartCard';
+import { ChartDrawing } from './ChartDrawing';
+
+const TITLE = 'Rotation and minutes';
+const ROW_HEIGHT = 26;
+
+const inkOf = ({ appeared }: PlayerLine) => (appeared ? 'text' : 'textSecond');
+
+function Tracks({
+  record,
+  lines,
+}: {
+  record: MatchRecord;
+  lines: PlayerLine[];
+}) {
+  const { size, measured } = useSize({ width: 0, height: 0 });
+  const chart = size.width > 0 && rotationChart(record, size.width);
+  return (
+    <View {...measured} style={styles.tracks}>
+      {chart &&
+        [chart.scale, ...lines.map(chart.trackOf)].map((drawing, index) => (
+          <Row key={index} style={styles.row}>
+            <ChartDrawing {...drawing} />
+          </Row>
+        ))}
+    </View>
+  );
+}
+
+type Props = { record: MatchRecord; people: People };
+
+export function RotationChart({ record, people }: Props) {
+  if (timePlayedMs(record) === 0) {
+    return (
+      <Section title={TITLE}>
+        <Card>
+          <Text color="textSecond">{NO_MINUTES}</Text>
+        </Card>
+      </Section>
+    );
+  }
+  const lines = inOrderOfPlay(playerLines(record, people));
+  return (
+    <ChartCard
+      title={TITLE}
+      summary={rotationSummary(lines)}
+      legend={ROTATION_KEYS}
+    >
+      <Row align="stretch">
+        <View style={[styles.underScale, styles.names]}>
+          {lines.map(line => (
+            <Row key={line.person.id} gap="xs" style={styles.row}>
+              <Text variant="time" color="textSecond" style={styles.number}>
+                {line.person.number}
+              </Text>
+              <Text variant="label" color={inkOf(line)} numberOfLines={1}>
+                {line.person.shortName}
+              </Text>
+              {line.person.isGuest && <GuestTag />}
+            </Row>
+          ))}
+        </View>
+        <Tracks record={record} lines={lines} />
+        <View style={styles.underScale}>
+          {lines.map(line => (
+            <Text
+              key={line.person.id}
+              variant="figureSmall"
+              color={inkOf(line)}
+              align="right"
+              allowFontScaling={false}
+              style={styles.minutes}
+            >
+              {formatDuration(line.playedMs)}
+            </Text>
+          ))}
+        </View>
+      </Row>
+    </ChartCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { height: ROW_HEIGHT },
+  underScale: { paddingTop: ROW_HEIGHT },
+  names: { maxWidth: '40%' },
+  number: { minWidth: 16 },
+  tracks: { flex: 1, minWidth: 0 },
+  minutes: { lineHeight: ROW_HEIGHT },
+});
