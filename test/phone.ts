@@ -1,7 +1,9 @@
+import { Platform } from 'react-native';
+
 const CACHE = '/data/cache';
 
 const blankPhone = () => ({
-  /** The text of each file, by path. */
+  /** The text or bytes of each file, by path. */
   files: new Map(),
   /** The files that were shared, as `{ name, type, text }`. */
   shared: [],
@@ -28,24 +30,38 @@ function existing(path) {
   return phone.files.get(bare(path));
 }
 
-function store(path, text) {
+const bytesOf = path => Buffer.from(existing(path));
+
+function store(path, ...parts) {
   if (phone.isDiskFull) {
     throw failure('ENOSPC', 'ENOSPC (No space left on device)');
   }
-  phone.files.set(bare(path), text);
+  phone.files.set(bare(path), Buffer.concat(parts));
 }
 
 /** Stands in for react-native-fs, which does not decode percent signs in a path. */
 export const fileSystem = {
   CachesDirectoryPath: CACHE,
   exists: async path => phone.files.has(bare(path)),
-  stat: async path => ({ size: Buffer.byteLength(existing(path)) }),
-  readFile: async path => existing(path),
-  // As on Android, the tail of a longer file stays.
-  writeFile: async (path, text) =>
-    store(path, text + (phone.files.get(bare(path)) ?? '').slice(text.length)),
-  appendFile: async (path, text) =>
-    store(path, (phone.files.get(bare(path)) ?? '') + text),
+  stat: async path => ({ size: bytesOf(path).length }),
+  readFile: async (path, encoding) => bytesOf(path).toString(encoding),
+  async read(path, length, start, encoding) {
+    if (Platform.OS === 'ios') {
+      throw new Error('Objective C type NSInteger is unsupported.');
+    }
+    return bytesOf(path).toString(encoding, start, start + length);
+  },
+  writeFile: async (path, content, encoding) =>
+    store(path, Buffer.from(content, encoding)),
+  appendFile: async (path, content, encoding) =>
+    store(path, bytesOf(path), Buffer.from(content, encoding)),
+  async moveFile(path, destination) {
+    if (phone.files.has(bare(destination))) {
+      throw failure('EEXIST', 'An item with the same name already exists.');
+    }
+    phone.files.set(bare(destination), existing(path));
+    phone.files.delete(bare(path));
+  },
   async unlink(path) {
     existing(path);
     phone.files.delete(bare(path));
@@ -68,7 +84,7 @@ export const shareSheet = {
       phone.shared.push({ type: 'text/plain', text: url });
     } else if (url.startsWith(`file://${CACHE}/`)) {
       const name = url.split('/').at(-1);
-      phone.shared.push({ name, type, text: existing(url) });
+      phone.shared.push({ name, type, text: bytesOf(url).toString() });
     } else {
       throw new Error(`Failed to find configured root that contains ${url}`);
     }

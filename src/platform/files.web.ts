@@ -5,11 +5,8 @@ export const cachedFiles = new Map<string, Blob>();
 
 export const writeCacheFile: typeof native.writeCacheFile = async (
   name,
-  parts,
+  text,
 ) => {
-  cachedFiles.set(name, new Blob([...parts]));
+  cachedFiles.set(name, new Blob([text]));
   return name;
 };
-
-export const fileExists: typeof native.fileExists = async path =>
-  cachedFiles.has(path);

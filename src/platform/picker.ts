@@ -8,12 +8,11 @@ import {
 import noop from 'lodash/noop';
 import { deleteFile, fileSize, readText } from './files';
 
-export type PickedFile = {
-  /** The file's text, or undefined if it is larger than this. */
-  readUpTo(bytes: number): Promise<string | undefined>;
-};
+type Reading = { text: string } | 'tooLarge' | 'notUtf8';
 
-async function readCopy(uri: string, bytes: number) {
+export type PickedFile = { readUpTo(bytes: number): Promise<Reading> };
+
+async function readCopy(uri: string, bytes: number): Promise<Reading> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import.json' }],
     destination: 'cachesDirectory',
@@ -24,7 +23,14 @@ async function readCopy(uri: string, bytes: number) {
   const path = decodeURIComponent(copy.localUri);
   try {
     // Some providers do not tell the picker a file's size.
-    return (await fileSize(path)) > bytes ? undefined : await readText(path);
+    return (await fileSize(path)) > bytes
+      ? 'tooLarge'
+      : { text: await readText(path) };
+  } catch (error) {
+    if (error instanceof URIError) {
+      return 'notUtf8';
+    }
+    throw error;
   } finally {
     await deleteFile(path).catch(noop);
   }
@@ -37,7 +43,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
     const [{ uri, size }] = await pick({ type: [types.allFiles] });
     return {
       readUpTo: async bytes =>
-        (size ?? 0) > bytes ? undefined : readCopy(uri, bytes),
+        (size ?? 0) > bytes ? 'tooLarge' : readCopy(uri, bytes),
     };
   } catch (error) {
     if (

@@ -1,5 +1,21 @@
 import type * as native from './picker';
 
+const asPicked = (file: File): native.PickedFile => ({
+  async readUpTo(bytes) {
+    if (file.size > bytes) {
+      return 'tooLarge';
+    }
+    const content = await file.arrayBuffer();
+    try {
+      return {
+        text: new TextDecoder('utf-8', { fatal: true }).decode(content),
+      };
+    } catch {
+      return 'notUtf8';
+    }
+  },
+});
+
 /** Must be called straight from a tap, or the browser opens nothing. */
 export const pickFile: typeof native.pickFile = () =>
   new Promise(resolve => {
@@ -7,12 +23,7 @@ export const pickFile: typeof native.pickFile = () =>
     const settle = () => {
       const file = input.files?.[0];
       input.remove();
-      resolve(
-        file && {
-          readUpTo: async bytes =>
-            file.size > bytes ? undefined : file.text(),
-        },
-      );
+      resolve(file && asPicked(file));
     };
     Object.assign(input, {
       type: 'file',
