@@ -13,6 +13,10 @@ export function seasonOf(date: Date) {
 /** A match's `dateTime`: local time with its offset. */
 export const toDateTime = (date: Date) => formatISO(date);
 
+/** The local day, as YYYY-MM-DD. */
+export const toDay = (date: Date) =>
+  formatISO(date, { representation: 'date' });
+
 /** The day and hour as they were written, whatever zone the device is in now. */
 export const asWritten = (dateTime: string) => parseISO(dateTime.slice(0, 19));
 

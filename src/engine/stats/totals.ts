@@ -47,6 +47,10 @@ export function teamTotals(digests: MatchDigest[]) {
 
 export type TeamTotals = ReturnType<typeof teamTotals>;
 
+/** The last five results in the order they were played, from totals over matches newest first. */
+export const recentForm = ({ results }: TeamTotals) =>
+  results.slice(0, 5).reverse();
+
 /** One line per squad player, under today's name. `digests` is newest first. */
 export function playerTotals(digests: MatchDigest[], squad: Player[]) {
   const lines = withStatus(digests, 'finished').flatMap(digest => digest.squad);

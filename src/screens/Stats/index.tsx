@@ -1,5 +1,37 @@
-import { Header, Screen } from '../../design-system';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { ReadingHistory } from '../../components/history/ReadingHistory';
+import { Header, LinkButton, Screen, space } from '../../design-system';
+import { useHistory } from '../../store/history';
+import type { StatsFilter } from './Filters';
+import { StatsPage } from './StatsPage';
+import { StyleSheet } from 'react-native';
 
 export function Stats() {
-  return <Screen header={<Header title="Stats" />}>{null}</Screen>;
+  const history = useHistory(useIsFocused());
+  const [filter, setFilter] = useState<StatsFilter>({});
+  const { teamId, ...narrowing } = filter;
+  const clear = Object.values(narrowing).some(Boolean) && (
+    <LinkButton
+      icon="close"
+      label="Clear filters"
+      onPress={() => setFilter({ teamId })}
+      style={styles.clear}
+    />
+  );
+  return (
+    <Screen
+      aboveTabs
+      scrolls={false}
+      header={<Header title="Stats" actions={clear} />}
+    >
+      {history ? (
+        <StatsPage history={history} filter={filter} onFilter={setFilter} />
+      ) : (
+        <ReadingHistory />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ clear: { paddingHorizontal: space.sm } });

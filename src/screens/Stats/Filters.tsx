@@ -1,0 +1,91 @@
+import { parseISO } from 'date-fns/parseISO';
+import { StyleSheet } from 'react-native';
+import { SeasonFilters } from '../../components/history/SeasonFilters';
+import {
+  Chip,
+  DateField,
+  FieldError,
+  PickerChip,
+  Row,
+  Stack,
+} from '../../design-system';
+import { toDay } from '../../engine/dates';
+import { isReversed, type MatchFilter } from '../../engine/stats/filter';
+import type { StatsOverview, TeamChoice } from '../../engine/stats/overview';
+
+export type StatsFilter = MatchFilter & { showsDates?: boolean };
+
+type Props = {
+  overview: StatsOverview;
+  filter: StatsFilter;
+  onChange: (filter: StatsFilter) => void;
+};
+
+const toOption = ({ id, name, archived }: TeamChoice) => ({
+  value: id,
+  label: archived ? `${name} (archived)` : name,
+});
+
+export function Filters({ overview, filter, onChange }: Props) {
+  const change = (changes: StatsFilter) => onChange({ ...filter, ...changes });
+  const { showsDates = false } = filter;
+  const dateField = (end: 'from' | 'to', label: string) => (
+    <DateField
+      mode="date"
+      label={label}
+      blank="Any date"
+      value={filter[end] ? parseISO(filter[end]) : undefined}
+      onChange={date => change({ [end]: toDay(date) })}
+      style={styles.date}
+    />
+  );
+  return (
+    overview.ownTeams.length > 0 && (
+      <Stack gap="sm">
+        <Row gap="sm" wrap>
+          <PickerChip
+            label="Team"
+            options={overview.ownTeams.map(toOption)}
+            value={overview.teamId}
+            onChange={teamId => change({ teamId })}
+          />
+          <SeasonFilters
+            history={overview.played}
+            filter={filter}
+            onChange={onChange}
+          />
+          <PickerChip
+            label="Opponent"
+            blank="All opponents"
+            options={overview.opponents.map(toOption)}
+            value={filter.opponentId}
+            onChange={opponentId => change({ opponentId })}
+          />
+          <Chip
+            label="Dates"
+            icon="calendar"
+            selected={showsDates}
+            onPress={() =>
+              change({
+                showsDates: !showsDates,
+                from: undefined,
+                to: undefined,
+              })
+            }
+          />
+        </Row>
+        {showsDates && (
+          <Row gap="sm">
+            {dateField('from', 'From')}
+            {dateField('to', 'To')}
+          </Row>
+        )}
+        {isReversed(filter) && (
+          <FieldError message="The start date is after the end date. Change one of them." />
+        )}
+      </Stack>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ date: { flex: 1, maxWidth: 200 } });

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button, EmptyState } from '../../design-system';
+import type { StatsOverview } from '../../engine/stats/overview';
+
+export function NoMatches({ overview }: { overview: StatsOverview }) {
+  const { teamId, played } = overview;
+  const hasPlayed = played.length > 0;
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      title="No finished matches match these filters"
+      message={
+        hasPlayed
+          ? 'Change a filter, or clear them to count every match.'
+          : 'Finish a match, and the team’s record, top scorers and rankings start here.'
+      }
+    >
+      {!hasPlayed && (
+        <Button
+          label="Set up a match"
+          tone="primary"
+          icon="add"
+          onPress={() => navigation.navigate('MatchSetup', { teamId })}
+        />
+      )}
+    </EmptyState>
+  );
+}

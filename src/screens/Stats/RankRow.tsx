@@ -1,0 +1,92 @@
+import { View } from 'react-native';
+import {
+  makeStyles,
+  radius,
+  size,
+  space,
+  Tag,
+  Text,
+} from '../../design-system';
+import {
+  figureInWords,
+  figureOf,
+  MEASURES,
+  type Measure,
+  type Ranked,
+} from '../../engine/stats/rankings';
+import { ordinal } from '../../engine/text';
+import { useTableStyles, type TableLayout } from './tableStyles';
+
+/** Figures from here up are set smaller, to stay inside their column. */
+const LONG_FIGURE = 10_000;
+
+type Props = Ranked & TableLayout & { sortedBy: Measure };
+
+export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
+  const table = useTableStyles();
+  const styles = useStyles();
+  const leads = rank === 1 && figureOf(player, sortedBy) > 0;
+  const spoken = [
+    ordinal(rank),
+    player.isFormer ? `${player.name}, former player` : player.name,
+    ...MEASURES.map(each => figureInWords(figureOf(player, each), each)),
+  ];
+  return (
+    <View
+      testID="rank-row"
+      accessible
+      role="group"
+      aria-label={spoken.join(', ')}
+      style={isStacked ? styles.stacked : [table.line, styles.line]}
+    >
+      <View style={[table.who, !isStacked && table.whoBeside]}>
+        <Text
+          variant="figureSmall"
+          color={leads ? 'ink' : 'textSecond'}
+          align="center"
+          style={[styles.rank, leads && styles.leader]}
+        >
+          {rank}
+        </Text>
+        <Text variant="name" numberOfLines={2} testID="name">
+          {player.name}
+        </Text>
+        {player.isFormer && <Tag label="Former" />}
+      </View>
+      <View style={[table.figures, !isStacked && table.figuresBeside]}>
+        {MEASURES.map(measure => {
+          const figure = figureOf(player, measure);
+          const isSorted = measure === sortedBy;
+          return (
+            <View key={measure} style={[table.cell, isSorted && table.sorted]}>
+              <Text
+                testID={measure}
+                variant={isSorted ? 'figureSmall' : 'time'}
+                color={figure > 0 ? 'text' : 'textSecond'}
+                style={figure < LONG_FIGURE ? styles.figure : styles.longFigure}
+              >
+                {figure}
+              </Text>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  line: { minHeight: size.control },
+  stacked: { gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
+  rank: {
+    minWidth: 24,
+    flexShrink: 0,
+    fontSize: 15,
+    borderRadius: radius.tag,
+    backgroundColor: colors.inset,
+    overflow: 'hidden',
+  },
+  leader: { backgroundColor: colors.signal },
+  figure: { fontSize: 17, lineHeight: 26 },
+  longFigure: { fontSize: 13, lineHeight: 26 },
+}));

@@ -1,0 +1,85 @@
+import { View } from 'react-native';
+import {
+  CardMark,
+  makeStyles,
+  size,
+  Text,
+  Touchable,
+} from '../../design-system';
+import {
+  MEASURE_WORDS,
+  MEASURES,
+  type Measure,
+} from '../../engine/stats/rankings';
+import { useTableStyles, type TableLayout } from './tableStyles';
+
+const LETTERS = {
+  goals: 'G',
+  assists: 'A',
+  saves: 'SV',
+  fouls: 'F',
+  minutes: 'Min',
+  matches: 'MP',
+};
+
+function Heading({ measure }: { measure: Measure }) {
+  return measure === 'yellows' || measure === 'reds' ? (
+    <CardMark card={measure === 'reds' ? 'red' : 'yellow'} />
+  ) : (
+    <Text variant="eyebrow">{LETTERS[measure]}</Text>
+  );
+}
+
+type Props = TableLayout & {
+  sortedBy: Measure;
+  onSort: (measure: Measure) => void;
+};
+
+export function RankingHead({ isStacked, sortedBy, onSort }: Props) {
+  const table = useTableStyles();
+  const styles = useStyles();
+  return (
+    <View style={[styles.head, !isStacked && table.line]}>
+      {!isStacked && (
+        <View style={[table.who, table.whoBeside]}>
+          <Text variant="eyebrow" color="textSecond">
+            Player
+          </Text>
+        </View>
+      )}
+      <View style={[table.figures, !isStacked && table.figuresBeside]}>
+        {MEASURES.map(measure => {
+          const isSorted = measure === sortedBy;
+          return (
+            <Touchable
+              key={measure}
+              repeatable
+              label={`${isSorted ? 'Sorted' : 'Sort'} by ${MEASURE_WORDS[measure][1]}`}
+              onPress={() => onSort(measure)}
+              style={[table.cell, styles.target, isSorted && table.sorted]}
+            >
+              <Heading measure={measure} />
+              {isSorted && <View style={styles.underline} />}
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  head: {
+    borderBottomWidth: size.frame,
+    borderColor: colors.frame,
+    backgroundColor: colors.inset,
+  },
+  target: { minHeight: size.touch },
+  underline: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: 4,
+    backgroundColor: colors.action,
+  },
+}));

@@ -1,0 +1,76 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ListCardSlice, Section, size, space } from '../../design-system';
+import {
+  MEASURE_WORDS,
+  rankPlayers,
+  type Measure,
+} from '../../engine/stats/rankings';
+import type { PlayerTotals } from '../../engine/stats/totals';
+import { RankingHead } from './RankingHead';
+import { RankRow } from './RankRow';
+import { FIGURES_WIDTH } from './tableStyles';
+
+/** The least that a rank and a name need beside the figures. */
+const NAME_WIDTH = 170;
+const MARGIN_AND_FRAME = space.lg + size.frame;
+const HEAD_INDEX = [1];
+
+type Props = {
+  players: PlayerTotals[];
+  width: number;
+  /** What scrolls with the table, above it. */
+  children?: ReactNode;
+};
+
+/** The player table, on a page of its own so that its heading can stay in view. */
+export function Rankings({ players, width, children }: Props) {
+  const [sortedBy, setSortedBy] = useState<Measure>('goals');
+  const room = width - 2 * MARGIN_AND_FRAME;
+  const layout = { sortedBy, isStacked: room < FIGURES_WIDTH + NAME_WIDTH };
+  const edges = room < FIGURES_WIDTH && styles.edgeToEdge;
+  const hasTable = players.length > 0;
+  return (
+    <ScrollView
+      tabIndex={0}
+      stickyHeaderIndices={hasTable ? HEAD_INDEX : undefined}
+      style={styles.page}
+      contentContainerStyle={styles.content}
+    >
+      <View style={[styles.above, !hasTable && styles.alone]}>
+        {children}
+        {hasTable && (
+          <Section
+            title={`Ranked by ${MEASURE_WORDS[sortedBy][1]} · tap a column`}
+          />
+        )}
+      </View>
+      {hasTable && (
+        <View style={edges}>
+          <ListCardSlice isFirst isLast={false}>
+            <RankingHead {...layout} onSort={setSortedBy} />
+          </ListCardSlice>
+        </View>
+      )}
+      <View style={edges}>
+        {rankPlayers(players, sortedBy).map((ranked, index) => (
+          <ListCardSlice
+            key={ranked.player.playerId}
+            isFirst={false}
+            isLast={index === players.length - 1}
+          >
+            <RankRow {...ranked} {...layout} />
+          </ListCardSlice>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm },
+  above: { gap: space.lg, paddingBottom: space.sm },
+  alone: { flexGrow: 1 },
+  edgeToEdge: { marginHorizontal: -MARGIN_AND_FRAME },
+});
