@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { Player, TeamRecord } from '../domain/team';
+import { accept, refuse } from '../engine/outcome';
+import type { TeamCommand } from '../engine/teams/editing';
 import { identityOf } from '../engine/teams/identity';
 import { opponentNamed } from '../engine/teams/opponents';
 import { engineContext } from './context';
@@ -46,6 +48,32 @@ export function saveTeam(record: TeamRecord) {
     teams: new Map(teams).set(record.team.id, record),
   }));
   persist(repository().save(`team:${record.team.id}`, record));
+}
+
+export function removeTeam(teamId: string) {
+  useTeams.setState(({ teams }) => ({
+    teams: new Map([...teams].filter(([id]) => id !== teamId)),
+  }));
+  persist(repository().remove(`team:${teamId}`));
+}
+
+/** Carries out a command on a team, stored or new, and saves the result. */
+export function saveChange(record: TeamRecord, command: TeamCommand) {
+  const outcome = command(record);
+  if (!outcome.ok) {
+    return outcome;
+  }
+  const team = { ...outcome.value.team, updatedAt: new Date().toISOString() };
+  const changed = { ...outcome.value, team };
+  saveTeam(changed);
+  return accept(changed);
+}
+
+export function runOnTeam(teamId: string, command: TeamCommand) {
+  const record = useTeams.getState().teams.get(teamId);
+  return record
+    ? saveChange(record, command)
+    : refuse('That team no longer exists.');
 }
 
 /** The id of the opponent that a typed name means. A new name is saved for later matches. */

@@ -1,9 +1,11 @@
+import countBy from 'lodash/countBy';
+import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
 import type { Team, TeamRecord } from '../../domain/team';
 import type { Context } from '../outcome';
 import { foldText } from '../text';
 
-export const TEAM_COLOURS = [
+const TEAM_COLOURS = [
   { name: 'Red', hex: '#C7362B' },
   { name: 'Orange', hex: '#F07F13' },
   { name: 'Yellow', hex: '#FFCF00' },
@@ -53,6 +55,20 @@ export function identityOf(
     initials: letters(2),
     colour: team.colour ?? colourFromName(team.name),
   };
+}
+
+/** The palette, and after it a colour from outside it that came with an imported team. */
+export function colourChoices(current: string) {
+  const hex = current.toUpperCase();
+  return TEAM_COLOURS.some(colour => colour.hex === hex)
+    ? [...TEAM_COLOURS]
+    : [...TEAM_COLOURS, { name: 'Imported', hex }];
+}
+
+/** The colour that a new team starts with, so that crests differ. */
+export function leastUsedColour(teams: TeamRecord[]) {
+  const uses = countBy(teams, ({ team }) => identityOf(team).colour);
+  return minBy(TEAM_COLOURS, ({ hex }) => uses[hex] ?? 0)?.hex;
 }
 
 export function createTeam(

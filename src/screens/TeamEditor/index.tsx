@@ -1,5 +1,115 @@
-import { Header, Screen } from '../../design-system';
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { FormText } from '../../components/forms/FormText';
+import { NotesField } from '../../components/forms/NotesField';
+import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
+import { useTeamNavigation } from '../../components/teams/teamNavigation';
+import { Button, Header, Row, Screen } from '../../design-system';
+import { editTeam, teamFormSchema } from '../../engine/teams/editing';
+import {
+  createTeam,
+  identityOf,
+  leastUsedColour,
+} from '../../engine/teams/identity';
+import type { RootScreenProps } from '../../routes';
+import { engineContext } from '../../store/context';
+import { saveChange, useAllTeams, useTeam } from '../../store/teams';
+import { ArchiveOrDelete } from './ArchiveOrDelete';
+import { ColourField } from './ColourField';
+import { StaffFields } from './StaffFields';
+import { TeamPreview } from './TeamPreview';
 
-export function TeamEditor() {
-  return <Screen header={<Header title="TeamEditor" />}>{null}</Screen>;
+export function TeamEditor({
+  route: { params },
+  navigation,
+}: RootScreenProps<'TeamEditor'>) {
+  const { showList, showTeam } = useTeamNavigation();
+  const teams = useAllTeams();
+  const isNew = 'kind' in params;
+  const stored = useTeam(isNew ? undefined : params.teamId);
+  // A new team has its id from the start, so saving twice cannot make two.
+  const [opened] = useState(
+    () =>
+      stored ??
+      createTeam(
+        {
+          kind: isNew ? params.kind : 'own',
+          name: '',
+          colour: leastUsedColour(teams),
+        },
+        engineContext(),
+      ),
+  );
+  const record = stored ?? opened;
+  const { team } = record;
+  const form = useForm({
+    resolver: valibotResolver(teamFormSchema),
+    defaultValues: {
+      name: team.name,
+      shortName: team.shortName ?? '',
+      colour: identityOf(team).colour,
+      notes: team.notes ?? '',
+      staff: record.staff,
+    },
+  });
+  const release = useLeaveGuard(form.formState.isDirty);
+  const save = form.handleSubmit(details => {
+    saveChange(record, editTeam(details));
+    release();
+    showTeam(team);
+  });
+  const isOwn = team.kind === 'own';
+
+  return (
+    <Screen
+      narrow
+      header={
+        <Header
+          title={`${isNew ? 'New' : 'Edit'} ${isOwn ? 'team' : 'opponent'}`}
+          onBack={() => navigation.goBack()}
+        />
+      }
+      footer={<Button label="Save" tone="primary" onPress={save} />}
+    >
+      <FormProvider {...form}>
+        <TeamPreview untitled={isOwn ? 'Your team' : 'Their team'} />
+        <Row gap="sm" align="top">
+          <FormText
+            control={form.control}
+            name="name"
+            label="Name"
+            autoFocus={isNew}
+            autoCapitalize="words"
+            style={styles.name}
+          />
+          <FormText
+            control={form.control}
+            name="shortName"
+            label="Short name"
+            autoCapitalize="characters"
+            style={styles.shortName}
+          />
+        </Row>
+        <ColourField />
+        <StaffFields />
+        <NotesField />
+      </FormProvider>
+      {!isNew && (
+        <ArchiveOrDelete
+          team={team}
+          onDeleted={() => {
+            release();
+            showList();
+          }}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+  shortName: { width: 112 },
+});

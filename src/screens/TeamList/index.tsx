@@ -1,5 +1,118 @@
-import { Header, Screen } from '../../design-system';
+import { useNavigation } from '@react-navigation/native';
+import sortBy from 'lodash/sortBy';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useTeamChoice } from '../../components/teams/teamNavigation';
+import { EditTeamButton, TeamSheet } from '../../components/teams/TeamSheet';
+import {
+  Header,
+  IconButton,
+  makeStyles,
+  optionsFrom,
+  Row,
+  Screen,
+  Segments,
+  size,
+  space,
+  Stack,
+  Text,
+  useLayout,
+} from '../../design-system';
+import { foldText } from '../../engine/text';
+import { useAllTeams } from '../../store/teams';
+import { NoTeams } from './NoTeams';
+import { TeamRows } from './TeamRows';
+
+const SEGMENTS = optionsFrom({ own: 'Own', opponent: 'Opponents' });
+const THREE_COLUMN_WIDTH = 1100;
+
+function Scroller({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      {children}
+    </ScrollView>
+  );
+}
 
 export function TeamList() {
-  return <Screen header={<Header title="TeamList" />}>{null}</Screen>;
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isWide, width } = useLayout();
+  const { kind, teamId } = useTeamChoice();
+  const teams = sortBy(
+    useAllTeams().filter(({ team }) => team.kind === kind),
+    [({ team }) => team.archived, ({ team }) => foldText(team.name)],
+  );
+  const selected = isWide
+    ? (teams.find(({ team }) => team.id === teamId) ?? teams[0])
+    : undefined;
+  const noun = kind === 'own' ? 'team' : 'opponent';
+  const add = () => navigation.navigate('TeamEditor', { kind });
+  const empty = teams.length === 0 && <NoTeams kind={kind} onAdd={add} />;
+
+  return (
+    <Screen aboveTabs scrolls={false}>
+      <Row fill align="stretch">
+        <Stack fill={!isWide} style={isWide && styles.sidebar}>
+          <Header
+            title="Teams"
+            actions={
+              <IconButton icon="add" label={`Add ${noun}`} onPress={add} />
+            }
+          />
+          <View style={styles.segments}>
+            <Segments
+              label="Kind of team"
+              options={SEGMENTS}
+              value={kind}
+              onChange={next => useTeamChoice.setState({ kind: next })}
+            />
+          </View>
+          <Scroller key={kind}>
+            <TeamRows teams={teams} selected={selected} />
+            {!isWide && empty}
+          </Scroller>
+        </Stack>
+        {isWide && (
+          <Stack fill>
+            {selected && (
+              <Row style={styles.heading}>
+                <Text variant="title">{noun}</Text>
+                <EditTeamButton teamId={selected.team.id} />
+              </Row>
+            )}
+            <Scroller key={selected?.team.id}>
+              {selected && (
+                <TeamSheet
+                  record={selected}
+                  roomy={width >= THREE_COLUMN_WIDTH}
+                />
+              )}
+              {empty}
+            </Scroller>
+          </Stack>
+        )}
+      </Row>
+    </Screen>
+  );
 }
+
+const useStyles = makeStyles(colors => ({
+  sidebar: { width: 330, borderRightWidth: 1, borderColor: colors.hairline },
+  segments: { paddingHorizontal: space.lg, paddingVertical: space.xs },
+  heading: {
+    minHeight: 60,
+    justifyContent: 'space-between',
+    marginHorizontal: space.lg,
+    paddingTop: space.md,
+    borderBottomWidth: size.frame,
+    borderColor: colors.frame,
+  },
+  content: {
+    flexGrow: 1,
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.md,
+  },
+}));

@@ -1,0 +1,68 @@
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import * as v from 'valibot';
+import { optionsFrom, Row, Stack } from '../../design-system';
+import { typedShirtNumber } from '../../domain/fields';
+import { POSITION_LABELS } from '../../domain/labels';
+import type { Refusal } from '../../engine/outcome';
+import type { TypedPlayer } from '../../engine/teams/players';
+import { FormPicker } from './FormPicker';
+import { FormText } from './FormText';
+import { NumberProblem } from './NumberProblem';
+
+type Props = {
+  /** Asked as the number is typed. */
+  clashOf: (number: number | undefined) => Refusal | undefined;
+  autoFocus?: boolean;
+};
+
+/** The name, number and position of the form in the nearest FormProvider. */
+export function ShirtFields({ clashOf, autoFocus }: Props) {
+  const { control, setFocus, setValue } =
+    useFormContext<Pick<TypedPlayer, 'name' | 'number' | 'position'>>();
+  const { errors } = useFormState({ control });
+  const number = v.safeParse(
+    typedShirtNumber,
+    useWatch({ control, name: 'number' }),
+  );
+  const clash = number.success ? clashOf(number.output) : undefined;
+  return (
+    <>
+      <Row gap="sm" align="top">
+        <Stack fill>
+          <FormText
+            control={control}
+            name="name"
+            label="Name"
+            autoFocus={autoFocus}
+            autoCapitalize="words"
+            enterKeyHint="next"
+            onSubmitEditing={() => setFocus('number')}
+          />
+        </Stack>
+        <FormText
+          control={control}
+          name="number"
+          label="Number"
+          inputMode="numeric"
+          error={Boolean(errors.number ?? clash)}
+          style={styles.number}
+        />
+      </Row>
+      <NumberProblem
+        error={errors.number?.message}
+        clash={clash}
+        onUse={free => setValue('number', free, { shouldDirty: true })}
+      />
+      <FormPicker
+        control={control}
+        name="position"
+        label="Position"
+        blank="Not set"
+        options={optionsFrom(POSITION_LABELS)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ number: { width: 96 } });

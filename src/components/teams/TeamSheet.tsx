@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  Button,
+  Card,
+  Crest,
+  IconButton,
+  LinkButton,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Text,
+} from '../../design-system';
+import type { TeamRecord } from '../../domain/team';
+import { identityOf } from '../../engine/teams/identity';
+import { Banner } from '../Banner';
+import { Columns } from '../Columns';
+import { exportTeam } from '../transfer';
+import { restoreTeam } from './archiveTeam';
+import { Squad } from './Squad';
+import { squadLine } from './teamWords';
+
+function useOpenEditor(teamId: string) {
+  const navigation = useNavigation();
+  return () => navigation.navigate('TeamEditor', { teamId });
+}
+
+export function EditTeamButton({ teamId }: { teamId: string }) {
+  const edit = useOpenEditor(teamId);
+  return <IconButton icon="edit" label="Edit team" onPress={edit} />;
+}
+
+function Actions({ team }: Pick<TeamRecord, 'team'>) {
+  const navigation = useNavigation();
+  const setUp = () => navigation.navigate('MatchSetup', { teamId: team.id });
+  const main = { tone: 'primary', flex: 1 } as const;
+  return (
+    <Row gap="md">
+      {team.archived && (
+        <Button
+          {...main}
+          label="Restore"
+          icon="restore"
+          onPress={() => restoreTeam(team)}
+        />
+      )}
+      {!team.archived && team.kind === 'own' && (
+        <Button {...main} label="New match" icon="play" onPress={setUp} />
+      )}
+      <Button
+        label="Export team"
+        icon="share"
+        flex={1}
+        onPress={() => exportTeam(team.id)}
+      />
+    </Row>
+  );
+}
+
+function StaffAndNotes({ record: { team, staff } }: { record: TeamRecord }) {
+  const edit = useOpenEditor(team.id);
+  return (
+    <>
+      <Section
+        title="Staff"
+        action={<LinkButton label="Edit staff" onPress={edit} />}
+      >
+        <ListCard>
+          {staff.length === 0 && (
+            <ListRow title="No staff yet" titleColor="textSecond" />
+          )}
+          {staff.map(({ id, name, role }) => (
+            <ListRow key={id} title={name} detail={role} testID="staff-row" />
+          ))}
+        </ListCard>
+      </Section>
+      {team.notes ? (
+        <Section title="Notes">
+          <Card>
+            <Text selectable>{team.notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+    </>
+  );
+}
+
+type Props = {
+  record: TeamRecord;
+  /** There is room for the staff beside the squad. */
+  roomy?: boolean;
+};
+
+/** All about one team: a screen of its own on a phone, and beside the list on a tablet. */
+export function TeamSheet({ record, roomy = false }: Props) {
+  const { team } = record;
+  return (
+    <>
+      <Banner
+        mark={<Crest team={identityOf(team)} size={64} onSlab />}
+        title={team.name}
+        detail={`${team.archived ? 'Archived · ' : ''}${squadLine(record)}`}
+      />
+      <Actions team={team} />
+      <Columns
+        beside={roomy}
+        first={<Squad record={record} />}
+        second={<StaffAndNotes record={record} />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { useRef, type ComponentRef, type RefObject } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, type TextInput } from 'react-native';
+import * as v from 'valibot';
+import {
+  FieldError,
+  LinkButton,
+  Row,
+  Section,
+  Stack,
+  TextField,
+} from '../../design-system';
+import {
+  ageOn,
+  birthDateAsTyped,
+  typedBirthDate,
+} from '../../engine/teams/birthDate';
+import type { TypedPlayer } from '../../engine/teams/players';
+import { plural } from '../../engine/text';
+
+type Input = ComponentRef<typeof TextInput>;
+
+/** Eight digits on the number pad: a calendar would be three hundred months away. */
+export function BirthDateField() {
+  const { field, fieldState } = useController<TypedPlayer, 'birthDate'>({
+    name: 'birthDate',
+  });
+  const month = useRef<Input>(null);
+  const year = useRef<Input>(null);
+  const now = Date.now();
+  const date = v.safeParse(typedBirthDate(now), field.value);
+  const age =
+    date.success && date.output && plural(ageOn(now, date.output), 'year');
+
+  const part = (
+    key: keyof typeof field.value,
+    next?: RefObject<Input | null>,
+  ) => ({
+    value: field.value[key],
+    error: fieldState.invalid,
+    inputMode: 'numeric' as const,
+    selectTextOnFocus: true,
+    style: styles.part,
+    onChangeText(text: string) {
+      field.onChange({ ...field.value, [key]: text });
+      if (text.length === 2) {
+        next?.current?.focus();
+      }
+    },
+  });
+
+  return (
+    <Section
+      title={age ? `Birth date · ${age}` : 'Birth date'}
+      action={
+        <LinkButton
+          label="Clear date"
+          disabled={!Object.values(field.value).some(Boolean)}
+          onPress={() => field.onChange(birthDateAsTyped())}
+        />
+      }
+    >
+      <Stack gap="xs">
+        <Row gap="sm" align="top">
+          <TextField
+            {...part('day', month)}
+            ref={field.ref}
+            label="Day"
+            placeholder="DD"
+          />
+          <TextField
+            {...part('month', year)}
+            ref={month}
+            label="Month"
+            placeholder="MM"
+          />
+          <TextField
+            {...part('year')}
+            ref={year}
+            label="Year"
+            placeholder="YYYY"
+          />
+        </Row>
+        <FieldError message={fieldState.error?.message} />
+      </Stack>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ part: { flex: 1 } });

@@ -1,0 +1,26 @@
+import { useWatch } from 'react-hook-form';
+import { Banner } from '../../components/Banner';
+import { Crest } from '../../design-system';
+import type { TypedTeam } from '../../engine/teams/editing';
+import { identityOf } from '../../engine/teams/identity';
+
+/** The crest and scoreboard name that the form's entries make. */
+export function TeamPreview({ untitled }: { untitled: string }) {
+  const [name, shortName, colour] = useWatch<
+    TypedTeam,
+    ['name', 'shortName', 'colour']
+  >({ name: ['name', 'shortName', 'colour'] });
+  const identity = identityOf({
+    name: name.trim() || untitled,
+    shortName: shortName?.trim() || undefined,
+    colour: colour ?? undefined,
+  });
+  return (
+    <Banner
+      oneLine
+      mark={<Crest team={identity} size={64} onSlab />}
+      title={identity.name}
+      detail={`On the scoreboard: ${identity.code.toUpperCase()}`}
+    />
+  );
+}
