@@ -16,7 +16,9 @@ jest.mock(
   '@react-native-documents/picker',
   () => require('./phone').documentPicker,
 );
+jest.mock('react-native-html-to-pdf', () => require('./htmlToPdf'));
 beforeEach(require('./phone').resetPhone);
+beforeEach(require('./htmlToPdf').resetPrinter);
 
 // The bottom sheet passes Reanimated web-only arguments, and finds no native scroll view here.
 const SHEET_WARNINGS =

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Section, space, Text } from '../../design-system';
-import type { Drawing } from '../../engine/charts/drawing';
+import type { Legend } from '../../engine/charts/drawing';
 import { ChartDrawing } from './ChartDrawing';
 
 type Props = {
   title: string;
   /** What a screen reader says in place of the chart. */
   summary: string;
-  legend: { label: string; sample: Drawing }[];
+  legend: Legend;
   children: ReactNode;
 };
 

@@ -4,7 +4,7 @@ import type { MatchRecord } from '../../domain/match';
 import {
   goalsCaveat,
   goalsChart,
-  goalsKey,
+  goalsLegend,
   goalsSummary,
 } from '../../engine/charts/goalsChart';
 import type { Cast } from '../../engine/match/timeline';
@@ -21,10 +21,7 @@ export function GoalsChart({ record, cast }: Props) {
     <ChartCard
       title="Goals over time"
       summary={goalsSummary(record, cast)}
-      legend={[
-        { label: cast.teamName, sample: goalsKey('for') },
-        { label: cast.opponentName, sample: goalsKey('against') },
-      ]}
+      legend={goalsLegend(cast)}
     >
       <View {...measured} style={{ height }}>
         {size.width > 0 && (

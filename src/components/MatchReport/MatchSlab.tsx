@@ -1,5 +1,4 @@
-import capitalize from 'lodash/capitalize';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Crest, Row, ScoreSlab, Slab, space, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { replay } from '../../engine/match/replay';
@@ -9,6 +8,7 @@ import {
   fixtureLine,
   periodScores,
 } from '../../engine/report/headline';
+import { RESULT_LABELS } from '../../engine/stats/totals';
 import { useTeamIdentity } from '../../store/teams';
 
 const RESULT_INKS = {
@@ -17,6 +17,9 @@ const RESULT_INKS = {
   loss: 'alarm',
 } as const;
 
+/** More periods than this have their names above their scores. */
+const MOST_IN_LINE = 3;
+
 type Props = { record: MatchRecord };
 
 function PeriodScores({ record }: Props) {
@@ -24,17 +27,17 @@ function PeriodScores({ record }: Props) {
   return periods.length > 0 ? (
     <Row wrap testID="period-scores" style={styles.periods}>
       {periods.map(({ name, score }) => (
-        <Text
+        <View
           key={name}
-          variant="tag"
-          color="onSlabSecond"
-          style={styles.period}
+          style={periods.length > MOST_IN_LINE ? styles.stacked : styles.inLine}
         >
-          {name}{' '}
+          <Text variant="tag" color="onSlabSecond">
+            {name}
+          </Text>
           <Text variant="figureSmall" color="onSlab">
             {score}
           </Text>
-        </Text>
+        </View>
       ))}
     </Row>
   ) : null;
@@ -51,7 +54,7 @@ export function MatchSlab({ record }: Props) {
           <>
             Full time ·{' '}
             <Text variant="eyebrow" color={RESULT_INKS[result]}>
-              {capitalize(result)}
+              {RESULT_LABELS[result]}
             </Text>
           </>
         ) : (
@@ -109,7 +112,8 @@ export function LowMatchSlab({ record }: Props) {
 
 const styles = StyleSheet.create({
   periods: { justifyContent: 'center', columnGap: space.lg },
-  period: { lineHeight: 22 },
+  inLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  stacked: { alignItems: 'center' },
   low: { padding: space.sm },
   name: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListCard, Stack, Text, useSize } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { rotationChart } from '../../engine/charts/rotationChart';
-import { PLUS_MINUS_MEANING } from '../../engine/report/columns';
+import { COLUMNS_KEY } from '../../engine/report/columns';
 import { playerLines, teamLine } from '../../engine/report/playerLines';
 import { usePeople } from '../../store/matchHooks';
 import { ChartDrawing } from './ChartDrawing';
@@ -42,7 +42,7 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
       </ListCard>
       {team.note ? <Text variant="caption">{team.note}</Text> : null}
       <Text variant="caption" color="textSecond">
-        G goals · A assists · SV saves · F fouls · +/- {PLUS_MINUS_MEANING}
+        {COLUMNS_KEY}
       </Text>
     </Stack>
   );

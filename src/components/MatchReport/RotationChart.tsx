@@ -4,6 +4,7 @@ import {
   GuestTag,
   Row,
   Section,
+  space,
   Text,
   useSize,
 } from '../../design-system';
@@ -11,7 +12,7 @@ import type { MatchRecord } from '../../domain/match';
 import {
   inOrderOfPlay,
   NO_MINUTES,
-  ROTATION_KEYS,
+  ROTATION_LEGEND,
   rotationChart,
   rotationSummary,
 } from '../../engine/charts/rotationChart';
@@ -65,9 +66,9 @@ export function RotationChart({ record, people }: Props) {
     <ChartCard
       title={TITLE}
       summary={rotationSummary(lines)}
-      legend={ROTATION_KEYS}
+      legend={ROTATION_LEGEND}
     >
-      <Row align="stretch">
+      <Row align="stretch" style={styles.chart}>
         <View style={[styles.underScale, styles.names]}>
           {lines.map(line => (
             <Row key={line.person.id} gap="xs" style={styles.row}>
@@ -102,6 +103,7 @@ export function RotationChart({ record, people }: Props) {
 }
 
 const styles = StyleSheet.create({
+  chart: { marginTop: -space.sm },
   row: { height: ROW_HEIGHT },
   underScale: { paddingTop: ROW_HEIGHT },
   names: { maxWidth: '40%' },

@@ -38,6 +38,8 @@ export type Drawing = {
   labels: Label[];
 };
 
+export type Legend = { label: string; sample: Drawing }[];
+
 export const LABEL_SIZE = 13;
 
 export const drawing = (

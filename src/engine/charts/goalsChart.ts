@@ -13,6 +13,7 @@ import {
   path,
   type Drawing,
   type Label,
+  type Legend,
   type Point,
   type Shape,
 } from './drawing';
@@ -90,9 +91,13 @@ const series = (side: Side, line: string, marks: Point[], radius = 4) => [
   { ...PENS[side].mark, d: marks.map(at => diamond(at, radius)).join('') },
 ];
 
-/** A sample of one side's line, for the legend. */
-export const goalsKey = (side: Side) =>
+const sample = (side: Side) =>
   drawing(28, 12, series(side, 'M0 6H28', [{ x: 14, y: 6 }]));
+
+export const goalsLegend = ({ teamName, opponentName }: Cast): Legend => [
+  { label: teamName, sample: sample('for') },
+  { label: opponentName, sample: sample('against') },
+];
 
 /** Each side's score as a stepped line, with the lead shaded between them. */
 export function goalsChart(

@@ -6,7 +6,14 @@ import { replay } from '../match/replay';
 import { formatDuration } from '../match/time';
 import type { PlayerLine } from '../report/playerLines';
 import { plural } from '../text';
-import { box, diamond, drawing, path, type Shape } from './drawing';
+import {
+  box,
+  diamond,
+  drawing,
+  path,
+  type Legend,
+  type Shape,
+} from './drawing';
 import { timeAxis } from './timeAxis';
 
 const HEIGHT = 16;
@@ -26,7 +33,7 @@ const goalMarks = (xs: number[]): Shape => ({
   strokeWidth: 1.25,
 });
 
-export const ROTATION_KEYS = [
+export const ROTATION_LEGEND: Legend = [
   {
     label: 'On court',
     sample: drawing(18, 10, [{ d: box(0, 0, 18, 10), fill: 'blue' }]),

@@ -8,10 +8,11 @@ import { formatElapsed, MINUTE, periodLengthMs } from '../match/time';
 import type { Label } from './drawing';
 
 const STEPS_MS = [1, 2, 5, 10, 20, 30, 60].map(minutes => minutes * MINUTE);
+const MOST_STEPS = 9;
 /** The least distance between two labels. */
 const LABEL_PITCH = 30;
 /** The last label stands to the left of its tick, by about this much for each character. */
-const CHARACTER_WIDTH = 3;
+const CHARACTER_WIDTH = 6;
 
 /**
  * Time played, laid out from `left` to `right`. Time that was not played takes
@@ -32,9 +33,9 @@ export function timeAxis(record: MatchRecord, left: number, right: number) {
   function labels(y: number): Label[] {
     const last = latestPeriod(played);
     const end = tick(last, spanMs(last, totalMs));
-    const endOverhang = Math.max(end.text.length - 3, 0) * CHARACTER_WIDTH * 2;
-    const stepMs =
-      STEPS_MS.find(step => xOf(step) - left >= LABEL_PITCH) ?? fullMs;
+    const endOverhang = Math.max(end.text.length - 3, 0) * CHARACTER_WIDTH;
+    const pitch = Math.max(LABEL_PITCH, (right - left) / MOST_STEPS);
+    const stepMs = STEPS_MS.find(step => xOf(step) - left >= pitch) ?? fullMs;
     // The starts of periods come first, so that they are the ones kept in a crowd.
     const candidates = [
       ...played.periods.map(period => tick(period, 0)),

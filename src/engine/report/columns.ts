@@ -21,7 +21,8 @@ export const COLUMNS: Column[] = [
   { key: 'plusMinus', name: 'Plus-minus', letters: '+/-' },
 ];
 
-export const PLUS_MINUS_MEANING = 'goals for less goals against while on court';
+export const COLUMNS_KEY =
+  'G goals · A assists · SV saves · F fouls · +/- goals for less goals against while on court';
 
 export function cellText(counts: Counts, { key }: Column) {
   const value = counts[key];

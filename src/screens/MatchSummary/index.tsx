@@ -8,6 +8,7 @@ import {
 } from '../../components/MatchReport/ReportPane';
 import { Segments } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { ExportPdfButton } from './ExportPdfButton';
 import { SummaryPanels, type SummaryPanel } from './SummaryPanels';
 
 export function MatchSummary({ record }: { record: MatchRecord }) {
@@ -27,7 +28,7 @@ export function MatchSummary({ record }: { record: MatchRecord }) {
             onChange={setPane}
           />
         }
-        mainButton={null}
+        mainButton={<ExportPdfButton record={record} />}
       >
         <ReportPane record={record} pane={pane} />
       </ReportPage>

@@ -1,0 +1,106 @@
+import { lightColors as colors } from '../design-system/tokens/colors';
+import type { Paper } from '../platform/pdf';
+import type { Html } from './html';
+
+const FACES = {
+  reading: 'Barlow-Medium',
+  bold: 'Barlow-Bold',
+  condensed: 'BarlowCondensed-SemiBold',
+  heavy: 'BarlowCondensed-Bold',
+};
+
+const font = (face: keyof typeof FACES) =>
+  `font-family: '${FACES[face]}', system-ui, sans-serif;`;
+
+// With `swap`, a page that is printed before a font has loaded still has its text.
+const fontFaces = ({ fontUrl }: Paper) =>
+  Object.values(FACES)
+    .map(
+      file =>
+        `@font-face { font-family: '${file}'; src: url("${fontUrl(file)}"); font-display: swap; }`,
+    )
+    .join('\n');
+
+const BASE = `
+* { margin: 0; padding: 0; box-sizing: border-box; font-weight: normal; }
+html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
+body { ${font('reading')} font-size: 12px; line-height: 16px; color: ${colors.text}; font-variant-numeric: tabular-nums; }
+b, th, .note { word-break: break-word; }
+b, th { ${font('bold')} text-align: left; }
+h1, h2, .score, .figure, .tag, .card, .crest { ${font('heavy')} }
+h1, h2, .tag, .eyebrow { text-transform: uppercase; letter-spacing: 0.03em; }
+.eyebrow, .number, .stints, .chart { ${font('condensed')} }
+.eyebrow, .number, .stints, .second, .note, .key { color: ${colors.textSecond}; }
+.figure { font-size: 15px; white-space: nowrap; }
+.right { text-align: right; }
+.note { margin-top: 5px; font-size: 11px; line-height: 14px; }
+.tag { padding: 0 4px; border-radius: 3px; font-size: 11px; white-space: nowrap; color: ${colors.white}; background: ${colors.ink}; }
+.guest { background: ${colors.guest}; }
+.card { display: inline-block; width: 11px; border: 1px solid; border-radius: 2px; font-size: 10px; line-height: 13px; text-align: center; color: ${colors.ink}; }
+.yellow { background: ${colors.signal}; }
+.red { background: ${colors.alarm}; }`;
+
+const HEAD = `
+header { display: flex; align-items: center; margin-bottom: 10px; }
+h1 { flex: 1; margin-left: 8px; font-size: 26px; line-height: 30px; }
+header .eyebrow { font-size: 15px; }
+.rombo { width: 30px; height: 30px; }
+.slab { display: flex; align-items: center; padding: 12px 16px; border-radius: 8px; text-align: center; color: ${colors.onSlab}; background: ${colors.slab}; }
+.slab .eyebrow { font-size: 13px; color: ${colors.onSlabSecond}; }
+.slab .figure, .draw { color: ${colors.onSlab}; }
+.win { color: ${colors.actionOnSlab}; }
+.loss { color: ${colors.alarm}; }
+.side { flex: 1; font-size: 17px; line-height: 20px; }
+.crest { display: block; width: 60px; height: 60px; margin: 0 auto 4px; font-size: 20px; }
+.result { width: 240px; }
+.score { font-size: 64px; line-height: 66px; white-space: nowrap; }
+.periods > span { margin: 0 6px; white-space: nowrap; }
+dl { display: flex; justify-content: space-between; margin-top: 10px; }
+dl div { min-width: 72px; padding: 0 8px; border-left: 2px solid ${colors.ink}; }
+dd { font-size: 13px; }`;
+
+const SECTIONS = `
+section { padding-top: 16px; }
+.whole, tr, li { page-break-inside: avoid; }
+h2 { padding-bottom: 5px; font-size: 17px; line-height: 20px; white-space: nowrap; page-break-after: avoid; }
+.ruled { border-bottom: 2px solid ${colors.frame}; }
+.heading { display: flex; align-items: baseline; }
+.heading h2 { flex: 1; }
+.key { margin-left: 14px; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+.key .chart { margin-right: 3px; }
+.frame { border: 2px solid ${colors.frame}; border-radius: 8px; background: ${colors.card}; }
+.padded { padding: 8px 12px; }
+.chart { vertical-align: middle; fill: ${colors.textSecond}; }
+.frame .chart { display: block; width: 100%; height: auto; }
+table { width: 100%; border-collapse: collapse; }
+.number { width: 20px; font-size: 14px; }
+.rotation td { padding: 2px 0; }
+.track { width: 65%; }
+.rotation .right { width: 42px; white-space: nowrap; }
+.players td { padding: 4px 0; text-align: center; }
+.players tbody tr { border-top: 1px solid ${colors.hairline}; }
+.players .number { width: 34px; }
+.players .part { width: 60px; text-align: left; }
+.players thead .part { width: auto; }
+.count { width: 44px; }
+.players tr.total { border-top: 2px solid ${colors.frame}; }`;
+
+const EVENTS = `
+ol { columns: 2; column-gap: 24px; }
+li { display: flex; align-items: center; padding: 4px 0; border-bottom: 1px solid ${colors.hairline}; }
+.period { justify-content: center; background: ${colors.inset}; }
+.minute { width: 26px; }
+.mark { display: flex; justify-content: center; width: 22px; }
+.words { flex: 1; padding: 0 6px; }
+.words .second::before { content: '· '; }
+[data-kind='sub'] .second { display: block; }
+[data-kind='sub'] .second::before { content: none; }
+.goal { width: 9px; height: 9px; border: 2px solid ${colors.textSecond}; transform: rotate(45deg); }
+.ours { border-color: ${colors.action}; background: ${colors.action}; }`;
+
+export const styleSheet = (paper: Paper): Html => ({
+  markup: `<style>
+@page { size: A4; margin: ${paper.marginPt}pt; }
+${fontFaces(paper)}${BASE}${HEAD}${SECTIONS}${EVENTS}
+</style>`,
+});
