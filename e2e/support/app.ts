@@ -145,12 +145,13 @@ export class App {
     });
   }
 
-  /** Two taps on one spot, stamped 120 ms apart however busy the machine is. */
-  async doubleTap(locator) {
-    const point = await centreOf(locator);
+  /** Two taps stamped 120 ms apart, however busy the machine is. */
+  async doubleTap(first, second = first) {
+    const points = [await centreOf(first), await centreOf(second)];
     await sleep(DOUBLE_TAP_MS);
     const start = Date.now() / 1000;
-    for (const timestamp of [start, start + 0.12]) {
+    for (const [index, point] of points.entries()) {
+      const timestamp = start + index * 0.12;
       await this.touch('touchStart', point, { timestamp });
       await this.touch('touchEnd', undefined, { timestamp: timestamp + 0.03 });
       await sleep(120);
