@@ -10,7 +10,12 @@ export { IconButton } from './components/IconButton';
 export { Key } from './components/Key';
 export { LinkButton } from './components/LinkButton';
 export { ListRow } from './components/ListRow';
-export { optionsFrom, PickerChip, PickerField } from './components/Picker';
+export {
+  optionsFrom,
+  Picker,
+  PickerChip,
+  PickerField,
+} from './components/Picker';
 export type { Option } from './components/Picker';
 export { Screen } from './components/Screen';
 export { Section } from './components/Section';

@@ -21,14 +21,14 @@ import {
   refusalIfUnplayed,
 } from '../../engine/match/corrections';
 import { isPeriodMarker } from '../../engine/match/events';
-import { momentAt, phaseOf } from '../../engine/match/reading';
+import { momentAt } from '../../engine/match/reading';
 import { periodName } from '../../engine/match/time';
 import { useRun } from '../../store/matchHooks';
 import { useSettings } from '../../store/settings';
 import { FormPicker } from '../forms/FormPicker';
 import { FormText } from '../forms/FormText';
 import { GuestModal } from '../guests';
-import { ClockToggle } from '../prompts/ClockToggle';
+import { PromptClock } from '../prompts/ClockToggle';
 import {
   commandFor,
   eventAsTyped,
@@ -102,9 +102,7 @@ export function EventEditor({ record, events, onClose }: Props) {
       title={lead ? `Edit ${EVENT_LABELS[type]}` : 'Add event'}
       isDirty={isDirty}
       onClose={onClose}
-      action={
-        phaseOf(record) === 'playing' && <ClockToggle matchId={matchId} />
-      }
+      action={<PromptClock record={record} />}
       footer={
         <>
           <FieldError message={errors.root?.replay?.message} />

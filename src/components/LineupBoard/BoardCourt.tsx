@@ -33,24 +33,31 @@ type SlotProps = {
   card?: CardColour;
 };
 
-function Vacancy({ matchId, slot }: Pick<SlotProps, 'matchId' | 'slot'>) {
-  const countdown = useTicking(matchId, (record, now) => {
+const MAY_COME_ON = 'A player may come on';
+
+/** What a sent-off player's slot says; undefined for any other slot. */
+const useShortHanded = (matchId: string, slot: Slot) =>
+  useTicking(matchId, (record, now) => {
     const leftMs = shortHandedLeftMs(record, slot, now);
-    return leftMs ? `${formatRemaining(leftMs)} short` : leftMs;
+    if (leftMs === undefined) {
+      return undefined;
+    }
+    return leftMs > 0 ? `${formatRemaining(leftMs)} short` : MAY_COME_ON;
   });
+
+function Vacancy({ slotName, advice }: { slotName: string; advice?: string }) {
+  const isOver = advice === MAY_COME_ON;
   return (
     <EmptyToken>
-      {countdown ? <CardMark card="red" /> : null}
+      {advice && !isOver ? <CardMark card="red" /> : null}
       <Text
         variant="eyebrow"
-        color={countdown === 0 ? 'signal' : 'white'}
+        color={isOver ? 'signal' : 'white'}
         align="center"
         allowFontScaling={false}
         numberOfLines={2}
       >
-        {countdown === 0
-          ? 'A player may come on'
-          : (countdown ?? SLOT_LABELS[slot])}
+        {advice ?? slotName}
       </Text>
     </EmptyToken>
   );
@@ -67,6 +74,7 @@ const CourtSlot = memo(
       caption: person ? `for ${person.shortName}` : slotName,
     });
     const minutes = useMinutesPlayed({ matchId, personId: person?.id });
+    const advice = useShortHanded(matchId, slot);
     const played = phase !== 'setup' && `${minutes} min`;
     const state = isSelected && 'selected';
     return (
@@ -76,7 +84,7 @@ const CourtSlot = memo(
           label={
             person
               ? spokenPerson(person, card, slotName, played, state)
-              : [slotName, 'empty', state].filter(Boolean).join(', ')
+              : [slotName, 'empty', advice, state].filter(Boolean).join(', ')
           }
           testID={person && `player-${person.number ?? person.id}`}
           style={[styles.slot, isDragged && styles.faded]}
@@ -96,7 +104,7 @@ const CourtSlot = memo(
               )}
             </PlayerToken>
           ) : (
-            <Vacancy matchId={matchId} slot={slot} />
+            <Vacancy slotName={slotName} advice={advice} />
           )}
         </Touchable>
       </GestureDetector>

@@ -7,7 +7,7 @@ import type { Board, BoardState, Spot } from './boardContext';
 import { visiblePart, zoneAt, type Zone } from './dropZones';
 
 /** The dragged token rides this far above the finger. */
-export const LIFT = 44;
+export const LIFT = 56;
 
 // Slots have open floor around them. A near miss must not reach a button and record an event.
 const SLOT_REACH = 28;

@@ -26,13 +26,15 @@ type Props = {
   as: 'log' | 'story';
   /** A control beside "Add event". */
   action?: ReactNode;
+  /** Fills its space, and scrolls by itself. */
+  scrolls?: boolean;
 };
 
 const isChangeRow = ({ kind }: TimelineRow) =>
   kind === 'sub' || kind === 'swap';
 
 /** A match's events. Any of them can be edited or deleted here, and a missed one added. */
-export function Timeline({ record, as, action }: Props) {
+export function Timeline({ record, as, action, scrolls }: Props) {
   const cast = useCast(record);
   const [showsChanges, setShowsChanges] = useState(as === 'log');
   const [limit, setLimit] = useState(FIRST_ROWS[as]);
@@ -44,7 +46,7 @@ export function Timeline({ record, as, action }: Props) {
   }
 
   return (
-    <Stack gap="sm">
+    <Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
       <Row gap="sm">
         <Row fill>
           {as === 'story' && all.some(isChangeRow) ? (
@@ -67,7 +69,7 @@ export function Timeline({ record, as, action }: Props) {
         />
         {action}
       </Row>
-      <ListCard>
+      <ListCard scrolls={scrolls}>
         {rows.length === 0 && (
           <ListRow
             title="No events yet"

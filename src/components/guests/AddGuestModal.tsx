@@ -15,8 +15,8 @@ import { foldText } from '../../engine/text';
 import { useHistory } from '../../store/history';
 import { usePeople } from '../../store/matchHooks';
 import { useSquad } from '../../store/teams';
+import { PromptClock } from '../prompts/ClockToggle';
 import { Absentees } from './Absentees';
-import { GuestFields } from './GuestFields';
 import { guestAsTyped, useGuestForm } from './useGuestForm';
 
 /** Typing a name finds the others. */
@@ -33,7 +33,7 @@ type Props = {
 };
 
 export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
-  const { form, clash } = useGuestForm(record);
+  const { form, fields } = useGuestForm(record);
   const typed = foldText(useWatch({ control: form.control, name: 'name' }));
   const earlier = earlierGuests(
     useHistory() ?? [],
@@ -61,6 +61,7 @@ export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
     <FormModal
       title="Add guest"
       note="Plays this match only"
+      action={<PromptClock record={record} />}
       isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={<Button label="Add to bench" tone="primary" onPress={submit} />}
@@ -79,7 +80,7 @@ export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
           </Row>
         </Section>
       )}
-      <GuestFields form={form} clash={clash} onSubmit={submit} />
+      {fields}
       <Text variant="caption" color="textSecond">
         Guests count in the score and the match summary, never in squad
         rankings.

@@ -9,7 +9,7 @@ import {
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/command';
 import type { Person } from '../../engine/match/people';
-import { GuestFields } from './GuestFields';
+import { PromptClock } from '../prompts/ClockToggle';
 import { useGuestForm } from './useGuestForm';
 
 type Props = {
@@ -21,7 +21,7 @@ type Props = {
 
 export function EditGuestModal({ record, guest, run, onClose }: Props) {
   const navigation = useNavigation();
-  const { form, clash } = useGuestForm(record, guest);
+  const { form, fields } = useGuestForm(record, guest);
   const { isDirty } = form.formState;
   const [refusal, setRefusal] = useState<string>();
 
@@ -45,11 +45,12 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
   return (
     <FormModal
       title="Edit guest"
+      action={<PromptClock record={record} />}
       isDirty={isDirty}
       onClose={onClose}
       footer={<Button label="Save guest" tone="primary" onPress={saveAnd()} />}
     >
-      <GuestFields form={form} clash={clash} onSubmit={saveAnd()} />
+      {fields}
       <Row gap="md">
         <Button
           label="Add to squad"

@@ -12,11 +12,10 @@ import {
   useLayout,
 } from '../../design-system';
 import type { MatchRecord, Slot } from '../../domain/match';
-import { phaseOf } from '../../engine/match/reading';
 import { replay } from '../../engine/match/replay';
 import { usePeople } from '../../store/matchHooks';
 import { cardOf, spokenPerson } from '../personMarks';
-import { ClockToggle } from './ClockToggle';
+import { PromptClock } from './ClockToggle';
 import { TileGrid } from './TileGrid';
 
 const OUTFIELD: Slot[] = ['PIV', 'LW', 'RW', 'DEF'];
@@ -65,14 +64,7 @@ export function PlayerPrompt({
   const bench = choices(played.bench);
 
   return (
-    <Sheet
-      {...sheet}
-      action={
-        phaseOf(record) === 'playing' && (
-          <ClockToggle matchId={record.match.id} />
-        )
-      }
-    >
+    <Sheet {...sheet} action={<PromptClock record={record} />}>
       <TileGrid columns={isWide ? 5 : 3}>
         {choices(slots.map(slot => played.lineup[slot])).map(
           ({ shirt, card, ...touch }, position) => (

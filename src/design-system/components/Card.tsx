@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { radius, space } from '../tokens/measures';
 
@@ -9,17 +9,23 @@ export function Card({ style, ...props }: ViewProps) {
   return <View {...props} style={[styles.card, styles.padded, style]} />;
 }
 
+type ListProps = ViewProps & {
+  /** Fills its space, and scrolls inside its frame. */
+  scrolls?: boolean;
+};
+
 /** One framed card with a hairline between its rows. */
-export function ListCard({ style, children, ...props }: ViewProps) {
+export function ListCard({ style, scrolls, children, ...props }: ListProps) {
   const styles = useStyles();
+  const rows = Children.toArray(children).map((row, index) => (
+    <Fragment key={isValidElement(row) ? row.key : index}>
+      {index > 0 && <View style={styles.hairline} />}
+      {row}
+    </Fragment>
+  ));
   return (
-    <View {...props} style={[styles.card, style]}>
-      {Children.toArray(children).map((row, index) => (
-        <Fragment key={isValidElement(row) ? row.key : index}>
-          {index > 0 && <View style={styles.hairline} />}
-          {row}
-        </Fragment>
-      ))}
+    <View {...props} style={[styles.card, scrolls && styles.fill, style]}>
+      {scrolls ? <ScrollView tabIndex={0}>{rows}</ScrollView> : rows}
     </View>
   );
 }
@@ -50,6 +56,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  fill: { flex: 1 },
   padded: { padding: space.md },
   hairline: { height: 1, backgroundColor: colors.hairline },
   openTop: {

@@ -56,6 +56,7 @@ export function ListRow(props: Props) {
   return onPress ? (
     <Touchable
       label={props.label}
+      aria-expanded={selected}
       onPress={onPress}
       style={style}
       testID={testID}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { useTheme } from '../themes/theme';
 import { ChipFace } from './Chip';
@@ -54,10 +54,14 @@ export function Picker<Value extends string>({
               onChange(next === NO_CHOICE ? undefined : next);
             }
           }}
-          pickerProps={{ accessibilityLabel: label, prompt: label }}
+          pickerProps={{
+            accessibilityLabel: Platform.OS === 'android' ? spoken : label,
+            prompt: label,
+          }}
           touchableWrapperProps={{
             accessibilityLabel: spoken,
             accessibilityRole: 'button',
+            importantForAccessibility: 'no',
             style: styles.viewContainer,
           }}
           style={styles}
@@ -118,5 +122,10 @@ export const optionsFrom = <Value extends string>(
 const styles = StyleSheet.create({
   viewContainer: { flex: 1 },
   headlessAndroidContainer: { height: '100%' },
+  // TalkBack skips a view that is wholly transparent.
+  headlessAndroidPicker: { opacity: 0.02 },
+  chevronContainer: { display: 'none' },
+  modalViewMiddle: { justifyContent: 'flex-end' },
+  modalViewMiddleDark: { justifyContent: 'flex-end' },
   inputWeb: { flex: 1, opacity: 0 },
 });

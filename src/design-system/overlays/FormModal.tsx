@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { askToDiscard } from './confirmation';
 import { Panel, panelStyles, type PanelProps } from './Panel';
@@ -22,7 +22,7 @@ export function FormModal({ isDirty, onClose, children, ...panel }: Props) {
       <KeyboardAvoidingView
         behavior="padding"
         aria-hidden={isCovered}
-        style={StyleSheet.absoluteFill}
+        style={panelStyles.scrim}
       >
         <Panel {...panel} onClose={close}>
           <ScrollView

@@ -6,6 +6,7 @@ import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { inkFrame, makeStyles } from '../themes/theme';
+import { lightColors } from '../tokens/colors';
 import { radius, size, space } from '../tokens/measures';
 
 export type PanelProps = {
@@ -20,7 +21,7 @@ export type PanelProps = {
   children: ReactNode;
 };
 
-/** The scrim and the framed panel that sheets and forms share. */
+/** The framed panel that sheets and forms share. A tap outside closes it. */
 export function Panel({
   title,
   note,
@@ -37,7 +38,7 @@ export function Panel({
     paddingRight: right,
   };
   return (
-    <View style={[styles.scrim, insets]}>
+    <View style={[styles.stage, insets]}>
       <Touchable
         role="none"
         aria-hidden
@@ -72,8 +73,9 @@ export function Panel({
   );
 }
 
-/** For the scroll view inside a Panel. */
+/** For the view behind a Panel, and the scroll view inside it. */
 export const panelStyles = StyleSheet.create({
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: lightColors.scrim },
   scroller: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
   content: {
     gap: space.md,
@@ -84,7 +86,7 @@ export const panelStyles = StyleSheet.create({
 });
 
 const useStyles = makeStyles(colors => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  stage: { flex: 1, justifyContent: 'flex-end' },
   panel: {
     ...inkFrame(colors),
     flexShrink: 1,

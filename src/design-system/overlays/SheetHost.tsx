@@ -55,7 +55,7 @@ const StandingSheet = memo(() => {
 
 /**
  * The one bottom sheet. It stands ready, since mounting it takes several frames.
- * While empty it is unseen, and its wrapper lets every touch through.
+ * While empty it lies behind the app, where it cannot take a touch.
  */
 export function SheetHost() {
   const isShown = useShownSheet(({ sheet }) => sheet !== undefined);
@@ -64,7 +64,7 @@ export function SheetHost() {
     <View
       collapsable={false}
       aria-hidden={!isShown || isCovered}
-      style={[StyleSheet.absoluteFill, !isShown && styles.empty]}
+      style={[panelStyles.scrim, !isShown && styles.empty]}
     >
       <StandingSheet />
     </View>

@@ -13,6 +13,8 @@ type Props = TouchableProps & {
   /** A red also greys the tile. */
   card?: CardColour;
   chosen?: boolean;
+  /** Larger type, for a tablet's seats. */
+  roomy?: boolean;
   /** A word or a time beside the number. */
   children?: ReactNode;
 };
@@ -22,6 +24,7 @@ export function BenchTile({
   shirt,
   card,
   chosen,
+  roomy,
   children,
   style,
   ...touch
@@ -40,7 +43,7 @@ export function BenchTile({
           variant="figure"
           color={ink}
           allowFontScaling={false}
-          style={styles.number}
+          style={roomy ? styles.roomyNumber : styles.number}
         >
           {shirt.number ?? '–'}
         </Text>
@@ -50,14 +53,14 @@ export function BenchTile({
             color={second}
             numberOfLines={1}
             allowFontScaling={false}
-            style={styles.note}
+            style={roomy ? styles.roomyNote : styles.note}
           >
             {children}
           </Text>
         ) : null}
       </View>
       <Text
-        variant="nameSmall"
+        variant={roomy ? 'name' : 'nameSmall'}
         color={ink}
         numberOfLines={1}
         maxFontSizeMultiplier={1.15}
@@ -109,5 +112,8 @@ const useStyles = makeStyles(colors => ({
     justifyContent: 'space-between',
   },
   number: { fontSize: 22, lineHeight: 23 },
+  roomyTile: { paddingHorizontal: 10 },
+  roomyNumber: { fontSize: 30, lineHeight: 31 },
+  roomyNote: { fontSize: 18, lineHeight: 22 },
   note: { fontSize: 13, marginTop: 3 },
 }));

@@ -15,7 +15,7 @@ const Lines = memo(({ width, height }: Size) => {
   const inset = Math.max(8, width * 0.025);
   const [middle, foot] = [width / 2, height - inset];
   const area = { x: Math.min(width * 0.34, height * 0.62), y: height * 0.3 };
-  const circle = Math.min(width, height) * 0.11;
+  const circle = Math.min(width, height) * 0.06;
   const line = { stroke: colors.courtLine, strokeWidth: 2, fill: 'none' };
   return (
     <Svg

@@ -13,7 +13,7 @@ export function courtLayout(court: Size): Record<Slot, Box> {
     clamp(Math.min(court.height / 6.4, court.width / 7), size.touch, 84),
   );
   const edge = clamp((court.height - 4 * height) / 6, 4, 40);
-  const side = clamp(court.width * 0.04 - 8, 4, 32);
+  const side = clamp(court.width * 0.1 - 30, 4, 44);
   const pivotTop = Math.max(edge, 10);
   const keeperTop = court.height - edge - height;
   const step = (keeperTop - pivotTop) / 3;

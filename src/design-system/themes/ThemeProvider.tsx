@@ -1,5 +1,5 @@
-import { useMemo, type ReactNode } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { paperTheme } from './paperTheme';
 import { darkTheme, lightTheme, ThemeContext } from './theme';
@@ -11,6 +11,10 @@ export function ThemeProvider({ choice, children }: Props) {
   const isDark = (choice === 'system' ? system : choice) === 'dark';
   const theme = isDark ? darkTheme : lightTheme;
   const paper = useMemo(() => paperTheme(theme), [theme]);
+  // The system's own dialogs and bars follow the choice too.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme(choice === 'system' ? 'auto' : choice);
+  }, [choice]);
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -1,12 +1,15 @@
 import mapValues from 'lodash/mapValues';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { fonts } from '../tokens/typography';
 import type { Theme } from './theme';
 
 export function paperTheme({ isDark, colors }: Theme): MD3Theme {
-  const base = isDark ? MD3DarkTheme : MD3LightTheme;
+  // Paper's Babel plugin cannot split out MD3DarkTheme, so both themes start from the default.
+  const base = DefaultTheme;
   return {
     ...base,
+    dark: isDark,
+    mode: 'exact',
     roundness: 2,
     fonts: mapValues(base.fonts, font => ({
       ...font,
@@ -29,6 +32,11 @@ export function paperTheme({ isDark, colors }: Theme): MD3Theme {
       onSurface: colors.text,
       surfaceVariant: colors.inset,
       onSurfaceVariant: colors.textSecond,
+      surfaceDisabled: colors.inset,
+      onSurfaceDisabled: colors.textSecond,
+      secondary: colors.action,
+      inverseSurface: colors.text,
+      inverseOnSurface: colors.page,
       outline: colors.frame,
       outlineVariant: colors.hairline,
       error: colors.danger,

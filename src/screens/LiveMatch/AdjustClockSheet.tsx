@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { explainRefusal } from '../../components/explainRefusal';
 import { MatchClock } from '../../components/MatchClock';
-import { ClockToggle } from '../../components/prompts/ClockToggle';
+import { PromptClock } from '../../components/prompts/ClockToggle';
 import { Key, Row, Sheet, Slab, Text } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
 import { adjustClock } from '../../engine/match/clock';
 import { SECOND } from '../../engine/match/time';
 import { signed } from '../../engine/text';
@@ -11,9 +12,10 @@ import { useSettings } from '../../store/settings';
 
 const STEPS = [-10, -1, 1, 10];
 
-type Props = { matchId: string; onClose: () => void };
+type Props = { record: MatchRecord; onClose: () => void };
 
-export function AdjustClockSheet({ matchId, onClose }: Props) {
+export function AdjustClockSheet({ record, onClose }: Props) {
+  const matchId = record.match.id;
   // Plus and minus act on the figure shown, which the coach is matching to the hall's clock.
   const countsDown = useSettings(
     ({ clockDirection }) => clockDirection === 'down',
@@ -28,7 +30,7 @@ export function AdjustClockSheet({ matchId, onClose }: Props) {
   return (
     <Sheet
       title="Adjust clock"
-      action={<ClockToggle matchId={matchId} />}
+      action={<PromptClock record={record} />}
       onClose={onClose}
     >
       <Slab>

@@ -28,7 +28,7 @@ type LinesProps = {
 
 function Lines({ title, isGuest, detail, isOffer }: LinesProps) {
   return (
-    <Stack fill>
+    <Stack fill testID="latest">
       <Row gap="xs">
         <Text
           variant="name"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StatusBar, View, type ViewStyle } from 'react-native';
+import { StatusBar, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
@@ -66,9 +66,9 @@ export function LiveLayout({
     paddingBottom: Math.max(bottom, isTablet ? margin : space.xs + 2),
   };
   const logPane = isTablet && (
-    <ScrollView tabIndex={0} style={styles.log}>
-      {log}
-    </ScrollView>
+    <View testID="log" style={styles.fill}>
+      <View style={StyleSheet.absoluteFill}>{log}</View>
+    </View>
   );
 
   if (isLandscape) {
@@ -107,7 +107,7 @@ export function LiveLayout({
           {bench}
         </View>
         <View style={isTablet && [styles.columns, styles.besideLog]}>
-          {isTablet && <View style={styles.fill}>{logPane}</View>}
+          {logPane}
           <View style={isTablet && styles.fill}>
             {strip}
             {pad}
@@ -125,5 +125,4 @@ const useStyles = makeStyles(colors => ({
   wider: { flex: 1.5 },
   spread: { justifyContent: 'space-between' },
   besideLog: { gap: space.lg, paddingTop: space.sm },
-  log: { flex: 1, flexBasis: 0 },
 }));

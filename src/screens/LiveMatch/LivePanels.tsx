@@ -1,6 +1,6 @@
 import { askToEnd } from '../../components/askToEnd';
 import { GuestModal } from '../../components/guests';
-import { ClockToggle } from '../../components/prompts/ClockToggle';
+import { PromptClock } from '../../components/prompts/ClockToggle';
 import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
 import { Menu, Sheet } from '../../design-system';
@@ -25,13 +25,13 @@ export function LivePanels({ record, panel, onChange }: Props) {
   const lastMatch = useLastMatch(record.match);
   useTimeUpQuestion(matchId);
   const close = () => onChange(undefined);
-  const clock = <ClockToggle matchId={matchId} />;
+  const clock = <PromptClock record={record} />;
 
   switch (panel) {
     case undefined:
       return null;
     case 'clock':
-      return <AdjustClockSheet matchId={matchId} onClose={close} />;
+      return <AdjustClockSheet record={record} onClose={close} />;
     case 'sub':
       return <SubSheet record={record} lastMatch={lastMatch} onClose={close} />;
     case 'log':

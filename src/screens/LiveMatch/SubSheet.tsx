@@ -4,7 +4,7 @@ import { explainRefusal } from '../../components/explainRefusal';
 import { GuestModal } from '../../components/guests';
 import { cardOf, spokenPerson } from '../../components/personMarks';
 import { RestTime, StintTime } from '../../components/PlayerTimes';
-import { ClockToggle } from '../../components/prompts/ClockToggle';
+import { PromptClock } from '../../components/prompts/ClockToggle';
 import { TileGrid } from '../../components/prompts/TileGrid';
 import { clockNote } from '../../components/prompts/usePlayerEntry';
 import {
@@ -90,7 +90,7 @@ export function SubSheet({ record, lastMatch, onClose }: Props) {
     <Sheet
       title="Substitution"
       note={clockNote(record, at)}
-      action={<ClockToggle matchId={matchId} />}
+      action={<PromptClock record={record} />}
       onClose={onClose}
       footer={
         <Button

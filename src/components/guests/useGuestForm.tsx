@@ -1,13 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useForm, useWatch } from 'react-hook-form';
-import * as v from 'valibot';
-import { typedShirtNumber } from '../../domain/fields';
+import { FormProvider, useForm } from 'react-hook-form';
 import type { MatchRecord } from '../../domain/match';
 import {
   clashInMatch,
   guestFormSchema,
   type Guest,
 } from '../../engine/guests/roster';
+import { ShirtFields } from '../forms/ShirtFields';
 
 export const guestAsTyped = (guest?: Guest) => ({
   name: guest?.name ?? '',
@@ -15,7 +14,7 @@ export const guestAsTyped = (guest?: Guest) => ({
   position: guest?.position ?? null,
 });
 
-/** The form for a new guest or for `guest`, and any clash of the number typed so far. */
+/** The form for a new guest or for `guest`, and its fields. */
 export function useGuestForm(
   record: MatchRecord,
   guest?: Guest & { id: string },
@@ -24,12 +23,12 @@ export function useGuestForm(
     resolver: valibotResolver(guestFormSchema),
     defaultValues: guestAsTyped(guest),
   });
-  const number = v.safeParse(
-    typedShirtNumber,
-    useWatch({ control: form.control, name: 'number' }),
+  const fields = (
+    <FormProvider {...form}>
+      <ShirtFields
+        clashOf={number => clashInMatch(record, number, guest?.id)}
+      />
+    </FormProvider>
   );
-  const clash = number.success
-    ? clashInMatch(record, number.output, guest?.id)
-    : undefined;
-  return { form, clash };
+  return { form, fields };
 }
