@@ -25,6 +25,8 @@ export function listMatches(history: MatchDigest[], filter: MatchFilter) {
   return { live: matchesIn(history, 'live'), groups, results };
 }
 
+export type MatchListing = ReturnType<typeof listMatches>;
+
 export const groupTitle = ({ data: [first] }: MatchGroup) =>
   first?.status === 'finished'
     ? formatAsWritten(first.dateTime, 'MMMM yyyy')

@@ -32,11 +32,12 @@ export const MatchRow = memo(
     const isDraft = match.status === 'setup';
     const result = resultOf(match);
     const score = `${match.scoreFor}–${match.scoreAgainst}`;
+    // The date comes first, where a long name cannot push it out.
     const detail = [
+      formatAsWritten(match.dateTime, isDraft ? 'd MMM, HH:mm' : 'd MMM'),
+      HOME_AWAY_LABELS[match.homeAway],
       namesTeam && team.name,
       match.competition,
-      HOME_AWAY_LABELS[match.homeAway],
-      formatAsWritten(match.dateTime, isDraft ? 'd MMM, HH:mm' : 'd MMM'),
     ].filter(Boolean);
     const outcome = isDraft ? 'Draft' : `${RESULT_LABELS[result]} ${score}`;
     return (

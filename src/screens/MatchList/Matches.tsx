@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { SeasonFilters } from '../../components/history/SeasonFilters';
 import {
@@ -13,26 +12,24 @@ import {
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/stats/filter';
-import { groupTitle, listMatches } from '../../engine/stats/listing';
+import { groupTitle, type MatchListing } from '../../engine/stats/listing';
 import { LiveCard } from './LiveCard';
 import { MatchRow } from './MatchRow';
 
-export const Matches = memo(({ history }: { history: MatchDigest[] }) => {
-  const navigation = useNavigation();
-  const [filter, setFilter] = useState<MatchFilter>({});
-  const { live, groups } = useMemo(
-    () => listMatches(history, filter),
-    [history, filter],
-  );
+type Props = {
+  history: MatchDigest[];
+  listing: MatchListing;
+  filter: MatchFilter;
+  onFilter: (filter: MatchFilter) => void;
+  selectedId?: string;
+  onPress: (match: Match) => void;
+};
+
+export const Matches = memo((props: Props) => {
+  const { history, filter, onFilter, selectedId, onPress } = props;
+  const { live, groups } = props.listing;
   const namesTeam = history.some(
     ({ match }) => match.teamId !== history[0]?.match.teamId,
-  );
-  const open = useCallback(
-    ({ id, status }: Match) =>
-      status === 'setup'
-        ? navigation.navigate('MatchSetup', { draftId: id })
-        : navigation.navigate('Match', { matchId: id }),
-    [navigation],
   );
   return (
     <SectionList
@@ -47,7 +44,7 @@ export const Matches = memo(({ history }: { history: MatchDigest[] }) => {
             <SeasonFilters
               history={history}
               filter={filter}
-              onChange={setFilter}
+              onChange={onFilter}
             />
           </Row>
           {live.map((match, index) => (
@@ -55,7 +52,7 @@ export const Matches = memo(({ history }: { history: MatchDigest[] }) => {
               key={match.id}
               match={match}
               isFirst={index === 0}
-              onPress={open}
+              onPress={onPress}
             />
           ))}
         </Stack>
@@ -66,7 +63,7 @@ export const Matches = memo(({ history }: { history: MatchDigest[] }) => {
             title="No matches for these filters"
             message="Try another season or competition."
           >
-            <Button label="Clear filters" onPress={() => setFilter({})} />
+            <Button label="Clear filters" onPress={() => onFilter({})} />
           </EmptyState>
         ) : undefined
       }
@@ -78,9 +75,9 @@ export const Matches = memo(({ history }: { history: MatchDigest[] }) => {
           match={item}
           isFirst={index === 0}
           isLast={index === section.data.length - 1}
-          isSelected={false}
+          isSelected={item.id === selectedId}
           namesTeam={namesTeam}
-          onPress={open}
+          onPress={onPress}
         />
       )}
     />

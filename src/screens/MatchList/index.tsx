@@ -8,32 +8,37 @@ import {
   Screen,
 } from '../../design-system';
 import { useHistory } from '../../store/history';
-import { Matches } from './Matches';
+import { MatchBrowser } from './MatchBrowser';
 
 export function MatchList() {
   const navigation = useNavigation();
   const history = useHistory(useIsFocused());
-  const isEmpty = history?.length === 0;
-  const newMatch = {
-    icon: 'add',
-    label: 'New match',
-    onPress: () => navigation.navigate('MatchSetup', {}),
-  } as const;
+  const setUp = () => navigation.navigate('MatchSetup', {});
+  const header = (
+    <Header
+      title="Matches"
+      actions={<IconButton icon="add" label="New match" onPress={setUp} />}
+    />
+  );
+  if (history?.length) {
+    return <MatchBrowser history={history} header={header} />;
+  }
   return (
-    <Screen
-      aboveTabs
-      scrolls={isEmpty}
-      header={<Header title="Matches" actions={<IconButton {...newMatch} />} />}
-    >
-      {!history && <ReadingHistory />}
-      {history && !isEmpty && <Matches history={history} />}
-      {isEmpty && (
+    <Screen aboveTabs header={header}>
+      {history ? (
         <EmptyState
           title="Play your first match"
           message="Name the opponent, pick your five and kick off. Every result is kept here."
         >
-          <Button {...newMatch} label="Set up a match" tone="primary" />
+          <Button
+            label="Set up a match"
+            tone="primary"
+            icon="add"
+            onPress={setUp}
+          />
         </EmptyState>
+      ) : (
+        <ReadingHistory />
       )}
     </Screen>
   );

@@ -11,7 +11,7 @@ export function NoMatches({ overview }: { overview: StatsOverview }) {
       title="No finished matches match these filters"
       message={
         hasPlayed
-          ? 'Change a filter, or clear them to count every match.'
+          ? 'Change a filter, or clear them all.'
           : 'Finish a match, and the team’s record, top scorers and rankings start here.'
       }
     >

@@ -46,7 +46,7 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
           align="center"
           style={[styles.rank, leads && styles.leader]}
         >
-          {rank}
+          {ordinal(rank)}
         </Text>
         <Text variant="name" numberOfLines={2} testID="name">
           {player.name}
@@ -58,7 +58,14 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
           const figure = figureOf(player, measure);
           const isSorted = measure === sortedBy;
           return (
-            <View key={measure} style={[table.cell, isSorted && table.sorted]}>
+            <View
+              key={measure}
+              style={[
+                table.cell,
+                isStacked && styles.pill,
+                isSorted && table.sorted,
+              ]}
+            >
               <Text
                 testID={measure}
                 variant={isSorted ? 'figureSmall' : 'time'}
@@ -79,13 +86,14 @@ const useStyles = makeStyles(colors => ({
   line: { minHeight: size.control },
   stacked: { gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
   rank: {
-    minWidth: 24,
+    minWidth: 32,
+    paddingHorizontal: 2,
     flexShrink: 0,
-    fontSize: 15,
+    fontSize: 14,
     borderRadius: radius.tag,
-    backgroundColor: colors.inset,
     overflow: 'hidden',
   },
+  pill: { marginHorizontal: 3, borderRadius: radius.control },
   leader: { backgroundColor: colors.signal },
   figure: { fontSize: 17, lineHeight: 26 },
   longFigure: { fontSize: 13, lineHeight: 26 },

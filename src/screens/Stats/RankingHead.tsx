@@ -22,6 +22,9 @@ const LETTERS = {
   matches: 'MP',
 };
 
+export const COLUMN_KEY =
+  'G goals · A assists · SV saves · F fouls · MP matches played';
+
 function Heading({ measure }: { measure: Measure }) {
   return measure === 'yellows' || measure === 'reds' ? (
     <CardMark card={measure === 'reds' ? 'red' : 'yellow'} />

@@ -1,13 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ListCardSlice, Section, size, space } from '../../design-system';
+import { ScrollView, View } from 'react-native';
+import {
+  ListCardSlice,
+  makeStyles,
+  Section,
+  size,
+  space,
+  Text,
+} from '../../design-system';
 import {
   MEASURE_WORDS,
   rankPlayers,
   type Measure,
 } from '../../engine/stats/rankings';
 import type { PlayerTotals } from '../../engine/stats/totals';
-import { RankingHead } from './RankingHead';
+import { COLUMN_KEY, RankingHead } from './RankingHead';
 import { RankRow } from './RankRow';
 import { FIGURES_WIDTH } from './tableStyles';
 
@@ -25,6 +32,7 @@ type Props = {
 
 /** The player table, on a page of its own so that its heading can stay in view. */
 export function Rankings({ players, width, children }: Props) {
+  const styles = useStyles();
   const [sortedBy, setSortedBy] = useState<Measure>('goals');
   const room = width - 2 * MARGIN_AND_FRAME;
   const layout = { sortedBy, isStacked: room < FIGURES_WIDTH + NAME_WIDTH };
@@ -46,7 +54,7 @@ export function Rankings({ players, width, children }: Props) {
         )}
       </View>
       {hasTable && (
-        <View style={edges}>
+        <View style={[styles.head, edges]}>
           <ListCardSlice isFirst isLast={false}>
             <RankingHead {...layout} onSort={setSortedBy} />
           </ListCardSlice>
@@ -63,14 +71,22 @@ export function Rankings({ players, width, children }: Props) {
           </ListCardSlice>
         ))}
       </View>
+      {hasTable && (
+        <Text variant="caption" color="textSecond" style={styles.key}>
+          {COLUMN_KEY}
+        </Text>
+      )}
     </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   page: { flex: 1 },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm },
   above: { gap: space.lg, paddingBottom: space.sm },
   alone: { flexGrow: 1 },
   edgeToEdge: { marginHorizontal: -MARGIN_AND_FRAME },
-});
+  // Rows pass under the heading's rounded corners.
+  head: { backgroundColor: colors.page },
+  key: { paddingTop: space.sm },
+}));

@@ -16,6 +16,7 @@ function Bar({ goals, most }: { goals: number; most: number }) {
   const notches = most <= MOST_NOTCHES ? range(1, goals) : [];
   return (
     <Svg width="100%" height={BAR_HEIGHT}>
+      <Rect width="100%" height={BAR_HEIGHT} rx={3} fill={colors.inset} />
       <Rect
         x="0.5%"
         y={1}

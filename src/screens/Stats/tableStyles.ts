@@ -15,9 +15,8 @@ export const useTableStyles = makeStyles(colors => ({
   who: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.sm + 2,
-    paddingRight: space.xs,
+    gap: space.xs + 2,
+    paddingHorizontal: space.xs + 2,
   },
   whoBeside: { flex: 2, minWidth: 0, paddingVertical: space.xs },
   figures: { flexDirection: 'row' },

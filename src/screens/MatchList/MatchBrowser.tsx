@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { makeStyles, Row, Screen, Stack, useLayout } from '../../design-system';
+import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
+import type { MatchFilter } from '../../engine/stats/filter';
+import { listMatches } from '../../engine/stats/listing';
+import { Matches } from './Matches';
+import { ResultPreview } from './ResultPreview';
+
+type Props = { history: MatchDigest[]; header: ReactNode };
+
+/** The list, and on a tablet the chosen result beside it. */
+export function MatchBrowser({ history, header }: Props) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isTablet, isWide } = useLayout();
+  const hasPreview = isTablet && isWide;
+  const [filter, setFilter] = useState<MatchFilter>({});
+  const [chosenId, setChosenId] = useState<string>();
+  const listing = useMemo(
+    () => listMatches(history, filter),
+    [history, filter],
+  );
+  const { results } = listing;
+  const previewed = hasPreview
+    ? (results.find(({ id }) => id === chosenId) ?? results[0])
+    : undefined;
+
+  const choose = useCallback(
+    ({ id, status }: Match) => {
+      if (status === 'setup') {
+        navigation.navigate('MatchSetup', { draftId: id });
+      } else if (status === 'finished' && hasPreview) {
+        setChosenId(id);
+      } else {
+        navigation.navigate('Match', { matchId: id });
+      }
+    },
+    [navigation, hasPreview],
+  );
+
+  return (
+    <Screen aboveTabs scrolls={false}>
+      <Row fill align="stretch">
+        <Stack fill={!hasPreview} style={hasPreview && styles.sidebar}>
+          {header}
+          <Matches
+            history={history}
+            listing={listing}
+            filter={filter}
+            onFilter={setFilter}
+            selectedId={previewed?.id}
+            onPress={choose}
+          />
+        </Stack>
+        {hasPreview && (
+          <ResultPreview
+            matchId={previewed?.id}
+            isMainAction={listing.live.length === 0}
+          />
+        )}
+      </Row>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(colors => ({
+  sidebar: { width: 370, borderRightWidth: 1, borderColor: colors.hairline },
+}));
