@@ -2,6 +2,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/design-system';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { ErrorBoundary, NewerStore } from './src/screens/Recovery';
 import { deviceRepository } from './src/storage/deviceRepository';
 import type { Repository } from './src/storage/repository';
 import { useSettings } from './src/store/settings';
@@ -10,13 +11,18 @@ import { useStartup } from './src/store/startup';
 type Props = { repository?: Repository };
 
 export default function App({ repository = deviceRepository }: Props) {
-  const isReady = useStartup(repository);
+  const startup = useStartup(repository);
   const theme = useSettings(settings => settings.theme);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider choice={theme}>
-          {isReady && <RootNavigator />}
+          {startup === 'newerStore' && <NewerStore />}
+          {startup === 'ready' && (
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+          )}
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -32,7 +32,13 @@ const textUpTo = (limit: number) =>
     v.maxCodePoints(limit, `Use at most ${limit} characters`),
   );
 
-export const id = v.pipe(v.string(), v.nonEmpty(), v.maxLength(64));
+export const id = v.pipe(
+  v.string(),
+  v.nonEmpty(),
+  v.maxLength(LIMITS.name, `Use at most ${LIMITS.name} characters`),
+  // Such as "__proto__", which would upset anything that is keyed by id.
+  v.check(text => !(text in Object.prototype), 'That word cannot be an id'),
+);
 export const shortText = textUpTo(LIMITS.name);
 export const notes = textUpTo(LIMITS.notes);
 export const requiredText = (message: string) =>

@@ -100,7 +100,8 @@ export const matchRecordSchema = v.object({
   players: v.array(matchPlayerSchema),
   slots: v.array(courtSlotSchema),
   events: v.array(matchEventSchema),
-  journal: v.array(journalEntrySchema),
+  // Losing Undo is better than losing the match.
+  journal: v.fallback(v.array(journalEntrySchema), []),
 });
 
 export type Slot = (typeof SLOTS)[number];

@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TransferProgress } from '../components/transfer/TransferProgress';
 import { UnsavedMark } from '../components/UnsavedMark';
 import { deferred, OverlayHost, useTheme } from '../design-system';
 import type { RootParams } from '../routes';
@@ -62,6 +63,7 @@ export function RootNavigator() {
           />
         </Root.Navigator>
         <UnsavedMark />
+        <TransferProgress />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,6 +1,10 @@
+import * as v from 'valibot';
+import { LIMITS } from '../domain/limits';
 import { matchRecordSchema, type MatchRecord } from '../domain/match';
 import { settingsSchema, type Settings } from '../domain/settings';
 import { teamRecordSchema, type TeamRecord } from '../domain/team';
+import { digestOf } from '../engine/stats/digest';
+import { DamagedError } from './errors';
 
 /** The settings, one team or one match. Each is JSON under its own key. */
 export type Collection = 'settings' | `team:${string}` | `match:${string}`;
@@ -11,11 +15,67 @@ export type RowsOf<Name extends Collection> = Name extends 'settings'
     ? TeamRecord
     : MatchRecord;
 
-export function schemaOf(collection: Collection) {
+/** Reads include changes that are still unsaved. */
+export interface Collections {
+  /** Undefined if there is no such collection. Rejects if it cannot be read. */
+  load<Name extends Collection>(
+    collection: Name,
+  ): Promise<RowsOf<Name> | undefined>;
+  /** Rejects if the write fails; the next write tries it again. */
+  save<Name extends Collection>(
+    collection: Name,
+    rows: RowsOf<Name>,
+  ): Promise<void>;
+  remove(collection: Collection): Promise<void>;
+  /** The ids of the stored teams or matches. */
+  list(kind: 'team' | 'match'): Promise<string[]>;
+}
+
+/** A collection as the device holds it. Only a match has a digest. */
+export type Stored = { text: string; digest?: string };
+
+export const digestKey = (collection: string) => `digest:${collection}`;
+
+/** The oldest undo steps give way, so that a match stays small enough to be read back. */
+function matchText(record: MatchRecord): string {
+  const text = JSON.stringify(record);
+  return text.length > LIMITS.storedBytes && record.journal.length > 0
+    ? matchText({
+        ...record,
+        journal: record.journal.slice(Math.ceil(record.journal.length / 2)),
+      })
+    : text;
+}
+
+export function encode(rows: RowsOf<Collection>): Stored {
+  if (!('match' in rows)) {
+    return { text: JSON.stringify(rows) };
+  }
+  const isFinished = rows.match.status === 'finished';
+  return {
+    text: matchText(isFinished ? { ...rows, journal: [] } : rows),
+    digest: JSON.stringify(digestOf(rows)),
+  };
+}
+
+function schemaOf(collection: Collection): v.GenericSchema {
   if (collection === 'settings') {
     return settingsSchema;
   }
   return collection.startsWith('team:') ? teamRecordSchema : matchRecordSchema;
 }
 
-export const digestKey = (collection: Collection) => `digest:${collection}`;
+export function decode<Name extends Collection>(
+  collection: Name,
+  text: string,
+) {
+  const rows = v.safeParse(
+    v.pipe(v.string(), v.parseJson(), schemaOf(collection)),
+    text,
+    { abortEarly: true },
+  );
+  if (!rows.success) {
+    throw new DamagedError(`${collection}: ${rows.issues[0].message}`);
+  }
+  return rows.output as RowsOf<Name>;
+}

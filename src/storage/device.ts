@@ -5,3 +5,6 @@ export type Device = Pick<
   AsyncStorage,
   'getItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
 >;
+
+/** Android's SQLite refuses much larger batches. */
+export const KEYS_PER_CALL = 500;

@@ -1,97 +1,120 @@
 import * as v from 'valibot';
 import { matchDigestSchema, type MatchDigest } from '../domain/digest';
-import type { MatchRecord } from '../domain/match';
-import { digestOf } from '../engine/stats/digest';
+import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import {
+  decode,
   digestKey,
-  schemaOf,
+  encode,
   type Collection,
-  type RowsOf,
+  type Collections,
 } from './collections';
 import type { Device } from './device';
+import { DamagedError, NewerStoreError } from './errors';
+import { migrate } from './migrations';
+import type { Exported, Imported, ImportOptions, OnProgress } from './transfer';
 import { createWriteQueue } from './writeQueue';
 
-/** All of the app's data. Reads include changes that are still unsaved. */
-export interface Repository {
-  /** Undefined if there is no such collection. Rejects if it cannot be read. */
-  load<Name extends Collection>(
-    collection: Name,
-  ): Promise<RowsOf<Name> | undefined>;
-  /** Rejects if the write fails; the next write tries it again. */
-  save<Name extends Collection>(
-    collection: Name,
-    rows: RowsOf<Name>,
-  ): Promise<void>;
-  remove(collection: Collection): Promise<void>;
-  /** The ids of the stored teams or matches. */
-  list(kind: 'team' | 'match'): Promise<string[]>;
-  /** The digests that are stored and current; the others need their match loaded. */
+/** All of the app's data. */
+export interface Repository extends Collections {
+  /** Comes before any other call: migrates an older store, refuses a newer one, and reads the settings. */
+  open(): Promise<Settings>;
+  /** The digests of up to 500 matches, where stored and current; the others need their match loaded. */
   loadDigests(matchIds: string[]): Promise<(MatchDigest | undefined)[]>;
   /** Tries again whatever is still unsaved. */
   retry(): Promise<void>;
+  exportAll(onProgress?: OnProgress): Promise<Exported>;
+  /** Takes a team file or a backup. Rejects with a FileProblem, before any write, if it is not sound. */
+  importAll(file: unknown, options?: ImportOptions): Promise<Imported>;
 }
 
 const storedDigest = v.pipe(v.string(), v.parseJson(), matchDigestSchema);
 
-/** A match and its digest go in one atomic write, so they never disagree. */
-function matchEntries(collection: Collection, record: MatchRecord) {
-  const isFinished = record.match.status === 'finished';
-  return {
-    [collection]: JSON.stringify(
-      isFinished ? { ...record, journal: [] } : record,
-    ),
-    [digestKey(collection)]: JSON.stringify(digestOf(record)),
-  };
-}
-
 export function createRepository(device: Device): Repository {
-  const { write, protect, unsaved } = createWriteQueue(device);
+  const queue = createWriteQueue(device);
+  const { unsaved } = queue;
 
-  return {
-    async load<Name extends Collection>(collection: Name) {
-      try {
-        const text = unsaved.has(collection)
-          ? unsaved.get(collection)
-          : await device.getItem(collection);
-        return typeof text === 'string'
-          ? (v.parse(schemaOf(collection), JSON.parse(text)) as RowsOf<Name>)
-          : undefined;
-      } catch (error) {
-        protect(collection);
-        throw error;
+  /** Whatever a read fails on is kept from being overwritten. */
+  async function guarded<Rows>(collection: Collection, read: Promise<Rows>) {
+    try {
+      const rows = await read;
+      queue.release(collection);
+      return rows;
+    } catch (error) {
+      if (error instanceof NewerStoreError) {
+        queue.close(error);
       }
+      queue.protect(collection);
+      if (error instanceof DamagedError) {
+        queue.copyAside(collection);
+      }
+      throw error;
+    }
+  }
+
+  async function readStored<Name extends Collection>(collection: Name) {
+    const text = await device.getItem(collection);
+    return text === null ? undefined : decode(collection, text);
+  }
+
+  async function readSettings() {
+    const text = await device.getItem('settings');
+    if (text !== null) {
+      return decode('settings', await migrate(device, text));
+    }
+    // They go out with the first change, so that no data is stored without its version.
+    unsaved.set('settings', encode(DEFAULT_SETTINGS));
+    return DEFAULT_SETTINGS;
+  }
+
+  const collections: Collections = {
+    async load(collection) {
+      const queued = unsaved.get(collection);
+      if (queued === undefined) {
+        return guarded(collection, readStored(collection));
+      }
+      return queued ? decode(collection, queued.text) : undefined;
     },
 
-    save: (collection, rows) =>
-      write(
-        'match' in rows
-          ? matchEntries(collection, rows)
-          : { [collection]: JSON.stringify(rows) },
-      ),
+    async save(collection, rows) {
+      unsaved.set(collection, encode(rows));
+      await queue.flush();
+    },
 
-    remove: collection =>
-      write({ [collection]: null, [digestKey(collection)]: null }),
+    async remove(collection) {
+      unsaved.set(collection, null);
+      await queue.flush();
+    },
 
     async list(kind) {
-      const queued = [...unsaved.keys()];
-      const keys = new Set([...(await device.getAllKeys()), ...queued]);
+      const queued = new Map<string, unknown>(unsaved);
+      const keys = new Set([...(await device.getAllKeys()), ...queued.keys()]);
       return [...keys]
-        .filter(key => key.startsWith(`${kind}:`) && unsaved.get(key) !== null)
+        .filter(key => key.startsWith(`${kind}:`) && queued.get(key) !== null)
         .map(key => key.slice(kind.length + 1));
     },
+  };
+
+  return {
+    ...collections,
+    open: () => guarded('settings', readSettings()),
+    retry: queue.flush,
 
     async loadDigests(matchIds) {
-      const keys = matchIds.map(id => digestKey(`match:${id}`));
-      const texts = await device.getMany(keys);
-      return keys.map(key => {
+      const queued = new Map(unsaved);
+      const names = matchIds.map(id => `match:${id}` as const);
+      const texts = await device.getMany(names.map(digestKey));
+      return names.map(name => {
         const digest = v.safeParse(
           storedDigest,
-          unsaved.get(key) ?? texts[key],
+          queued.has(name) ? queued.get(name)?.digest : texts[digestKey(name)],
         );
         return digest.success ? digest.output : undefined;
       });
     },
 
-    retry: () => write({}),
+    exportAll: async onProgress =>
+      (await import('./transfer')).exportAll(collections, onProgress),
+    importAll: async (file, options) =>
+      (await import('./transfer')).importAll(collections, file, options),
   };
 }

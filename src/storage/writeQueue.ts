@@ -1,52 +1,80 @@
-import type { Device } from './device';
+import chunk from 'lodash/chunk';
+import noop from 'lodash/noop';
+import { digestKey, type Collection, type Stored } from './collections';
+import { KEYS_PER_CALL, type Device } from './device';
 
-/** Android's SQLite refuses much larger batches. */
-const KEYS_PER_WRITE = 500;
-
-/** Text to store under a key, or null to remove it. */
-type Changes = Record<string, string | null>;
+/** Null removes the collection. */
+type Change = [Collection, Stored | null];
 
 /** Writes changes at once and in order, with one write in flight. What fails stays queued. */
 export function createWriteQueue(device: Device) {
-  const unsaved = new Map<string, string | null>();
-  const unreadable = new Set<string>();
-  let inFlight = Promise.resolve();
+  const unsaved = new Map<Collection, Stored | null>();
+  const unreadable = new Set<Collection>();
+  let lastJob = Promise.resolve();
+  let nextDrain: Promise<void> | undefined;
+  let closedBy: Error | undefined;
 
-  /** What could not be read is copied aside before anything takes its place. */
-  async function copyAside(key: string) {
-    const text = await device.getItem(key);
-    if (text !== null) {
-      await device.setMany({ [`unreadable:${Date.now()}:${key}`]: text });
-    }
-    unreadable.delete(key);
+  function inTurn(job: () => Promise<void>) {
+    const start = () => (closedBy ? Promise.reject(closedBy) : job());
+    lastJob = lastJob.then(start, start);
+    return lastJob;
   }
 
-  async function writeBatch(batch: [string, string | null][]) {
-    const kept = batch.filter(
-      (entry): entry is [string, string] => entry[1] !== null,
-    );
-    const removed = batch.filter(([, text]) => text === null);
-    if (kept.length > 0) {
-      await device.setMany(Object.fromEntries(kept));
+  /** Keeps each different text once, however often it is found. */
+  async function keepCopy(collection: Collection, text: string, number = 1) {
+    const key = `unreadable:${number}:${collection}`;
+    const kept = await device.getItem(key);
+    if (kept === null) {
+      await device.setMany({ [key]: text });
+    } else if (kept !== text) {
+      await keepCopy(collection, text, number + 1);
+    }
+  }
+
+  async function copyAside(collection: Collection) {
+    const text = await device.getItem(collection);
+    if (text !== null) {
+      await keepCopy(collection, text);
+    }
+    unreadable.delete(collection);
+  }
+
+  /** A match and its digest go in one atomic call, so they never disagree. */
+  async function writeBatch(batch: Change[]) {
+    const texts: Record<string, string> = {};
+    const removed: string[] = [];
+    for (const [collection, stored] of batch) {
+      if (!stored) {
+        removed.push(collection, digestKey(collection));
+        continue;
+      }
+      texts[collection] = stored.text;
+      if (stored.digest) {
+        texts[digestKey(collection)] = stored.digest;
+      }
+    }
+    if (Object.keys(texts).length > 0) {
+      await device.setMany(texts);
     }
     if (removed.length > 0) {
-      await device.removeMany(removed.map(([key]) => key));
+      await device.removeMany(removed);
     }
-    for (const [key, text] of batch) {
-      if (unsaved.get(key) === text) {
-        unsaved.delete(key);
+    for (const [collection, stored] of batch) {
+      if (unsaved.get(collection) === stored) {
+        unsaved.delete(collection);
       }
     }
   }
 
   async function drain() {
+    nextDrain = undefined;
     const failures: unknown[] = [];
-    for (const key of [...unreadable].filter(each => unsaved.has(each))) {
-      await copyAside(key).catch(error => failures.push(error));
+    for (const each of [...unreadable].filter(key => unsaved.has(key))) {
+      await copyAside(each).catch(error => failures.push(error));
     }
     const ready = [...unsaved].filter(([key]) => !unreadable.has(key));
-    while (ready.length > 0) {
-      await writeBatch(ready.splice(0, KEYS_PER_WRITE));
+    for (const batch of chunk(ready, KEYS_PER_CALL / 2)) {
+      await writeBatch(batch);
     }
     if (failures.length > 0) {
       throw failures[0];
@@ -54,13 +82,23 @@ export function createWriteQueue(device: Device) {
   }
 
   return {
-    /** Settles once these changes, and all before them, are written or have failed. */
-    write(changes: Changes) {
-      Object.entries(changes).forEach(([key, text]) => unsaved.set(key, text));
-      inFlight = inFlight.then(drain, drain);
-      return inFlight;
+    unsaved,
+    /** Settles once all that is unsaved has been written, or has failed. */
+    flush: () => (nextDrain ??= inTurn(drain)),
+    /** From now on the collection is not replaced until its text has been read and copied aside. */
+    protect(collection: Collection) {
+      unreadable.add(collection);
+      if (collection.startsWith('match:')) {
+        inTurn(() => device.removeMany([digestKey(collection)])).catch(noop);
+      }
     },
-    protect: (key: string) => unreadable.add(key),
-    unsaved: unsaved as ReadonlyMap<string, string | null>,
+    /** If this fails, it is tried again before the collection is next written. */
+    copyAside: (collection: Collection) =>
+      inTurn(() => copyAside(collection)).catch(noop),
+    release: (collection: Collection) => unreadable.delete(collection),
+    /** Every later write is refused with this error. */
+    close(reason: Error) {
+      closedBy = reason;
+    },
   };
 }

@@ -36,9 +36,19 @@ export async function loadMatch(matchId: string) {
     // An action may have come in while it was being read.
     if (!matchRecord(matchId)) {
       keep(matchId, stored ?? null);
+      if (!stored) {
+        noteInHistory(matchId);
+      }
     }
   }
   return matchRecord(matchId);
+}
+
+/** Shows the new version of each opened match that has been stored by other means. */
+export function replaceOpenedMatches(records: MatchRecord[]) {
+  records
+    .filter(({ match }) => useMatches.getState().records.has(match.id))
+    .forEach(record => keep(record.match.id, record));
 }
 
 export function saveMatch(record: MatchRecord, now?: number) {

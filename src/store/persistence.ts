@@ -4,27 +4,42 @@ import type { Collection } from '../storage/collections';
 import { deviceRepository } from '../storage/deviceRepository';
 import type { Repository } from '../storage/repository';
 
-export const usePersistence = create(() => ({
-  repository: deviceRepository,
+type Persistence = {
+  repository: Repository;
   /** True from a failed write until one succeeds. */
+  hasUnsaved: boolean;
+  /** The store was written by a newer version of the app, and is left alone. */
+  isFromNewerVersion?: boolean;
+  /** A write that has to wait for a read. It is tried after every other. */
+  heldBack?: () => Promise<void>;
+};
+
+export const usePersistence = create<Persistence>(() => ({
+  repository: deviceRepository,
   hasUnsaved: false,
 }));
 
-export const repository = (): Repository =>
-  usePersistence.getState().repository;
+export const repository = () => usePersistence.getState().repository;
 
 /** Follows a write. The app keeps its state either way. */
 export async function persist(write: Promise<void>) {
-  try {
-    await write;
-    usePersistence.setState({ hasUnsaved: false });
-  } catch {
-    usePersistence.setState({ hasUnsaved: true });
+  const hasUnsaved = await write
+    .then(() => usePersistence.getState().heldBack?.())
+    .then(
+      () => false,
+      () => true,
+    );
+  // While the mark shows, a toast for every tap would only hide the scoreboard.
+  if (hasUnsaved && !usePersistence.getState().hasUnsaved) {
     showError('Could not save. Your changes are kept and will be tried again.');
   }
+  usePersistence.setState({ hasUnsaved });
 }
 
 export const retryUnsaved = () => persist(repository().retry());
+
+export const warnOfUnreadable = (what: string) =>
+  showError(`${what} could not be read. Nothing has been overwritten.`);
 
 /** What cannot be read shows as empty, with a toast. */
 export async function loadOrWarn<Name extends Collection>(
@@ -34,7 +49,7 @@ export async function loadOrWarn<Name extends Collection>(
   try {
     return await repository().load(collection);
   } catch {
-    showError(`${what} could not be read. Nothing has been overwritten.`);
+    warnOfUnreadable(what);
     return undefined;
   }
 }
@@ -43,7 +58,7 @@ export async function listOrWarn(kind: 'team' | 'match') {
   try {
     return await repository().list(kind);
   } catch {
-    showError('Your data could not be read. Nothing has been overwritten.');
+    warnOfUnreadable('Your data');
     return [];
   }
 }

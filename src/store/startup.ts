@@ -7,25 +7,23 @@ import { retryUnsaved, usePersistence } from './persistence';
 import { loadSettings, useSettings } from './settings';
 import { loadTeams } from './teams';
 
-async function loadOpenMatch() {
+/** Fills the stores with the settings, the teams and the open match. It reads no history. */
+export async function loadStores(repository: Repository) {
+  usePersistence.setState({ repository, hasUnsaved: false }, true);
+  useMatches.setState({ records: new Map() });
+  forgetHistory();
+  // The settings hold the store's version, which decides whether the rest may be read.
   await loadSettings();
-  const { openMatchId } = useSettings.getState();
-  if (openMatchId) {
-    await loadMatch(openMatchId);
+  if (!usePersistence.getState().isFromNewerVersion) {
+    const { openMatchId } = useSettings.getState();
+    await Promise.all([openMatchId && loadMatch(openMatchId), loadTeams()]);
   }
 }
 
-/** Fills the stores with the settings, the teams and the open match. It reads no history. */
-export async function loadStores(repository: Repository) {
-  usePersistence.setState({ repository, hasUnsaved: false });
-  useMatches.setState({ records: new Map() });
-  forgetHistory();
-  await Promise.all([loadOpenMatch(), loadTeams()]);
-}
-
-/** True once the first screen has what it needs. */
+/** It is 'ready' once the first screen has what it needs. */
 export function useStartup(repository: Repository) {
   const [isReady, setReady] = useState(false);
+  const isFromNewerVersion = usePersistence(state => state.isFromNewerVersion);
   useEffect(() => {
     loadStores(repository).then(() => setReady(true));
     const leaving = AppState.addEventListener('change', state => {
@@ -35,5 +33,8 @@ export function useStartup(repository: Repository) {
     });
     return () => leaving.remove();
   }, [repository]);
-  return isReady;
+  if (isFromNewerVersion) {
+    return 'newerStore';
+  }
+  return isReady ? 'ready' : 'loading';
 }

@@ -1,9 +1,37 @@
+import { showError } from '../../design-system';
 import { pickFile } from '../../platform/picker';
 
+// Each shows its own questions, progress and messages. Their code loads when first used.
+
+/** Call it straight from a tap: a browser opens its picker for nothing else. */
 export async function importFile() {
-  await pickFile();
+  try {
+    const picked = await pickFile();
+    if (picked) {
+      await (await import('./importing')).importPicked(picked);
+    }
+  } catch {
+    showError(
+      'Could not read that file. Save it to this device and try again.',
+    );
+  }
 }
 
-export async function exportTeam(_teamId: string) {}
+const EXPORT_FAILED =
+  'Could not export. Check that the device has free space, and try again.';
 
-export async function exportAllData() {}
+export async function exportTeam(teamId: string) {
+  try {
+    await (await import('./exporting')).shareTeam(teamId);
+  } catch {
+    showError(EXPORT_FAILED);
+  }
+}
+
+export async function exportAllData() {
+  try {
+    await (await import('./exporting')).shareBackup();
+  } catch {
+    showError(EXPORT_FAILED);
+  }
+}
