@@ -1,6 +1,7 @@
 import findLast from 'lodash/findLast';
 import type { MatchRecord, Slot } from '../../domain/match';
 import { isTimeout, type Side } from './events';
+import { shortUntilMs } from './gaps';
 import { onCourt } from './lineup';
 import { isTimeUp, readClock, timePlayedMs } from './reading';
 import { latestPeriod, replay } from './replay';
@@ -26,8 +27,9 @@ export const hasTimeoutLeft = (record: MatchRecord, side: Side) =>
 
 /** What is left of a timeout's minute, until the clock starts again. */
 export function timeoutLeftMs(record: MatchRecord, now: number) {
-  const { match, events } = record;
-  const timeout = findLast(events, isTimeout);
+  const { match } = record;
+  const { entries } = replay(record);
+  const timeout = findLast(entries, ({ event }) => isTimeout(event))?.event;
   if (
     match.clockRunning ||
     timeout?.period !== match.currentPeriod ||
@@ -46,7 +48,7 @@ export function shortHandedLeftMs(
   slot: Slot,
   now: number,
 ) {
-  const untilMs = replay(record).shortUntilMs[slot];
+  const untilMs = shortUntilMs(replay(record).gaps, slot);
   return untilMs === undefined
     ? undefined
     : Math.max(untilMs - timePlayedMs(record, now), 0);

@@ -1,13 +1,12 @@
+import type { MatchEvent, MatchPlayer, Slot } from '../../domain/match';
+import { closeGap, moveGap, openByChoice, openByRed, type Gaps } from './gaps';
 import {
-  SLOTS,
-  type MatchEvent,
-  type MatchPlayer,
-  type Slot,
-} from '../../domain/match';
-import { exchange, slotOf, startingLineup, type Lineup } from './lineup';
-import { MINUTE } from './time';
-
-const SHORT_HANDED_MS = 2 * MINUTE;
+  emptySlots,
+  exchange,
+  slotOf,
+  startingLineup,
+  type Lineup,
+} from './lineup';
 
 /** Where everyone is. The replay moves it forward, one event at a time. */
 export type Board = {
@@ -15,20 +14,20 @@ export type Board = {
   /** In seat order. */
   bench: string[];
   sentOff: string[];
-  /** For a slot emptied by a red: the time played at which it may be filled. */
-  shortUntilMs: Partial<Record<Slot, number>>;
+  gaps: Gaps;
 };
 
 /** Why an event could not have happened. */
 export type Obstacle = {
-  reason: 'notOnCourt' | 'alreadyOnCourt' | 'sentOff' | 'slotTaken' | 'nobody';
+  reason: 'notOnCourt' | 'alreadyOnCourt' | 'sentOff' | 'noGap' | 'nobody';
   personId?: string;
 };
 
 export function kickOffBoard(players: MatchPlayer[]): Board {
   const lineup = startingLineup(players);
   const bench = players.map(({ id }) => id).filter(id => !slotOf(lineup, id));
-  return { lineup, bench, sentOff: [], shortUntilMs: {} };
+  const gaps = { slots: emptySlots(lineup), untilMs: [] };
+  return { lineup, bench, sentOff: [], gaps };
 }
 
 /** The slot of the player named, or else the empty slot that the event fills. */
@@ -41,13 +40,14 @@ function findSlot(
     const reason = sentOff.includes(personId) ? 'sentOff' : 'notOnCourt';
     return slotOf(lineup, personId) ?? { reason, personId };
   }
-  const slot = emptySlot ?? SLOTS.find(each => !lineup[each]) ?? 'PIV';
-  return lineup[slot] ? { reason: 'slotTaken', personId: lineup[slot] } : slot;
+  const slot = emptySlot ?? emptySlots(lineup)[0];
+  return slot && !lineup[slot] ? slot : { reason: 'noGap' };
 }
 
 export function substitute(
   board: Board,
   { playerId: outgoing, secondPlayerId: incoming, slot: emptySlot }: MatchEvent,
+  playedMs: number,
 ): Obstacle | undefined {
   const slot = findSlot(board, outgoing, emptySlot);
   if (typeof slot !== 'string') {
@@ -66,13 +66,14 @@ export function substitute(
     if (sitter && sitter !== incoming) {
       board.bench[seat] = sitter;
     }
+    closeGap(board.gaps, slot);
   } else if (outgoing) {
     board.bench.push(outgoing);
+    openByChoice(board.gaps, slot, playedMs);
   } else {
     return { reason: 'nobody' };
   }
   board.lineup = { ...board.lineup, [slot]: incoming };
-  board.shortUntilMs[slot] = undefined;
   return undefined;
 }
 
@@ -89,9 +90,7 @@ export function swap(board: Board, event: MatchEvent): Obstacle | undefined {
     return to;
   }
   board.lineup = exchange(board.lineup, { slot: from }, { slot: to });
-  // The countdown follows the gap.
-  board.shortUntilMs[from] = board.shortUntilMs[to];
-  board.shortUntilMs[to] = undefined;
+  moveGap(board.gaps, to, from);
   return undefined;
 }
 
@@ -101,17 +100,6 @@ export function sendOff(board: Board, personId: string, playedMs: number) {
   if (slot) {
     board.lineup = { ...board.lineup, [slot]: undefined };
     board.bench.push(personId);
-    board.shortUntilMs[slot] = playedMs + SHORT_HANDED_MS;
-  }
-}
-
-/** A goal against ends one countdown: the one that has run longest. */
-export function endShortHanded({ shortUntilMs }: Board, playedMs: number) {
-  const untilMs = (slot: Slot) => shortUntilMs[slot] ?? 0;
-  const [slot] = SLOTS.filter(each => untilMs(each) > playedMs).sort(
-    (a, b) => untilMs(a) - untilMs(b),
-  );
-  if (slot) {
-    shortUntilMs[slot] = playedMs;
+    openByRed(board.gaps, slot, playedMs);
   }
 }

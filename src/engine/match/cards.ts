@@ -1,50 +1,53 @@
+import groupBy from 'lodash/groupBy';
 import type { MatchEvent, MatchRecord } from '../../domain/match';
 import type { Context } from '../outcome';
 import { inMatchOrder } from './events';
 import { replay } from './replay';
+import { isSameMoment } from './time';
 
-const isAutomaticRedIn = (record: MatchRecord) => (event: MatchEvent) =>
-  event.type === 'red' &&
-  replay(record).entries.some(
-    entry => entry.secondYellow && entry.event.id === event.id,
-  );
+function secondYellowsIn(events: MatchEvent[]) {
+  const yellows = inMatchOrder(events.filter(({ type }) => type === 'yellow'));
+  return Object.values(groupBy(yellows, 'playerId')).map(own => own[1]);
+}
 
-/**
- * Works out the reds that follow from second yellows afresh, for a changed
- * list of `before`'s events. It is one offence, so the red is never a foul.
- */
+/** It is one offence, so the red is never a foul. A red that only moves keeps its id. */
+function withItsRed(
+  yellow: MatchEvent,
+  red: MatchEvent | undefined,
+  { newId }: Context,
+): MatchEvent[] {
+  if (red && red.groupId === yellow.groupId && isSameMoment(red, yellow)) {
+    return [yellow, red];
+  }
+  const grouped = { ...yellow, groupId: yellow.groupId ?? newId() };
+  const id = red?.id ?? newId();
+  return [grouped, { ...grouped, id, type: 'red', countsAsFoul: false }];
+}
+
+/** Works out the reds that follow from second yellows afresh, for a changed list of `before`'s events. */
 export function withAutomaticReds(
   before: MatchRecord,
   events: MatchEvent[],
-  { newId }: Context,
+  context: Context,
 ): MatchEvent[] {
-  const oldReds = events.filter(isAutomaticRedIn(before));
-  const yellows = inMatchOrder(events.filter(({ type }) => type === 'yellow'));
-  const isSecondYellow = (event: MatchEvent) =>
-    event.type === 'yellow' &&
-    yellows.filter(({ playerId }) => playerId === event.playerId)[1] === event;
+  const secondYellows = secondYellowsIn(events);
+  const oldReds = replay(before)
+    .entries.filter(each => each.secondYellow && each.event.type === 'red')
+    .map(({ event }) => event);
 
   return events.flatMap(event => {
-    if (!isSecondYellow(event)) {
-      return oldReds.includes(event) ? [] : [event];
+    if (event.type === 'red') {
+      return oldReds.some(({ id }) => id === event.id) ? [] : event;
     }
-    const { period, clockMs, playerId } = event;
-    const yellow = event.groupId ? event : { ...event, groupId: newId() };
-    const unchangedRed = oldReds.find(
-      red =>
-        red.groupId === yellow.groupId &&
-        red.playerId === playerId &&
-        red.period === period &&
-        red.clockMs === clockMs,
-    );
-    return [
-      yellow,
-      unchangedRed ?? {
-        ...yellow,
-        id: newId(),
-        type: 'red',
-        countsAsFoul: false,
-      },
-    ];
+    if (event.type !== 'yellow') {
+      return event;
+    }
+    if (secondYellows.includes(event)) {
+      const red = oldReds.find(({ playerId }) => playerId === event.playerId);
+      return withItsRed(event, red, context);
+    }
+    const hasLostItsRed =
+      event.groupId && oldReds.some(({ groupId }) => groupId === event.groupId);
+    return hasLostItsRed ? { ...event, groupId: undefined } : event;
   });
 }

@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
 import partition from 'lodash/partition';
-import type { Match, MatchRecord } from '../../domain/match';
+import type { Match, MatchEvent, MatchRecord } from '../../domain/match';
 import { accept, refuse } from '../outcome';
 import { commit, type Command } from './command';
-import { inMatchOrder } from './events';
+import { inMatchOrder, isPeriodMarker } from './events';
+import { restorableEvents } from './journal';
 import { isTimeUp, phaseOf, readClock, unclampedClock } from './reading';
-import { periodLengthMs } from './time';
+import { periodLengthMs, type Moment } from './time';
 
 export const NOT_IN_PLAY = refuse('No period is being played.');
 
@@ -38,13 +39,13 @@ export function shiftedClock(
 }
 
 /**
- * Pauses a clock that has reached the period's length, and keeps one going
- * whose device time has moved back. Otherwise it returns the same record.
+ * Pauses a clock that has reached the period's length, and stores the reading of
+ * one whose device time has moved back. Otherwise it returns the same record.
  */
 export function settleClock(record: MatchRecord, now: number): MatchRecord {
   const needsSettling =
-    record.match.clockRunning &&
-    (isTimeUp(record, now) ||
+    phaseOf(record) === 'playing' &&
+    ((record.match.clockRunning && isTimeUp(record, now)) ||
       unclampedClock(record, now) < readClock(record, now));
   return needsSettling
     ? { ...record, match: shiftedClock(record, 0, now) }
@@ -70,6 +71,18 @@ export const startClock: Command = (record, { now }) => {
 export const pauseClock: Command = (record, { now }) =>
   accept(withClockPaused(record, now));
 
+const isLaterInPeriod = (at: Moment) => (event: MatchEvent) =>
+  event.period === at.period &&
+  event.clockMs > at.clockMs &&
+  !isPeriodMarker(event);
+
+/** Moves the period's later events back to this moment, keeping their order. */
+export function pulledBackTo(at: Moment, events: MatchEvent[]) {
+  const [later, others] = partition(events, isLaterInPeriod(at));
+  const pulled = inMatchOrder(later).map(event => ({ ...event, ...at }));
+  return [...others, ...pulled];
+}
+
 /** Adds to the elapsed time. Going back past events pulls them back too, in order. */
 export const adjustClock =
   (deltaMs: number): Command =>
@@ -78,19 +91,15 @@ export const adjustClock =
       return NOT_IN_PLAY;
     }
     const match = shiftedClock(record, deltaMs, now);
-    const { clockMs, currentPeriod } = match;
-    const [ahead, others] = partition(
-      record.events,
-      event => event.period === currentPeriod && event.clockMs > clockMs,
+    const at = { period: match.currentPeriod, clockMs: match.clockMs };
+    // Deleted events count too: Undo must not bring one back into time not yet played.
+    const passesEvents = [...record.events, ...restorableEvents(record)].some(
+      isLaterInPeriod(at),
     );
-    if (ahead.length === 0) {
+    const clockShiftMs = readClock(record, now) - at.clockMs;
+    if (clockShiftMs <= 0 || !passesEvents) {
       return accept({ ...record, match });
     }
-    const pulled = inMatchOrder(ahead).map(event => ({ ...event, clockMs }));
-    return commit(
-      record,
-      { match, events: [...others, ...pulled] },
-      'clock change',
-      { clockShiftMs: readClock(record, now) - clockMs },
-    );
+    const events = pulledBackTo(at, record.events);
+    return commit(record, { match, events }, 'clock change', { clockShiftMs });
   };

@@ -1,9 +1,8 @@
 import { EVENT_LABELS } from '../../domain/labels';
-import { LIMITS } from '../../domain/limits';
 import { SLOTS, type JournalEntry, type MatchRecord } from '../../domain/match';
 import { accept, refuse, type Context, type Outcome } from '../outcome';
 import type { Obstacle } from './board';
-import { journalEntry } from './journal';
+import { journalEntry, trimJournal } from './journal';
 import { nameInMatch } from './people';
 import { replay } from './replay';
 import { matchMinute } from './time';
@@ -39,7 +38,7 @@ const OBSTACLES: Record<Obstacle['reason'], (name: string) => string> = {
   notOnCourt: name => `${name} would not be on court`,
   alreadyOnCourt: name => `${name} would already be on court`,
   sentOff: name => `${name} would already be sent off`,
-  slotTaken: name => `${name} would still be in that slot`,
+  noGap: () => 'There would be no empty slot',
   nobody: () => 'Choose a player',
 };
 
@@ -70,10 +69,12 @@ export function commit(
   if (obstacle) {
     return refuse(obstacle);
   }
+  if (before.match.status === 'setup') {
+    return accept(withCaches(after));
+  }
   const entry = { ...journalEntry(label, before, after), ...clockUndo };
-  const journal =
-    before.match.status === 'setup'
-      ? []
-      : [...before.journal, entry].slice(-LIMITS.journal);
-  return accept({ ...withCaches(after), journal });
+  const journal = trimJournal([...before.journal, entry], after.events.length);
+  return journal.length > 0
+    ? accept({ ...withCaches(after), journal })
+    : refuse('That would change more events than Undo could put back.');
 }

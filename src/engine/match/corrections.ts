@@ -2,12 +2,19 @@ import { EVENT_LABELS } from '../../domain/labels';
 import type { MatchEvent, MatchRecord } from '../../domain/match';
 import { refuse } from '../outcome';
 import type { Command } from './command';
-import { createEvents, isCard, isPeriodMarker, type Happening } from './events';
+import {
+  createEvents,
+  isIntervalCard,
+  isPeriodMarker,
+  tidyEvent,
+  type Happening,
+} from './events';
+import { reviseWithTypedTimes } from './placing';
 import { readClock } from './reading';
-import { SCORER_CANNOT_ASSIST } from './recording';
+import { refusalIfMiscast } from './recording';
 import { replay } from './replay';
 import { reviseEvents } from './revise';
-import { formatElapsed, periodName, type Moment } from './time';
+import { formatElapsed, isSameMoment, periodName, type Moment } from './time';
 
 /** How much of a period has been played, if it has started. */
 function playedInPeriodMs(record: MatchRecord, period: number, now: number) {
@@ -37,19 +44,7 @@ export function refusalIfUnplayed(
     : undefined;
 }
 
-function refusalIfMiscast(happening: Happening) {
-  const { type, playerId, secondPlayerId } = happening;
-  if (!playerId && (type === 'save' || isCard(happening))) {
-    return refuse('Choose a player.');
-  }
-  if (playerId && playerId === secondPlayerId) {
-    return type === 'goal'
-      ? SCORER_CANNOT_ASSIST
-      : refuse('Choose two different players.');
-  }
-  return undefined;
-}
-
+const ALREADY_DELETED = refuse('That event has already been deleted.');
 const MARKERS_ARE_FIXED = refuse(
   'The start and end of a period cannot be changed.',
 );
@@ -65,32 +60,60 @@ export const addEvent =
     const label = `added ${EVENT_LABELS[happening.type].toLowerCase()}`;
     return (
       refusalIfUnplayed(record, at, context.now) ??
-      refusalIfMiscast(happening) ??
-      reviseEvents(record, [...record.events, ...created], label, context)
+      refusalIfMiscast(record, happening) ??
+      reviseWithTypedTimes(
+        record,
+        [...record.events, ...created],
+        created,
+        label,
+        context,
+      )
     );
   };
+
+function refusalOfEdit(
+  record: MatchRecord,
+  event: MatchEvent,
+  edit: MatchEvent,
+  now: number,
+) {
+  if (isPeriodMarker(event) || isPeriodMarker(edit)) {
+    return MARKERS_ARE_FIXED;
+  }
+  if (!isSameMoment(event, edit)) {
+    return (
+      refusalIfUnplayed(record, edit, now) ?? refusalIfMiscast(record, edit)
+    );
+  }
+  const gainsFoul = edit.countsAsFoul && !event.countsAsFoul;
+  return gainsFoul && isIntervalCard(record.events, event)
+    ? refuse('A card shown at the interval adds no foul.')
+    : refusalIfMiscast(record, edit);
+}
 
 /** Replaces events by id, as one action. */
 export const editEvents =
   (edited: MatchEvent[]): Command =>
   (record, context) => {
-    const events: MatchEvent[] = [];
-    for (const event of record.events) {
-      const edit = edited.find(({ id }) => id === event.id);
-      if (edit) {
-        const moved =
-          edit.period !== event.period || edit.clockMs !== event.clockMs;
-        const refusal =
-          (isPeriodMarker(event) && MARKERS_ARE_FIXED) ||
-          (moved && refusalIfUnplayed(record, edit, context.now)) ||
-          refusalIfMiscast(edit);
-        if (refusal) {
-          return refusal;
-        }
+    const events = [...record.events];
+    const moved = new Set<MatchEvent>();
+    for (const edit of edited.map(tidyEvent)) {
+      const index = events.findIndex(({ id }) => id === edit.id);
+      const event = record.events[index];
+      if (!event) {
+        return ALREADY_DELETED;
       }
-      events.push(edit ?? event);
+      const refusal = refusalOfEdit(record, event, edit, context.now);
+      if (refusal) {
+        return refusal;
+      }
+      events[index] = edit;
+      if (!isSameMoment(event, edit)) {
+        moved.add(edit);
+      }
     }
-    return reviseEvents(record, events, 'edit', context);
+    const timed = events.filter(event => moved.has(event));
+    return reviseWithTypedTimes(record, events, timed, 'edit', context);
   };
 
 export const deleteEvents =
@@ -98,7 +121,7 @@ export const deleteEvents =
   (record, context) => {
     const doomed = record.events.filter(({ id }) => ids.includes(id));
     if (doomed.length === 0) {
-      return refuse('That event has already been deleted.');
+      return ALREADY_DELETED;
     }
     const kept = record.events.filter(event => !doomed.includes(event));
     return doomed.some(isPeriodMarker)

@@ -1,6 +1,6 @@
 import type { MatchEvent } from '../../domain/match';
 import type { Context } from '../outcome';
-import type { Moment } from './time';
+import { isSameMoment, type Moment } from './time';
 
 /** What happened, without when. */
 export type Happening = Pick<
@@ -24,6 +24,20 @@ export const addsFoul = (event: MatchEvent) =>
   event.type === 'oppFoul' ||
   (isCard(event) && event.countsAsFoul);
 
+/** A substitution with nobody coming off, or a move with nobody to swap with. */
+export const fillsEmptySlot = ({ type, playerId, secondPlayerId }: Happening) =>
+  (type === 'sub' && !playerId) || (type === 'swap' && !secondPlayerId);
+
+/** A card shown at the interval is stored at its period's last instant, after the end. */
+export function isIntervalCard(events: MatchEvent[], event: MatchEvent) {
+  return (
+    isCard(event) &&
+    events
+      .slice(0, events.indexOf(event))
+      .some(each => each.type === 'periodEnd' && isSameMoment(each, event))
+  );
+}
+
 export type Side = 'for' | 'against';
 
 export const sideOf = ({ type }: Typed): Side =>
@@ -38,6 +52,15 @@ export const peopleIn = ({ playerId, secondPlayerId }: Happening) =>
 export const inMatchOrder = (events: MatchEvent[]) =>
   [...events].sort((a, b) => a.period - b.period || a.clockMs - b.clockMs);
 
+/** Clears the fields that the event's type and players leave no meaning to. */
+export const tidyEvent = (event: MatchEvent): MatchEvent => ({
+  ...event,
+  countsAsFoul: isCard(event) && event.countsAsFoul,
+  slot: fillsEmptySlot(event) ? event.slot : undefined,
+  ownGoal:
+    (event.type === 'goal' && !event.playerId && event.ownGoal) || undefined,
+});
+
 /** The events of one action. Several share a group id. */
 export function createEvents(
   matchId: string,
@@ -46,14 +69,16 @@ export function createEvents(
   context: Context,
 ): MatchEvent[] {
   const groupId = happenings.length > 1 ? context.newId() : undefined;
-  return happenings.map(happening => ({
-    ...happening,
-    id: context.newId(),
-    matchId,
-    period: at.period,
-    clockMs: at.clockMs,
-    countsAsFoul: isCard(happening) && Boolean(happening.countsAsFoul),
-    createdAt: new Date(context.now).toISOString(),
-    groupId,
-  }));
+  return happenings.map(happening =>
+    tidyEvent({
+      ...happening,
+      id: context.newId(),
+      matchId,
+      period: at.period,
+      clockMs: at.clockMs,
+      countsAsFoul: Boolean(happening.countsAsFoul),
+      createdAt: new Date(context.now).toISOString(),
+      groupId,
+    }),
+  );
 }

@@ -1,8 +1,11 @@
 import orderBy from 'lodash/orderBy';
+import pick from 'lodash/pick';
+import uniqBy from 'lodash/uniqBy';
 import { SLOTS, type MatchPlayer, type MatchRecord } from '../../domain/match';
 import { foldText } from '../text';
+import { isChange } from './events';
 import { spanMs } from './figures';
-import { onCourt, type Lineup } from './lineup';
+import type { Lineup } from './lineup';
 import { storedName } from './people';
 import { timePlayedMs } from './reading';
 import { replay, type Spell } from './replay';
@@ -22,36 +25,44 @@ export type Four = {
   fromLastMatch: boolean;
 };
 
-const outfieldOf = (lineup: Lineup): Lineup =>
-  Object.fromEntries(OUTFIELD.map(slot => [slot, lineup[slot]]));
+const keyOf = (lineup: Lineup) =>
+  OUTFIELD.map(slot => lineup[slot])
+    .sort()
+    .join();
 
-const keyOf = (lineup: Lineup) => onCourt(outfieldOf(lineup)).sort().join();
-
+/** By the start of a period, or by a line change. */
 const wasSetAtOnce = (spell?: Spell) =>
-  spell !== undefined && (!spell.cause || Boolean(spell.cause.groupId));
+  spell !== undefined &&
+  (!spell.cause || (isChange(spell.cause) && Boolean(spell.cause.groupId)));
 
 function foursIn(record: MatchRecord, now: number, fromLastMatch: boolean) {
   const { spells } = replay(record);
   const playedMs = timePlayedMs(record, now);
-  const fours = new Map<string, Four & { meant: boolean }>();
+  const fours = new Map<string, Four>();
+  const meant = new Set<Four>();
   spells.forEach((spell, index) => {
-    const key = keyOf(spell.lineup);
-    const known = fours.get(key);
-    const lengthMs = spanMs(spell, playedMs);
-    fours.set(key, {
-      lineup: outfieldOf(spell.lineup),
-      togetherMs: (known?.togetherMs ?? 0) + lengthMs,
-      plusMinus: (known?.plusMinus ?? 0) + spell.plusMinus,
+    const { lineup } = spell;
+    const key = keyOf(lineup);
+    const four = fours.get(key) ?? {
+      lineup,
+      togetherMs: 0,
+      plusMinus: 0,
       fromLastMatch,
-      meant:
-        known?.meant ||
-        lengthMs >= PASSING_MS ||
-        wasSetAtOnce(spell) ||
-        wasSetAtOnce(spells[index + 1]),
-    });
+    };
+    const lengthMs = spanMs(spell, playedMs);
+    four.lineup = lineup;
+    four.togetherMs += lengthMs;
+    four.plusMinus += spell.plusMinus;
+    fours.set(key, four);
+    if (
+      lengthMs >= PASSING_MS ||
+      wasSetAtOnce(spell) ||
+      wasSetAtOnce(spells[index + 1])
+    ) {
+      meant.add(four);
+    }
   });
-  const meant = [...fours.values()].filter(four => four.meant);
-  return orderBy(meant, 'togetherMs', 'desc');
+  return orderBy([...meant], 'togetherMs', 'desc');
 }
 
 /** The same in two matches for a squad player, or for a guest who was added again. */
@@ -78,17 +89,24 @@ export function offeredFours(
   now: number,
 ): Four[] {
   const { lineup, sentOff } = replay(record);
-  const seen = new Set([keyOf(lineup)]);
-  return [
-    ...foursIn(record, now, false),
-    ...(lastMatch ? foursCarriedOver(lastMatch, record, now) : []),
-  ].filter(four => {
-    const key = keyOf(four.lineup);
-    const free = onCourt(four.lineup).filter(
-      id => id !== lineup.GK && !sentOff.includes(id),
+  const onCourtKey = keyOf(lineup);
+  const canGoOn = (four: Four) => {
+    const free = OUTFIELD.map(slot => four.lineup[slot]).filter(
+      id => id && id !== lineup.GK && !sentOff.includes(id),
     );
     return (
-      new Set(free).size === OUTFIELD.length && !seen.has(key) && seen.add(key)
+      new Set(free).size === OUTFIELD.length &&
+      keyOf(four.lineup) !== onCourtKey
     );
-  });
+  };
+  const known = [
+    ...foursIn(record, now, false),
+    ...(lastMatch ? foursCarriedOver(lastMatch, record, now) : []),
+  ];
+  return uniqBy(known.filter(canGoOn), four => keyOf(four.lineup)).map(
+    four => ({
+      ...four,
+      lineup: pick(four.lineup, OUTFIELD),
+    }),
+  );
 }

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { SLOTS, type MatchPlayer, type Slot } from '../../domain/match';
 import type { Happening } from './events';
 
@@ -14,6 +15,9 @@ export const slotOf = (lineup: Lineup, personId: string | undefined) =>
 
 export const onCourt = (lineup: Lineup) =>
   SLOTS.map(slot => lineup[slot]).filter(id => id !== undefined);
+
+export const emptySlots = (lineup: Lineup) =>
+  SLOTS.filter(slot => !lineup[slot]);
 
 export const startingLineup = (players: MatchPlayer[]): Lineup =>
   Object.fromEntries(
@@ -38,45 +42,33 @@ export function exchange(lineup: Lineup, first: Place, second: Place): Lineup {
   return next;
 }
 
-/** The substitutions, then the swaps, that turn one line-up into another. */
+/**
+ * The changes that turn one line-up into another. Those who stay on move first,
+ * so that no swap names a newcomer and each substitution can be edited by itself.
+ */
 export function changesBetween(from: Lineup, to: Lineup): Happening[] {
-  const changes: Happening[] = [];
-  let current = { ...from };
-  const isOpen = (slot: Slot) => !slotOf(to, current[slot]);
-  const substitute = (slot: Slot, incoming: string | undefined) => {
-    changes.push({
-      type: 'sub',
-      playerId: current[slot],
-      secondPlayerId: incoming,
-      slot: current[slot] ? undefined : slot,
-    });
-    current[slot] = incoming;
-  };
-  const awaited = () =>
-    SLOTS.filter(slot => to[slot] && !slotOf(current, to[slot]));
-
-  for (const slot of awaited().filter(isOpen)) {
-    substitute(slot, to[slot]);
-  }
-  // The rest are bound for a slot whose holder stays on: they enter elsewhere, then swap.
-  for (const slot of awaited()) {
-    const open = SLOTS.filter(isOpen);
-    const entry = open.find(candidate => current[candidate]) ?? open[0];
-    substitute(entry ?? slot, to[slot]);
-  }
-  for (const slot of SLOTS.filter(each => current[each] && isOpen(each))) {
-    substitute(slot, undefined);
-  }
+  const swaps: Happening[] = [];
+  let current = from;
   for (const slot of SLOTS) {
-    if (to[slot] && current[slot] !== to[slot]) {
-      changes.push({
+    const playerId = to[slot];
+    if (slotOf(from, playerId) && current[slot] !== playerId) {
+      swaps.push({
         type: 'swap',
-        playerId: to[slot],
+        playerId,
         secondPlayerId: current[slot],
-        slot: current[slot] ? undefined : slot,
+        slot,
       });
-      current = exchange(current, { personId: to[slot] }, { slot });
+      current = exchange(current, { personId: playerId }, { slot });
     }
   }
-  return changes;
+  const subs = SLOTS.filter(slot => current[slot] !== to[slot]).map(
+    (slot): Happening => ({
+      type: 'sub',
+      playerId: current[slot],
+      secondPlayerId: to[slot],
+      slot,
+    }),
+  );
+  // Whoever goes off alone does so first, to get the seat of one who comes on alone.
+  return [...swaps, ...sortBy(subs, sub => sub.secondPlayerId !== undefined)];
 }

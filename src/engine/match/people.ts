@@ -24,8 +24,10 @@ export const storedName = (player: MatchPlayer) =>
 
 /** "Dani", "Dani C.", "Dani Castro". */
 function nameForms(name: string) {
-  const [first = name, second] = name.split(/\s+/);
-  return [first, second ? `${first} ${[...second][0]}.` : first, name];
+  const [first = name, ...rest] = name.split(/\s+/);
+  // "Dani de la Cruz" is Dani C.
+  const surname = rest.find(word => word !== word.toLowerCase()) ?? rest[0];
+  return [first, surname ? `${first} ${[...surname][0]}.` : first, name];
 }
 
 /** The match's own list. A squad player who still exists goes by today's name. */
@@ -39,15 +41,19 @@ export function peopleOf(players: MatchPlayer[], squad: Player[] = []): People {
   const uses = countBy(
     named.flatMap(({ forms }) => [...new Set(forms.map(foldText))]),
   );
-  const namesakes = new Map<string, number>();
+  const bearers = countBy(named, ({ name }) => foldText(name));
+  const unnumbered = new Map<string, number>();
   return new Map(
     named.map(({ player, name, forms }) => {
       let shortName = forms.find(form => uses[foldText(form)] === 1) ?? name;
       // Namesakes are told apart by their shirts, or failing that by a count.
+      const folded = foldText(name);
       if (player.number === undefined) {
-        const place = (namesakes.get(foldText(name)) ?? 0) + 1;
-        namesakes.set(foldText(name), place);
+        const place = (unnumbered.get(folded) ?? 0) + 1;
+        unnumbered.set(folded, place);
         shortName += place > 1 ? ` (${place})` : '';
+      } else if (bearers[folded] !== 1) {
+        shortName = `${forms[0]} #${player.number}`;
       }
       const { id, playerId, number, position, isGuest } = player;
       const captain = Boolean(player.captain);

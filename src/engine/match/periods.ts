@@ -1,12 +1,12 @@
 import clamp from 'lodash/clamp';
 import type { Match, MatchEvent, MatchRecord } from '../../domain/match';
 import { refuse, type Context } from '../outcome';
-import { NOT_IN_PLAY, pausedAt } from './clock';
+import { NOT_IN_PLAY, pausedAt, pulledBackTo } from './clock';
 import { commit, type Command } from './command';
-import { createEvents } from './events';
-import { phaseOf, readClock } from './reading';
-import { periodLengthMs } from './time';
+import { createEvents, isIntervalCard } from './events';
+import { isTimeUp, phaseOf, readClock } from './reading';
 import { latestPeriod, replay } from './replay';
+import { periodLengthMs, wholeSecondsMs } from './time';
 
 type Progress = Pick<Match, 'status' | 'currentPeriod' | 'clockMs'>;
 
@@ -36,22 +36,19 @@ const close =
     const { id, currentPeriod: period } = record.match;
     const clockMs = clamp(
       atMs,
-      latestPeriod(replay(record)).lastEventMs,
+      wholeSecondsMs(latestPeriod(replay(record)).lastEventMs),
       periodLengthMs(record.match.settingsSnapshot),
     );
+    const at = { period, clockMs };
     const label = status === 'finished' ? 'end of match' : 'end of period';
     return moveOn(record, context, label, { status, clockMs }, [
-      ...record.events,
-      ...createEvents(
-        id,
-        { period, clockMs },
-        [{ type: 'periodEnd' }],
-        context,
-      ),
+      // An event at 18:40.6 must not turn "End at 18:40" into 18:41 played.
+      ...pulledBackTo(at, record.events),
+      ...createEvents(id, at, [{ type: 'periodEnd' }], context),
     ]);
   };
 
-/** Ends the period at this clock time, or at its last event. The last period ends the match. */
+/** Ends the period at this clock time, or on the second of its last event. The last period ends the match. */
 export const endPeriod =
   (atMs: number): Command =>
   (record, context) =>
@@ -99,7 +96,11 @@ export const reopenMatch: Command = (record, context) => {
   }
   const endedAtInterval =
     !isLastPeriod(match) &&
-    readClock(record, context.now) === periodLengthMs(match.settingsSnapshot);
+    (isTimeUp(record, context.now) ||
+      events.some(
+        event =>
+          event.period === match.currentPeriod && isIntervalCard(events, event),
+      ));
   const kept = events.filter(
     ({ type, period }) =>
       endedAtInterval || type !== 'periodEnd' || period !== match.currentPeriod,

@@ -41,5 +41,16 @@ export const momentAt = (record: MatchRecord, now: number): Moment => ({
   clockMs: readClock(record, now),
 });
 
+/** When an entry happened: at its first tap, while that period is still being played. */
+export const momentOfEntry = (
+  record: MatchRecord,
+  firstTap: Moment | undefined,
+  now: number,
+) =>
+  firstTap?.period === record.match.currentPeriod &&
+  phaseOf(record) === 'playing'
+    ? firstTap
+    : momentAt(record, now);
+
 export const isTimeUp = (record: MatchRecord, now: number) =>
   readClock(record, now) >= periodLengthMs(record.match.settingsSnapshot);

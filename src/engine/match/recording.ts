@@ -1,10 +1,8 @@
-import partition from 'lodash/partition';
 import { EVENT_LABELS } from '../../domain/labels';
-import { SLOTS, type MatchEvent, type MatchRecord } from '../../domain/match';
-import { accept, refuse, type Context } from '../outcome';
-import { withAutomaticReds } from './cards';
+import type { MatchRecord } from '../../domain/match';
+import { accept, refuse } from '../outcome';
 import { NOT_IN_PLAY, withClockPaused } from './clock';
-import type { Command } from './command';
+import { commit, type Command } from './command';
 import {
   createEvents,
   isCard,
@@ -12,14 +10,12 @@ import {
   peopleIn,
   type Happening,
 } from './events';
-import { changesBetween, exchange, slotOf } from './lineup';
+import { eventsMakingWayFor } from './intervalCard';
 import { nameInMatch } from './people';
-import { momentAt, phaseOf } from './reading';
+import { momentOfEntry, phaseOf } from './reading';
 import { replay } from './replay';
 import { reviseEvents } from './revise';
 import type { Moment } from './time';
-
-export const SCORER_CANNOT_ASSIST = refuse('The scorer cannot also assist.');
 
 /** Every route to the court or the log turns a sent-off player away with these words. */
 export function refusalIfSentOff(record: MatchRecord, personIds: string[]) {
@@ -31,42 +27,26 @@ export function refusalIfSentOff(record: MatchRecord, personIds: string[]) {
       );
 }
 
-/** A card at the interval comes before the changes planned there, which make way for it. */
-function withIntervalCard(
-  record: MatchRecord,
-  card: MatchEvent[],
-  context: Context,
-) {
-  const { id, currentPeriod } = record.match;
-  const [planned, played] = partition(
-    record.events,
-    ({ period }) => period > currentPeriod,
-  );
-  const carded = [...played, ...card];
-  const whistle = replay({
-    ...record,
-    events: withAutomaticReds(record, carded, context),
-  });
-  const plan = replay(record);
-  const barred = whistle.sentOff.find(each => !plan.sentOff.includes(each));
-  if (!barred) {
-    return [...played, ...planned, ...card];
+/** Checks whom an event names, whenever it happened. */
+export function refusalIfMiscast(record: MatchRecord, happening: Happening) {
+  const { type, playerId, secondPlayerId } = happening;
+  const needsPlayer =
+    type === 'sub'
+      ? !secondPlayerId
+      : type === 'save' || type === 'swap' || isCard(happening);
+  if (needsPlayer && !playerId) {
+    return refuse('Choose a player.');
   }
-  // If the barred player was due on from the bench, the one who was due off stays.
-  const finishers = replay({ ...record, events: played }).lineup;
-  const dueOff = SLOTS.filter(slot => !slotOf(plan.lineup, finishers[slot]));
-  const relieved =
-    dueOff.find(slot => plan.lineup[slot] === barred) ?? dueOff[0];
-  const stays =
-    relieved && !slotOf(finishers, barred) ? finishers[relieved] : undefined;
-  const lineup = exchange(
-    plan.lineup,
-    { personId: barred },
-    { personId: stays },
-  );
-  const at = { period: currentPeriod + 1, clockMs: 0 };
-  const changes = changesBetween(whistle.lineup, lineup);
-  return [...carded, ...createEvents(id, at, changes, context)];
+  if (playerId && playerId === secondPlayerId) {
+    return refuse(
+      type === 'goal'
+        ? 'The scorer cannot also assist.'
+        : 'Choose two different players.',
+    );
+  }
+  return peopleIn(happening).every(id => replay(record).figures.has(id))
+    ? undefined
+    : refuse('That player is no longer in this match.');
 }
 
 /**
@@ -81,21 +61,24 @@ export const recordEvent =
     if (phase !== 'playing' && !atInterval) {
       return NOT_IN_PLAY;
     }
-    const barred = refusalIfSentOff(record, peopleIn(happening));
-    if (barred) {
-      return barred;
+    const refusal =
+      refusalIfMiscast(record, happening) ??
+      refusalIfSentOff(record, peopleIn(happening));
+    if (refusal) {
+      return refusal;
     }
+    const earlier = atInterval
+      ? eventsMakingWayFor(happening, record, context)
+      : record.events;
     const created = createEvents(
       record.match.id,
-      at ?? momentAt(record, context.now),
+      momentOfEntry(record, at, context.now),
       [atInterval ? { ...happening, countsAsFoul: false } : happening],
       context,
     );
     const outcome = reviseEvents(
       record,
-      atInterval
-        ? withIntervalCard(record, created, context)
-        : [...record.events, ...created],
+      [...earlier, ...created],
       EVENT_LABELS[happening.type].toLowerCase(),
       context,
     );
@@ -104,20 +87,27 @@ export const recordEvent =
       : outcome;
   };
 
-/** Completes the goal just recorded, so that one Undo takes back both. */
+/**
+ * Completes the goal just recorded, so that one Undo takes back both. If another
+ * action came in between, such as adding the guest who assisted, it is undone by itself.
+ */
 export const recordAssist =
   (personId: string): Command =>
   record => {
     const goal = record.events.at(-1);
-    if (goal?.type !== 'goal') {
+    if (goal?.type !== 'goal' || goal.ownGoal || goal.secondPlayerId) {
       return refuse('There is no goal to assist.');
     }
-    if (goal.playerId === personId) {
-      return SCORER_CANNOT_ASSIST;
-    }
     const assisted = { ...goal, secondPlayerId: personId };
+    const events = [...record.events.slice(0, -1), assisted];
+    const latest = record.journal.at(-1)?.events;
+    const isSameAction =
+      latest?.remove.includes(goal.id) && latest.restore.length === 0;
     return (
+      refusalIfMiscast(record, assisted) ??
       refusalIfSentOff(record, [personId]) ??
-      accept({ ...record, events: [...record.events.slice(0, -1), assisted] })
+      (isSameAction
+        ? accept({ ...record, events })
+        : commit(record, { events }, 'assist'))
     );
   };

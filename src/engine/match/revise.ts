@@ -4,34 +4,10 @@ import { refuse, type Context, type Outcome } from '../outcome';
 import { withAutomaticReds } from './cards';
 import { commit } from './command';
 import { isPeriodMarker } from './events';
+import { withRefillsMended } from './refills';
 import { replay } from './replay';
 
 export const NO_TIMEOUTS_LEFT = 'No timeouts left this period';
-
-/** A change into a slot that is no longer empty becomes an ordinary one with its holder. */
-function withRefillsMended(record: MatchRecord): MatchRecord {
-  const blocked = replay(record).entries.find(
-    ({ obstacle, event }) => obstacle?.reason === 'slotTaken' && event.slot,
-  );
-  if (!blocked) {
-    return record;
-  }
-  const { event, obstacle } = blocked;
-  const holderField = event.type === 'sub' ? 'playerId' : 'secondPlayerId';
-  const mended = {
-    ...event,
-    [holderField]: obstacle?.personId,
-    slot: undefined,
-  };
-  // Someone who went off alone and came back has now simply stayed on.
-  const replacement = mended.playerId === mended.secondPlayerId ? [] : [mended];
-  return withRefillsMended({
-    ...record,
-    events: record.events.flatMap(each =>
-      each === event ? replacement : each,
-    ),
-  });
-}
 
 function addsTimeoutOverLimit(before: MatchRecord, after: MatchRecord) {
   const allowed = after.match.settingsSnapshot.timeouts;
@@ -56,7 +32,7 @@ export function reviseEvents(
   label: string,
   context: Context,
 ): Outcome<MatchRecord> {
-  const after = withRefillsMended({
+  const after = withRefillsMended(before, {
     ...before,
     events: withAutomaticReds(before, events, context),
   });

@@ -1,21 +1,17 @@
+import pickBy from 'lodash/pickBy';
 import * as v from 'valibot';
 import type { MatchDigest } from '../../domain/digest';
-import {
-  SLOTS,
-  type Match,
-  type MatchPlayer,
-  type MatchRecord,
-} from '../../domain/match';
+import type { Match, MatchPlayer, MatchRecord } from '../../domain/match';
 import { matchRulesSchema, type MatchRules } from '../../domain/settings';
 import type { Player, TeamRecord } from '../../domain/team';
 import { seasonOf, toDateTime } from '../dates';
-import { clashInMatch, squadFields } from '../guests/roster';
+import { squadFields } from '../guests/roster';
 import { accept, refuse, type Context } from '../outcome';
 import { byShirtNumber } from '../teams/squad';
 import { plural } from '../text';
 import { withCaches, type Command } from './command';
 import { createEvents } from './events';
-import { onCourt, startingLineup } from './lineup';
+import { emptySlots, slotOf, startingLineup, type Lineup } from './lineup';
 import { nameInMatch, storedName } from './people';
 import { changeLineup } from './substitutions';
 
@@ -71,10 +67,14 @@ export function createDraft(
 /** Gives a draft to another of the coach's teams. Its guests stay. */
 export const changeTeam =
   ({ team, players: squad }: TeamRecord): Command =>
-  ({ match, players, ...rest }, { newId }) =>
-    accept(
+  (record, { newId }) => {
+    const { match, players } = record;
+    if (team.id === match.teamId) {
+      return accept(record);
+    }
+    return accept(
       withCaches({
-        ...rest,
+        ...record,
         match: { ...match, teamId: team.id },
         players: [
           ...availableBench(squad, match.id, newId),
@@ -82,6 +82,7 @@ export const changeTeam =
         ],
       }),
     );
+  };
 
 /** Touches nothing but the details, in a draft or after the match. */
 export const editDetails =
@@ -102,11 +103,14 @@ export const withTodaysSquad = (record: MatchRecord, squad: Player[]) =>
     }),
   });
 
-/** Fills the slots as in an earlier match, with available squad players only. */
+/**
+ * Fills the slots as in an earlier match, with available squad players only.
+ * A slot that it cannot fill keeps whoever has been picked for it.
+ */
 export const copyLineup =
   (earlier: MatchDigest, squad: Player[]): Command =>
   (record, context) => {
-    const lineup = Object.fromEntries(
+    const copied: Lineup = Object.fromEntries(
       earlier.squad.flatMap(({ playerId, startSlot }) => {
         const player = squad.find(({ id }) => id === playerId);
         const listed = record.players.find(each => each.playerId === playerId);
@@ -115,12 +119,16 @@ export const copyLineup =
           : [];
       }),
     );
-    return changeLineup(lineup)(record, context);
+    const kept = pickBy(
+      startingLineup(record.players),
+      id => !slotOf(copied, id),
+    );
+    return changeLineup({ ...kept, ...copied })(record, context);
   };
 
 function missingStarters(players: MatchPlayer[]) {
   const lineup = startingLineup(players);
-  const empty = SLOTS.length - onCourt(lineup).length;
+  const empty = emptySlots(lineup).length;
   if (empty === 0) {
     return undefined;
   }
@@ -132,23 +140,21 @@ function missingStarters(players: MatchPlayer[]) {
     : `Pick a goalkeeper and ${plural(empty - 1, 'more player')}.`;
 }
 
-function sharedNumber(record: MatchRecord) {
-  const wearer = record.players.find(({ id, number }) =>
-    record.players.some(
-      other => number && other.number === number && other.id !== id,
-    ),
-  );
-  const holderId = clashInMatch(record, wearer?.number, wearer?.id)?.clash
-    ?.holderId;
-  const [first, second] = [wearer?.id, holderId].map(id =>
-    nameInMatch(record.players, id),
-  );
-  return wearer && `${first} and ${second} both wear ${wearer.number}.`;
+/** A change of team, or of a squad player's number, can leave a draft with one number twice. */
+function sharedNumber(players: MatchPlayer[]) {
+  for (const { number } of players) {
+    const wearers = players.filter(each => number && each.number === number);
+    if (wearers.length > 1) {
+      const [first, second] = wearers.map(({ id }) => nameInMatch(players, id));
+      return `${first} and ${second} both wear ${number}.`;
+    }
+  }
+  return undefined;
 }
 
 /** What keeps a draft's line-up from kicking off, if anything. */
-export const lineupProblem = (record: MatchRecord) =>
-  missingStarters(record.players) ?? sharedNumber(record);
+export const lineupProblem = ({ players }: MatchRecord) =>
+  missingStarters(players) ?? sharedNumber(players);
 
 /** Checks the draft against today's squad, and takes the settings snapshot. */
 export const kickOff =

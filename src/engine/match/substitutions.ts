@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { SLOTS, type MatchRecord } from '../../domain/match';
+import type { MatchRecord } from '../../domain/match';
 import { accept, refuse, type Outcome } from '../outcome';
 import { plural } from '../text';
 import { NOT_IN_PLAY } from './clock';
@@ -7,13 +7,14 @@ import { withCaches, type Command } from './command';
 import { createEvents, type Happening } from './events';
 import {
   changesBetween,
+  emptySlots,
   exchange,
   onCourt,
   slotOf,
   type Lineup,
   type Place,
 } from './lineup';
-import { momentAt, phaseOf } from './reading';
+import { momentOfEntry, phaseOf } from './reading';
 import { refusalIfSentOff } from './recording';
 import { replay } from './replay';
 import { reviseEvents } from './revise';
@@ -52,7 +53,7 @@ export const changeLineup =
     const moment =
       phase === 'interval'
         ? { period: currentPeriod + 1, clockMs: 0 }
-        : (at ?? momentAt(record, context.now));
+        : momentOfEntry(record, at, context.now);
     return (
       refusalIfSentOff(record, onCourt(lineup)) ??
       reviseEvents(
@@ -82,7 +83,7 @@ export function planChanges(
   const { lineup } = replay(record);
   const open = [
     ...off.flatMap(id => slotOf(lineup, id) ?? []),
-    ...SLOTS.filter(slot => !lineup[slot]),
+    ...emptySlots(lineup),
   ];
   if (on.length > open.length) {
     const missing = plural(on.length - open.length, 'more player');

@@ -8,6 +8,11 @@ export const MINUTE = 60 * SECOND;
 /** A point in the match: a period and the time elapsed in it. */
 export type Moment = Pick<MatchEvent, 'period' | 'clockMs'>;
 
+export const isSameMoment = (a: Moment, b: Moment) =>
+  a.period === b.period && a.clockMs === b.clockMs;
+
+export const wholeSecondsMs = (ms: number) => ms - (ms % SECOND);
+
 export const periodLengthMs = (rules: MatchRules) => rules.periodMin * MINUTE;
 
 /** 6:03 is the 7th minute; a period's last instant stays in its last minute. */

@@ -41,7 +41,7 @@ function wordChanges(events: MatchEvent[], { people }: Cast): Wording {
   const on = names(subs.map(({ secondPlayerId }) => secondPlayerId));
   const off = names(subs.map(({ playerId }) => playerId));
   if (subs.length === 0) {
-    const slot = events[0]?.slot;
+    const slot = events.length === 1 && events[0]?.slot;
     return {
       title: names(
         events.flatMap(each => [each.playerId, each.secondPlayerId]),
@@ -93,25 +93,39 @@ function wordEvent({ event, teamFouls, secondYellow }: Entry, cast: Cast) {
   }
 }
 
+function warningFor({ obstacle, offCourt }: Entry, { people }: Cast) {
+  if (obstacle) {
+    return 'Not counted: it could not have happened';
+  }
+  const absent = offCourt.map(id => nameInText(people.get(id))).join(', ');
+  return absent ? `Not on court: ${absent}` : undefined;
+}
+
+/** A line change is told, and edited, from its substitutions. */
+function subsFirst(entries: Entry[]) {
+  const events = entries.map(({ event }) => event);
+  return events.sort(
+    (a, b) => Number(b.type === 'sub') - Number(a.type === 'sub'),
+  );
+}
+
 /** The row for the entries of one action. */
 export function actionRow(
   record: MatchRecord,
-  [first, ...rest]: [Entry, ...Entry[]],
+  entries: [Entry, ...Entry[]],
   cast: Cast,
 ): TimelineRow {
-  const { event, secondYellow, offCourt, score } = first;
-  const events = isChange(event)
-    ? [event, ...rest.map(entry => entry.event)]
-    : [event];
-  const absent = offCourt.map(id => nameInText(cast.people.get(id)));
+  const [first] = entries;
+  const { event, secondYellow, score } = first;
+  const events = isChange(event) ? subsFirst(entries) : [event];
+  const { type } = events[0] ?? event;
   return {
     key: event.id,
-    kind: secondYellow ? 'secondYellow' : (event.type as TimelineRow['kind']),
+    kind: secondYellow ? 'secondYellow' : (type as TimelineRow['kind']),
     minute: matchMinute(event, record.match.settingsSnapshot),
     ...(isChange(event) ? wordChanges(events, cast) : wordEvent(first, cast)),
     score: isGoal(event) ? score : undefined,
-    warning:
-      absent.length > 0 ? `Not on court: ${absent.join(', ')}` : undefined,
+    warning: warningFor(entries.find(each => each.obstacle) ?? first, cast),
     events,
   };
 }
