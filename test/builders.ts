@@ -1,8 +1,15 @@
-import { SLOTS } from '../src/domain/match';
+import * as v from 'valibot';
+import { matchRecordSchema, SLOTS } from '../src/domain/match';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { addGuest } from '../src/engine/guests/roster';
 import { pauseClock, settleClock, startClock } from '../src/engine/match/clock';
+import {
+  addEvent,
+  deleteEvents,
+  editEvents,
+} from '../src/engine/match/corrections';
 import { timeOnCourtMs } from '../src/engine/match/figures';
+import { peopleOf } from '../src/engine/match/people';
 import { endMatch, endPeriod, startPeriod } from '../src/engine/match/periods';
 import { readClock, timePlayedMs } from '../src/engine/match/reading';
 import { recordEvent } from '../src/engine/match/recording';
@@ -10,6 +17,7 @@ import { figuresOf, replay } from '../src/engine/match/replay';
 import { createDraft, editDetails, kickOff } from '../src/engine/match/setup';
 import { changeLineup, movePlayer } from '../src/engine/match/substitutions';
 import { formatDuration, periodLengthMs } from '../src/engine/match/time';
+import { timelineOf } from '../src/engine/match/timeline';
 import { createTeam } from '../src/engine/teams/identity';
 
 export const KICK_OFF = Date.parse('2027-01-09T18:30:00Z');
@@ -141,6 +149,37 @@ class ScriptedMatch {
   endPeriod = () => this.run(endPeriod(periodLengthMs(this.rules)));
   nextPeriod = () => this.endPeriod().run(startPeriod);
   finish = () => this.run(endMatch(periodLengthMs(this.rules)));
+
+  /** Closes the app and opens it again: the match goes through its stored form. */
+  restart() {
+    const stored = JSON.stringify(this.record);
+    this.record = v.parse(matchRecordSchema, JSON.parse(stored));
+    return this;
+  }
+
+  /** The events of one type, in order of entry. */
+  eventsOf = type => this.record.events.filter(event => event.type === type);
+
+  /** Corrections return their outcome, since many are refused. */
+  add = (type, [first, second], time, period = 1) =>
+    this.attempt(
+      addEvent(
+        { type, playerId: this.id(first), secondPlayerId: this.id(second) },
+        { period, clockMs: ms(time) },
+      ),
+    );
+  edit = (event, changes) =>
+    this.attempt(editEvents([{ ...event, ...changes }]));
+  delete = (...events) =>
+    this.attempt(deleteEvents(events.map(({ id }) => id)));
+
+  get timeline() {
+    return timelineOf(this.record, {
+      people: peopleOf(this.record.players),
+      teamName: this.team.team.name,
+      opponentName: this.opponent.team.name,
+    });
+  }
 
   get clockMs() {
     return readClock(this.record, this.now);

@@ -1,0 +1,120 @@
+import { liveMatch, ms } from '../../../../test/builders';
+import { adjustClock, pauseClock, startClock } from '../clock';
+import { isTimeUp, momentAt } from '../reading';
+import { recordEvent } from '../recording';
+import { formatClock, formatDuration, matchMinute } from '../time';
+import { undo } from '../undo';
+
+const running = time => liveMatch().run(startClock).wait(ms(time));
+const isRunning = match => match.record.match.clockRunning;
+const startersMinutes = match => new Set([1, 4, 7, 8, 9].map(match.minutes));
+
+test('the clock runs on while the phone is locked', () => {
+  const match = running('3:00').wait(ms('2:00'));
+  expect([match.clockMs, isRunning(match)]).toEqual([ms('5:00'), true]);
+  expect(startersMinutes(match)).toEqual(new Set(['5:00']));
+});
+
+test('the clock runs on while the app is dead', () => {
+  const match = running('0:04').restart().wait(128_000);
+  expect([match.clockMs, isRunning(match)]).toEqual([ms('2:12'), true]);
+});
+
+test('a clock left running pauses at the period’s length, and nobody plays longer', () => {
+  const match = running('19:00').wait(ms('30:00'));
+  expect([match.clockMs, isRunning(match)]).toEqual([ms('20:00'), false]);
+  expect(startersMinutes(match)).toEqual(new Set(['20:00']));
+  expect(match.attempt(startClock).message).toBe(
+    'Time is up. End the period, or adjust the clock.',
+  );
+});
+
+test('a paused clock adds no minutes', () => {
+  const match = running('1:00').run(pauseClock).wait(ms('5:00'));
+  expect(match.minutes(1)).toBe('1:00');
+});
+
+test('a goal keeps the time of its first tap, even once time is up', () => {
+  const match = running('19:58');
+  const firstTap = momentAt(match.record, match.now);
+  match
+    .wait(5000)
+    .run(recordEvent({ type: 'goal', playerId: match.id(9) }, firstTap));
+  expect(match.eventsOf('goal')).toMatchObject([{ clockMs: ms('19:58') }]);
+  expect(isTimeUp(match.record, match.now)).toBe(true);
+});
+
+test('when the device’s time moves back, the clock runs on from the last event', () => {
+  const match = running('5:00').goal(9).wait(-ms('60:00'));
+  expect(match.clockMs).toBe(ms('5:00'));
+  expect(match.wait(3000).clockMs).toBe(ms('5:03'));
+});
+
+describe('adjusting', () => {
+  test('corrects the running clock, and minutes follow', () => {
+    const match = running('1:00').run(adjustClock(10_000)).wait(5000);
+    expect(match.clockMs).toBe(ms('1:15'));
+    expect(startersMinutes(match)).toEqual(new Set(['1:15']));
+    expect(match.record.journal).toEqual([]);
+  });
+
+  test('stays within the period', () => {
+    expect(running('0:04').run(adjustClock(-10_000)).clockMs).toBe(0);
+    const late = running('19:55').run(adjustClock(10_000));
+    expect([late.clockMs, isRunning(late)]).toEqual([ms('20:00'), false]);
+  });
+
+  test('back past events pulls them back in match order, until it is undone', () => {
+    const match = liveMatch().at('5:04').sub(9, 10);
+    match.add('goal', [9], '5:02');
+    const before = match.record;
+
+    match.run(adjustClock(-10_000));
+    expect(match.record.events.slice(1)).toMatchObject([
+      { type: 'goal', clockMs: ms('4:54') },
+      { type: 'sub', clockMs: ms('4:54') },
+    ]);
+    expect([match.minutes(9), match.figures(9).plusMinus]).toEqual(['4:54', 1]);
+    expect(match.run(undo).record).toEqual(before);
+  });
+
+  test('back past a deleted event is undone before the deletion is', () => {
+    const match = liveMatch().at('5:00').goal(9);
+    match.delete(...match.eventsOf('goal'));
+    match.run(adjustClock(-10_000)).run(undo);
+    expect([match.clockMs, match.played.score.for]).toEqual([ms('5:00'), 0]);
+    match.run(undo);
+    expect([match.clockMs, match.played.score.for]).toEqual([ms('5:00'), 1]);
+  });
+
+  test('is undone by its own amount, keeping the time played since', () => {
+    const match = running('5:00').goal(9).run(adjustClock(-10_000));
+    match.wait(30_000).run(adjustClock(1000)).run(undo);
+    expect([match.clockMs, isRunning(match)]).toEqual([ms('5:31'), true]);
+    expect(match.eventsOf('goal')[0].clockMs).toBe(ms('5:00'));
+  });
+});
+
+describe('times in words', () => {
+  const rules = { periodMin: 20 };
+
+  test.each([
+    [1, '0:00', 1],
+    [1, '6:03', 7],
+    [1, '20:00', 20],
+    [2, '0:00', 21],
+    [2, '20:00', 40],
+  ])('period %i at %s is minute %i', (period, time, minute) => {
+    expect(matchMinute({ period, clockMs: ms(time) }, rules)).toBe(minute);
+  });
+
+  test('a clock that counts down shows zero only once time is up', () => {
+    expect(formatClock(ms('20:00') - 1, rules, 'down')).toBe('00:01');
+    expect(formatClock(ms('20:00') - 1, rules, 'up')).toBe('19:59');
+    expect(formatClock(ms('20:00'), rules, 'down')).toBe('00:00');
+  });
+
+  test('a total is rounded to the nearest second', () => {
+    expect([59_499, 59_500].map(formatDuration)).toEqual(['0:59', '1:00']);
+  });
+});

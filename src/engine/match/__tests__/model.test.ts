@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { Bench } from './model/Bench';
+import { corrections } from './model/corrections';
+import { checkInvariants } from './model/invariants';
+import { liveMoves } from './model/liveMoves';
+
+// For a longer hunt: MODEL_SEED=2 MODEL_MATCHES=3000 npx jest model.test
+const { MODEL_SEED = 1, MODEL_MATCHES = 60 } = process.env;
+
+const MOVES = { ...liveMoves, ...corrections };
+
+const WEIGHTS = {
+  wait: 10,
+  changeLine: 14,
+  edit: 12,
+  card: 7,
+  add: 6,
+  remove: 6,
+  undo: 6,
+  startClock: 6,
+  adjustClock: 6,
+  reopen: 8,
+  startPeriod: 5,
+  goal: 4,
+  otherEntry: 4,
+  changeRoster: 5,
+  endPeriod: 3,
+  pauseClock: 2,
+  sendOnFour: 2,
+};
+
+const RARE_STATES = [
+  'a red at the interval for someone in the planned changes',
+  'an automatic red moved',
+  'an automatic red gone',
+  'a refill made ordinary',
+  'a refill followed the gap',
+  'a line change with swaps edited',
+  'an event added at the very end of a period',
+  'a correction refused',
+  'a known four sent on',
+  'device time moved back under a running clock',
+  'reopened to playing',
+  'reopened to interval',
+  'a full journal',
+  'fewer than three on court',
+  ...[
+    'added guest',
+    'added player',
+    'assist',
+    'clock change',
+    'deletion',
+    'edit',
+    'end of match',
+    'end of period',
+    'guest edit',
+    'line change',
+    'removal',
+    'reopening',
+    'start of period',
+  ].map(action => `undo ${action}`),
+];
+
+const anyRules = fc.record({
+  periodMin: fc.integer({ min: 1, max: 4 }),
+  periods: fc.constantFrom(2, 1, 3, 4, 4),
+  timeouts: fc.integer({ min: 0, max: 2 }),
+});
+
+/** A move carries its own rolls, so that a failing match shrinks to the moves that matter. */
+const anyMove = fc.tuple(
+  fc.oneof(
+    ...Object.keys(MOVES).map(name => ({
+      arbitrary: fc.constant(name),
+      weight: WEIGHTS[name] ?? 1,
+    })),
+  ),
+  fc.noShrink(fc.array(fc.nat(), { minLength: 12, maxLength: 12 })),
+);
+
+function diceFrom(rolls) {
+  let thrown = 0;
+  const upTo = most => rolls[thrown++ % rolls.length] % (most + 1);
+  return {
+    upTo,
+    oneIn: odds => upTo(odds - 1) === 0,
+    pick: list => list[upTo(list.length - 1)],
+  };
+}
+
+test('every figure stays right through random actions, corrections, undos, clock jumps and restarts', () => {
+  const reached = new Set();
+  const reach = state => reached.add(state);
+  let made = 0;
+
+  const playsSoundly = (rules, moves) => {
+    const bench = new Bench(rules, reach);
+    for (const [name, rolls] of moves) {
+      MOVES[name](bench, diceFrom(rolls));
+      checkInvariants(bench.match);
+      made += 1;
+      if (bench.past.length === 50) {
+        reach('a full journal');
+      }
+      if (bench.court.length < 3) {
+        reach('fewer than three on court');
+      }
+    }
+  };
+  fc.assert(
+    fc.property(
+      anyRules,
+      fc.array(anyMove, { maxLength: 350, size: 'max' }),
+      playsSoundly,
+    ),
+    {
+      seed: Number(MODEL_SEED),
+      numRuns: Number(MODEL_MATCHES),
+      unbiased: true,
+    },
+  );
+
+  expect(made).toBeGreaterThan(8000);
+  expect(RARE_STATES.filter(state => !reached.has(state))).toEqual([]);
+});

@@ -1,0 +1,53 @@
+import { buildTeam, draftMatch, liveMatch } from '../../../../test/builders';
+import { peopleOf } from '../people';
+
+const shortNames = (...guests) => {
+  const team = buildTeam({ players: [] });
+  const { record } = draftMatch({ team, guests, starters: [] });
+  return [...peopleOf(record.players).values()].map(each => each.shortName);
+};
+
+test.each([
+  [
+    ['Dani Castro', 'Iker Muñoz'],
+    ['Dani', 'Iker'],
+  ],
+  [
+    ['Dani Castro', 'Dani Mora', 'Dani'],
+    ['Dani C.', 'Dani M.', 'Dani'],
+  ],
+  [
+    ['Dani Castro', 'Dani Cano'],
+    ['Dani Castro', 'Dani Cano'],
+  ],
+  [
+    ['Álex de la Cruz', 'alex ruiz'],
+    ['Álex C.', 'alex r.'],
+  ],
+  [
+    ['Иван Петров', 'Иван Сидоров'],
+    ['Иван П.', 'Иван С.'],
+  ],
+])('%j go by %j', (names, expected) => {
+  expect(shortNames(...names.map(name => ({ name })))).toEqual(expected);
+});
+
+test('namesakes are told apart by their shirts', () => {
+  expect(
+    shortNames({ name: 'Leo', number: 20 }, { name: 'Leo', number: 21 }),
+  ).toEqual(['Leo #20', 'Leo #21']);
+});
+
+test('a player has today’s name and the number that was worn, and keeps a name once deleted', () => {
+  const { record, team, id } = liveMatch();
+  const renamed = team.players.map(each => ({
+    ...each,
+    name: 'Ike',
+    number: 77,
+  }));
+  expect(peopleOf(record.players, renamed).get(id(7))).toMatchObject({
+    name: 'Ike',
+    number: 7,
+  });
+  expect(peopleOf(record.players, []).get(id(7)).name).toBe('Iker Muñoz');
+});
