@@ -19,7 +19,7 @@ export type Board = {
 
 /** Why an event could not have happened. */
 export type Obstacle = {
-  reason: 'notOnCourt' | 'alreadyOnCourt' | 'sentOff' | 'noGap' | 'nobody';
+  reason: 'notOnCourt' | 'alreadyOnCourt' | 'sentOff' | 'slotTaken' | 'nobody';
   personId?: string;
 };
 
@@ -40,8 +40,8 @@ function findSlot(
     const reason = sentOff.includes(personId) ? 'sentOff' : 'notOnCourt';
     return slotOf(lineup, personId) ?? { reason, personId };
   }
-  const slot = emptySlot ?? emptySlots(lineup)[0];
-  return slot && !lineup[slot] ? slot : { reason: 'noGap' };
+  const slot = emptySlot ?? emptySlots(lineup)[0] ?? 'PIV';
+  return lineup[slot] ? { reason: 'slotTaken', personId: lineup[slot] } : slot;
 }
 
 export function substitute(

@@ -38,7 +38,7 @@ const OBSTACLES: Record<Obstacle['reason'], (name: string) => string> = {
   notOnCourt: name => `${name} would not be on court`,
   alreadyOnCourt: name => `${name} would already be on court`,
   sentOff: name => `${name} would already be sent off`,
-  noGap: () => 'There would be no empty slot',
+  slotTaken: () => 'There would be no empty slot',
   nobody: () => 'Choose a player',
 };
 

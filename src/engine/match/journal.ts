@@ -2,8 +2,8 @@ import takeRightWhile from 'lodash/takeRightWhile';
 import { LIMITS } from '../../domain/limits';
 import type { JournalEntry, MatchRecord } from '../../domain/match';
 
-/** A match is stored as one value, which must stay under 900 KB. The rest is its players'. */
-const ROOM_BYTES = 830_000;
+/** A match is stored as one value. This is what its players and details leave of it. */
+const ROOM_BYTES = LIMITS.storedBytes - 70_000;
 const EVENT_BYTES = 360;
 const RESTORED_ROW_BYTES = 420;
 
