@@ -101,8 +101,8 @@ export function matchReport(match: ReportedMatch, paper: Paper) {
         ${[
           slab(match),
           details(record),
-          eventList('Goals', goalRows(record, cast)),
           goalsOverTime(record, cast),
+          eventList('Goals', goalRows(record, cast)),
           rotation(record, lines),
           playerTable(record, lines),
           eventList('Timeline', keyEvents),

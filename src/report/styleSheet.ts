@@ -3,26 +3,27 @@ import type { Paper } from '../platform/pdf';
 import type { Html } from './html';
 
 const FACES = {
-  reading: 'Barlow-Medium',
-  bold: 'Barlow-Bold',
-  condensed: 'BarlowCondensed-SemiBold',
-  heavy: 'BarlowCondensed-Bold',
+  reading: { file: 'Barlow-Medium', weight: 500 },
+  bold: { file: 'Barlow-Bold', weight: 700 },
+  condensed: { file: 'BarlowCondensed-SemiBold', weight: 600 },
+  heavy: { file: 'BarlowCondensed-Bold', weight: 700 },
 };
 
+// The weight is for the system's font, which stands in for scripts that Barlow lacks.
 const font = (face: keyof typeof FACES) =>
-  `font-family: '${FACES[face]}', system-ui, sans-serif;`;
+  `font-family: '${FACES[face].file}', system-ui, sans-serif; font-weight: ${FACES[face].weight};`;
 
 // With `swap`, a page that is printed before a font has loaded still has its text.
 const fontFaces = ({ fontUrl }: Paper) =>
   Object.values(FACES)
     .map(
-      file =>
-        `@font-face { font-family: '${file}'; src: url("${fontUrl(file)}"); font-display: swap; }`,
+      ({ file, weight }) =>
+        `@font-face { font-family: '${file}'; font-weight: ${weight}; src: url("${fontUrl(file)}"); font-display: swap; }`,
     )
     .join('\n');
 
 const BASE = `
-* { margin: 0; padding: 0; box-sizing: border-box; font-weight: normal; }
+* { margin: 0; padding: 0; box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { ${font('reading')} font-size: 12px; line-height: 16px; color: ${colors.text}; font-variant-numeric: tabular-nums; }
 b, th, .note { word-break: break-word; }
@@ -55,8 +56,8 @@ header .eyebrow { font-size: 15px; }
 .result { width: 240px; }
 .score { font-size: 64px; line-height: 66px; white-space: nowrap; }
 .periods > span { margin: 0 6px; white-space: nowrap; }
-dl { display: flex; justify-content: space-between; margin-top: 10px; }
-dl div { min-width: 72px; padding: 0 8px; border-left: 2px solid ${colors.ink}; }
+dl { display: flex; margin-top: 10px; }
+dl div { flex: auto; min-width: 82px; padding: 0 8px; border-left: 2px solid ${colors.ink}; }
 dd { font-size: 13px; }`;
 
 const SECTIONS = `
@@ -72,11 +73,12 @@ h2 { padding-bottom: 5px; font-size: 17px; line-height: 20px; white-space: nowra
 .padded { padding: 8px 12px; }
 .chart { vertical-align: middle; fill: ${colors.textSecond}; }
 .frame .chart { display: block; width: 100%; height: auto; }
+th { padding-right: 6px; }
 table { width: 100%; border-collapse: collapse; }
 .number { width: 20px; font-size: 14px; }
 .rotation td { padding: 2px 0; }
-.track { width: 65%; }
-.rotation .right { width: 42px; white-space: nowrap; }
+.track { width: 64%; }
+.rotation .right { width: 46px; white-space: nowrap; }
 .players td { padding: 4px 0; text-align: center; }
 .players tbody tr { border-top: 1px solid ${colors.hairline}; }
 .players .number { width: 34px; }

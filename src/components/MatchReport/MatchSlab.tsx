@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Crest, Row, ScoreSlab, Slab, space, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { replay } from '../../engine/match/replay';
-import { intervalName } from '../../engine/match/time';
+import { periodName } from '../../engine/match/time';
 import {
   finalResult,
   fixtureLine,
@@ -58,7 +58,7 @@ export function MatchSlab({ record }: Props) {
             </Text>
           </>
         ) : (
-          intervalName(match.currentPeriod, match.settingsSnapshot)
+          `${periodName(match.currentPeriod, match.settingsSnapshot)} over`
         )
       }
       isLive={!result}
@@ -72,7 +72,7 @@ export function MatchSlab({ record }: Props) {
         variant="caption"
         color="onSlabSecond"
         align="center"
-        numberOfLines={2}
+        numberOfLines={3}
       >
         {fixtureLine(match)}
       </Text>
@@ -94,7 +94,7 @@ export function LowMatchSlab({ record }: Props) {
   } as const;
   return (
     <Slab style={styles.low}>
-      <Row gap="sm">
+      <Row gap="sm" style={styles.sides}>
         <Crest team={team} onSlab />
         <Text {...name}>{team.name}</Text>
         <Text variant="clock" color="onSlab" testID="score">
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   periods: { justifyContent: 'center', columnGap: space.lg },
   inLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
   stacked: { alignItems: 'center' },
-  low: { padding: space.sm },
+  low: { paddingHorizontal: space.sm, paddingVertical: space.xs + 2 },
+  sides: { width: '100%', maxWidth: 420, alignSelf: 'center' },
   name: { flex: 1 },
 });

@@ -99,14 +99,20 @@ function Details({ match }: { match: Match }) {
   );
 }
 
-export function Overview({ record }: { record: MatchRecord }) {
+type Props = {
+  record: MatchRecord;
+  /** For a pane that has only part of a tablet's width. */
+  oneColumn?: boolean;
+};
+
+export function Overview({ record, oneColumn }: Props) {
   const cast = useCast(record);
   const chart = <GoalsChart record={record} cast={cast} />;
   const rotation = <RotationChart record={record} people={cast.people} />;
   const goals = <Goals record={record} cast={cast} />;
   const five = <StartingFive record={record} cast={cast} />;
   const details = <Details match={record.match} />;
-  return useReportLayout().hasTwoColumns ? (
+  return useReportLayout().hasTwoColumns && !oneColumn ? (
     <Row gap="lg" align="top">
       <Stack fill gap="md">
         {chart}

@@ -6,21 +6,22 @@ import { COLUMNS_KEY } from '../../engine/report/columns';
 import { playerLines, teamLine } from '../../engine/report/playerLines';
 import { usePeople } from '../../store/matchHooks';
 import { ChartDrawing } from './ChartDrawing';
-import { HeadingRow, PlayerRow, TeamRow } from './tableRows';
+import { HeadingRow, PlayerRow, tableLayout, TeamRow } from './tableRows';
 import { useReportLayout } from './useReportLayout';
 
 /** Everyone's figures. On a tablet each row goes on into that player's stints. */
 export function PlayerTable({ record }: { record: MatchRecord }) {
   const lines = playerLines(record, usePeople(record));
   const team = teamLine(record);
-  const { hasTwoColumns: isRoomy } = useReportLayout();
-  const hasChart = isRoomy && team.playedMs > 0;
+  const { hasTwoColumns } = useReportLayout();
+  const layout = tableLayout([...lines, team], hasTwoColumns);
+  const hasChart = hasTwoColumns && team.playedMs > 0;
   const { size, measured } = useSize({ width: 0, height: 0 });
   const chart = size.width > 0 && rotationChart(record, size.width);
   return (
     <Stack gap="sm">
       <ListCard role="table" aria-label="Players">
-        <HeadingRow isRoomy={isRoomy}>
+        <HeadingRow layout={layout}>
           {hasChart && (
             <View {...measured} style={styles.chart}>
               {chart && <ChartDrawing {...chart.scale} />}
@@ -28,7 +29,7 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
           )}
         </HeadingRow>
         {lines.map(line => (
-          <PlayerRow key={line.person.id} line={line} isRoomy={isRoomy}>
+          <PlayerRow key={line.person.id} line={line} layout={layout}>
             {hasChart && (
               <View style={styles.chart}>
                 {chart && <ChartDrawing {...chart.trackOf(line)} />}
@@ -36,7 +37,7 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
             )}
           </PlayerRow>
         ))}
-        <TeamRow counts={team} isRoomy={isRoomy}>
+        <TeamRow counts={team} layout={layout}>
           {hasChart && <View style={styles.chart} />}
         </TeamRow>
       </ListCard>

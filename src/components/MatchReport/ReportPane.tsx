@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 import { Row, Stack } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { useCast } from '../../store/matchHooks';
@@ -30,7 +30,7 @@ function Story({ record }: { record: MatchRecord }) {
           <RotationChart record={record} people={cast.people} />
         </Stack>
       )}
-      <View style={styles.events}>
+      <Stack fill>
         <Timeline
           record={record}
           as="story"
@@ -40,7 +40,7 @@ function Story({ record }: { record: MatchRecord }) {
             )
           }
         />
-      </View>
+      </Stack>
     </Row>
   );
 }
@@ -49,9 +49,7 @@ const PANES = { overview: Overview, players: PlayerTable, timeline: Story };
 
 type Props = { record: MatchRecord; pane: ReportPaneName };
 
-export function ReportPane({ record, pane }: Props) {
+export const ReportPane = memo(({ record, pane }: Props) => {
   const Pane = PANES[pane];
   return <Pane record={record} />;
-}
-
-const styles = StyleSheet.create({ events: { flex: 1 } });
+});

@@ -21,22 +21,22 @@ import {
 } from '../../engine/report/playerLines';
 import { spokenPerson } from '../personMarks';
 
-const WIDTHS: Record<Column['key'], number> = {
-  playedMs: 48,
-  goals: 25,
-  assists: 22,
-  saves: 24,
-  fouls: 22,
-  yellows: 20,
-  reds: 20,
-  plusMinus: 30,
-};
+const CHARACTER_WIDTH = 8;
+const NARROWEST_COLUMN = 21;
 /** Figures grow no further than their columns allow. */
 const LARGEST_TEXT = 1.1;
 
-const widthOf = ({ key }: Column, isRoomy: boolean) => ({
-  width: WIDTHS[key] + (isRoomy ? space.md : 0),
-});
+/** The columns, each as wide as its longest figure. */
+export function tableLayout(rows: Counts[], isRoomy: boolean) {
+  const columns = COLUMNS.map(column => {
+    const longest = Math.max(...rows.map(row => cellText(row, column).length));
+    const width = Math.max((longest + 1) * CHARACTER_WIDTH, NARROWEST_COLUMN);
+    return { ...column, style: { width: width + (isRoomy ? space.md : 0) } };
+  });
+  return { columns, isRoomy };
+}
+
+type Layout = ReturnType<typeof tableLayout>;
 
 const spokenCounts = (counts: Counts) =>
   COLUMNS.map(column => `${column.name} ${cellText(counts, column)}`).join(
@@ -44,11 +44,11 @@ const spokenCounts = (counts: Counts) =>
   );
 
 /** `children` follow the figures. */
-type RowProps = { isRoomy: boolean; children: ReactNode };
+type RowProps = { layout: Layout; children: ReactNode };
 
-function Cells({ counts, isRoomy }: { counts: Counts; isRoomy: boolean }) {
+function Cells({ counts, layout }: { counts: Counts; layout: Layout }) {
   const styles = useStyles();
-  return COLUMNS.map(column => {
+  return layout.columns.map(column => {
     const value = counts[column.key];
     const swing = value > 0 ? 'action' : 'danger';
     const ink = column.key === 'plusMinus' ? swing : 'text';
@@ -61,7 +61,7 @@ function Cells({ counts, isRoomy }: { counts: Counts; isRoomy: boolean }) {
         color={value === 0 ? 'textSecond' : ink}
         align="center"
         maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[widthOf(column, isRoomy), value === 0 && styles.nought]}
+        style={[column.style, value === 0 && styles.nought]}
       >
         {cellText(counts, column)}
       </Text>
@@ -69,7 +69,7 @@ function Cells({ counts, isRoomy }: { counts: Counts; isRoomy: boolean }) {
   });
 }
 
-export function HeadingRow({ isRoomy, children }: RowProps) {
+export function HeadingRow({ layout, children }: RowProps) {
   const styles = useStyles();
   return (
     <Row role="row" style={[styles.row, styles.heading]}>
@@ -78,19 +78,19 @@ export function HeadingRow({ isRoomy, children }: RowProps) {
           Player
         </Text>
       </Stack>
-      {COLUMNS.map(column => (
+      {layout.columns.map(column => (
         <View
           key={column.key}
           accessible
           role="columnheader"
           aria-label={column.name}
-          style={[widthOf(column, isRoomy), styles.centred]}
+          style={[column.style, styles.centred]}
         >
           {column.card ? (
             <CardMark card={column.card} />
           ) : (
             <Text
-              variant="eyebrow"
+              variant="time"
               color="textSecond"
               maxFontSizeMultiplier={LARGEST_TEXT}
             >
@@ -105,7 +105,7 @@ export function HeadingRow({ isRoomy, children }: RowProps) {
 }
 
 export function PlayerRow(props: RowProps & { line: PlayerLine }) {
-  const { line, isRoomy, children } = props;
+  const { line, layout, children } = props;
   const { person } = line;
   const styles = useStyles();
   const part = partPlayed(line);
@@ -122,8 +122,8 @@ export function PlayerRow(props: RowProps & { line: PlayerLine }) {
           {person.number ?? '–'}
         </Text>
         <Stack fill>
-          <Text variant="name" numberOfLines={isRoomy ? 2 : 1}>
-            {isRoomy ? person.name : person.shortName}
+          <Text variant="name" numberOfLines={layout.isRoomy ? 2 : 1}>
+            {layout.isRoomy ? person.name : person.shortName}
           </Text>
           <Row wrap style={styles.tags}>
             {person.isGuest && <GuestTag />}
@@ -134,14 +134,14 @@ export function PlayerRow(props: RowProps & { line: PlayerLine }) {
           </Row>
         </Stack>
       </Row>
-      <Cells counts={line} isRoomy={isRoomy} />
+      <Cells counts={line} layout={layout} />
       {children}
     </Row>
   );
 }
 
 export function TeamRow(props: RowProps & { counts: Counts }) {
-  const { counts, isRoomy, children } = props;
+  const { counts, layout, children } = props;
   const styles = useStyles();
   return (
     <Row
@@ -153,7 +153,7 @@ export function TeamRow(props: RowProps & { counts: Counts }) {
       <Stack fill role="rowheader">
         <Text variant="button">Team</Text>
       </Stack>
-      <Cells counts={counts} isRoomy={isRoomy} />
+      <Cells counts={counts} layout={layout} />
       {children}
     </Row>
   );
@@ -163,7 +163,7 @@ const useStyles = makeStyles(colors => ({
   row: {
     minHeight: size.control,
     paddingLeft: space.sm + 2,
-    paddingRight: space.xs,
+    paddingRight: space.sm,
     paddingVertical: space.xs,
   },
   heading: { minHeight: 36, backgroundColor: colors.inset },

@@ -11,7 +11,7 @@ export type Column = {
 
 /** The player table's columns, on screen and on paper. */
 export const COLUMNS: Column[] = [
-  { key: 'playedMs', name: 'Minutes', letters: 'Min' },
+  { key: 'playedMs', name: 'Minutes', letters: 'MIN' },
   { key: 'goals', name: 'Goals', letters: 'G' },
   { key: 'assists', name: 'Assists', letters: 'A' },
   { key: 'saves', name: 'Saves', letters: 'SV' },

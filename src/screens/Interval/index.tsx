@@ -45,11 +45,15 @@ export function Interval({ record }: { record: MatchRecord }) {
   const [pane, setPane] = useState<ReportPaneName | 'lineup'>('lineup');
   const [panel, setPanel] = useState<'menu' | 'guests'>();
   const close = () => setPanel(undefined);
-  const Slab = isTablet ? MatchSlab : LowMatchSlab;
-  const isBenchInPane = isTablet && isLandscape;
+  const isLineup = pane === 'lineup';
+  const hasChartBeside = isTablet && isLandscape;
+  // The slab changes with the pane only where that moves nothing else.
+  const hasRoomForSlab = isTablet ? !isLandscape : isLandscape && !isLineup;
+  const Slab = hasRoomForSlab ? MatchSlab : LowMatchSlab;
 
+  const court = <BoardCourt record={record} style={styles.court} />;
   const bench = (
-    <Stack gap={isTablet ? 'lg' : 'sm'} fill={isBenchInPane}>
+    <Stack gap={isTablet ? 'md' : 'sm'}>
       <BoardBench
         record={record}
         seatHeight={isTablet ? TABLET_SEAT_HEIGHT : size.control}
@@ -61,6 +65,14 @@ export function Interval({ record }: { record: MatchRecord }) {
         <UndoButton matchId={matchId} />
       </Row>
     </Stack>
+  );
+  const board = hasChartBeside ? (
+    <BesideRotation record={record}>
+      {court}
+      {bench}
+    </BesideRotation>
+  ) : (
+    court
   );
 
   return (
@@ -77,7 +89,7 @@ export function Interval({ record }: { record: MatchRecord }) {
             onChange={setPane}
           />
         }
-        aside={pane === 'lineup' && !isBenchInPane && bench}
+        aside={isLineup && !hasChartBeside && bench}
         mainButton={
           <Button
             label={`Start period ${currentPeriod + 1}`}
@@ -87,14 +99,7 @@ export function Interval({ record }: { record: MatchRecord }) {
           />
         }
       >
-        {pane === 'lineup' ? (
-          <Row gap="lg" align="stretch" style={styles.board}>
-            <BoardCourt record={record} style={styles.court} />
-            {isBenchInPane && bench}
-          </Row>
-        ) : (
-          <ReportPane record={record} pane={pane} />
-        )}
+        {isLineup ? board : <ReportPane record={record} pane={pane} />}
       </ReportPage>
       {prompt}
       {panel === 'guests' && (
@@ -122,7 +127,4 @@ export function Interval({ record }: { record: MatchRecord }) {
   );
 }
 
-const styles = StyleSheet.create({
-  board: { flexGrow: 1 },
-  court: { flex: 1 },
-});
+const styles = StyleSheet.create({ court: { flexGrow: 1 } });

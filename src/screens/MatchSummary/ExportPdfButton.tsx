@@ -28,7 +28,7 @@ export function ExportPdfButton({ record }: { record: MatchRecord }) {
 
   return (
     <Button
-      label={isBusy ? 'Making the PDF…' : 'Export PDF'}
+      label={isBusy ? 'Exporting PDF…' : 'Export PDF'}
       tone="primary"
       icon="share"
       busy={isBusy}
