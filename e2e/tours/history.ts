@@ -26,7 +26,7 @@ export async function historyOfASeason(app, stop) {
   });
   await app.open({ teams, matches: [...matches, draft.record] });
   await app.tap(app.tab('Matches'));
-  await expect(app.text('2nd half')).toBeVisible();
+  await expect(app.text('Live · 2nd half')).toBeVisible();
   await stop('matches');
   await app.picker('Competition').selectOption('Cup');
   await stop('matches-filtered');

@@ -17,8 +17,8 @@ import {
 import { ordinal } from '../../engine/text';
 import { useTableStyles, type TableLayout } from './tableStyles';
 
-/** Figures from here up are set smaller, to stay inside their column. */
-const LONG_FIGURE = 10_000;
+/** Figures from here up are set smaller, and do not grow with the system's text, to stay inside their column. */
+const LONG_FIGURE = 1000;
 
 type Props = Ranked & TableLayout & { sortedBy: Measure };
 
@@ -68,6 +68,7 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
             >
               <Text
                 testID={measure}
+ allowFontScaling={figure < LONG_FIGURE}
                 variant={isSorted ? 'figureSmall' : 'time'}
                 color={figure > 0 ? 'text' : 'textSecond'}
                 style={figure < LONG_FIGURE ? styles.figure : styles.longFigure}
@@ -96,5 +97,5 @@ const useStyles = makeStyles(colors => ({
   pill: { marginHorizontal: 3, borderRadius: radius.control },
   leader: { backgroundColor: colors.signal },
   figure: { fontSize: 17, lineHeight: 26 },
-  longFigure: { fontSize: 13, lineHeight: 26 },
+  longFigure: { fontSize: 15, lineHeight: 26 },
 }));
