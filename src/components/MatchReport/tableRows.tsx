@@ -13,7 +13,7 @@ import {
   Stack,
   Text,
 } from '../../design-system';
-import { cellText, COLUMNS, type Column } from '../../engine/report/columns';
+import { cellText, COLUMNS } from '../../engine/report/columns';
 import {
   partPlayed,
   type Counts,

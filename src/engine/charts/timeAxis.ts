@@ -3,7 +3,8 @@ import sortBy from 'lodash/sortBy';
 import type { MatchRecord } from '../../domain/match';
 import { spanMs } from '../match/figures';
 import { timePlayedMs } from '../match/reading';
-import { latestPeriod, replay, type PeriodFigures } from '../match/replay';
+import { latestPeriod, replay } from '../match/replay';
+import type { PeriodFigures } from '../match/replayState';
 import { formatElapsed, MINUTE, periodLengthMs } from '../match/time';
 import type { Label } from './drawing';
 

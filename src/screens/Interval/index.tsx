@@ -32,6 +32,7 @@ import type { MatchRecord } from '../../domain/match';
 import { startPeriod } from '../../engine/match/periods';
 import { intervalName } from '../../engine/match/time';
 import { useRun } from '../../store/matchHooks';
+import { BesideRotation } from './BesideRotation';
 
 const PANES = [{ value: 'lineup', label: 'Line-up' }, ...REPORT_PANES] as const;
 const TABLET_SEAT_HEIGHT = 64;
