@@ -14,10 +14,12 @@ type Props = {
   /** Asked as the number is typed. */
   clashOf: (number: number | undefined) => Refusal | undefined;
   autoFocus?: boolean;
+  /** Called by the keyboard's Done key in the number. */
+  onSubmit?: () => void;
 };
 
 /** The name, number and position of the form in the nearest FormProvider. */
-export function ShirtFields({ clashOf, autoFocus }: Props) {
+export function ShirtFields({ clashOf, autoFocus, onSubmit }: Props) {
   const { control, setFocus, setValue } =
     useFormContext<Pick<TypedPlayer, 'name' | 'number' | 'position'>>();
   const { errors } = useFormState({ control });
@@ -37,6 +39,7 @@ export function ShirtFields({ clashOf, autoFocus }: Props) {
             autoFocus={autoFocus}
             autoCapitalize="words"
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => setFocus('number')}
           />
         </Stack>
@@ -46,6 +49,7 @@ export function ShirtFields({ clashOf, autoFocus }: Props) {
           label="Number"
           inputMode="numeric"
           error={Boolean(errors.number ?? clash)}
+          onSubmitEditing={onSubmit}
           style={styles.number}
         />
       </Row>

@@ -1,12 +1,5 @@
 import { StyleSheet } from 'react-native';
-import {
-  CaptainTag,
-  ListRow,
-  PositionTag,
-  Row,
-  Tag,
-  Text,
-} from '../../design-system';
+import { CaptainTag, ListRow, PositionTag, Text } from '../../design-system';
 import { AVAILABILITY_LABELS, POSITION_LABELS } from '../../domain/labels';
 import type { Player } from '../../domain/team';
 import { ageOn } from '../../engine/teams/birthDate';
@@ -19,7 +12,9 @@ export function PlayerRow({ player, onPress }: Props) {
   const { name, number, position, foot, availability, captain, birthDate } =
     player;
   const absence =
-    availability !== 'available' && AVAILABILITY_LABELS[availability];
+    availability === 'available'
+      ? undefined
+      : AVAILABILITY_LABELS[availability];
   const facts = [
     foot && `${FOOT_LABELS[foot]} ${foot === 'B' ? 'feet' : 'foot'}`,
     birthDate && plural(ageOn(Date.now(), birthDate), 'year'),
@@ -38,6 +33,7 @@ export function PlayerRow({ player, onPress }: Props) {
       title={name}
       tags={captain && <CaptainTag />}
       detail={facts.join(' · ')}
+      warning={absence}
       leading={
         <Text
           variant="figure"
@@ -48,12 +44,7 @@ export function PlayerRow({ player, onPress }: Props) {
           {number ?? '–'}
         </Text>
       }
-      trailing={
-        <Row gap="xs">
-          {absence && <Tag label={absence} large />}
-          {position && <PositionTag position={position} />}
-        </Row>
-      }
+      trailing={position && <PositionTag position={position} />}
       onPress={onPress}
     />
   );

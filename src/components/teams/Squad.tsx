@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import {
-  Icon,
+  Button,
+  Card,
   LinkButton,
   ListCard,
-  ListRow,
   Section,
+  space,
+  Text,
 } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
 import { fullSquad } from '../../engine/teams/players';
@@ -13,8 +16,9 @@ import { explainRefusal } from '../explainRefusal';
 import { PlayerRow } from './PlayerRow';
 
 const FIRST_PLAYER_HINTS = {
-  own: 'Start with Add player. A match needs five, and guests can make up the numbers.',
-  opponent: 'Matches need none. To keep track of theirs, a name is enough.',
+  own: 'A name is enough to add one. A match needs five, and guests can make up the numbers.',
+  opponent:
+    'You can play them without any. To keep track of their players, a name is enough.',
 };
 
 export function Squad({ record: { team, players } }: { record: TeamRecord }) {
@@ -25,19 +29,30 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     const refusal = fullSquad(players);
     return refusal ? explainRefusal(refusal) : edit();
   };
+
+  if (players.length === 0) {
+    const isNextStep = team.kind === 'own' && !team.archived;
+    return (
+      <Card style={styles.empty}>
+        <Text variant="title" role="heading">
+          No players yet
+        </Text>
+        <Text color="textSecond">{FIRST_PLAYER_HINTS[team.kind]}</Text>
+        <Button
+          label="Add player"
+          icon="addPerson"
+          tone={isNextStep ? 'primary' : 'plain'}
+          onPress={add}
+        />
+      </Card>
+    );
+  }
   return (
     <Section
       title="Squad"
       action={<LinkButton label="Add player" icon="add" onPress={add} />}
     >
       <ListCard>
-        {players.length === 0 && (
-          <ListRow
-            title="No players yet"
-            detail={FIRST_PLAYER_HINTS[team.kind]}
-            leading={<Icon name="addPerson" size={28} color="action" />}
-          />
-        )}
         {byShirtNumber(players).map(player => (
           <PlayerRow
             key={player.id}
@@ -49,3 +64,7 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  empty: { gap: space.md, marginTop: space.md, padding: space.lg },
+});

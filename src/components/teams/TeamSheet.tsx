@@ -30,22 +30,28 @@ export function EditTeamButton({ teamId }: { teamId: string }) {
   return <IconButton icon="edit" label="Edit team" onPress={edit} />;
 }
 
-function Actions({ team }: Pick<TeamRecord, 'team'>) {
+function Actions({ record: { team, players } }: { record: TeamRecord }) {
   const navigation = useNavigation();
   const setUp = () => navigation.navigate('MatchSetup', { teamId: team.id });
-  const main = { tone: 'primary', flex: 1 } as const;
   return (
     <Row gap="md">
       {team.archived && (
         <Button
-          {...main}
           label="Restore"
+          tone="primary"
+          flex={1}
           icon="restore"
           onPress={() => restoreTeam(team)}
         />
       )}
       {!team.archived && team.kind === 'own' && (
-        <Button {...main} label="New match" icon="play" onPress={setUp} />
+        <Button
+          label="New match"
+          tone={players.length > 0 ? 'primary' : 'plain'}
+          flex={1}
+          icon="play"
+          onPress={setUp}
+        />
       )}
       <Button
         label="Export team"
@@ -101,9 +107,9 @@ export function TeamSheet({ record, roomy = false }: Props) {
         title={team.name}
         detail={`${team.archived ? 'Archived · ' : ''}${squadLine(record)}`}
       />
-      <Actions team={team} />
+      <Actions record={record} />
       <Columns
-        beside={roomy}
+        beside={roomy && record.players.length > 0}
         first={<Squad record={record} />}
         second={<StaffAndNotes record={record} />}
       />

@@ -40,7 +40,7 @@ function colourFromName(name: string) {
 export function identityOf(
   team: Pick<Team, 'name' | 'shortName' | 'colour'> = { name: 'Unknown team' },
 ): TeamIdentity {
-  const [first = [], second] = team.name
+  const [first = [...team.name], second] = team.name
     .split(/[\s\-/.,'"()<>]+/)
     .filter(Boolean)
     .map(word => [...word.toUpperCase()]);

@@ -20,7 +20,7 @@ import { plural } from '../../engine/text';
 
 type Input = ComponentRef<typeof TextInput>;
 
-/** Eight digits on the number pad: a calendar would be three hundred months away. */
+/** Typed on the number pad, since a calendar would open decades away from it. */
 export function BirthDateField() {
   const { field, fieldState } = useController<TypedPlayer, 'birthDate'>({
     name: 'birthDate',
@@ -53,11 +53,14 @@ export function BirthDateField() {
     <Section
       title={age ? `Birth date · ${age}` : 'Birth date'}
       action={
-        <LinkButton
-          label="Clear date"
-          disabled={!Object.values(field.value).some(Boolean)}
-          onPress={() => field.onChange(birthDateAsTyped())}
-        />
+        <Stack>
+          {Object.values(field.value).some(Boolean) && (
+            <LinkButton
+              label="Clear date"
+              onPress={() => field.onChange(birthDateAsTyped())}
+            />
+          )}
+        </Stack>
       }
     >
       <Stack gap="xs">

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { FormPicker } from '../../components/forms/FormPicker';
 import { NotesField } from '../../components/forms/NotesField';
 import { FOOT_LABELS } from '../../components/teams/teamWords';
-import { ListCard, optionsFrom, Row, Toggle } from '../../design-system';
+import { ListCard, optionsFrom, Row, space, Toggle } from '../../design-system';
 import { AVAILABILITY_LABELS } from '../../domain/labels';
 import type { Player } from '../../domain/team';
 import { captainOf, type TypedPlayer } from '../../engine/teams/players';
@@ -38,8 +38,8 @@ export function ProfileFields({ squad }: { squad: Player[] }) {
           label="Captain"
           detail={
             holder && holder.id !== getValues('id')
-              ? `${captain.value ? 'Takes over from' : 'Now'} ${holder.name}`
-              : 'A team has one'
+              ? `${captain.value ? 'Takes over from' : 'Currently'} ${holder.name}`
+              : 'One to a team'
           }
           value={captain.value}
           onChange={captain.onChange}
@@ -53,5 +53,5 @@ export function ProfileFields({ squad }: { squad: Player[] }) {
 
 const styles = StyleSheet.create({
   half: { flex: 1 },
-  captain: { marginTop: 4 },
+  captain: { marginTop: space.xs },
 });

@@ -1,10 +1,10 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { exportAllData, importFile } from '../../components/transfer';
 import { Button, Icon, Row, Section, Stack } from '../../design-system';
 import { useSettings } from '../../store/settings';
-import { StyleSheet } from 'react-native';
 
 export function YourData() {
   const exportedAt = useSettings(({ lastExportAt }) => lastExportAt);
@@ -15,7 +15,7 @@ export function YourData() {
           <Banner
             mark={<Icon name="privacy" size={44} color="actionOnSlab" />}
             title={format(parseISO(exportedAt), 'd MMM yyyy')}
-            detail="Last export. Anything newer is only on this device."
+            detail="Your last export. Anything newer is only on this device."
           />
         ) : (
           <Banner

@@ -53,13 +53,13 @@ export function Settings({
         beside={isWide}
         first={
           <>
+            <YourData />
             <MatchRules />
-            <Display />
           </>
         }
         second={
           <>
-            <YourData />
+            <Display />
             <Section title="About">
               <ListCard>
                 <ListRow

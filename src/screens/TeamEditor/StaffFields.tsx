@@ -41,6 +41,7 @@ export function StaffFields() {
               placeholder="Their name"
               autoCapitalize="words"
               enterKeyHint="next"
+              submitBehavior="submit"
               onSubmitEditing={() => setFocus(`staff.${index}.role`)}
               style={styles.half}
             />

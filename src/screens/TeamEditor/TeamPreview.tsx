@@ -11,7 +11,7 @@ export function TeamPreview({ untitled }: { untitled: string }) {
     ['name', 'shortName', 'colour']
   >({ name: ['name', 'shortName', 'colour'] });
   const identity = identityOf({
-    name: name.trim() || untitled,
+    name: name.trim(),
     shortName: shortName?.trim() || undefined,
     colour: colour ?? undefined,
   });
@@ -19,8 +19,12 @@ export function TeamPreview({ untitled }: { untitled: string }) {
     <Banner
       oneLine
       mark={<Crest team={identity} size={64} onSlab />}
-      title={identity.name}
-      detail={`On the scoreboard: ${identity.code.toUpperCase()}`}
+      title={identity.name || untitled}
+      detail={
+        identity.name
+          ? `On the scoreboard: ${identity.code.toUpperCase()}`
+          : 'All it needs is a name'
+      }
     />
   );
 }

@@ -1,0 +1,74 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
+import { showError, showToast } from '../../design-system';
+import type { Player } from '../../domain/team';
+import {
+  fullSquad,
+  playerAsTyped,
+  playerFormSchema,
+  putPlayer,
+} from '../../engine/teams/players';
+import { newId } from '../../platform/newId';
+import { runOnTeam } from '../../store/teams';
+
+/** The form for a player, who is new if they have no id, and the ways out of it. */
+export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
+  const navigation = useNavigation();
+  const form = useForm({
+    resolver: valibotResolver(playerFormSchema(Date.now())),
+    // A new player has an id from the start, so saving twice cannot make two.
+    defaultValues: playerAsTyped({ id: newId(), ...player }),
+  });
+  const { isDirty } = form.formState;
+  const release = useLeaveGuard(isDirty);
+  const [hasAdded, setHasAdded] = useState(false);
+
+  function leave() {
+    release();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  /** The squad with the player in it, or nothing if there is a mistake to mend. */
+  async function submit() {
+    let squad: Player[] | undefined;
+    await form.handleSubmit(typed => {
+      const outcome = runOnTeam(teamId, putPlayer(typed));
+      if (!outcome.ok) {
+        // A clash is already written under the number.
+        return outcome.clash
+          ? form.setFocus('number')
+          : showError(outcome.message);
+      }
+      squad = outcome.value.players;
+      if (!player.id) {
+        showToast(`${typed.name} added: ${squad.length} in the squad`);
+      }
+    })();
+    return squad;
+  }
+
+  async function save() {
+    // The blank form after the last "Save and add another" is no mistake.
+    if ((hasAdded && !isDirty) || (await submit())) {
+      leave();
+    }
+  }
+
+  async function saveAndAddAnother() {
+    const squad = await submit();
+    if (squad && fullSquad(squad)) {
+      leave();
+    } else if (squad) {
+      setHasAdded(true);
+      form.reset(playerAsTyped({ id: newId() }), { keepFieldsRef: true });
+      form.setFocus('name');
+    }
+  }
+
+  return { form, save, saveAndAddAnother, leave };
+}
