@@ -1,4 +1,3 @@
-import { isValiError } from 'valibot';
 import type { MatchRecord } from '../domain/match';
 import type { Player, Team } from '../domain/team';
 import { accept, refuse } from '../engine/outcome';
@@ -9,6 +8,7 @@ import {
   withNameSnapshot,
 } from '../engine/teams/deletion';
 import { removePlayer } from '../engine/teams/players';
+import { DamagedError } from '../storage/errors';
 import { loadHistory } from './history';
 import { deleteMatch, saveMatch } from './matches';
 import { repository } from './persistence';
@@ -25,7 +25,7 @@ async function readMatches(matchIds: string[]) {
       const record = await repository().load(`match:${id}`);
       records.push(...(record ? [record] : []));
     } catch (error) {
-      if (!(error instanceof SyntaxError || isValiError(error))) {
+      if (!(error instanceof DamagedError)) {
         throw error;
       }
     }
