@@ -10,6 +10,7 @@ import {
 import { startClock } from '../../match/clock';
 import { addEvent, deleteEvents } from '../../match/corrections';
 import { peopleOf } from '../../match/people';
+import { startPeriod } from '../../match/periods';
 import { copyLineup, kickOff, lineupProblem } from '../../match/setup';
 import { timelineOf } from '../../match/timeline';
 import { undo } from '../../match/undo';
@@ -84,7 +85,22 @@ test('a guest can be added to a finished match and given a missed goal', () => {
   expect(digestOf(match.record).totals.guestGoals).toBe(1);
 });
 
+test('a late arrival and a guest can join at the interval', () => {
+  const team = withInjuredJon();
+  const arrival = addSquadPlayer(team.players.at(-1));
+  const match = liveMatch({ team }).endPeriod().run(arrival).run(addGuest(LEO));
+  match.sub(9, 14).sub(7, 20).run(startPeriod).at('4:00');
+  expect([14, 20].map(match.minutes)).toEqual(['4:00', '4:00']);
+  expect(match.attempt(arrival).message).toBe('Jon is already in this match.');
+});
+
 describe('numbers', () => {
+  test('the free number is a lower one when none is left above', () => {
+    const match = liveMatch({ guests: [{ name: 'Leo', number: 99 }] });
+    const { clash } = match.attempt(addGuest({ name: 'Gael', number: 99 }));
+    expect(clash.freeNumber).toBe(98);
+  });
+
   test('a clash names the holder and offers a free number', () => {
     expect(
       liveMatch().attempt(addGuest({ name: 'Gael', number: 7 })),

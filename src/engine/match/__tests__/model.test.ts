@@ -3,11 +3,12 @@ import { Bench } from './model/Bench';
 import { corrections } from './model/corrections';
 import { checkInvariants } from './model/invariants';
 import { liveMoves } from './model/liveMoves';
+import { roundTrips } from './model/roundTrips';
 
-// For a longer hunt: MODEL_SEED=2 MODEL_MATCHES=3000 npx jest model.test
+// For a longer hunt: MODEL_SEED=2 MODEL_MATCHES=1000 npx jest model.test
 const { MODEL_SEED = 1, MODEL_MATCHES = 60 } = process.env;
 
-const MOVES = { ...liveMoves, ...corrections };
+const MOVES = { ...liveMoves, ...corrections, ...roundTrips };
 
 const WEIGHTS = {
   wait: 10,

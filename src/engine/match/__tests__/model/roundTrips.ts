@@ -1,0 +1,40 @@
+import { readFile } from '../../../transfer/readFile';
+import { backupOf } from '../../../transfer/writeFile';
+import { readClock } from '../../reading';
+import { replay } from '../../replay';
+
+function imported(file) {
+  const reading = readFile(JSON.parse(JSON.stringify(file)));
+  let step = reading.next();
+  while (!step.done) {
+    step = reading.next();
+  }
+  return step.value;
+}
+
+export const roundTrips = {
+  restart({ match }) {
+    const { record, played, clockMs } = match;
+    match.restart();
+    expect([match.record, match.played, match.clockMs]).toEqual([
+      record,
+      played,
+      clockMs,
+    ]);
+  },
+
+  exportAndImport({ match }) {
+    const { record, played, clockMs, data, now } = match;
+    const held = {
+      teams: new Map(data.teams.entries()),
+      matches: new Map(data.matches.entries()),
+    };
+    const [copy] = imported(backupOf(held, undefined, now)).matches;
+    expect([
+      copy.players,
+      copy.events,
+      replay(copy),
+      readClock(copy, now),
+    ]).toEqual([record.players, record.events, played, clockMs]);
+  },
+};
