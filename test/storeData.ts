@@ -15,3 +15,19 @@ export async function deviceWith({ settings, teams = [], matches = [] } = {}) {
   ]);
   return device;
 }
+
+/** Every team and match on the device, as the app finds them after a restart. */
+export async function dataOn(device) {
+  const repository = memoryRepository(device);
+  const all = async kind =>
+    Promise.all(
+      (await repository.list(kind)).map(id => repository.load(`${kind}:${id}`)),
+    );
+  return { teams: await all('team'), matches: await all('match') };
+}
+
+/** The backup that a device with these records exports, as another device parses it. */
+export async function backupWith(data) {
+  const { file } = await memoryRepository(await deviceWith(data)).exportAll();
+  return JSON.parse(JSON.stringify(file));
+}

@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy';
 import {
   matchEventSchema,
   type EventType,
@@ -50,9 +51,14 @@ export function readEvents(eventRows: Row[], players: MatchPlayer[]) {
   const known = new Set(players.map(({ id }) => id));
   checkUnique(rows, 'id');
   rows.forEach(row => checkPeople(row, known));
-  for (const marker of ['periodStart', 'periodEnd']) {
-    const markers = rows.filter(({ value }) => value.type === marker);
-    checkUnique(markers, 'period');
+  const ofType = (type: EventType) =>
+    rows.filter(({ value }) => value.type === type);
+  checkUnique(ofType('periodStart'), 'period');
+  checkUnique(ofType('periodEnd'), 'period');
+  const yellows = countBy(ofType('yellow'), ({ value }) => value.playerId);
+  for (const { value: red } of ofType('red')) {
+    // A second yellow and its red are one offence.
+    red.countsAsFoul &&= yellows[String(red.playerId)] !== 2;
   }
   return rows;
 }

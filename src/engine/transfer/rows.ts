@@ -12,13 +12,19 @@ export type Row<Value = Fields> = { value: Value; list: string; index: number };
 export const isFields = (value: unknown): value is Fields =>
   isPlainObject(value);
 
+const isBlank = (value: unknown) =>
+  value === undefined ||
+  value === null ||
+  (typeof value === 'string' && value.trim() === '');
+
 const brief = (text: string) => truncate(text, { length: 40, omission: '…' });
 
 /** "Row 3 of players (Hugo Peña), number: …" */
 export function fault(row: Row<object>, field: string, why: string) {
   const { name, guestName, nameSnapshot } = row.value as Fields;
   const known = name ?? guestName ?? nameSnapshot;
-  const who = known && typeof known === 'string' ? ` (${brief(known)})` : '';
+  const who =
+    typeof known === 'string' && !isBlank(known) ? ` (${brief(known)})` : '';
   const place = `Row ${row.index + 1} of ${row.list}${who}`;
   return faultyFile(`${place}, ${field}: ${why}.`);
 }
@@ -39,11 +45,6 @@ export function rowsOf(holder: Fields, list: string): Row[] {
 export const optionalRowsOf = (holder: Fields, list: string) =>
   rowsOf({ [list]: holder[list] ?? [] }, list);
 
-const isBlank = (value: unknown) =>
-  value === undefined ||
-  value === null ||
-  (typeof value === 'string' && value.trim() === '');
-
 type RowSchema = v.GenericSchema & { entries: v.ObjectEntries };
 
 /** The schema's fields that the row fills in. Null and blank count as absent. */
@@ -57,12 +58,15 @@ export function givenFields({ entries }: RowSchema, fields: Fields) {
   return given;
 }
 
+const inWords = (expected: string | null) =>
+  expected?.replace(/^\(|\)$/g, '').replace(/\|/g, 'or');
+
 const FIRST_ISSUE: v.Config<v.GenericIssue> = {
   abortEarly: true,
   message: ({ input, expected, received }) =>
     input === undefined
       ? 'it is missing'
-      : `expected ${expected}, found ${brief(received)}`,
+      : `expected ${inWords(expected)}, found ${brief(received)}`,
 };
 
 export function parseFields<Schema extends RowSchema>(
