@@ -41,8 +41,8 @@ function anyColour(value: unknown) {
   if (v.is(teamSchema.entries.colour, value)) {
     return value;
   }
-  const text = String(value).trim().toLowerCase();
   try {
+    const text = String(value).trim().toLowerCase();
     return Color(text.replace(/^[\da-f]+$/, '#$&')).hex();
   } catch {
     return undefined;
