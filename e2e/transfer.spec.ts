@@ -1,11 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { buildClub } from '../test/club';
-import { backupWith } from '../test/storeData';
+import sound from '../test/fixtures/version1/backup.json';
 import { App, expect, test } from './support/app';
-import { downloadAfter, importFile } from './support/files';
-
-const contentOf = async download =>
-  JSON.parse(await readFile(await download.path(), 'utf8'));
+import { contentOf, downloadAfter, importFile } from './support/files';
 
 test('a team exported on one device is the same on a fresh one, and a second import asks', async ({
   app,
@@ -64,7 +60,7 @@ test('restoring a backup over a live match shows at once, and survives a restart
 test('a file that is refused says why and leaves the device empty', async ({
   app,
 }) => {
-  const backup = await backupWith(buildClub());
+  const backup = structuredClone(sound);
   backup.events.at(-1).clockMs = -1;
   await app.open();
   await importFile(app, { format: 'shopping-list' });

@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 /** Taps Import file, and picks a file: a path, or anything else as JSON. */
 export async function importFile(app, file) {
   const opening = app.page.waitForEvent('filechooser');
@@ -21,3 +23,6 @@ export async function downloadAfter(app, ...taps) {
   await app.tap(...taps);
   return download;
 }
+
+export const contentOf = async download =>
+  JSON.parse(await readFile(await download.path(), 'utf8'));

@@ -1,7 +1,7 @@
 import { buildClub } from '../../test/club';
-import { backupWith, deviceWith } from '../../test/storeData';
+import { deviceWith } from '../../test/storeData';
 import { expect } from '../support/app';
-import { importFile } from '../support/files';
+import { contentOf, downloadAfter, importFile } from '../support/files';
 
 /** From now on the store's writes never finish, or fail. */
 const breakWrites = (app, how) =>
@@ -25,7 +25,10 @@ const stopAt = (app, stop) => async (name, words) => {
 export async function importing(app, stop) {
   const at = stopAt(app, stop);
   const club = buildClub();
-  const backup = await backupWith(club);
+  await app.open(club);
+  const backup = await contentOf(
+    await downloadAfter(app, app.tab('Settings'), 'Export all data'),
+  );
   const [first, second, ...players] = backup.players;
   await app.open({ ...club.live.goal(20).data, settings: {} });
   await app.tap(app.tab('Settings'));
@@ -68,7 +71,7 @@ export async function recovery(app, stop) {
   await app.open({ settings: { schemaVersion: 2 } });
   await at('newer-store', 'Update Rombo');
 
-  await app.open({ ...buildClub().live.data, settings: {} });
+  await app.open(buildClub());
   await app.id('team-row').waitFor();
   // Dates fail, and with them the list of matches.
   await app.page.evaluate(() =>
