@@ -6,15 +6,25 @@ import {
   EmptyState,
   Row,
   Section,
+  size,
   space,
   Stack,
+  useLayout,
 } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/stats/filter';
-import { groupTitle, type MatchListing } from '../../engine/stats/listing';
+import {
+  groupTitle,
+  type MatchGroup,
+  type MatchListing,
+} from '../../engine/stats/listing';
 import { LiveCard } from './LiveCard';
 import { MatchRow } from './MatchRow';
+
+const Heading = memo(({ group }: { group: MatchGroup }) => (
+  <Section title={groupTitle(group)} style={styles.month} />
+));
 
 type Props = {
   history: MatchDigest[];
@@ -28,6 +38,7 @@ type Props = {
 export const Matches = memo((props: Props) => {
   const { history, filter, onFilter, selectedId, onPress } = props;
   const { live, groups } = props.listing;
+  const { height } = useLayout();
   const namesTeam = history.some(
     ({ match }) => match.teamId !== history[0]?.match.teamId,
   );
@@ -35,7 +46,7 @@ export const Matches = memo((props: Props) => {
     <SectionList
       sections={groups}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={18}
+      initialNumToRender={Math.floor(height / size.row)}
       windowSize={5}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
@@ -67,9 +78,7 @@ export const Matches = memo((props: Props) => {
           </EmptyState>
         ) : undefined
       }
-      renderSectionHeader={({ section }) => (
-        <Section title={groupTitle(section)} style={styles.month} />
-      )}
+      renderSectionHeader={({ section }) => <Heading group={section} />}
       renderItem={({ item, index, section }) => (
         <MatchRow
           match={item}

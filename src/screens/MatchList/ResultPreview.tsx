@@ -2,8 +2,10 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { MatchSlab } from '../../components/MatchReport/MatchSlab';
 import { Overview } from '../../components/MatchReport/Overview';
-import { Button, EmptyState, space } from '../../design-system';
+import { Button, EmptyState, space, useLayout } from '../../design-system';
 import { useMatch } from '../../store/matchHooks';
+
+const THREE_COLUMN_WIDTH = 1100;
 
 type Props = {
   matchId: string;
@@ -13,6 +15,7 @@ type Props = {
 
 function Result({ matchId, isMainAction }: Props) {
   const navigation = useNavigation();
+  const { width } = useLayout();
   const record = useMatch(matchId);
   if (record === null) {
     return (
@@ -32,7 +35,7 @@ function Result({ matchId, isMainAction }: Props) {
           tone={isMainAction ? 'primary' : 'plain'}
           onPress={() => navigation.navigate('Match', { matchId })}
         />
-        <Overview record={record} />
+        <Overview record={record} oneColumn={width < THREE_COLUMN_WIDTH} />
       </>
     )
   );

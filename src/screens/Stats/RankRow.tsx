@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import {
   makeStyles,
@@ -19,6 +20,26 @@ import { useTableStyles, type TableLayout } from './tableStyles';
 
 /** Figures from here up are set smaller, and do not grow with the system's text, to stay inside their column. */
 const LONG_FIGURE = 1000;
+const COLUMN_PERCENT = 100 / MEASURES.length;
+
+type CellProps = { measure: Measure; figure: number; isSorted: boolean };
+
+const Cell = memo(({ measure, figure, isSorted }: CellProps) => {
+  const styles = useStyles();
+  const isLong = figure >= LONG_FIGURE;
+  return (
+    <Text
+      testID={measure}
+      variant={isSorted ? 'figureSmall' : 'time'}
+      color={figure > 0 ? 'text' : 'textSecond'}
+      align="center"
+      allowFontScaling={!isLong}
+      style={[styles.figure, isLong && styles.longFigure]}
+    >
+      {figure}
+    </Text>
+  );
+});
 
 type Props = Ranked & TableLayout & { sortedBy: Measure };
 
@@ -26,6 +47,7 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
   const table = useTableStyles();
   const styles = useStyles();
   const leads = rank === 1 && figureOf(player, sortedBy) > 0;
+  const left = `${MEASURES.indexOf(sortedBy) * COLUMN_PERCENT}%` as const;
   const spoken = [
     ordinal(rank),
     player.isFormer ? `${player.name}, former player` : player.name,
@@ -54,30 +76,22 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
         {player.isFormer && <Tag label="Former" />}
       </View>
       <View style={[table.figures, !isStacked && table.figuresBeside]}>
-        {MEASURES.map(measure => {
-          const figure = figureOf(player, measure);
-          const isSorted = measure === sortedBy;
-          return (
-            <View
-              key={measure}
-              style={[
-                table.cell,
-                isStacked && styles.pill,
-                isSorted && table.sorted,
-              ]}
-            >
-              <Text
-                testID={measure}
- allowFontScaling={figure < LONG_FIGURE}
-                variant={isSorted ? 'figureSmall' : 'time'}
-                color={figure > 0 ? 'text' : 'textSecond'}
-                style={figure < LONG_FIGURE ? styles.figure : styles.longFigure}
-              >
-                {figure}
-              </Text>
-            </View>
-          );
-        })}
+        <View
+          style={[
+            styles.band,
+            isStacked && styles.pill,
+            table.sorted,
+            { left },
+          ]}
+        />
+        {MEASURES.map(measure => (
+          <Cell
+            key={measure}
+            measure={measure}
+            figure={figureOf(player, measure)}
+            isSorted={measure === sortedBy}
+          />
+        ))}
       </View>
     </View>
   );
@@ -94,8 +108,14 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.tag,
     overflow: 'hidden',
   },
-  pill: { marginHorizontal: 3, borderRadius: radius.control },
+  band: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: `${COLUMN_PERCENT}%`,
+  },
+  pill: { borderRadius: radius.control },
   leader: { backgroundColor: colors.signal },
-  figure: { fontSize: 17, lineHeight: 26 },
-  longFigure: { fontSize: 15, lineHeight: 26 },
+  figure: { flex: 1, fontSize: 17, lineHeight: 26 },
+  longFigure: { fontSize: 15 },
 }));

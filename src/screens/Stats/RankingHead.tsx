@@ -59,7 +59,7 @@ export function RankingHead({ isStacked, sortedBy, onSort }: Props) {
               repeatable
               label={`${isSorted ? 'Sorted' : 'Sort'} by ${MEASURE_WORDS[measure][1]}`}
               onPress={() => onSort(measure)}
-              style={[table.cell, styles.target, isSorted && table.sorted]}
+              style={[styles.target, isSorted && table.sorted]}
             >
               <Heading measure={measure} />
               {isSorted && <View style={styles.underline} />}
@@ -77,7 +77,12 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.frame,
     backgroundColor: colors.inset,
   },
-  target: { minHeight: size.touch },
+  target: {
+    flex: 1,
+    minHeight: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   underline: {
     position: 'absolute',
     bottom: 0,

@@ -16,11 +16,10 @@ export const useTableStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs + 2,
-    paddingHorizontal: space.xs + 2,
+    paddingHorizontal: space.sm,
   },
   whoBeside: { flex: 2, minWidth: 0, paddingVertical: space.xs },
-  figures: { flexDirection: 'row' },
+  figures: { flexDirection: 'row', alignItems: 'center' },
   figuresBeside: { flex: 3, minWidth: FIGURES_WIDTH },
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   sorted: { backgroundColor: colors.actionTint },
 }));
