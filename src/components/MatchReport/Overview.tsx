@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Court,
@@ -107,30 +107,34 @@ type Props = {
 
 export function Overview({ record, oneColumn }: Props) {
   const cast = useCast(record);
-  const chart = <GoalsChart record={record} cast={cast} />;
-  const rotation = <RotationChart record={record} people={cast.people} />;
-  const goals = <Goals record={record} cast={cast} />;
-  const five = <StartingFive record={record} cast={cast} />;
-  const details = <Details match={record.match} />;
+  // The page opens with its first chart, and the rest follows without holding that up.
+  const hasOpened = useDeferredValue(true, false);
+  const charts = (
+    <>
+      <GoalsChart record={record} cast={cast} />
+      {hasOpened && <RotationChart record={record} people={cast.people} />}
+    </>
+  );
+  const lists = hasOpened && (
+    <>
+      <Goals record={record} cast={cast} />
+      <StartingFive record={record} cast={cast} />
+      <Details match={record.match} />
+    </>
+  );
   return useReportLayout().hasTwoColumns && !oneColumn ? (
     <Row gap="lg" align="top">
       <Stack fill gap="md">
-        {chart}
-        {rotation}
+        {charts}
       </Stack>
       <Stack fill gap="md">
-        {goals}
-        {five}
-        {details}
+        {lists}
       </Stack>
     </Row>
   ) : (
     <Stack gap="md">
-      {chart}
-      {rotation}
-      {goals}
-      {five}
-      {details}
+      {charts}
+      {lists}
     </Stack>
   );
 }
