@@ -13,7 +13,7 @@ import {
 import { followLineup, leaveCourt, takeCourt } from './spells';
 import { periodLengthMs } from './time';
 
-export type { Entry, PeriodFigures, Spell, Tally } from './replayState';
+export type { Entry, Spell, Tally } from './replayState';
 export { figuresOf, latestPeriod, type Replay };
 
 /** The clock at which a period ended; undefined while it is being played. */
