@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
-import { SeasonFilters } from '../../components/history/SeasonFilters';
+import { TextFilter } from '../../components/history/TextFilter';
 import {
   Button,
   EmptyState,
@@ -39,6 +39,7 @@ export const Matches = memo((props: Props) => {
   const { history, filter, onFilter, selectedId, onPress } = props;
   const { live, groups } = props.listing;
   const { height } = useLayout();
+  const filtering = { history, filter, onChange: onFilter };
   const namesTeam = history.some(
     ({ match }) => match.teamId !== history[0]?.match.teamId,
   );
@@ -52,11 +53,8 @@ export const Matches = memo((props: Props) => {
       ListHeaderComponent={
         <Stack gap="md">
           <Row gap="sm" wrap>
-            <SeasonFilters
-              history={history}
-              filter={filter}
-              onChange={onFilter}
-            />
+            <TextFilter by="season" {...filtering} />
+            <TextFilter by="competition" {...filtering} />
           </Row>
           {live.map((match, index) => (
             <LiveCard

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet } from 'react-native';
-import { SeasonFilters } from '../../components/history/SeasonFilters';
+import { TextFilter } from '../../components/history/TextFilter';
 import {
   Chip,
   DateField,
@@ -29,6 +29,7 @@ const toOption = ({ id, name, archived }: TeamChoice) => ({
 export function Filters({ overview, filter, onChange }: Props) {
   const change = (changes: StatsFilter) => onChange({ ...filter, ...changes });
   const { showsDates = false } = filter;
+  const filtering = { history: overview.played, filter, onChange };
   const dateField = (end: 'from' | 'to', label: string) => (
     <DateField
       mode="date"
@@ -49,18 +50,7 @@ export function Filters({ overview, filter, onChange }: Props) {
             value={overview.teamId}
             onChange={teamId => change({ teamId })}
           />
-          <SeasonFilters
-            history={overview.played}
-            filter={filter}
-            onChange={onChange}
-          />
-          <PickerChip
-            label="Opponent"
-            blank="All opponents"
-            options={overview.opponents.map(toOption)}
-            value={filter.opponentId}
-            onChange={opponentId => change({ opponentId })}
-          />
+          <TextFilter by="season" {...filtering} />
           <Chip
             label="Dates"
             icon="calendar"
@@ -72,6 +62,14 @@ export function Filters({ overview, filter, onChange }: Props) {
                 to: undefined,
               })
             }
+          />
+          <TextFilter by="competition" {...filtering} />
+          <PickerChip
+            label="Opponent"
+            blank="All opponents"
+            options={overview.opponents.map(toOption)}
+            value={filter.opponentId}
+            onChange={opponentId => change({ opponentId })}
           />
         </Row>
         {showsDates && (

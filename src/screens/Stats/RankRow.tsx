@@ -5,7 +5,7 @@ import {
   radius,
   size,
   space,
-  Tag,
+  Stack,
   Text,
 } from '../../design-system';
 import {
@@ -70,10 +70,16 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
         >
           {ordinal(rank)}
         </Text>
-        <Text variant="name" numberOfLines={2} testID="name">
-          {player.name}
-        </Text>
-        {player.isFormer && <Tag label="Former" />}
+        <Stack fill>
+          <Text variant="name" numberOfLines={2} testID="name">
+            {player.name}
+          </Text>
+          {player.isFormer && (
+            <Text variant="tag" color="textSecond">
+              Former player
+            </Text>
+          )}
+        </Stack>
       </View>
       <View style={[table.figures, !isStacked && table.figuresBeside]}>
         <View
@@ -101,7 +107,7 @@ const useStyles = makeStyles(colors => ({
   line: { minHeight: size.control },
   stacked: { gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
   rank: {
-    minWidth: 32,
+    minWidth: 30,
     paddingHorizontal: 2,
     flexShrink: 0,
     fontSize: 14,
@@ -114,7 +120,7 @@ const useStyles = makeStyles(colors => ({
     bottom: 0,
     width: `${COLUMN_PERCENT}%`,
   },
-  pill: { borderRadius: radius.control },
+  pill: { transform: [{ scaleX: 0.86 }], borderRadius: radius.control },
   leader: { backgroundColor: colors.signal },
   figure: { flex: 1, fontSize: 17, lineHeight: 26 },
   longFigure: { fontSize: 15 },

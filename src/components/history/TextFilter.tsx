@@ -5,7 +5,8 @@ import { knownSpelling, valuesUsed } from '../../engine/match/history';
 import type { MatchFilter } from '../../engine/stats/filter';
 
 type Props = {
-  /** The matches whose seasons and competitions are offered. */
+  by: keyof typeof WORDS;
+  /** The matches whose seasons or competitions are offered. */
   history: MatchDigest[];
   filter: MatchFilter;
   onChange: (filter: MatchFilter) => void;
@@ -16,12 +17,8 @@ const WORDS = {
   competition: { label: 'Competition', blank: 'All competitions' },
 };
 
-function TextFilter({
-  by,
-  history,
-  filter,
-  onChange,
-}: Props & { by: keyof typeof WORDS }) {
+/** The chip that filters by season or by competition. */
+export function TextFilter({ by, history, filter, onChange }: Props) {
   const known = useMemo(() => valuesUsed(history, by), [history, by]);
   const chosen = filter[by];
   return (
@@ -33,11 +30,3 @@ function TextFilter({
     />
   );
 }
-
-/** The season and competition chips, to go in a row. */
-export const SeasonFilters = (props: Props) => (
-  <>
-    <TextFilter {...props} by="season" />
-    <TextFilter {...props} by="competition" />
-  </>
-);
