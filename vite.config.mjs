@@ -12,7 +12,14 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     rnw({
       exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
-      babel: { plugins: ['react-native-worklets/plugin'] },
+      babel: {
+        plugins: [
+          [
+            'react-native-worklets/plugin',
+            { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+          ],
+        ],
+      },
     }),
   ],
   resolve: { alias: aliases },

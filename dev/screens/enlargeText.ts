@@ -6,7 +6,7 @@ export function enlargeText(scale) {
     let limit;
     let fiber =
       element[Object.keys(element).find(key => key.startsWith('__reactFiber'))];
-    for (let depth = 0; fiber && depth < 4 && !limit; depth += 1) {
+    for (let depth = 0; fiber && depth < 6 && !limit; depth += 1) {
       const { allowFontScaling, maxFontSizeMultiplier } =
         fiber.memoizedProps ?? {};
       limit = allowFontScaling === false ? 1 : maxFontSizeMultiplier;

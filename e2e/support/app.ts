@@ -122,7 +122,9 @@ export class App {
   async tap(...targets) {
     for (const target of targets) {
       const locator = target.tap ? target : this.button(target);
-      await locator.scrollIntoViewIfNeeded();
+      await expect(() => locator.scrollIntoViewIfNeeded()).toPass({
+        timeout: 15_000,
+      });
       const { x, y } = await centreOf(locator);
       if (
         this.lastTap &&

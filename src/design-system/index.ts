@@ -33,7 +33,7 @@ export type { MenuItem } from './overlays/Menu';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { showError, showToast, useToastOffset } from './overlays/toast';
-export { useIsOverlayOpen } from './overlays/useOverlay';
+export { useIsOverlayOpen, useOverlay } from './overlays/useOverlay';
 
 export { deferred } from './primitives/deferred';
 export { forgetTap } from './primitives/doubleTap';

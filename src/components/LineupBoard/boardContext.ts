@@ -35,6 +35,8 @@ export type BoardState = {
 export type Board = {
   state: StoreApi<BoardState>;
   spots: Map<string, Spot & { ref: RefObject<ViewRef | null> }>;
+  /** The key of the spot being dragged. Of two fingers, the newer one wins. */
+  heldKey: SharedValue<string>;
   fingerX: SharedValue<number>;
   fingerY: SharedValue<number>;
   zones: SharedValue<Zone[]>;

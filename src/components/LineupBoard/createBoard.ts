@@ -25,6 +25,7 @@ const isSeat = ({ place }: Spot) => place !== undefined && !place.slot;
 export function createBoard(rules: Rules): Board {
   const state = createStore<BoardState>(() => ({}));
   const spots: Board['spots'] = new Map();
+  const heldKey = makeMutable('');
   const fingerX = makeMutable(0);
   const fingerY = makeMutable(0);
   const zones = makeMutable<Zone[]>([]);
@@ -102,5 +103,5 @@ export function createBoard(rules: Rules): Board {
     }
   }
 
-  return { state, spots, fingerX, fingerY, zones, tap, pickUp, drop };
+  return { state, spots, heldKey, fingerX, fingerY, zones, tap, pickUp, drop };
 }

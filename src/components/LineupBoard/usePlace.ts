@@ -6,8 +6,8 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useBoard, useBoardState, useSpot, type Spot } from './boardContext';
 
-/** A tap may wander this far before it becomes a drag. */
-const SLOP = 8;
+/** A tap may wander this far before it becomes a drag; Android starts scrolling at 8. */
+const SLOP = 6;
 
 /**
  * Makes a slot or seat something to tap, drag and drop on.
@@ -15,7 +15,7 @@ const SLOP = 8;
  */
 export function usePlace(spot: Spot, scrolls = false) {
   const { key } = spot;
-  const { fingerX, fingerY, tap, pickUp, drop } = useBoard();
+  const { heldKey, fingerX, fingerY, tap, pickUp, drop } = useBoard();
   const ref = useSpot(spot);
   const isSelected = useBoardState(({ selected }) => selected?.key === key);
   const isDragged = useBoardState(({ dragged }) => dragged?.key === key);
@@ -29,27 +29,34 @@ export function usePlace(spot: Spot, scrolls = false) {
     };
     const follow = (finger: { absoluteX: number; absoluteY: number }) => {
       'worklet';
-      fingerX.set(finger.absoluteX);
-      fingerY.set(finger.absoluteY);
+      if (heldKey.get() === key) {
+        fingerX.set(finger.absoluteX);
+        fingerY.set(finger.absoluteY);
+      }
     };
     return {
       testID: `drag-${key}`,
       enabled,
       maxPointers: 1,
       activeOffsetY: [-SLOP, SLOP],
-      [scrolls ? 'failOffsetX' : 'activeOffsetX']: [-SLOP, SLOP],
+      ...(scrolls
+        ? { failOffsetX: [-4 * SLOP, 4 * SLOP] }
+        : { activeOffsetX: [-SLOP, SLOP] }),
       onActivate: finger => {
         'worklet';
+        heldKey.set(key);
         follow(finger);
         scheduleOnRN(begin);
       },
       onUpdate: follow,
       onDeactivate: ({ absoluteX, absoluteY, canceled }) => {
         'worklet';
-        scheduleOnRN(drop, absoluteX, absoluteY, canceled);
+        if (heldKey.get() === key) {
+          scheduleOnRN(drop, absoluteX, absoluteY, canceled);
+        }
       },
     };
-  }, [key, enabled, scrolls, fingerX, fingerY, pickUp, drop]);
+  }, [key, enabled, scrolls, heldKey, fingerX, fingerY, pickUp, drop]);
 
   return {
     gesture: usePanGesture(config),

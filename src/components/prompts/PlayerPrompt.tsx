@@ -1,120 +1,99 @@
 import { StyleSheet } from 'react-native';
-import {
-  BenchTile,
-  Key,
-  Row,
-  Section,
-  Sheet,
-  ShirtMarks,
-  Text,
-  Touchable,
-  useBlockStyles,
-  useLayout,
-} from '../../design-system';
+import useLatestCallback from 'use-latest-callback';
+import { Key, Row, Section, Sheet, useLayout } from '../../design-system';
 import type { MatchRecord, Slot } from '../../domain/match';
 import { replay } from '../../engine/match/replay';
 import { usePeople } from '../../store/matchHooks';
-import { cardOf, spokenPerson } from '../personMarks';
+import { cardOf } from '../personMarks';
 import { PromptClock } from './ClockToggle';
+import { PickTile } from './PickTile';
+import { standingBy } from './standingBy';
 import { TileGrid } from './TileGrid';
 
-const OUTFIELD: Slot[] = ['PIV', 'LW', 'RW', 'DEF'];
+export const OUTFIELD: Slot[] = ['PIV', 'LW', 'RW', 'DEF'];
 
-type Props = {
-  record: MatchRecord;
+export type Question = {
   title: string;
   note?: string;
   keeperFirst?: boolean;
-  /** Someone who cannot be the answer: the scorer, for the assist. */
-  withoutId?: string;
+  /** The scorer, who stays in place during the assist and cannot be picked. */
+  takenId?: string;
   /** Answers that are not a player. */
-  others?: { label: string; onPress: () => void }[];
+  others: { label: string; onPress: () => void }[];
   onPick: (personId: string) => void;
+};
+
+type Props = {
+  record: MatchRecord;
+  /** With none, the prompt waits out of sight. */
+  question?: Question;
   onClose: () => void;
 };
 
-/** Asks for a player: those on court first and large, and the bench below. */
-export function PlayerPrompt({
-  record,
-  keeperFirst,
-  withoutId,
-  others = [],
-  onPick,
-  ...sheet
-}: Props) {
-  const blocks = useBlockStyles();
+function Prompt({ record, question, onClose }: Props) {
   const { isWide } = useLayout();
   const people = usePeople(record);
   const played = replay(record);
+  const pick = useLatestCallback((personId: string) =>
+    question?.onPick(personId),
+  );
+  const {
+    title = '',
+    note,
+    keeperFirst,
+    takenId,
+    others = [],
+  } = question ?? {};
   const slots: Slot[] = keeperFirst ? ['GK', ...OUTFIELD] : [...OUTFIELD, 'GK'];
-  const choices = (ids: (string | undefined)[]) =>
-    ids.flatMap(id => {
-      const shirt = id === withoutId ? undefined : people.get(id ?? '');
-      const card = cardOf(played, id);
-      return shirt
-        ? {
-            shirt,
-            card,
-            label: spokenPerson(shirt, card),
-            testID: `pick-${shirt.number ?? shirt.id}`,
-            onPress: () => onPick(shirt.id),
-          }
-        : [];
-    });
-  const bench = choices(played.bench);
+  const tiles = (ids: (string | undefined)[], large?: boolean) =>
+    ids
+      .flatMap(id => people.get(id ?? '') ?? [])
+      .map((person, position) => (
+        <PickTile
+          key={position}
+          matchId={record.match.id}
+          person={person}
+          card={cardOf(played, person.id)}
+          large={large}
+          chosen={person.id === takenId}
+          onPick={question && person.id !== takenId ? pick : undefined}
+        />
+      ));
 
   return (
-    <Sheet {...sheet} action={<PromptClock record={record} />}>
+    <Sheet
+      isWaiting={!question}
+      title={title}
+      note={note}
+      action={<PromptClock record={record} />}
+      onClose={onClose}
+    >
       <TileGrid columns={isWide ? 5 : 3}>
-        {choices(slots.map(slot => played.lineup[slot])).map(
-          ({ shirt, card, ...touch }, position) => (
-            <Touchable
-              key={position}
-              {...touch}
-              feedback="sink"
-              style={[blocks.plain, styles.large]}
-            >
-              <Text variant="clock">{shirt.number ?? '–'}</Text>
-              <Text variant="name" numberOfLines={1}>
-                {shirt.shortName}
-              </Text>
-              <ShirtMarks shirt={shirt} card={card} />
-            </Touchable>
-          ),
+        {tiles(
+          slots.map(slot => played.lineup[slot]),
+          true,
         )}
       </TileGrid>
       {others.length > 0 && (
         <Row gap="sm">
-          {others.map(other => (
-            <Key
-              key={other.label}
-              {...other}
-              tone="quiet"
-              style={styles.other}
-            />
+          {others.map((other, position) => (
+            <Key key={position} {...other} tone="quiet" style={styles.other} />
           ))}
         </Row>
       )}
-      {bench.length > 0 && (
+      {played.bench.length > 0 && (
         <Section title="Bench">
-          <TileGrid columns={isWide ? 10 : 5}>
-            {bench.map((choice, position) => (
-              <BenchTile key={position} {...choice} />
-            ))}
-          </TileGrid>
+          <TileGrid columns={isWide ? 10 : 5}>{tiles(played.bench)}</TileGrid>
         </Section>
       )}
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  large: {
-    minHeight: 76,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 4,
-    marginRight: 2,
-  },
-  other: { flex: 1, minHeight: 48 },
-});
+/** Asks for a player: those on court first and large, and the bench below. */
+export const PlayerPrompt = standingBy(
+  Prompt,
+  ({ question }) => question !== undefined,
+);
+
+const styles = StyleSheet.create({ other: { flex: 1, minHeight: 48 } });

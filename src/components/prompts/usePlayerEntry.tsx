@@ -7,7 +7,7 @@ import { formatClock, type Moment } from '../../engine/match/time';
 import { matchRecord, runOnMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
 import { explainRefusal } from '../explainRefusal';
-import { PlayerPrompt } from './PlayerPrompt';
+import { PlayerPrompt, type Question } from './PlayerPrompt';
 
 const QUESTIONS = {
   goal: 'Who scored?',
@@ -21,6 +21,12 @@ export type PlayerEventType = keyof typeof QUESTIONS;
 
 type Step = { type: PlayerEventType; at: Moment } | { scorerId: string };
 
+/** An event's time is taken at the first tap. */
+export function momentNow(matchId: string) {
+  const record = matchRecord(matchId);
+  return record ? momentAt(record, Date.now()) : undefined;
+}
+
 /** "at 07:42", as the scoreboard showed it. */
 export const clockNote = ({ match }: MatchRecord, at: Moment) =>
   `at ${formatClock(at.clockMs, match.settingsSnapshot, useSettings.getState().clockDirection)}`;
@@ -29,12 +35,12 @@ export const clockNote = ({ match }: MatchRecord, at: Moment) =>
 export function usePlayerEntry(record: MatchRecord) {
   const matchId = record.match.id;
   const [step, setStep] = useState<Step>();
-  const close = () => setStep(undefined);
+  const close = useCallback(() => setStep(undefined), []);
 
   const ask = useCallback(
     (type: PlayerEventType) => {
-      const latest = matchRecord(matchId);
-      setStep(latest ? { type, at: momentAt(latest, Date.now()) } : undefined);
+      const at = momentNow(matchId);
+      setStep(at && { type, at });
     },
     [matchId],
   );
@@ -55,11 +61,11 @@ export function usePlayerEntry(record: MatchRecord) {
     [matchId],
   );
 
-  function promptFor(current: Step) {
+  function questionFor(current: Step): Question {
     if ('scorerId' in current) {
       return {
         title: 'Who assisted?',
-        withoutId: current.scorerId,
+        takenId: current.scorerId,
         others: [{ label: 'No assist', onPress: close }],
         onPick: (personId: string) =>
           explainRefusal(runOnMatch(matchId, recordAssist(personId))) &&
@@ -90,8 +96,12 @@ export function usePlayerEntry(record: MatchRecord) {
     };
   }
 
-  const prompt = step && (
-    <PlayerPrompt record={record} onClose={close} {...promptFor(step)} />
+  const prompt = (
+    <PlayerPrompt
+      record={record}
+      question={step && questionFor(step)}
+      onClose={close}
+    />
   );
   return { ask, enter, prompt };
 }

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { guardTap } from '../primitives/doubleTap';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
-import { makeStyles, sunk, useTheme } from '../themes/theme';
+import { sunk, useTheme } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
 import { typography } from '../tokens/typography';
 import { TONES, useBlockStyles, type Tone } from './tones';
@@ -39,14 +39,12 @@ export function Button({
   const [isPressed, setPressed] = useState(false);
   const { colors } = useTheme();
   const blocks = useBlockStyles();
-  const styles = useStyles();
   const ink = disabled ? 'textSecond' : TONES[tone].text;
   const drawIcon = icon && (() => <Icon name={icon} size={18} color={ink} />);
   return (
     <View
       style={[
-        blocks[tone],
-        disabled && styles.disabled,
+        blocks[disabled ? 'disabled' : tone],
         isPressed && styles.pressed,
         { flex },
         style,
@@ -74,14 +72,9 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   button: { borderRadius: radius.tag },
   content: { minHeight: size.touch + 2 },
   label: { ...typography.button, flexShrink: 1, marginHorizontal: space.sm },
   pressed: sunk,
-  disabled: {
-    boxShadow: sunk.boxShadow,
-    backgroundColor: colors.inset,
-    borderColor: colors.hairline,
-  },
-}));
+});

@@ -31,12 +31,12 @@ export function Key({
       {...props}
       label={label}
       feedback="sink"
-      style={[blocks[tone], styles.key, style]}
+      style={[blocks[props.disabled ? 'disabled' : tone], styles.key, style]}
     >
       {mark}
       <Text
         variant={large ? 'title' : 'button'}
-        color={TONES[tone].text}
+        color={props.disabled ? 'textSecond' : TONES[tone].text}
         align="center"
         maxFontSizeMultiplier={1}
         selectable={false}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOverlayOpen } from '../overlays/useOverlay';
 import { makeStyles } from '../themes/theme';
 import { size, space } from '../tokens/measures';
 
@@ -34,9 +35,15 @@ export function Screen({
     paddingRight: right,
     paddingBottom: aboveTabs ? undefined : bottom,
   };
+  const isCovered = useIsOverlayOpen();
   const width = narrow && styles.narrow;
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!isCovered}
+      keyboardVerticalOffset={aboveTabs ? 0 : -bottom}
+      style={styles.page}
+    >
       <View style={[styles.fill, insets]}>
         {header}
         {scrolls ? (

@@ -21,19 +21,20 @@ export function Segments<Value extends string>({
 }: Props<Value>) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCrowded = options.length > 3;
   return (
     <View role="tablist" aria-label={label}>
       <SegmentedButtons
         value={value}
         onValueChange={onChange}
-        style={styles.group}
+        style={isCrowded ? styles.tightGroup : styles.group}
         buttons={options.map(option => ({
           ...option,
           accessibilityLabel: option.label,
           checkedColor: colors.onAction,
           uncheckedColor: colors.text,
           labelMaxFontSizeMultiplier: 1.15,
-          labelStyle: styles.label,
+          labelStyle: [styles.label, isCrowded && styles.smallLabel],
           style: [styles.segment, option.value === value && styles.chosen],
         }))}
       />
@@ -43,6 +44,8 @@ export function Segments<Value extends string>({
 
 const useStyles = makeStyles(colors => ({
   group: { gap: space.sm },
+  tightGroup: { gap: space.xs },
+  smallLabel: { fontSize: 15 },
   segment: {
     minWidth: size.touch,
     borderWidth: size.frame,

@@ -18,11 +18,17 @@ export const TONES = {
 export type Tone = keyof typeof TONES;
 
 /** A framed, shadowed block in each tone. */
-export const useBlockStyles = makeStyles(colors =>
-  mapValues(TONES, ({ fill }) => ({
+export const useBlockStyles = makeStyles(colors => ({
+  ...mapValues(TONES, ({ fill }) => ({
     ...inkFrame(colors),
     ...solidShadow(colors.shadow),
     borderRadius: radius.control,
     backgroundColor: colors[fill],
   })),
-);
+  disabled: {
+    ...inkFrame(colors),
+    borderColor: colors.hairline,
+    borderRadius: radius.control,
+    backgroundColor: colors.inset,
+  },
+}));

@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToDiscard } from './confirmation';
-import { Panel, panelStyles, type PanelProps } from './Panel';
+import { Panel, scrim, type PanelProps } from './Panel';
 import { useOverlay } from './useOverlay';
 
 type Props = PanelProps & {
@@ -10,7 +11,8 @@ type Props = PanelProps & {
 };
 
 /** Looks like the sheet, and keeps its text fields above the keyboard. */
-export function FormModal({ isDirty, onClose, children, ...panel }: Props) {
+export function FormModal({ isDirty, onClose, ...panel }: Props) {
+  const { bottom } = useSafeAreaInsets();
   const close = async () => {
     if (!isDirty || (await askToDiscard())) {
       onClose();
@@ -21,18 +23,12 @@ export function FormModal({ isDirty, onClose, children, ...panel }: Props) {
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        collapsable={false}
         aria-hidden={isCovered}
-        style={panelStyles.scrim}
+        style={scrim}
       >
-        <Panel {...panel} onClose={close}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={panelStyles.scroller}
-            contentContainerStyle={panelStyles.content}
-          >
-            {children}
-          </ScrollView>
-        </Panel>
+        <Panel {...panel} onClose={close} />
       </KeyboardAvoidingView>
     </Portal>
   );

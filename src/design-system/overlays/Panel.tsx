@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
 import { Row } from '../primitives/Stack';
@@ -28,8 +28,9 @@ export function Panel({
   action,
   footer,
   onClose,
+  handle,
   children,
-}: PanelProps) {
+}: PanelProps & { handle?: ReactNode }) {
   const styles = useStyles();
   const { top, left, right, bottom } = useSafeAreaInsets();
   const insets = {
@@ -62,27 +63,27 @@ export function Panel({
             <Text variant="label" color="textSecond" numberOfLines={1}>
               {note}
             </Text>
+            {handle}
           </Row>
           {action}
           <IconButton icon="close" label="Close" onPress={onClose} />
         </Row>
-        {children}
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </View>
   );
 }
 
-/** For the view behind a Panel, and the scroll view inside it. */
-export const panelStyles = StyleSheet.create({
+export const { scrim } = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: lightColors.scrim },
-  scroller: { flexGrow: 0, flexShrink: 1, flexBasis: 'auto' },
-  content: {
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingTop: space.sm,
-    paddingBottom: space.lg,
-  },
 });
 
 const useStyles = makeStyles(colors => ({
@@ -107,7 +108,13 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.hairline,
   },
   heading: { minHeight: 52, paddingLeft: space.lg, paddingRight: space.xs },
-  words: { columnGap: space.sm, alignItems: 'baseline' },
+  words: {
+    columnGap: space.sm,
+    paddingVertical: space.sm,
+    alignItems: 'baseline',
+  },
+  scroller: { flexGrow: 0 },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.sm + 2 },
   footer: {
     gap: space.sm,
     paddingHorizontal: space.lg,

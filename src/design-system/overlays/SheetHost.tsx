@@ -1,76 +1,108 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import noop from 'lodash/noop';
-import { memo, useReducer } from 'react';
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
+import { Activity, memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Panel, panelStyles } from './Panel';
-import { useShownSheet } from './Sheet';
+import {
+  GestureDetector,
+  usePanGesture,
+  type PanGestureConfig,
+} from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Panel, scrim } from './Panel';
+import { useSheets } from './Sheet';
 
-// The sheet is clear and fills the screen, and the panel sits at its foot, so no content waits to be measured.
+// The sheet is clear and fills the screen, with the panel at its foot, so no content waits to be measured.
 // The library ignores a position of exactly zero, so it stops just short of a top that is just off screen.
 const FULL_HEIGHT = { snapPoints: ['99.9%'], topInset: -2 };
 const QUICK = { duration: 100 };
+const PULL_TO_CLOSE = 64;
 
-function SheetContent() {
-  const sheet = useShownSheet(state => state.sheet);
-  return (
-    <Panel title="" onClose={noop} {...sheet}>
-      <BottomSheetScrollView
-        tabIndex={0}
-        style={panelStyles.scroller}
-        contentContainerStyle={panelStyles.content}
-      >
-        {sheet?.children}
-      </BottomSheetScrollView>
-    </Panel>
-  );
-}
+const shownSheet = (sheets = useSheets.getState()) =>
+  Object.values(sheets).find(({ isWaiting }) => !isWaiting);
 
-const StandingSheet = memo(() => {
-  const [generation, renew] = useReducer((count: number) => count + 1, 0);
+/** Lies over a panel's title. Pulled down, it takes the sheet along and closes it. */
+const Handle = memo(() => {
+  const { animatedPosition, snapToIndex } = useBottomSheet();
+  const pull = useMemo((): PanGestureConfig => {
+    const release = (distance: number) => {
+      if (distance > PULL_TO_CLOSE) {
+        shownSheet()?.onClose();
+      }
+      snapToIndex(0);
+    };
+    return {
+      activeOffsetY: 8,
+      onUpdate: ({ translationY }) => {
+        'worklet';
+        animatedPosition.set(Math.max(translationY, 0));
+      },
+      onDeactivate: ({ translationY }) => {
+        'worklet';
+        scheduleOnRN(release, translationY);
+      },
+    };
+  }, [animatedPosition, snapToIndex]);
   return (
-    <BottomSheet
-      key={generation}
-      {...FULL_HEIGHT}
-      animationConfigs={QUICK}
-      overDragResistanceFactor={0}
-      animateOnMount={false}
-      enableDynamicSizing={false}
-      enableOverDrag={false}
-      enablePanDownToClose
-      activeOffsetY={16}
-      handleComponent={null}
-      backgroundComponent={null}
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      onClose={() => {
-        useShownSheet.getState().sheet?.onClose();
-        renew();
-      }}
-    >
-      <SheetContent />
-    </BottomSheet>
+    <GestureDetector gesture={usePanGesture(pull)}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
   );
 });
 
+const HANDLE = <Handle />;
+
+const HostedSheet = memo(({ id }: { id: string }) => {
+  const sheet = useSheets(sheets => sheets[id]);
+  return sheet ? (
+    <Activity mode={sheet.isWaiting ? 'hidden' : 'visible'}>
+      <Panel {...sheet} handle={HANDLE} />
+    </Activity>
+  ) : null;
+});
+
+function HostedSheets() {
+  const ids = useSheets(sheets => Object.keys(sheets).join(' '));
+  return ids.split(' ').map(id => <HostedSheet key={id} id={id} />);
+}
+
+const STANDING_SHEET = (
+  <BottomSheet
+    {...FULL_HEIGHT}
+    animationConfigs={QUICK}
+    animateOnMount={false}
+    enableContentPanningGesture={false}
+    enableDynamicSizing={false}
+    overDragResistanceFactor={0}
+    handleComponent={null}
+    backgroundComponent={null}
+    accessible={false}
+    accessibilityRole={null}
+    accessibilityLabel={null}
+  >
+    <HostedSheets />
+  </BottomSheet>
+);
+
 /**
  * The one bottom sheet. It stands ready, since mounting it takes several frames.
- * While empty it lies behind the app, where it cannot take a touch.
+ * While it shows nothing it is off screen and takes no touches.
  */
 export function SheetHost() {
-  const isShown = useShownSheet(({ sheet }) => sheet !== undefined);
-  const isCovered = useShownSheet(state => state.isCovered);
+  const isCovered = useSheets(sheets => shownSheet(sheets)?.isCovered);
   return (
     <View
       collapsable={false}
-      aria-hidden={!isShown || isCovered}
-      style={[panelStyles.scrim, !isShown && styles.empty]}
+      aria-hidden={isCovered ?? true}
+      style={[scrim, isCovered === undefined && styles.away]}
     >
-      <StandingSheet />
+      {STANDING_SHEET}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { opacity: 0, zIndex: -1 },
+  away: {
+    opacity: 0,
+    pointerEvents: 'none',
+    transform: [{ translateX: '-100%' }],
+  },
 });

@@ -1,4 +1,3 @@
-import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 export type Question = {
@@ -23,7 +22,6 @@ export const useOpenQuestion = create<{ question?: OpenQuestion }>(() => ({}));
 
 export function ask(question: Question) {
   useOpenQuestion.getState().question?.answer();
-  Keyboard.dismiss();
   return new Promise<Answer>(resolve => {
     const answer = (given?: Answer) => {
       useOpenQuestion.setState({ question: undefined });

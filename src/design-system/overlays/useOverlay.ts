@@ -1,5 +1,5 @@
-import { useEffect, useEffectEvent, useId, useLayoutEffect } from 'react';
-import { BackHandler } from 'react-native';
+import { useEffectEvent, useId, useLayoutEffect } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /** The open sheets, forms and dialogs, lowest first. */
@@ -9,25 +9,28 @@ export const useIsOverlayOpen = () =>
   useOverlays(({ open }) => open.length > 0);
 
 /**
- * For anything drawn over the screen: Android's back button closes it, and what
- * lies under it is hidden from screen readers. Returns whether it is itself covered.
+ * For anything drawn over the screen: the keyboard makes way, Android's back button closes it,
+ * and what lies under it is hidden from screen readers. Returns whether it is itself covered.
  */
-export function useOverlay(onClose: () => void) {
+export function useOverlay(onClose: () => void, isOpen = true) {
   const id = useId();
   const close = useEffectEvent(onClose);
   useLayoutEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    Keyboard.dismiss();
     useOverlays.setState(({ open }) => ({ open: [...open, id] }));
-    return () =>
-      useOverlays.setState(({ open }) => ({
-        open: open.filter(each => each !== id),
-      }));
-  }, [id]);
-  useEffect(() => {
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();
       return true;
     });
-    return () => back.remove();
-  }, []);
+    return () => {
+      back.remove();
+      useOverlays.setState(({ open }) => ({
+        open: open.filter(each => each !== id),
+      }));
+    };
+  }, [id, isOpen]);
   return useOverlays(({ open }) => open.includes(id) && open.at(-1) !== id);
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
@@ -8,7 +8,7 @@ import { makeStyles } from '../themes/theme';
 import { radius, size } from '../tokens/measures';
 import { ShirtMarks, type CardColour, type Shirt } from './marks';
 
-type Props = TouchableProps & {
+type FaceProps = {
   shirt: Shirt;
   /** A red also greys the tile. */
   card?: CardColour;
@@ -19,25 +19,12 @@ type Props = TouchableProps & {
   children?: ReactNode;
 };
 
-/** A player on the bench or in a prompt's grid. It fills its cell. */
-export function BenchTile({
-  shirt,
-  card,
-  chosen,
-  roomy,
-  children,
-  style,
-  ...touch
-}: Props) {
+const Face = memo(({ shirt, card, chosen, roomy, children }: FaceProps) => {
   const styles = useStyles();
-  const isOut = card === 'red';
   const second = chosen ? 'ink' : 'textSecond';
-  const ink = chosen || isOut ? second : 'text';
+  const ink = chosen || card === 'red' ? second : 'text';
   return (
-    <Touchable
-      {...touch}
-      style={[styles.tile, isOut && styles.out, chosen && styles.chosen, style]}
-    >
+    <>
       <View style={styles.top}>
         <Text
           variant="figure"
@@ -68,6 +55,33 @@ export function BenchTile({
         {shirt.shortName}
       </Text>
       <ShirtMarks shirt={shirt} card={card} />
+    </>
+  );
+});
+
+/** A player on the bench or in a prompt's grid. It fills its cell. */
+export function BenchTile({
+  shirt,
+  card,
+  chosen,
+  roomy,
+  children,
+  style,
+  ...touch
+}: TouchableProps & FaceProps) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      {...touch}
+      style={[
+        styles.tile,
+        roomy && styles.roomyTile,
+        card === 'red' && styles.out,
+        chosen && styles.chosen,
+        style,
+      ]}
+    >
+      <Face {...{ shirt, card, chosen, roomy, children }} />
     </Touchable>
   );
 }
@@ -75,7 +89,7 @@ export function BenchTile({
 type SeatProps = TouchableProps & { icon: IconName; text: string };
 
 /** An open seat, which adds someone. */
-export function OpenSeat({ icon, text, ...touch }: SeatProps) {
+export const OpenSeat = memo(({ icon, text, ...touch }: SeatProps) => {
   const styles = useStyles();
   return (
     <Touchable {...touch} style={[styles.tile, styles.open]}>
@@ -85,7 +99,7 @@ export function OpenSeat({ icon, text, ...touch }: SeatProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   tile: {

@@ -1,77 +1,94 @@
-import { useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Icon,
   LinkButton,
   ListCard,
-  ListRow,
   Section,
+  size,
+  space,
+  Stack,
   Text,
+  Touchable,
 } from '../../design-system';
-import type { MatchRecord } from '../../domain/match';
-import { offeredFours } from '../../engine/match/fours';
+import type { Four } from '../../engine/match/fours';
 import { onCourt, type Lineup } from '../../engine/match/lineup';
-import { nameInText } from '../../engine/match/people';
+import { nameInText, type People } from '../../engine/match/people';
 import { formatDuration } from '../../engine/match/time';
 import { byShirtNumber } from '../../engine/teams/squad';
 import { signed } from '../../engine/text';
-import { usePeople } from '../../store/matchHooks';
 
 const FIRST_FOURS = 3;
 
+const FourWords = memo(({ four, people }: { four: Four; people: People }) => {
+  const players = byShirtNumber(
+    onCourt(four.lineup).flatMap(id => people.get(id) ?? []),
+  );
+  const when = four.fromLastMatch ? 'together last match' : 'together';
+  return (
+    <>
+      <Text variant="figure" maxFontSizeMultiplier={1} style={styles.numbers}>
+        {players.map(({ number }) => number ?? '–').join('·')}
+      </Text>
+      <Stack fill>
+        <Text variant="nameSmall" numberOfLines={2}>
+          {players.map(nameInText).join(', ')}
+        </Text>
+        <Text variant="caption" color="textSecond">
+          {`${formatDuration(four.togetherMs)} ${when} · ${signed(four.plusMinus)}`}
+        </Text>
+      </Stack>
+      <Icon name="up" color="action" />
+    </>
+  );
+});
+
 type Props = {
-  record: MatchRecord;
-  lastMatch?: MatchRecord;
-  onPick: (outfield: Lineup) => void;
+  fours: Four[];
+  people: People;
+  /** Absent while the sheet is out of sight. */
+  onPick?: (outfield: Lineup) => void;
+  showsAll: boolean;
+  onShowAll: () => void;
 };
 
-export function FourList({ record, lastMatch, onPick }: Props) {
-  const people = usePeople(record);
-  // Worked out once, so that the rows cannot change under the finger.
-  const [fours] = useState(() => offeredFours(record, lastMatch, Date.now()));
-  const [limit, setLimit] = useState(FIRST_FOURS);
-  if (fours.length === 0) {
-    return null;
-  }
+export function FourList({
+  fours,
+  people,
+  onPick,
+  showsAll,
+  onShowAll,
+}: Props) {
+  const shown = showsAll ? fours : fours.slice(0, FIRST_FOURS);
   return (
     <Section title="Send a four on, in one tap">
       <ListCard>
-        {fours
-          .slice(0, limit)
-          .map(({ lineup, togetherMs, plusMinus, fromLastMatch }, position) => {
-            const four = byShirtNumber(
-              onCourt(lineup).flatMap(id => people.get(id) ?? []),
-            );
-            return (
-              <ListRow
-                key={position}
-                testID="four"
-                title={four.map(nameInText).join(', ')}
-                detail={`${formatDuration(togetherMs)} together${fromLastMatch ? ' last match' : ''} · ${signed(plusMinus)}`}
-                leading={
-                  <Text
-                    variant="figure"
-                    maxFontSizeMultiplier={1}
-                    style={styles.numbers}
-                  >
-                    {four.map(({ number }) => number ?? '–').join('·')}
-                  </Text>
-                }
-                trailing={<Icon name="up" color="action" />}
-                onPress={() => onPick(lineup)}
-              />
-            );
-          })}
-        {fours.length > limit && (
-          <LinkButton
-            label="More fours"
-            icon="expand"
-            onPress={() => setLimit(Infinity)}
-          />
+        {shown.map((four, position) => (
+          <Touchable
+            key={position}
+            testID={onPick && 'four'}
+            onPress={() => onPick?.(four.lineup)}
+            style={styles.row}
+          >
+            <FourWords four={four} people={people} />
+          </Touchable>
+        ))}
+        {fours.length > shown.length && (
+          <LinkButton label="More fours" icon="expand" onPress={onShowAll} />
         )}
       </ListCard>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ numbers: { width: 104, fontSize: 22 } });
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+  },
+  numbers: { minWidth: 96, letterSpacing: 1 },
+});

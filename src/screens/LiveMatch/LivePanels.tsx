@@ -5,12 +5,11 @@ import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
 import { Menu, Sheet } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { useLastMatch, useRun } from '../../store/matchHooks';
+import { useRun } from '../../store/matchHooks';
 import { AdjustClockSheet } from './AdjustClockSheet';
-import { SubSheet } from './SubSheet';
 import { useTimeUpQuestion } from './useTimeUpQuestion';
 
-export type LivePanel = 'menu' | 'clock' | 'sub' | 'log' | { guestId?: string };
+export type LivePanel = 'menu' | 'clock' | 'log' | { guestId?: string };
 
 type Props = {
   record: MatchRecord;
@@ -18,11 +17,10 @@ type Props = {
   onChange: (panel: LivePanel | undefined) => void;
 };
 
-/** Whatever is open over the live screen, apart from the player prompts. */
+/** Whatever is open over the live screen, apart from the prompts that stand by. */
 export function LivePanels({ record, panel, onChange }: Props) {
   const matchId = record.match.id;
   const run = useRun(matchId);
-  const lastMatch = useLastMatch(record.match);
   useTimeUpQuestion(matchId);
   const close = () => onChange(undefined);
   const clock = <PromptClock record={record} />;
@@ -32,8 +30,6 @@ export function LivePanels({ record, panel, onChange }: Props) {
       return null;
     case 'clock':
       return <AdjustClockSheet record={record} onClose={close} />;
-    case 'sub':
-      return <SubSheet record={record} lastMatch={lastMatch} onClose={close} />;
     case 'log':
       return (
         <Sheet title="Event log" action={clock} onClose={close}>

@@ -1,33 +1,38 @@
 import xor from 'lodash/xor';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { explainRefusal } from '../../components/explainRefusal';
 import { GuestModal } from '../../components/guests';
-import { cardOf, spokenPerson } from '../../components/personMarks';
+import { cardOf } from '../../components/personMarks';
 import { RestTime, StintTime } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
+import { PickTile } from '../../components/prompts/PickTile';
+import { OUTFIELD } from '../../components/prompts/PlayerPrompt';
+import { standingBy } from '../../components/prompts/standingBy';
 import { TileGrid } from '../../components/prompts/TileGrid';
 import { clockNote } from '../../components/prompts/usePlayerEntry';
-import {
-  BenchTile,
-  Button,
-  OpenSeat,
-  Section,
-  Sheet,
-  useLayout,
-} from '../../design-system';
-import { SLOTS, type MatchRecord } from '../../domain/match';
+import { Key, OpenSeat, Section, Sheet, useLayout } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { offeredFours } from '../../engine/match/fours';
 import type { Lineup } from '../../engine/match/lineup';
-import { momentAt } from '../../engine/match/reading';
 import { refusalIfSentOff } from '../../engine/match/recording';
 import { replay } from '../../engine/match/replay';
 import { changeLineup, planChanges } from '../../engine/match/substitutions';
-import { usePeople, useRun } from '../../store/matchHooks';
+import type { Moment } from '../../engine/match/time';
+import { useLastMatch, usePeople, useRun } from '../../store/matchHooks';
 import { FourList } from './FourList';
 
 type Props = {
   record: MatchRecord;
-  lastMatch?: MatchRecord;
+  /** When Sub was tapped. Until then the sheet waits out of sight. */
+  at?: Moment;
   onClose: () => void;
+};
+
+const UNTOUCHED = {
+  picked: [] as string[],
+  showsAllFours: false,
+  isAddingGuest: false,
 };
 
 function confirmLabel(off: string[], on: string[]) {
@@ -39,61 +44,64 @@ function confirmLabel(off: string[], on: string[]) {
     : `Make changes, ${off.length - on.length} short`;
 }
 
-/** Several changes as one action. */
-export function SubSheet({ record, lastMatch, onClose }: Props) {
+function Prompt({ record, at, onClose }: Props) {
   const matchId = record.match.id;
   const run = useRun(matchId);
   const { isWide } = useLayout();
   const people = usePeople(record);
+  const lastMatch = useLastMatch(record.match);
+  const fours = useMemo(
+    () => offeredFours(record, lastMatch, Date.now()),
+    [record, lastMatch],
+  );
+  const [state, setState] = useState(UNTOUCHED);
+  const update = (changes: Partial<typeof state>) =>
+    setState({ ...state, ...changes });
   const played = replay(record);
-  const [at] = useState(() => momentAt(record, Date.now()));
-  const [picked, setPicked] = useState<string[]>([]);
-  const [isAddingGuest, setAddingGuest] = useState(false);
+  const { picked } = state;
   const on = picked.filter(id => played.bench.includes(id));
   const off = xor(picked, on);
   const plan = planChanges(record, off, on);
 
+  function close() {
+    setState(UNTOUCHED);
+    onClose();
+  }
   const sendOn = (lineup: Lineup) =>
     explainRefusal(run(changeLineup({ ...played.lineup, ...lineup }, at))) &&
-    onClose();
-
-  function toggle(personId: string) {
+    close();
+  const addGuest = useLatestCallback(() => update({ isAddingGuest: true }));
+  const toggle = useLatestCallback((personId: string) => {
     const refusal = refusalIfSentOff(record, [personId]);
     return refusal
       ? explainRefusal(refusal)
-      : setPicked(xor(picked, [personId]));
-  }
+      : update({ picked: xor(picked, [personId]) });
+  });
 
   const tiles = (ids: (string | undefined)[], Time: typeof StintTime) =>
-    ids.map(id => {
-      const person = people.get(id ?? '');
-      const card = cardOf(played, id);
-      const isPicked = picked.includes(id ?? '');
-      return (
-        person && (
-          <BenchTile
-            key={person.id}
-            testID={`pick-${person.number ?? person.id}`}
-            label={spokenPerson(person, card, isPicked && 'selected')}
-            shirt={person}
-            card={card}
-            chosen={isPicked}
-            onPress={() => toggle(person.id)}
-          >
-            <Time matchId={matchId} personId={id} />
-          </BenchTile>
-        )
-      );
-    });
+    ids
+      .flatMap(id => people.get(id ?? '') ?? [])
+      .map((person, position) => (
+        <PickTile
+          key={position}
+          matchId={matchId}
+          person={person}
+          card={cardOf(played, person.id)}
+          chosen={picked.includes(person.id)}
+          Time={Time}
+          onPick={at && toggle}
+        />
+      ));
 
   return (
     <Sheet
-      title="Substitution"
-      note={clockNote(record, at)}
+      isWaiting={!at}
+      title={at ? 'Substitution' : ''}
+      note={at && clockNote(record, at)}
       action={<PromptClock record={record} />}
-      onClose={onClose}
+      onClose={close}
       footer={
-        <Button
+        <Key
           tone="primary"
           label={plan.ok ? confirmLabel(off, on) : plan.message}
           disabled={!plan.ok || picked.length === 0}
@@ -101,11 +109,19 @@ export function SubSheet({ record, lastMatch, onClose }: Props) {
         />
       }
     >
-      <FourList record={record} lastMatch={lastMatch} onPick={sendOn} />
+      {fours.length > 0 && (
+        <FourList
+          fours={fours}
+          people={people}
+          onPick={at && sendOn}
+          showsAll={state.showsAllFours}
+          onShowAll={() => update({ showsAllFours: true })}
+        />
+      )}
       <Section title="Pick who comes off">
         <TileGrid columns={5}>
           {tiles(
-            [...SLOTS].reverse().map(slot => played.lineup[slot]),
+            [...OUTFIELD.map(slot => played.lineup[slot]), played.lineup.GK],
             StintTime,
           )}
         </TileGrid>
@@ -117,17 +133,20 @@ export function SubSheet({ record, lastMatch, onClose }: Props) {
             label="Add guest"
             text="Guest"
             icon="addPerson"
-            onPress={() => setAddingGuest(true)}
+            onPress={addGuest}
           />
         </TileGrid>
       </Section>
-      {isAddingGuest && (
+      {state.isAddingGuest && (
         <GuestModal
           record={record}
           run={run}
-          onClose={() => setAddingGuest(false)}
+          onClose={() => update({ isAddingGuest: false })}
         />
       )}
     </Sheet>
   );
 }
+
+/** Several changes as one action. */
+export const SubSheet = standingBy(Prompt, ({ at }) => at !== undefined);

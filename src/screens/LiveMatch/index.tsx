@@ -1,14 +1,18 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
-import { usePlayerEntry } from '../../components/prompts/usePlayerEntry';
+import {
+  momentNow,
+  usePlayerEntry,
+} from '../../components/prompts/usePlayerEntry';
 import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
 import { useLeaveMatch } from '../../components/useLeaveMatch';
 import { LinkButton, Row, useLayout } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import type { Moment } from '../../engine/match/time';
 import { useClockTicks, useRun } from '../../store/matchHooks';
 import { CourtNotices } from './CourtNotices';
 import { EventPad } from './EventPad';
@@ -17,6 +21,7 @@ import { LatestAction } from './LatestAction';
 import { LiveLayout, useLiveMeasures } from './LiveLayout';
 import { LivePanels, type LivePanel } from './LivePanels';
 import { Scoreboard } from './Scoreboard';
+import { SubSheet } from './SubSheet';
 
 export function LiveMatch({ record }: { record: MatchRecord }) {
   const { id: matchId, teamId, opponentId } = record.match;
@@ -26,15 +31,19 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
   const { seatHeight, keyHeight, gap } = useLiveMeasures();
   const { prompt, ...entry } = usePlayerEntry(record);
   const [panel, setPanel] = useState<LivePanel>();
+  const [subAt, setSubAt] = useState<Moment>();
+  const closeSub = useCallback(() => setSubAt(undefined), []);
+  // The banner and the tablet's log can wait until the entry itself is on screen.
+  const unhurried = useDeferredValue(record);
   const open = useMemo(
     () => ({
       menu: () => setPanel('menu'),
       clock: () => setPanel('clock'),
-      sub: () => setPanel('sub'),
+      sub: () => setSubAt(momentNow(matchId)),
       log: () => setPanel('log'),
       guest: (guestId?: string) => setPanel({ guestId }),
     }),
-    [],
+    [matchId],
   );
   useClockTicks(record);
 
@@ -57,7 +66,7 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
               teamId={teamId}
               opponentId={opponentId}
             />
-            <GoalBanner record={record} />
+            <GoalBanner record={unhurried} />
           </BoardCourt>
         }
         bench={
@@ -85,9 +94,10 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
             onSub={open.sub}
           />
         }
-        log={<Timeline record={record} as="log" />}
+        log={<Timeline record={unhurried} as="log" scrolls />}
       />
       {prompt}
+      <SubSheet record={record} at={subAt} onClose={closeSub} />
       <LivePanels record={record} panel={panel} onChange={setPanel} />
     </LineupBoard>
   );

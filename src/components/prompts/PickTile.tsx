@@ -1,0 +1,78 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  BenchTile,
+  ShirtMarks,
+  Text,
+  Touchable,
+  useBlockStyles,
+  type CardColour,
+} from '../../design-system';
+import type { Person } from '../../engine/match/people';
+import { spokenPerson } from '../personMarks';
+import type { StintTime } from '../PlayerTimes';
+
+type Props = {
+  matchId: string;
+  person: Person;
+  card?: CardColour;
+  large?: boolean;
+  chosen?: boolean;
+  /** The time to show beside the number. */
+  Time?: typeof StintTime;
+  /** Absent while the tile cannot be picked. */
+  onPick?: (personId: string) => void;
+};
+
+/** A player in a prompt. */
+export const PickTile = memo(
+  ({ matchId, person, card, large, chosen, Time, onPick }: Props) => {
+    const blocks = useBlockStyles();
+    const touch = {
+      label: spokenPerson(person, card, chosen && 'selected'),
+      testID: onPick && `pick-${person.number ?? person.id}`,
+      onPress: () => onPick?.(person.id),
+    };
+    const ink = chosen ? 'ink' : 'text';
+    const content = useMemo(
+      () =>
+        large ? (
+          <>
+            <Text variant="clock" color={ink}>
+              {person.number ?? '–'}
+            </Text>
+            <Text variant="name" color={ink} numberOfLines={1}>
+              {person.shortName}
+            </Text>
+            <ShirtMarks shirt={person} card={card} />
+          </>
+        ) : (
+          Time && <Time matchId={matchId} personId={person.id} />
+        ),
+      [matchId, person, card, large, ink, Time],
+    );
+    return large ? (
+      <Touchable
+        {...touch}
+        feedback="sink"
+        style={[blocks[chosen ? 'signal' : 'plain'], styles.large]}
+      >
+        {content}
+      </Touchable>
+    ) : (
+      <BenchTile {...touch} shirt={person} card={card} chosen={chosen}>
+        {content}
+      </BenchTile>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  large: {
+    minHeight: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    marginRight: 2,
+  },
+});
