@@ -1,0 +1,51 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import runtime from 'react/jsx-runtime';
+import { liveMatch } from '../../../../test/builders';
+import { renderApp } from '../../../../test/renderApp';
+import { BenchTile, Key, PlayerToken } from '../../../design-system';
+import { startClock } from '../../../engine/match/clock';
+import { tick } from '../../../store/matches';
+
+const match = liveMatch().at('1:00').sub(9, 10).at('3:10').run(startClock);
+
+/** The kinds of element that components create during `change`. The times are bare strings, and create none. */
+async function drawnDuring(change) {
+  const spies = [jest.spyOn(runtime, 'jsx'), jest.spyOn(runtime, 'jsxs')];
+  await change();
+  return spies.flatMap(spy => spy.mock.calls.map(([type]) => type));
+}
+
+beforeEach(async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(match.now);
+  await renderApp(match.data);
+  await screen.findByTestId('clock');
+  await act(() => new Promise(resolve => setTimeout(resolve, 100)));
+});
+
+afterEach(() =>
+  [Date.now, runtime.jsx, runtime.jsxs].forEach(spy => spy.mockRestore()),
+);
+
+test('a clock tick redraws only the times', async () => {
+  Date.now.mockReturnValue(match.now + 1000);
+  const drawn = await drawnDuring(() => act(() => tick(match.record.match.id)));
+
+  expect(screen.getByTestId('clock')).toHaveTextContent('16:49');
+  expect(screen.getByTestId('player-10')).toHaveTextContent(/2:11 · 2 min/);
+  expect(screen.getByTestId('player-9')).toHaveTextContent(/2:11/);
+  expect(drawn).toEqual([]);
+});
+
+test('a goal redraws no token and none of the pad', async () => {
+  const drawn = await drawnDuring(() =>
+    fireEvent.press(screen.getByRole('button', { name: 'Opp. goal' })),
+  );
+
+  expect(screen.getByTestId('score')).toHaveTextContent('0 – 1');
+  expect(drawn.length).toBeGreaterThan(0);
+  expect(
+    drawn.filter(type => type === PlayerToken || type === BenchTile),
+  ).toEqual([]);
+  // The one key is the waiting Sub sheet's.
+  expect(drawn.filter(type => type === Key)).toHaveLength(1);
+});
