@@ -11,7 +11,7 @@ test('match settings stop at their limits, survive a restart and rule the next m
   await app.tap(app.tab('Settings'));
   await expect(app.picker('Period length').getByRole('option')).toHaveCount(60);
   await expect(cards).toBeChecked();
-  await app.picker('Period length').selectOption('60 min');
+  await app.picker('Period length').selectOption('60');
   await app.doubleTap(app.button('Increase periods'));
   await app.tap('Decrease timeouts', cards);
 

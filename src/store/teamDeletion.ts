@@ -9,7 +9,7 @@ import {
 } from '../engine/teams/deletion';
 import { removePlayer } from '../engine/teams/players';
 import { DamagedError } from '../storage/errors';
-import { loadHistory } from './history';
+import { forgetHistory, loadHistory } from './history';
 import { deleteMatch, saveMatch } from './matches';
 import { repository } from './persistence';
 import { removeTeam, runOnTeam } from './teams';
@@ -57,6 +57,10 @@ export async function planTeamDeletion(team: Team) {
     return accept({
       matches: lost.value,
       carryOut() {
+        // Reading the rest again is quicker than sorting the history once for each match.
+        if (lost.value.length > 0) {
+          forgetHistory();
+        }
         // The team goes last, so that an interruption leaves no match without it.
         lost.value.forEach(({ id }) => deleteMatch(id));
         removeTeam(team.id);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Card,
@@ -29,42 +29,46 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     const refusal = fullSquad(players);
     return refusal ? explainRefusal(refusal) : edit();
   };
+  const isEmpty = players.length === 0;
+  const isNextStep = team.kind === 'own' && !team.archived;
 
-  if (players.length === 0) {
-    const isNextStep = team.kind === 'own' && !team.archived;
-    return (
-      <Card style={styles.empty}>
-        <Text variant="title" role="heading">
-          No players yet
-        </Text>
-        <Text color="textSecond">{FIRST_PLAYER_HINTS[team.kind]}</Text>
-        <Button
-          label="Add player"
-          icon="addPerson"
-          tone={isNextStep ? 'primary' : 'plain'}
-          onPress={add}
-        />
-      </Card>
-    );
-  }
   return (
     <Section
       title="Squad"
-      action={<LinkButton label="Add player" icon="add" onPress={add} />}
+      action={
+        <View>
+          {!isEmpty && (
+            <LinkButton label="Add player" icon="add" onPress={add} />
+          )}
+        </View>
+      }
     >
-      <ListCard>
-        {byShirtNumber(players).map(player => (
-          <PlayerRow
-            key={player.id}
-            player={player}
-            onPress={() => edit(player.id)}
+      {isEmpty ? (
+        <Card style={styles.empty}>
+          <Text variant="title">No players yet</Text>
+          <Text color="textSecond">{FIRST_PLAYER_HINTS[team.kind]}</Text>
+          <Button
+            label="Add player"
+            icon="addPerson"
+            tone={isNextStep ? 'primary' : 'plain'}
+            onPress={add}
           />
-        ))}
-      </ListCard>
+        </Card>
+      ) : (
+        <ListCard>
+          {byShirtNumber(players).map(player => (
+            <PlayerRow
+              key={player.id}
+              player={player}
+              onPress={() => edit(player.id)}
+            />
+          ))}
+        </ListCard>
+      )}
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { gap: space.md, marginTop: space.md, padding: space.lg },
+  empty: { gap: space.md, padding: space.lg },
 });

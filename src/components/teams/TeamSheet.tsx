@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -34,12 +35,12 @@ function Actions({ record: { team, players } }: { record: TeamRecord }) {
   const navigation = useNavigation();
   const setUp = () => navigation.navigate('MatchSetup', { teamId: team.id });
   return (
-    <Row gap="md">
+    <Row gap="md" wrap>
       {team.archived && (
         <Button
           label="Restore"
           tone="primary"
-          flex={1}
+          style={styles.action}
           icon="restore"
           onPress={() => restoreTeam(team)}
         />
@@ -48,7 +49,7 @@ function Actions({ record: { team, players } }: { record: TeamRecord }) {
         <Button
           label="New match"
           tone={players.length > 0 ? 'primary' : 'plain'}
-          flex={1}
+          style={styles.action}
           icon="play"
           onPress={setUp}
         />
@@ -56,7 +57,7 @@ function Actions({ record: { team, players } }: { record: TeamRecord }) {
       <Button
         label="Export team"
         icon="share"
-        flex={1}
+        style={styles.action}
         onPress={() => exportTeam(team.id)}
       />
     </Row>
@@ -109,10 +110,12 @@ export function TeamSheet({ record, roomy = false }: Props) {
       />
       <Actions record={record} />
       <Columns
-        beside={roomy && record.players.length > 0}
+        beside={roomy}
         first={<Squad record={record} />}
         second={<StaffAndNotes record={record} />}
       />
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: 420 } });

@@ -1,4 +1,5 @@
 import { FormProvider } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { ShirtFields } from '../../components/forms/ShirtFields';
 import { Button, Header, Row, Screen } from '../../design-system';
 import { clashInSquad } from '../../engine/teams/players';
@@ -35,11 +36,16 @@ export function PlayerEditor({
           {startsBlank && (
             <Button
               label="Save and add another"
-              flex={5}
+              style={styles.button}
               onPress={saveAndAddAnother}
             />
           )}
-          <Button label="Save" tone="primary" flex={2} onPress={save} />
+          <Button
+            label="Save"
+            tone="primary"
+            style={styles.button}
+            onPress={save}
+          />
         </Row>
       }
     >
@@ -54,3 +60,5 @@ export function PlayerEditor({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

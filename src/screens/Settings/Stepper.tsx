@@ -1,10 +1,15 @@
+import range from 'lodash/range';
+import { View } from 'react-native';
 import {
+  Icon,
   IconButton,
   inkFrame,
   ListRow,
   makeStyles,
+  Picker,
   radius,
   Row,
+  size,
   Text,
 } from '../../design-system';
 
@@ -12,14 +17,17 @@ type Props = {
   label: string;
   detail?: string;
   value: number;
-  range: readonly [number, number];
+  limits: readonly [number, number];
   onChange: (value: number) => void;
 };
 
-/** A row of a ListCard that counts up and down within a range. */
-export function Stepper({ label, detail, value, range, onChange }: Props) {
+/** A row of a ListCard that counts up and down. Its figure opens a picker, for a long way to go. */
+export function Stepper({ label, detail, value, limits, onChange }: Props) {
   const styles = useStyles();
-  const [min, max] = range;
+  const [min, max] = limits;
+  const options = range(min, max + 1)
+    .map(String)
+    .map(text => ({ value: text, label: text }));
   const step = (verb: string, to: number) => ({
     label: `${verb} ${label.toLowerCase()}`,
     disabled: to < min || to > max,
@@ -34,14 +42,17 @@ export function Stepper({ label, detail, value, range, onChange }: Props) {
       trailing={
         <Row style={styles.frame}>
           <IconButton icon="subtract" {...step('Decrease', value - 1)} />
-          <Text
-            variant="figure"
-            align="center"
-            aria-live="polite"
-            style={styles.value}
+          <Picker
+            label={label}
+            options={options}
+            value={String(value)}
+            onChange={text => onChange(Number(text))}
           >
-            {value}
-          </Text>
+            <View style={styles.figure}>
+              <Text variant="figure">{value}</Text>
+              <Icon name="expand" size={14} color="textSecond" />
+            </View>
+          </Picker>
           <IconButton icon="add" {...step('Increase', value + 1)} />
         </Row>
       }
@@ -57,5 +68,12 @@ const useStyles = makeStyles(colors => ({
     overflow: 'hidden',
   },
   step: { backgroundColor: colors.inset },
-  value: { width: 40 },
+  figure: {
+    width: 56,
+    height: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 }));

@@ -19,27 +19,29 @@ import { YourData } from './YourData';
 const DIRECTIONS = optionsFrom({ down: 'Counts down', up: 'Counts up' });
 const THEMES = optionsFrom({ system: 'System', light: 'Light', dark: 'Dark' });
 
-function Display() {
-  const settings = useSettings();
+function ClockDirection() {
   return (
-    <>
-      <Section title="Clock direction">
-        <Segments
-          label="Clock direction"
-          options={DIRECTIONS}
-          value={settings.clockDirection}
-          onChange={clockDirection => updateSettings({ clockDirection })}
-        />
-      </Section>
-      <Section title="Theme">
-        <Segments
-          label="Theme"
-          options={THEMES}
-          value={settings.theme}
-          onChange={theme => updateSettings({ theme })}
-        />
-      </Section>
-    </>
+    <Section title="Clock direction">
+      <Segments
+        label="Clock direction"
+        options={DIRECTIONS}
+        value={useSettings(settings => settings.clockDirection)}
+        onChange={clockDirection => updateSettings({ clockDirection })}
+      />
+    </Section>
+  );
+}
+
+function Theme() {
+  return (
+    <Section title="Theme">
+      <Segments
+        label="Theme"
+        options={THEMES}
+        value={useSettings(settings => settings.theme)}
+        onChange={theme => updateSettings({ theme })}
+      />
+    </Section>
   );
 }
 
@@ -53,13 +55,15 @@ export function Settings({
         beside={isWide}
         first={
           <>
-            <YourData />
+            {!isWide && <YourData />}
             <MatchRules />
+            <ClockDirection />
           </>
         }
         second={
           <>
-            <Display />
+            {isWide && <YourData />}
+            <Theme />
             <Section title="About">
               <ListCard>
                 <ListRow

@@ -31,8 +31,8 @@ export function TeamRows({ teams, selected }: Props) {
           <Crest team={identityOf(record.team)} size={44} />
         </View>
       }
-      trailing={<Icon name="forward" color="textSecond" />}
-      selected={record === selected}
+      trailing={!selected && <Icon name="forward" color="textSecond" />}
+      selected={selected && record === selected}
       onPress={() => showTeam(record.team)}
     />
   );

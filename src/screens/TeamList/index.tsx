@@ -38,13 +38,16 @@ function Scroller({ children }: { children: ReactNode }) {
 export function TeamList() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isWide, width } = useLayout();
+  const { isWide, isTablet, width } = useLayout();
   const { kind, teamId } = useTeamChoice();
+  const allTeams = useAllTeams();
+  // On first launch a tablet has no list to show; a phone on its side needs the height.
+  const isSplit = isWide && (allTeams.length > 0 || !isTablet);
   const teams = sortBy(
-    useAllTeams().filter(({ team }) => team.kind === kind),
+    allTeams.filter(({ team }) => team.kind === kind),
     [({ team }) => team.archived, ({ team }) => foldText(team.name)],
   );
-  const selected = isWide
+  const selected = isSplit
     ? (teams.find(({ team }) => team.id === teamId) ?? teams[0])
     : undefined;
   const noun = kind === 'own' ? 'team' : 'opponent';
@@ -54,7 +57,7 @@ export function TeamList() {
   return (
     <Screen aboveTabs scrolls={false}>
       <Row fill align="stretch">
-        <Stack fill={!isWide} style={isWide && styles.sidebar}>
+        <Stack fill={!isSplit} style={isSplit && styles.sidebar}>
           <Header
             title="Teams"
             actions={
@@ -71,10 +74,10 @@ export function TeamList() {
           </View>
           <Scroller key={kind}>
             <TeamRows teams={teams} selected={selected} />
-            {!isWide && empty}
+            {!isSplit && empty}
           </Scroller>
         </Stack>
-        {isWide && (
+        {isSplit && (
           <Stack fill>
             {selected && (
               <Row style={styles.heading}>
