@@ -1,5 +1,5 @@
 import { version } from '../package.json';
-import { draftMatch } from '../test/builders';
+import { buildTeam, draftMatch } from '../test/builders';
 import { expect, test } from './support/app';
 
 test('match settings stop at their limits, survive a restart and rule the next match', async ({
@@ -45,9 +45,14 @@ test('the chosen theme outranks the system’s, also after a restart', async ({
 test('Settings dates the last export in local time, and Info has the version and licences', async ({
   app,
 }) => {
-  await app.open({ settings: { lastExportAt: '2026-12-19T23:30:00Z' } });
+  await app.open({
+    teams: [buildTeam()],
+    settings: { lastExportAt: '2026-12-19T23:30:00Z' },
+  });
   await app.tap(app.tab('Settings'));
   await expect(app.text('20 Dec 2026')).toBeVisible();
+  await app.tap('Export all data');
+  await expect(app.text('9 Jan 2027')).toBeVisible();
   await app.tap('Info');
   await expect(app.text(`Version ${version}`)).toBeVisible();
   await expect(app.text('No data is collected')).toBeVisible();

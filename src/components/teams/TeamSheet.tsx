@@ -21,6 +21,12 @@ import { restoreTeam } from './archiveTeam';
 import { Squad } from './Squad';
 import { squadLine } from './teamWords';
 
+type Props = {
+  record: TeamRecord;
+  /** There is room for the staff beside the squad. */
+  roomy?: boolean;
+};
+
 function useOpenEditor(teamId: string) {
   const navigation = useNavigation();
   return () => navigation.navigate('TeamEditor', { teamId });
@@ -31,35 +37,41 @@ export function EditTeamButton({ teamId }: { teamId: string }) {
   return <IconButton icon="edit" label="Edit team" onPress={edit} />;
 }
 
-function Actions({ record: { team, players } }: { record: TeamRecord }) {
+function Actions({ record: { team, players }, roomy }: Props) {
   const navigation = useNavigation();
-  const setUp = () => navigation.navigate('MatchSetup', { teamId: team.id });
-  return (
+  const restore = team.archived && (
+    <Button
+      label="Restore"
+      tone="primary"
+      icon="restore"
+      onPress={() => restoreTeam(team)}
+      style={styles.action}
+    />
+  );
+  const newMatch = team.kind === 'own' && (
+    <Button
+      label="New match"
+      tone={players.length > 0 ? 'primary' : 'plain'}
+      icon="play"
+      onPress={() => navigation.navigate('MatchSetup', { teamId: team.id })}
+      style={styles.action}
+    />
+  );
+  const share = (
+    <Button
+      label="Export team"
+      icon="share"
+      onPress={() => exportTeam(team.id)}
+      style={styles.action}
+    />
+  );
+  const [first, second] = [restore || newMatch, share].filter(Boolean);
+  return roomy ? (
+    <Columns beside first={first} second={second} />
+  ) : (
     <Row gap="md" wrap>
-      {team.archived && (
-        <Button
-          label="Restore"
-          tone="primary"
-          style={styles.action}
-          icon="restore"
-          onPress={() => restoreTeam(team)}
-        />
-      )}
-      {!team.archived && team.kind === 'own' && (
-        <Button
-          label="New match"
-          tone={players.length > 0 ? 'primary' : 'plain'}
-          style={styles.action}
-          icon="play"
-          onPress={setUp}
-        />
-      )}
-      <Button
-        label="Export team"
-        icon="share"
-        style={styles.action}
-        onPress={() => exportTeam(team.id)}
-      />
+      {first}
+      {second}
     </Row>
   );
 }
@@ -91,12 +103,6 @@ function StaffAndNotes({ record: { team, staff } }: { record: TeamRecord }) {
     </>
   );
 }
-
-type Props = {
-  record: TeamRecord;
-  /** There is room for the staff beside the squad. */
-  roomy?: boolean;
-};
 
 /** All about one team: a screen of its own on a phone, and beside the list on a tablet. */
 export function TeamSheet({ record, roomy = false }: Props) {

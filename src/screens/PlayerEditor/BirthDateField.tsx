@@ -1,4 +1,4 @@
-import { useRef, type ComponentRef, type RefObject } from 'react';
+import { useRef, type ComponentRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
 import * as v from 'valibot';
@@ -25,26 +25,21 @@ export function BirthDateField() {
   const { field, fieldState } = useController<TypedPlayer, 'birthDate'>({
     name: 'birthDate',
   });
-  const month = useRef<Input>(null);
-  const year = useRef<Input>(null);
+  const inputs = { month: useRef<Input>(null), year: useRef<Input>(null) };
   const now = Date.now();
   const date = v.safeParse(typedBirthDate(now), field.value);
   const age =
     date.success && date.output && plural(ageOn(now, date.output), 'year');
 
-  const part = (
-    key: keyof typeof field.value,
-    next?: RefObject<Input | null>,
-  ) => ({
+  const part = (key: keyof typeof field.value, next?: keyof typeof inputs) => ({
     value: field.value[key],
     error: fieldState.invalid,
     inputMode: 'numeric' as const,
-    selectTextOnFocus: true,
     style: styles.part,
     onChangeText(text: string) {
       field.onChange({ ...field.value, [key]: text });
-      if (text.length === 2) {
-        next?.current?.focus();
+      if (text.length === 2 && next && !field.value[next]) {
+        inputs[next].current?.focus();
       }
     },
   });
@@ -66,20 +61,20 @@ export function BirthDateField() {
       <Stack gap="xs">
         <Row gap="sm" align="top">
           <TextField
-            {...part('day', month)}
+            {...part('day', 'month')}
             ref={field.ref}
             label="Day"
             placeholder="DD"
           />
           <TextField
-            {...part('month', year)}
-            ref={month}
+            {...part('month', 'year')}
+            ref={inputs.month}
             label="Month"
             placeholder="MM"
           />
           <TextField
             {...part('year')}
-            ref={year}
+            ref={inputs.year}
             label="Year"
             placeholder="YYYY"
           />

@@ -57,14 +57,17 @@ export function TeamList() {
   return (
     <Screen aboveTabs scrolls={false}>
       <Row fill align="stretch">
-        <Stack fill={!isSplit} style={isSplit && styles.sidebar}>
+        <Stack
+          fill={!isSplit}
+          style={isSplit && [styles.listWide, styles.divided]}
+        >
           <Header
             title="Teams"
             actions={
               <IconButton icon="add" label={`Add ${noun}`} onPress={add} />
             }
           />
-          <View style={styles.segments}>
+          <View style={[styles.segments, isWide && styles.listWide]}>
             <Segments
               label="Kind of team"
               options={SEGMENTS}
@@ -102,7 +105,8 @@ export function TeamList() {
 }
 
 const useStyles = makeStyles(colors => ({
-  sidebar: { width: 330, borderRightWidth: 1, borderColor: colors.hairline },
+  listWide: { width: 330 },
+  divided: { borderRightWidth: 1, borderColor: colors.hairline },
   segments: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   heading: {
     minHeight: 60,
