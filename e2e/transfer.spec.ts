@@ -50,7 +50,7 @@ test('restoring a backup over a live match shows at once, and survives a restart
   await app.tap('Back', app.tab('Settings'));
   await importFile(app, await backup.path());
   await app.tap('Restore');
-  await expect(app.text('Unión Sur, 9 Jan 2027: 1 event')).toBeVisible();
+  await expect(app.text('1 event against Unión Sur, 9 Jan 2027')).toBeVisible();
   await app.tap('Replace', app.tab('Matches'), app.id('match-row'));
   await expect(app.id('score')).toHaveText('1 – 0');
   await app.restart();

@@ -51,7 +51,7 @@ export async function importing(app, stop) {
   await breakWrites(app, 'hang');
   await importFile(app, backup);
   await app.tap('Restore', 'Replace');
-  await at('import-progress', 'Saving matches');
+  await at('import-progress', 'Saving to this device');
 }
 
 export async function exporting(app, stop) {

@@ -39,7 +39,13 @@ export const id = v.pipe(
   // Such as "__proto__", which would upset anything that is keyed by id.
   v.check(text => !(text in Object.prototype), 'That word cannot be an id'),
 );
-export const shortText = textUpTo(LIMITS.name);
+
+/** One line: pasted line breaks, control characters and no-break spaces become a space. */
+export const shortText = v.pipe(
+  v.string(),
+  v.transform(text => text.replace(/[^ -~\xa1-\uffff]+/g, ' ')),
+  textUpTo(LIMITS.name),
+);
 export const notes = textUpTo(LIMITS.notes);
 export const requiredText = (message: string) =>
   v.pipe(shortText, v.nonEmpty(message));

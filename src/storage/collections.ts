@@ -1,5 +1,4 @@
 import * as v from 'valibot';
-import { LIMITS } from '../domain/limits';
 import { matchRecordSchema, type MatchRecord } from '../domain/match';
 import { settingsSchema, type Settings } from '../domain/settings';
 import { teamRecordSchema, type TeamRecord } from '../domain/team';
@@ -36,24 +35,13 @@ export type Stored = { text: string; digest?: string };
 
 export const digestKey = (collection: string) => `digest:${collection}`;
 
-/** The oldest undo steps give way, so that a match stays small enough to be read back. */
-function matchText(record: MatchRecord): string {
-  const text = JSON.stringify(record);
-  return text.length > LIMITS.storedBytes && record.journal.length > 0
-    ? matchText({
-        ...record,
-        journal: record.journal.slice(Math.ceil(record.journal.length / 2)),
-      })
-    : text;
-}
-
 export function encode(rows: RowsOf<Collection>): Stored {
   if (!('match' in rows)) {
     return { text: JSON.stringify(rows) };
   }
   const isFinished = rows.match.status === 'finished';
   return {
-    text: matchText(isFinished ? { ...rows, journal: [] } : rows),
+    text: JSON.stringify(isFinished ? { ...rows, journal: [] } : rows),
     digest: JSON.stringify(digestOf(rows)),
   };
 }

@@ -144,6 +144,7 @@ export async function importAll(
     const nothing = { teams: [], matches: [], unreachable: 0 };
     return { ...nothing, outcome: 'cancelled', isBackup };
   }
+  await onProgress('saving', 0);
   const plan = planImport(preview, held, choice);
   return { ...(await carryOut(store, plan, onProgress)), isBackup };
 }

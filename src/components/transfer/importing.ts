@@ -18,7 +18,7 @@ import {
 const STAGES: Record<Stage, [step: string, from: number, to: number]> = {
   checking: ['Checking the file', 0, 0.45],
   reading: ['Comparing with this device', 0.45, 0.6],
-  saving: ['Saving matches', 0.6, 1],
+  saving: ['Saving to this device', 0.6, 1],
 };
 
 function onProgress(stage: Stage, done: number) {
@@ -28,7 +28,12 @@ function onProgress(stage: Stage, done: number) {
 }
 
 async function readJson(picked: PickedFile) {
-  const reading = await picked.readUpTo(LIMITS.fileBytes);
+  const reading = await picked.readUpTo(LIMITS.fileBytes).catch(() => {
+    throw new FileProblem(
+      'This file could not be read',
+      'Save it to this device, then import it again.',
+    );
+  });
   if (reading === 'tooLarge') {
     throw new FileProblem(
       'This file is too large',

@@ -11,9 +11,7 @@ export async function importFile() {
       await (await import('./importing')).importPicked(picked);
     }
   } catch {
-    showError(
-      'Could not read that file. Save it to this device and try again.',
-    );
+    showError('Could not import. Restart Rombo and try again.');
   }
 }
 

@@ -15,6 +15,8 @@ const MOST_NAMES = 5;
 const paragraphs = (...parts: (string | false | undefined)[]) =>
   parts.filter(Boolean).join('\n\n');
 
+const bullets = (lines: string[]) => lines.map(line => `• ${line}`).join('\n');
+
 const few = (names: string[]) =>
   listInWords(
     names.length > MOST_NAMES
@@ -42,28 +44,30 @@ export function restoreQuestion({ contents, teams, matches }: Preview) {
   return {
     title: 'Restore this backup?',
     message: paragraphs(
-      `It holds ${held || 'no teams or matches'}. New to this device: ${added || 'none'}.`,
-      `${contents.settings ? 'Its settings replace yours. ' : ''}No team or match is deleted.`,
+      `It holds ${held || 'no teams or matches'}.`,
+      bullets([
+        added ? `${added} will be added.` : 'No team or match is new.',
+        ...(contents.settings ? ['Its settings will be used.'] : []),
+        'No team or match will be deleted.',
+      ]),
     ),
     confirm: 'Restore',
   };
 }
 
-function replaceLosses(preview: Preview) {
+function costOfReplacing(preview: Preview) {
   const players = playersLost(preview).map(({ name }) => name);
-  const matches = eventsLost(preview).map(({ match, count }) => {
+  const losses = eventsLost(preview).map(({ match, count }) => {
     const opponent = useTeams.getState().teams.get(match.opponentId)?.team;
     const day = formatAsWritten(match.dateTime, 'd MMM yyyy');
-    return `\n• ${identityOf(opponent).name}, ${day}: ${plural(count, 'event')}`;
+    return `${plural(count, 'event')} against ${identityOf(opponent).name}, ${day}`;
   });
-  return [
-    players.length > 0
-      ? `${plural(players.length, 'player')} would go: ${few(players)}.`
-      : 'No players would go.',
-    ...(matches.length > 0
-      ? [`These matches would lose events:${matches.join('')}`]
-      : []),
-  ].join(' ');
+  if (players.length > 0) {
+    losses.unshift(`${plural(players.length, 'player')}: ${few(players)}`);
+  }
+  return losses.length > 0
+    ? `Replacing yours would remove:\n${bullets(losses)}`
+    : 'Replacing yours would remove no players or events.';
 }
 
 /** Undefined when nothing clashes. */
@@ -80,7 +84,7 @@ export function clashQuestion(preview: Preview) {
       contents.isBackup
         ? `The backup has another version of ${clashing}.`
         : `You already have ${names}.`,
-      `Replacing takes the file’s version. ${replaceLosses(preview)}`,
+      costOfReplacing(preview),
       matches.clashes.length > 0
         ? 'Keeping both adds the file’s matches to a second copy of their team.'
         : 'Keeping both adds the file’s version as a second team.',
@@ -102,13 +106,19 @@ export function successMessage({ isBackup, teams, matches }: Imported) {
 }
 
 /** Undefined unless part of the file did not get in. */
-export function shortfallNotice({ outcome, unreachable }: Imported) {
+export function shortfallNotice({ outcome, unreachable, isBackup }: Imported) {
   if (outcome === 'writeFailed') {
-    return {
-      title: 'The import stopped part-way',
-      message:
-        'This device could not save everything. No team or match is left half done. Free some space and import the file again: nothing will be doubled.',
-    };
+    return isBackup
+      ? {
+          title: 'The restore stopped part-way',
+          message:
+            'This device could not save everything. No team or match is left half done. Free some space and import the file again: nothing will be doubled.',
+        }
+      : {
+          title: 'The team is not saved yet',
+          message:
+            'It is kept while Rombo is open, and will be tried again with your next change. Check that the device has free space.',
+        };
   }
   return unreachable > 0
     ? {

@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns/parseISO';
 import pick from 'lodash/pick';
 import {
   exportedSettingsSchema,
@@ -98,7 +99,7 @@ function* readMatches(file: Fields, teams: TeamRecord[]) {
   const slotsOf = byOwner(optionalRowsOf(file, 'courtSlots'), 'match', rows);
   const eventsOf = byOwner(rowsOf(file, 'events'), 'match', rows);
   const teamsById = new Map(teams.map(record => [record.team.id, record]));
-  const exportedAt = Date.parse(anyTimestamp(file.exportedAt)) || 0;
+  const exportedAt = parseISO(anyTimestamp(file.exportedAt)).getTime() || 0;
   const matches: MatchRecord[] = [];
   for (const row of rows) {
     yield matches.length / rows.length;
@@ -141,7 +142,9 @@ export function* readFile(file: unknown): Generator<number, Contents> {
   const teams = isBackup
     ? readTeams(rows, optionalRowsOf(file, 'staff'), rowsOf(file, 'players'))
     : readTeams(rows, nestedRows(file, 'staff'), nestedRows(file, 'players'));
-  const placeholders = given.filter(({ value }) => value.placeholder === true);
+  const placeholders = given.filter(
+    ({ value }) => isBackup && value.placeholder === true,
+  );
   return {
     isBackup,
     settings,

@@ -77,7 +77,11 @@ export function parseFields<Schema extends RowSchema>(
   const result = v.safeParse(schema, fields, FIRST_ISSUE);
   if (!result.success) {
     const [issue] = result.issues;
-    throw problem(v.getDotPath(issue) ?? '', lowerFirst(issue.message));
+    const isQuoted = issue.type === 'number' && typeof issue.input === 'string';
+    const why = isQuoted
+      ? `expected a number, found the text ${brief(issue.received)}`
+      : lowerFirst(issue.message);
+    throw problem(v.getDotPath(issue) ?? '', why);
   }
   return result.output;
 }

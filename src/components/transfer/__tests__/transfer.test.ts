@@ -100,7 +100,7 @@ describe('importing', () => {
     [
       'a failed copy',
       { text: teamText, copyError: 'offline' },
-      ['Could not read that file'],
+      ['This file could not be read'],
     ],
     [
       'text that is not JSON',
@@ -145,8 +145,8 @@ describe('importing', () => {
       await importing({ text: JSON.stringify(file) }, 'Restore', 'Replace'),
     ).toEqual(
       saying(
-        '2 teams, 10 players and 3 matches. New to this device: 2 matches',
-        /2 players would go: Hugo Peña and Nico Ibáñez.*Unión Sur, \d+ Jan 2027: 1 event/s,
+        /2 teams, 10 players and 3 matches.*2 matches will be added/s,
+        /2 players: Hugo Peña and Nico Ibáñez.*1 event against Unión Sur/s,
         'Backup restored: 1 team and 3 matches',
       ),
     );
@@ -160,6 +160,9 @@ describe('importing', () => {
     device.beforeWrite = () => Promise.reject(new Error('disk full'));
     expect(await importing({ text }, 'Restore', 'OK')).toEqual(
       saying('Restore this backup', 'stopped part-way'),
+    );
+    expect(await importing({ text: teamText }, 'Replace', 'OK')).toEqual(
+      saying('Already on this device', 'not saved yet'),
     );
   });
 });

@@ -103,6 +103,10 @@ describe('what reads like a clean file', () => {
       'a birth date at midnight',
       set('players', 0, { birthDate: '2001-05-03T00:00:00.000Z' }),
     ],
+    [
+      'a name pasted with a line break',
+      set('teams', 0, { name: '\xa0Atlético\r\nNorte\0' }),
+    ],
     ['a colour without its #', set('teams', 0, { colour: 'c7362b' })],
     [
       'a score that the events do not give',
@@ -268,6 +272,10 @@ describe('what is refused', () => {
       file => (file.events[1].id = file.events[0].id),
     ],
     ['Row 2 of events has no fields.', file => (file.events[1] = null)],
+    [
+      'clockMs: expected a number, found the text "4:10".',
+      set('events', 1, { clockMs: '4:10' }),
+    ],
     ['Its list of events is missing.', file => delete file.events],
     [
       'In settings, periodMin: enter a whole number from 1 to 60.',
