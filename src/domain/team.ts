@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import * as field from './fields';
 
-export const POSITIONS = ['GK', 'DEF', 'WING', 'PIV'] as const;
-export const FEET = ['L', 'R', 'B'] as const;
-export const AVAILABILITIES = [
+const POSITIONS = ['GK', 'DEF', 'WING', 'PIV'] as const;
+const FEET = ['L', 'R', 'B'] as const;
+const AVAILABILITIES = [
   'available',
   'injured',
   'suspended',
