@@ -4,7 +4,7 @@ export { Chip } from './components/Chip';
 export { ComboField } from './components/ComboField';
 export { DateField } from './components/DateField';
 export { EmptyState } from './components/EmptyState';
-export { Field, FieldError, FieldFace } from './components/Field';
+export { Field, FieldError } from './components/Field';
 export { Header } from './components/Header';
 export { IconButton } from './components/IconButton';
 export { Key } from './components/Key';

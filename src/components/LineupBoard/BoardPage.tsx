@@ -4,6 +4,9 @@ import { Row, Screen, space, Stack, useLayout } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { BoardCourt } from './BoardCourt';
 
+const COURT_SHARE = 0.29;
+const LOWEST_COURT = 176;
+
 type Props = {
   record: MatchRecord;
   header: ReactNode;
@@ -26,12 +29,19 @@ export function BoardPage({
   footer,
   children,
 }: Props) {
+  const { height, isLandscape } = useLayout();
   const court = (
     <Stack
       style={[styles.grows, courtHeading ? styles.underHeading : undefined]}
     >
       {courtHeading}
-      <BoardCourt record={record} style={styles.court} />
+      <BoardCourt
+        record={record}
+        style={[
+          styles.grows,
+          { minHeight: Math.max(height * COURT_SHARE, LOWEST_COURT) },
+        ]}
+      />
     </Stack>
   );
   const buttons = (
@@ -40,7 +50,7 @@ export function BoardPage({
       {footer}
     </>
   );
-  return useLayout().isLandscape ? (
+  return isLandscape ? (
     <Screen header={header} scrolls={false}>
       <Row fill align="stretch">
         <Stack fill style={styles.courtPane}>
@@ -72,7 +82,6 @@ export function BoardPage({
 const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
   underHeading: { marginTop: -space.md },
-  court: { flexGrow: 1, minHeight: 176 },
   courtPane: { paddingLeft: space.lg, paddingVertical: space.md },
   sidePane: {
     gap: space.md,

@@ -9,12 +9,16 @@ import type { DetailsForm } from './detailsForm';
 
 type Props = { details: DetailsForm };
 
-export function OpponentField({ details: { form, known } }: Props) {
+export function OpponentField({
+  details: { form, known },
+  frameless,
+}: Props & { frameless?: boolean }) {
   return (
     <FormText
       control={form.control}
       name="opponent"
       label="Opponent"
+      frameless={frameless}
       placeholder={
         known.opponent.length > 0
           ? 'Type a name, or pick one'

@@ -61,7 +61,7 @@ export function Button({
         onPressIn={() => setPressed(true)}
         onPressOut={() => setPressed(false)}
         rippleColor="transparent"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={styles.button}
         contentStyle={styles.content}
         labelStyle={[styles.label, { color: colors[ink] }]}

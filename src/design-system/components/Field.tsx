@@ -31,9 +31,16 @@ export function Field({
 }: FieldProps & { children: ReactNode }) {
   return (
     <Stack gap="xs" style={style}>
-      <Text variant="eyebrow" color="textSecond" numberOfLines={1} aria-hidden>
-        {label}
-      </Text>
+      {label ? (
+        <Text
+          variant="eyebrow"
+          color="textSecond"
+          numberOfLines={1}
+          aria-hidden
+        >
+          {label}
+        </Text>
+      ) : null}
       {children}
       {typeof error === 'string' && <FieldError message={error} />}
     </Stack>

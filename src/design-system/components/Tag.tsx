@@ -21,6 +21,7 @@ export function Tag({
   return (
     <Text
       variant="tag"
+      maxFontSizeMultiplier={large ? 1.3 : 1}
       color={color}
       style={[
         styles.tag,

@@ -11,6 +11,8 @@ export type TextFieldProps = FieldProps &
   Omit<ComponentProps<typeof TextInput>, keyof FieldProps> & {
     /** A control inside the field's right end. */
     accessory?: ReactNode;
+    /** For a card's row, whose own words and frame stand in for the field's. */
+    frameless?: boolean;
   };
 
 export function TextField({
@@ -18,13 +20,14 @@ export function TextField({
   error,
   style,
   accessory,
+  frameless,
   onChangeText,
   ...input
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   return (
-    <Field label={label} error={error} style={style}>
+    <Field label={frameless ? '' : label} error={error} style={style}>
       <View>
         <TextInput
           mode="outlined"
@@ -38,13 +41,18 @@ export function TextField({
             forgetTap();
             onChangeText?.(text);
           }}
-          style={[styles.input, !input.multiline && styles.oneLine]}
+          style={[
+            styles.input,
+            !input.multiline && styles.oneLine,
+            frameless && styles.largeInput,
+          ]}
           contentStyle={[
             styles.text,
+            frameless && Boolean(input.value) && styles.boldText,
             input.multiline && styles.manyLines,
             Boolean(accessory) && styles.besideAccessory,
           ]}
-          outlineStyle={styles.outline}
+          outlineStyle={frameless ? styles.noOutline : styles.outline}
         />
         {accessory ? <View style={styles.accessory}>{accessory}</View> : null}
       </View>
@@ -59,5 +67,8 @@ const useStyles = makeStyles(colors => ({
   text: { fontFamily: fonts.medium, minWidth: 0 },
   besideAccessory: { marginRight: space.xxl },
   accessory: { position: 'absolute', top: 0, right: 0 },
+  largeInput: { backgroundColor: 'transparent', fontSize: 18 },
+  boldText: { fontFamily: fonts.bold },
+  noOutline: { borderWidth: 0 },
   outline: { borderWidth: size.frame, borderRadius: radius.control },
 }));

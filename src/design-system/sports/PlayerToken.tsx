@@ -27,7 +27,6 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           styles.number,
           inGoal && styles.keeper,
           shirt.isGuest && styles.guest,
-          { width: height * 0.9 - 12 },
         ]}
       >
         <Text
@@ -39,7 +38,7 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           {shirt.number ?? '–'}
         </Text>
       </View>
-      <View style={[styles.words, { paddingLeft: height * 0.17 - 4 }]}>
+      <View style={[styles.words, { paddingLeft: height * 0.2 - 5 }]}>
         <Text
           variant="name"
           color="ink"
@@ -81,6 +80,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.paper,
   },
   number: {
+    width: '29%',
     alignItems: 'center',
     justifyContent: 'center',
     borderTopLeftRadius: 2,

@@ -10,7 +10,7 @@ export type Box = Size & { left: number; top: number };
 /** Where the diamond's five tokens go on a court of any shape, without touching. */
 export function courtLayout(court: Size): Record<Slot, Box> {
   const height = Math.round(
-    clamp(Math.min(court.height / 6.4, court.width / 7), size.touch, 84),
+    clamp(Math.min(court.height / 5.8, court.width / 7), size.touch, 84),
   );
   const edge = clamp((court.height - 4 * height) / 6, 4, 40);
   const side = clamp(court.width * 0.1 - 30, 4, 44);

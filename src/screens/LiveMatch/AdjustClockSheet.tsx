@@ -46,6 +46,7 @@ export function AdjustClockSheet({ record, onClose }: Props) {
           <Key
             key={seconds}
             label={`${signed(seconds)} s`}
+            text={`${signed(seconds)}″`}
             large
             repeatable
             onPress={() => adjust(seconds)}

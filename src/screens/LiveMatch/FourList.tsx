@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
   },
-  numbers: { minWidth: 96, letterSpacing: 1 },
+  numbers: { minWidth: 100, fontSize: 22, letterSpacing: 0.8 },
 });

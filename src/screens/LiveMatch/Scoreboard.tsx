@@ -19,6 +19,7 @@ import {
   spring,
   Text,
   Touchable,
+  useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { foulLevel } from '../../engine/match/advice';
@@ -31,21 +32,22 @@ import { TeamCounters } from './TeamCounters';
 const TeamBadge = memo(({ teamId, side }: { teamId: string; side: Side }) => {
   const styles = useStyles();
   const team = useTeamIdentity(teamId);
+  const { isTablet, isLandscape } = useLayout();
   return (
     <Row
       fill
       gap="xs"
       style={[styles.badge, side === 'against' && styles.mirrored]}
     >
-      <Crest team={team} size={32} onSlab />
+      <Crest team={team} size={isTablet ? 44 : 32} onSlab />
       <Text
         variant="title"
         color="onSlab"
         numberOfLines={1}
         maxFontSizeMultiplier={1}
-        style={styles.code}
+        style={!isTablet && styles.code}
       >
-        {team.code}
+        {isTablet && !isLandscape ? team.name : team.code}
       </Text>
     </Row>
   );
@@ -53,6 +55,8 @@ const TeamBadge = memo(({ teamId, side }: { teamId: string; side: Side }) => {
 
 /** Pulses on a goal. */
 const Score = memo((score: Tally) => {
+  const styles = useStyles();
+  const { isTablet } = useLayout();
   const goals = score.for + score.against;
   const shownGoals = useRef(goals);
   const scale = useSharedValue(1);
@@ -69,7 +73,12 @@ const Score = memo((score: Tally) => {
   }, [goals, scale]);
   return (
     <Animated.View style={pulse}>
-      <Text variant="score" color="onSlab" testID="score">
+      <Text
+        variant="score"
+        color="onSlab"
+        testID="score"
+        style={isTablet && styles.tabletScore}
+      >
         {score.for} – {score.against}
       </Text>
     </Animated.View>
@@ -86,6 +95,7 @@ type ClockProps = {
 const ClockFace = memo(
   ({ matchId, period, isRunning, onPress }: ClockProps) => {
     const styles = useStyles();
+    const { isTablet } = useLayout();
     return (
       <Touchable
         accessibilityHint="Adjusts the clock"
@@ -96,7 +106,11 @@ const ClockFace = memo(
           variant="clock"
           color={isRunning ? 'signal' : 'ink'}
           testID="clock"
-          style={[styles.clock, !isRunning && styles.paused]}
+          style={[
+            styles.clock,
+            isTablet && styles.tabletClock,
+            !isRunning && styles.paused,
+          ]}
         >
           <MatchClock matchId={matchId} />
         </Text>
@@ -173,7 +187,9 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.md,
     marginTop: -3,
   },
-  clockButton: { width: 112, alignItems: 'center' },
+  tabletScore: { fontSize: 68, lineHeight: 76, marginHorizontal: space.sm },
+  tabletClock: { fontSize: 52, lineHeight: 58 },
+  clockButton: { minWidth: 112, alignItems: 'center' },
   clock: {
     paddingHorizontal: space.sm,
     borderRadius: radius.control,

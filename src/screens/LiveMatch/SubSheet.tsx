@@ -1,5 +1,6 @@
 import xor from 'lodash/xor';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { explainRefusal } from '../../components/explainRefusal';
 import { GuestModal } from '../../components/guests';
@@ -11,7 +12,14 @@ import { OUTFIELD } from '../../components/prompts/PlayerPrompt';
 import { standingBy } from '../../components/prompts/standingBy';
 import { TileGrid } from '../../components/prompts/TileGrid';
 import { clockNote } from '../../components/prompts/usePlayerEntry';
-import { Key, OpenSeat, Section, Sheet, useLayout } from '../../design-system';
+import {
+  Key,
+  OpenSeat,
+  Section,
+  Sheet,
+  Stack,
+  useLayout,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { offeredFours } from '../../engine/match/fours';
 import type { Lineup } from '../../engine/match/lineup';
@@ -61,6 +69,7 @@ function Prompt({ record, at, onClose }: Props) {
   const { picked } = state;
   const on = picked.filter(id => played.bench.includes(id));
   const off = xor(picked, on);
+  const isSplit = isWide && fours.length > 0;
   const plan = planChanges(record, off, on);
 
   function close() {
@@ -109,34 +118,43 @@ function Prompt({ record, at, onClose }: Props) {
         />
       }
     >
-      {fours.length > 0 && (
-        <FourList
-          fours={fours}
-          people={people}
-          onPick={at && sendOn}
-          showsAll={state.showsAllFours}
-          onShowAll={() => update({ showsAllFours: true })}
-        />
-      )}
-      <Section title="Pick who comes off">
-        <TileGrid columns={5}>
-          {tiles(
-            [...OUTFIELD.map(slot => played.lineup[slot]), played.lineup.GK],
-            StintTime,
-          )}
-        </TileGrid>
-      </Section>
-      <Section title="And who goes on, in the same order">
-        <TileGrid columns={isWide ? 10 : 5}>
-          {tiles(played.bench, RestTime)}
-          <OpenSeat
-            label="Add guest"
-            text="Guest"
-            icon="addPerson"
-            onPress={addGuest}
-          />
-        </TileGrid>
-      </Section>
+      <Stack gap="md" style={isSplit && styles.sideBySide}>
+        {fours.length > 0 && (
+          <Stack fill={isSplit}>
+            <FourList
+              fours={fours}
+              people={people}
+              onPick={at && sendOn}
+              showsAll={state.showsAllFours}
+              onShowAll={() => update({ showsAllFours: true })}
+            />
+          </Stack>
+        )}
+        <Stack gap="md" fill={isSplit}>
+          <Section title="Pick who comes off">
+            <TileGrid columns={5}>
+              {tiles(
+                [
+                  ...OUTFIELD.map(slot => played.lineup[slot]),
+                  played.lineup.GK,
+                ],
+                StintTime,
+              )}
+            </TileGrid>
+          </Section>
+          <Section title="And who goes on, in the same order">
+            <TileGrid columns={5}>
+              {tiles(played.bench, RestTime)}
+              <OpenSeat
+                label="Add guest"
+                text="Guest"
+                icon="addPerson"
+                onPress={addGuest}
+              />
+            </TileGrid>
+          </Section>
+        </Stack>
+      </Stack>
       {state.isAddingGuest && (
         <GuestModal
           record={record}
@@ -150,3 +168,5 @@ function Prompt({ record, at, onClose }: Props) {
 
 /** Several changes as one action. */
 export const SubSheet = standingBy(Prompt, ({ at }) => at !== undefined);
+
+const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });

@@ -21,7 +21,6 @@ import { replay } from '../../engine/match/replay';
 import { changeTeam, lineupProblem } from '../../engine/match/setup';
 import { deleteMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
-import { useTeamIdentity } from '../../store/teams';
 import { Fixture } from './Fixture';
 import { LineupActions } from './LineupActions';
 import { useDraft } from './useDraft';
@@ -36,7 +35,6 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
   );
   const draft = useDraft(initial);
   const { record, run } = draft;
-  const teamName = useTeamIdentity(record.match.teamId).name;
   const details = useDetailsForm(record.match);
   const [isEditingDetails, setEditingDetails] = useState(false);
   const [guestForm, setGuestForm] = useState<{ guestId?: string }>();
@@ -95,32 +93,34 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
         }
         footer={
           <Row gap="md">
-            <Button label="Save draft" flex={1} onPress={finish.saveDraft} />
+            <Button label="Save draft" onPress={finish.saveDraft} />
             <Button
               label="Start match"
               note={format}
               tone="primary"
               icon="play"
-              flex={2}
+              flex={1}
               disabled={Boolean(problem)}
               onPress={finish.start}
             />
           </Row>
         }
         hint={
-          <Text
-            variant="label"
-            color="textSecond"
-            align="center"
-            numberOfLines={1}
-            aria-live="polite"
-          >
-            {problem ?? `${teamName} are ready.`}
-          </Text>
+          problem && (
+            <Text
+              variant="label"
+              color="textSecond"
+              align="center"
+              numberOfLines={1}
+              aria-live="polite"
+            >
+              {problem}
+            </Text>
+          )
         }
       >
         <Section
-          title={`Bench · ${replay(record).bench.length} · Drag, or tap and tap`}
+          title={`Bench · ${replay(record).bench.length} · Drag or tap into place`}
         >
           <BoardBench
             record={record}

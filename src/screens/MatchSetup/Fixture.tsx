@@ -8,7 +8,12 @@ import {
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
 import {
   Button,
-  FieldFace,
+  Crest,
+  Icon,
+  ListCard,
+  size,
+  space,
+  Text,
   FormModal,
   PickerField,
   Row,
@@ -18,6 +23,10 @@ import {
 import { HOME_AWAY_LABELS } from '../../domain/labels';
 import type { TeamRecord } from '../../domain/team';
 import { asWritten, formatAsWritten } from '../../engine/dates';
+import { identityOf } from '../../engine/teams/identity';
+import { opponentNamed } from '../../engine/teams/opponents';
+import { engineContext } from '../../store/context';
+import { useAllTeams, useTeamIdentity } from '../../store/teams';
 
 type Props = {
   details: DetailsForm;
@@ -28,6 +37,16 @@ type Props = {
   onEdit: (isEditing: boolean) => void;
 };
 
+/** Follows the name as it is typed. */
+function OpponentCrest({ details }: Pick<Props, 'details'>) {
+  const name = useWatch({
+    control: details.form.control,
+    name: 'opponent',
+  }).trim();
+  const { team } = opponentNamed(name || '?', useAllTeams(), engineContext());
+  return <Crest team={identityOf(team)} size={40} />;
+}
+
 /** Who plays whom, and the other details in one line that opens their form. */
 export function Fixture({
   details,
@@ -37,6 +56,7 @@ export function Fixture({
   isEditing,
   onEdit,
 }: Props) {
+  const teamName = useTeamIdentity(teamId).name;
   const { control, trigger } = details.form;
   const [competition, season, homeAway, dateTime, venue] = useWatch({
     control,
@@ -54,28 +74,45 @@ export function Fixture({
 
   return (
     <Stack gap="sm">
-      <Row gap="sm" align="top">
-        {teams.length > 1 && (
-          <PickerField
-            label="Team"
-            options={teams.map(({ team }) => ({
-              value: team.id,
-              label: team.name,
-            }))}
-            value={teamId}
-            onChange={id =>
-              teams.filter(({ team }) => team.id === id).forEach(onChangeTeam)
-            }
-            style={styles.team}
-          />
-        )}
-        <Stack fill>
-          <OpponentField details={details} />
-        </Stack>
-      </Row>
-      <Touchable label={`Edit details: ${line}`} onPress={() => onEdit(true)}>
-        <FieldFace text={line} icon="edit" />
-      </Touchable>
+      {teams.length > 1 && (
+        <PickerField
+          label="Team"
+          options={teams.map(({ team }) => ({
+            value: team.id,
+            label: team.name,
+          }))}
+          value={teamId}
+          onChange={id =>
+            teams.filter(({ team }) => team.id === id).forEach(onChangeTeam)
+          }
+        />
+      )}
+      <ListCard>
+        <Row align="top" style={styles.opponent}>
+          <OpponentCrest details={details} />
+          <Stack fill>
+            <Text
+              variant="caption"
+              color="textSecond"
+              numberOfLines={1}
+              style={styles.against}
+            >
+              {teamName} against
+            </Text>
+            <OpponentField details={details} frameless />
+          </Stack>
+        </Row>
+        <Touchable
+          label={`Edit details: ${line}`}
+          onPress={() => onEdit(true)}
+          style={styles.details}
+        >
+          <Text variant="label" numberOfLines={2}>
+            {line}
+          </Text>
+          <Icon name="edit" size={18} />
+        </Touchable>
+      </ListCard>
       {isEditing && (
         <FormModal
           title="Match details"
@@ -89,4 +126,16 @@ export function Fixture({
   );
 }
 
-const styles = StyleSheet.create({ team: { flex: 0.8 } });
+const styles = StyleSheet.create({
+  opponent: { paddingLeft: space.md, paddingTop: space.sm + 2 },
+  against: { marginLeft: space.lg, marginTop: -2, marginBottom: -space.md },
+  details: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+  },
+});
