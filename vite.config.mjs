@@ -5,6 +5,11 @@ import aliases from './scripts/aliases.js';
 
 const path = relative => fileURLToPath(new URL(relative, import.meta.url));
 
+// A browser runs worklets as plain functions. Only code that calls Reanimated's hooks needs the
+// plugin, and keeping it off the other libraries lets their unused parts be dropped.
+const HAS_WORKLETS = /^(?!.*node_modules)|@gorhom/;
+const WORKLETS = ['react-native-worklets/plugin', { omitNativeOnlyData: true }];
+
 // `--mode demo` builds the same app around the demo data in dev/.
 export default defineConfig(({ mode }) => ({
   root: path(mode === 'demo' ? 'dev/demo' : 'web'),
@@ -12,14 +17,7 @@ export default defineConfig(({ mode }) => ({
   plugins: [
     rnw({
       exclude: /\/node_modules\/(?!react-native|@react-native|@gorhom)/,
-      babel: {
-        plugins: [
-          [
-            'react-native-worklets/plugin',
-            { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
-          ],
-        ],
-      },
+      babel: file => ({ plugins: HAS_WORKLETS.test(file) ? [WORKLETS] : [] }),
     }),
   ],
   resolve: { alias: aliases },

@@ -21,8 +21,8 @@ export function OpponentField({
       frameless={frameless}
       placeholder={
         known.opponent.length > 0
-          ? 'Type a name, or pick one'
-          : 'Type their name'
+          ? 'Type or pick the opponent'
+          : 'Type the opponent’s name'
       }
       autoCapitalize="words"
       suggestions={known.opponent}
