@@ -1,15 +1,9 @@
-module.exports = api => ({
+module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: [
-    [
-      'react-native-worklets/plugin',
-      // Worklets ship as bytecode alone, with no copy of their source. Only Metro can build that.
-      { bundleMode: api.caller(caller => caller?.name === 'metro') },
-    ],
-  ],
+  plugins: ['react-native-worklets/plugin'],
   env: {
     // Bundles only the parts of Paper that are used.
     production: { plugins: ['react-native-paper/babel'] },
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
-});
+};

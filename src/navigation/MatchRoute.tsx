@@ -5,12 +5,13 @@ import { EmptyState, Header, Screen } from '../design-system';
 import { phaseOf } from '../engine/match/reading';
 import { keepAwake } from '../platform/keepAwake';
 import type { RootScreenProps } from '../routes';
+import { LiveMatch } from '../screens/LiveMatch';
 import { useMatch } from '../store/matchHooks';
 import { updateSettings } from '../store/settings';
 import { screens } from './screens';
 
 const VIEWS = {
-  playing: screens.LiveMatch,
+  playing: LiveMatch,
   interval: screens.Interval,
   finished: screens.MatchSummary,
 };

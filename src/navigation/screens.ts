@@ -1,10 +1,7 @@
 import { deferred } from '../design-system';
 
-/** Each screen's code loads when it is first shown, or once the app is idle. */
+/** Each screen's code loads when it is first shown, or once the app is idle. Live is always at hand. */
 export const screens = {
-  LiveMatch: deferred(
-    async () => (await import('../screens/LiveMatch')).LiveMatch,
-  ),
   Interval: deferred(
     async () => (await import('../screens/Interval')).Interval,
   ),

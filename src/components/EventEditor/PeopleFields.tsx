@@ -19,10 +19,18 @@ type Props = {
   type: EventType;
   /** Which event of the action. */
   index: number;
+  /** False for a card shown at the interval. */
+  mayBeFoul: boolean;
 };
 
 /** Who one event names, and for a card whether it counts as a foul. */
-export function PeopleFields({ record, control, type, index }: Props) {
+export function PeopleFields({
+  record,
+  control,
+  type,
+  index,
+  mayBeFoul,
+}: Props) {
   const people = byShirtNumber([...usePeople(record).values()]).map(person => ({
     value: person.id,
     label: [person.number, nameInText(person)].join(' ').trim(),
@@ -58,7 +66,7 @@ export function PeopleFields({ record, control, type, index }: Props) {
           </Stack>
         )}
       </Row>
-      {isCard({ type }) && (
+      {isCard({ type }) && mayBeFoul && (
         <ListCard>
           <Toggle
             label="Counts as a team foul"

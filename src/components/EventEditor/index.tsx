@@ -20,7 +20,7 @@ import {
   deleteEvents,
   refusalIfUnplayed,
 } from '../../engine/match/corrections';
-import { isPeriodMarker } from '../../engine/match/events';
+import { isIntervalCard, isPeriodMarker } from '../../engine/match/events';
 import { momentAt } from '../../engine/match/reading';
 import { periodName } from '../../engine/match/time';
 import { useRun } from '../../store/matchHooks';
@@ -138,6 +138,7 @@ export function EventEditor({ record, events, onClose }: Props) {
           control={control}
           type={event.type}
           index={index}
+          mayBeFoul={!lead || !isIntervalCard(record.events, lead)}
         />
       ))}
       <Row gap="sm" align="top">

@@ -1,6 +1,6 @@
 const COLUMNS = 5;
 const MOST_COLUMNS_IN_VIEW = 6;
-export const SEAT_GAP = 6;
+const SEAT_GAP = 6;
 
 type Bench = {
   seats: number;

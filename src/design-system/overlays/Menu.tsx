@@ -5,7 +5,7 @@ import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Sheet } from './Sheet';
 
-export type MenuItem = {
+type MenuItem = {
   label: string;
   detail?: string;
   icon: IconName;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { deferred } from '../primitives/deferred';
@@ -29,11 +29,12 @@ function Underlay({ children }: { children: ReactNode }) {
 /** Draws the sheet, confirmations and toasts over the app. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const question = useOpenQuestion(state => state.question);
+  const isPastFirstScreen = useDeferredValue(true, false);
   const toast = useToast(state => state.toast);
   return (
     <Portal.Host>
       <Underlay>{children}</Underlay>
-      <SheetHost />
+      {isPastFirstScreen && <SheetHost />}
       {question && <ConfirmationDialog {...question} />}
       {toast && <ToastView key={toast.id} {...toast} />}
     </Portal.Host>

@@ -4,7 +4,6 @@ import { GuestModal } from '../../components/guests';
 import { Absentees } from '../../components/guests/Absentees';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
-import { BoardPage } from '../../components/LineupBoard/BoardPage';
 import { useDetailsForm } from '../../components/MatchDetails/detailsForm';
 import {
   ask,
@@ -23,6 +22,7 @@ import { deleteMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
 import { Fixture } from './Fixture';
 import { LineupActions } from './LineupActions';
+import { SetupPage } from './SetupPage';
 import { useDraft } from './useDraft';
 import { useFinishSetup } from './useFinishSetup';
 
@@ -57,7 +57,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
 
   return (
     <LineupBoard record={record} run={run}>
-      <BoardPage
+      <SetupPage
         record={record}
         header={
           <Header
@@ -134,7 +134,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
           run={run}
           onAdded={({ id }) => finish.vouchFor(id)}
         />
-      </BoardPage>
+      </SetupPage>
       {guestForm && (
         <GuestModal
           {...guestForm}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Row, Screen, space, Stack, useLayout } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { BoardCourt } from './BoardCourt';
+import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
 
 const COURT_SHARE = 0.29;
 const LOWEST_COURT = 176;
@@ -11,7 +11,7 @@ type Props = {
   record: MatchRecord;
   header: ReactNode;
   above: ReactNode;
-  courtHeading?: ReactNode;
+  courtHeading: ReactNode;
   /** A line over the footer's buttons. */
   hint?: ReactNode;
   footer: ReactNode;
@@ -20,7 +20,7 @@ type Props = {
 };
 
 /** A page built round the court. On its side, the court stays in view beside the rest. */
-export function BoardPage({
+export function SetupPage({
   record,
   header,
   above,
@@ -31,9 +31,7 @@ export function BoardPage({
 }: Props) {
   const { height, isLandscape } = useLayout();
   const court = (
-    <Stack
-      style={[styles.grows, courtHeading ? styles.underHeading : undefined]}
-    >
+    <Stack style={[styles.grows, styles.underHeading]}>
       {courtHeading}
       <BoardCourt
         record={record}
