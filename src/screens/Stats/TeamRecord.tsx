@@ -60,6 +60,7 @@ function Form({ totals }: Props) {
       accessible
       role="img"
       aria-label={`Recent form, latest last: ${spoken}`}
+      style={styles.form}
     >
       <Text variant="eyebrow" color="onSlabSecond">
         Recent form
@@ -76,6 +77,7 @@ function Form({ totals }: Props) {
 }
 
 function Discipline({ totals }: Props) {
+  const styles = useStyles();
   const spoken = (['fouls', 'yellows', 'reds'] as const)
     .map(key => figureInWords(totals[key], key))
     .join(', ');
@@ -85,7 +87,14 @@ function Discipline({ totals }: Props) {
     </Text>
   );
   return (
-    <Row gap="lg" align="top" accessible role="img" aria-label={spoken}>
+    <Row
+      gap="lg"
+      align="top"
+      accessible
+      role="img"
+      aria-label={spoken}
+      style={styles.discipline}
+    >
       <Stack gap="xs">
         <Text variant="eyebrow" color="onSlabSecond">
           Fouls
@@ -158,12 +167,10 @@ const useStyles = makeStyles(colors => ({
     columnGap: space.xxl,
   },
   results: { flexGrow: 4, flexShrink: 1, flexBasis: 320 },
-  conduct: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 320,
-    justifyContent: 'space-between',
-  },
+  conduct: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+  // Fouls and cards spread out only when they have a line to themselves.
+  form: { flexGrow: 100 },
+  discipline: { flexGrow: 1, justifyContent: 'space-between' },
   figure: { flexGrow: 1, alignItems: 'center' },
   shares: { height: 10, gap: 2, borderRadius: radius.tag, overflow: 'hidden' },
   wins: { backgroundColor: colors.actionOnSlab },
