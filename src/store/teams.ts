@@ -43,7 +43,7 @@ export async function loadTeams() {
   });
 }
 
-export function saveTeam(record: TeamRecord) {
+function saveTeam(record: TeamRecord) {
   useTeams.setState(({ teams }) => ({
     teams: new Map(teams).set(record.team.id, record),
   }));

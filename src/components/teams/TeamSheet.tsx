@@ -114,7 +114,7 @@ export function TeamSheet({ record, roomy = false }: Props) {
         title={team.name}
         detail={`${team.archived ? 'Archived · ' : ''}${squadLine(record)}`}
       />
-      <Actions record={record} />
+      <Actions record={record} roomy={roomy} />
       <Columns
         beside={roomy}
         first={<Squad record={record} />}
@@ -124,4 +124,4 @@ export function TeamSheet({ record, roomy = false }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: 420 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
