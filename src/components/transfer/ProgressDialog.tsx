@@ -11,8 +11,8 @@ import {
   space,
   Stack,
   Text,
+  useOverlay,
 } from '../../design-system';
-import { useOverlay } from '../../design-system/overlays/useOverlay';
 import type { Progress } from './progress';
 
 /** Work that is over sooner would only make the screen flash. */
