@@ -32,7 +32,6 @@ async function convert({ html, name }: Page) {
       fileName: name,
       padding: MARGIN_PT,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
       baseURL: 'file:///android_asset/fonts/',
     }),
     new Promise<never>((_, reject) => {

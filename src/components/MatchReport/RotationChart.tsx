@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
   names: { maxWidth: '40%' },
   number: { minWidth: 16 },
   tracks: { flex: 1, minWidth: 0 },
-  minutes: { lineHeight: ROW_HEIGHT },
+  minutes: { height: ROW_HEIGHT, lineHeight: ROW_HEIGHT },
 });
