@@ -29,7 +29,6 @@ export { useBlockStyles } from './components/tones';
 export { ask, askToDiscard } from './overlays/confirmation';
 export { FormModal } from './overlays/FormModal';
 export { Menu } from './overlays/Menu';
-export type { MenuItem } from './overlays/Menu';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 export { showError, showToast, useToastOffset } from './overlays/toast';

@@ -5,6 +5,7 @@ import { LinkButton } from '../components/LinkButton';
 import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { inkFrame, makeStyles } from '../themes/theme';
+import { useLayout } from '../themes/useLayout';
 import { radius, space } from '../tokens/measures';
 import type { OpenQuestion } from './confirmation';
 import { useOverlay } from './useOverlay';
@@ -19,6 +20,8 @@ export function ConfirmationDialog({
   answer,
 }: OpenQuestion) {
   const styles = useStyles();
+  const { isLandscape, isTablet } = useLayout();
+  const isLow = isLandscape && !isTablet;
   const dismiss = () => answer();
   useOverlay(dismiss);
   return (
@@ -29,20 +32,26 @@ export function ConfirmationDialog({
         dismissable={false}
         dismissableBackButton
         onDismiss={dismiss}
-        style={styles.dialog}
+        style={[styles.dialog, isLow && styles.wide]}
       >
-        <ScrollView style={styles.scroller}>
-          <Stack
-            role="alertdialog"
-            aria-modal
-            aria-label={title}
-            gap="md"
-            style={styles.content}
+        <Stack
+          role="alertdialog"
+          aria-modal
+          aria-label={title}
+          gap="lg"
+          style={styles.content}
+        >
+          <ScrollView
+            tabIndex={0}
+            style={styles.scroller}
+            contentContainerStyle={styles.words}
           >
             <Text variant="title" role="heading">
               {title}
             </Text>
             {message ? <Text color="textSecond">{message}</Text> : null}
+          </ScrollView>
+          <Stack gap="md" style={isLow && styles.buttonRow}>
             <Button
               testID="confirm"
               label={confirm}
@@ -64,7 +73,7 @@ export function ConfirmationDialog({
               />
             ) : null}
           </Stack>
-        </ScrollView>
+        </Stack>
       </Dialog>
     </Portal>
   );
@@ -81,7 +90,10 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.sheet,
     backgroundColor: colors.page,
   },
-  scroller: { marginTop: 0 },
-  content: { padding: space.lg + space.xs },
-  cancel: { marginBottom: -space.sm },
+  wide: { maxWidth: 560 },
+  content: { flexShrink: 1, marginTop: 0, padding: space.lg + space.xs },
+  scroller: { flexGrow: 0 },
+  words: { gap: space.sm },
+  buttonRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  cancel: { marginVertical: -space.xs, paddingHorizontal: space.sm },
 }));
