@@ -16,7 +16,6 @@ export {
   PickerChip,
   PickerField,
 } from './components/Picker';
-export type { Option } from './components/Picker';
 export { Screen } from './components/Screen';
 export { Section } from './components/Section';
 export { Segments } from './components/Segments';
@@ -41,7 +40,7 @@ export type { IconName } from './primitives/icons';
 export { Row, Stack } from './primitives/Stack';
 export { Text } from './primitives/Text';
 export { Touchable } from './primitives/Touchable';
-export type { TouchableProps, ViewRef } from './primitives/Touchable';
+export type { ViewRef } from './primitives/Touchable';
 export { useSize } from './primitives/useSize';
 
 export { BenchTile, OpenSeat } from './sports/BenchTile';
@@ -60,7 +59,7 @@ export { RomboMark } from './sports/RomboMark';
 export { ScoreSlab } from './sports/ScoreSlab';
 export { Slab } from './sports/Slab';
 
-export { inkFrame, makeStyles, solidShadow, useTheme } from './themes/theme';
+export { inkFrame, makeStyles, useTheme } from './themes/theme';
 export { ThemeProvider } from './themes/ThemeProvider';
 export { useLayout } from './themes/useLayout';
 

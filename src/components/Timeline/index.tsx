@@ -47,12 +47,12 @@ export function Timeline({ record, as, action, scrolls }: Props) {
 
   return (
     <Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
-      <Row gap="sm">
+      <Row gap="xs">
         <Row fill>
           {as === 'story' && all.some(isChangeRow) ? (
             <Chip
               label="Substitutions"
-              icon={showsChanges ? 'check' : 'sub'}
+              icon={showsChanges ? 'check' : undefined}
               selected={showsChanges}
               onPress={() => setShowsChanges(!showsChanges)}
             />

@@ -27,7 +27,8 @@ function nameForms(name: string) {
   const [first = name, ...rest] = name.split(/\s+/);
   // "Dani de la Cruz" is Dani C.
   const surname = rest.find(word => word !== word.toLowerCase()) ?? rest[0];
-  return [first, surname ? `${first} ${[...surname][0]}.` : first, name];
+  const hasInitial = surname && !/^\d/.test(surname);
+  return [first, hasInitial ? `${first} ${[...surname][0]}.` : first, name];
 }
 
 /** The match's own list. A squad player who still exists goes by today's name. */

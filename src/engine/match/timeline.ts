@@ -72,7 +72,10 @@ function wordEvent({ event, teamFouls, secondYellow }: Entry, cast: Cast) {
   switch (event.type) {
     case 'goal':
       return by(
-        joined('Goal', assistant && `assist ${nameInText(assistant)}`),
+        joined(
+          event.ownGoal ? `By ${cast.opponentName}` : 'Goal',
+          assistant && `assist ${nameInText(assistant)}`,
+        ),
         event.ownGoal ? 'Own goal' : 'Unknown scorer',
       );
     case 'oppGoal':
