@@ -30,6 +30,7 @@ export { FormModal } from './overlays/FormModal';
 export { Menu } from './overlays/Menu';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
+export { standingBy } from './overlays/standingBy';
 export { showError, showToast, useToastOffset } from './overlays/toast';
 export { useIsOverlayOpen, useOverlay } from './overlays/useOverlay';
 

@@ -1,6 +1,5 @@
 import { memo, type ComponentProps } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import {
   CardMark,
   Court,
@@ -67,7 +66,7 @@ const CourtSlot = memo(
   ({ matchId, phase, slot, height, person, card }: SlotProps) => {
     const styles = useStyles();
     const slotName = SLOT_LABELS[slot];
-    const { gesture, touch, isSelected, isDragged } = usePlace({
+    const { surface, touch, isSelected, isDragged } = usePlace({
       key: slot,
       place: { slot },
       person,
@@ -78,36 +77,35 @@ const CourtSlot = memo(
     const played = phase !== 'setup' && `${minutes} min`;
     const state = isSelected && 'selected';
     return (
-      <GestureDetector gesture={gesture}>
-        <Touchable
-          {...touch}
-          label={
-            person
-              ? spokenPerson(person, card, slotName, played, state)
-              : [slotName, 'empty', advice, state].filter(Boolean).join(', ')
-          }
-          testID={person && `player-${person.number ?? person.id}`}
-          style={[styles.slot, isDragged && styles.faded]}
-        >
-          {isSelected && <View style={styles.ring} />}
-          {person ? (
-            <PlayerToken
-              shirt={person}
-              height={height}
-              inGoal={slot === 'GK'}
-              card={card}
-            >
-              {phase === 'playing' ? (
-                <StintAndTotal matchId={matchId} personId={person.id} />
-              ) : (
-                played || slotName
-              )}
-            </PlayerToken>
-          ) : (
-            <Vacancy slotName={slotName} advice={advice} />
-          )}
-        </Touchable>
-      </GestureDetector>
+      <Touchable
+        {...touch}
+        label={
+          person
+            ? spokenPerson(person, card, slotName, played, state)
+            : [slotName, 'empty', advice, state].filter(Boolean).join(', ')
+        }
+        testID={person && `player-${person.number ?? person.id}`}
+        style={[styles.slot, isDragged && styles.faded]}
+      >
+        {isSelected && <View style={styles.ring} />}
+        {person ? (
+          <PlayerToken
+            shirt={person}
+            height={height}
+            inGoal={slot === 'GK'}
+            card={card}
+          >
+            {phase === 'playing' ? (
+              <StintAndTotal matchId={matchId} personId={person.id} />
+            ) : (
+              played || slotName
+            )}
+          </PlayerToken>
+        ) : (
+          <Vacancy slotName={slotName} advice={advice} />
+        )}
+        {surface}
+      </Touchable>
     );
   },
 );

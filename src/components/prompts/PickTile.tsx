@@ -11,11 +11,13 @@ import {
 import type { Person } from '../../engine/match/people';
 import { spokenPerson } from '../personMarks';
 import type { StintTime } from '../PlayerTimes';
+import { cellIn } from './TileGrid';
 
 type Props = {
   matchId: string;
   person: Person;
   card?: CardColour;
+  columns: number;
   large?: boolean;
   chosen?: boolean;
   /** The time to show beside the number. */
@@ -26,7 +28,7 @@ type Props = {
 
 /** A player in a prompt. */
 export const PickTile = memo(
-  ({ matchId, person, card, large, chosen, Time, onPick }: Props) => {
+  ({ matchId, person, card, columns, large, chosen, Time, onPick }: Props) => {
     const blocks = useBlockStyles();
     const touch = {
       label: spokenPerson(person, card, chosen && 'selected'),
@@ -55,12 +57,22 @@ export const PickTile = memo(
       <Touchable
         {...touch}
         feedback="sink"
-        style={[blocks[chosen ? 'signal' : 'plain'], styles.large]}
+        style={[
+          blocks[chosen ? 'signal' : 'plain'],
+          styles.large,
+          cellIn(columns),
+        ]}
       >
         {content}
       </Touchable>
     ) : (
-      <BenchTile {...touch} shirt={person} card={card} chosen={chosen}>
+      <BenchTile
+        {...touch}
+        shirt={person}
+        card={card}
+        chosen={chosen}
+        style={cellIn(columns)}
+      >
         {content}
       </BenchTile>
     );
@@ -73,6 +85,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 4,
-    marginRight: 2,
   },
 });

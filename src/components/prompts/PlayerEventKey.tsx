@@ -11,7 +11,8 @@ export function PlayerEventKey({
   type,
   ask,
   enter,
-}: PlayerEntry & { type: PlayerEventType }) {
+  eager,
+}: PlayerEntry & { type: PlayerEventType; eager?: boolean }) {
   const label = capitalize(type);
   const ref = useSpot({
     key: type,
@@ -22,6 +23,7 @@ export function PlayerEventKey({
   return (
     <Key
       ref={ref}
+      eager={eager}
       label={label}
       tone={isGoal ? 'primary' : 'plain'}
       mark={

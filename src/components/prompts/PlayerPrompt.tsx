@@ -1,13 +1,19 @@
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Key, Row, Section, Sheet, useLayout } from '../../design-system';
+import {
+  Key,
+  Row,
+  Section,
+  Sheet,
+  standingBy,
+  useLayout,
+} from '../../design-system';
 import type { MatchRecord, Slot } from '../../domain/match';
 import { replay } from '../../engine/match/replay';
 import { usePeople } from '../../store/matchHooks';
 import { cardOf } from '../personMarks';
 import { PromptClock } from './ClockToggle';
 import { PickTile } from './PickTile';
-import { standingBy } from './standingBy';
 import { TileGrid } from './TileGrid';
 
 export const OUTFIELD: Slot[] = ['PIV', 'LW', 'RW', 'DEF'];
@@ -45,6 +51,7 @@ function Prompt({ record, question, onClose }: Props) {
     others = [],
   } = question ?? {};
   const slots: Slot[] = keeperFirst ? ['GK', ...OUTFIELD] : [...OUTFIELD, 'GK'];
+  const columns = isWide ? { court: 5, bench: 10 } : { court: 3, bench: 5 };
   const tiles = (ids: (string | undefined)[], large?: boolean) =>
     ids
       .flatMap(id => people.get(id ?? '') ?? [])
@@ -54,6 +61,7 @@ function Prompt({ record, question, onClose }: Props) {
           matchId={record.match.id}
           person={person}
           card={cardOf(played, person.id)}
+          columns={columns[large ? 'court' : 'bench']}
           large={large}
           chosen={person.id === takenId}
           onPick={question && person.id !== takenId ? pick : undefined}
@@ -62,13 +70,12 @@ function Prompt({ record, question, onClose }: Props) {
 
   return (
     <Sheet
-      isWaiting={!question}
       title={title}
       note={note}
       action={<PromptClock record={record} />}
       onClose={onClose}
     >
-      <TileGrid columns={isWide ? 5 : 3}>
+      <TileGrid>
         {tiles(
           slots.map(slot => played.lineup[slot]),
           true,
@@ -83,7 +90,7 @@ function Prompt({ record, question, onClose }: Props) {
       )}
       {played.bench.length > 0 && (
         <Section title="Bench">
-          <TileGrid columns={isWide ? 10 : 5}>{tiles(played.bench)}</TileGrid>
+          <TileGrid>{tiles(played.bench)}</TileGrid>
         </Section>
       )}
     </Sheet>

@@ -1,30 +1,31 @@
-import { Children, type ReactNode } from 'react';
+import memoize from 'lodash/memoize';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const GAP = 6;
+const GAP_PERCENT = 1.6;
 
-type Props = { columns: number; children: ReactNode };
+/** The style that gives a tile its share of a row. */
+export const cellIn = memoize(
+  (columns: number) =>
+    StyleSheet.create({
+      // A hair under the full width, so that rounding cannot wrap the last tile.
+      cell: {
+        flexGrow: 0,
+        width: `${(99.8 + GAP_PERCENT) / columns - GAP_PERCENT}%`,
+      },
+    }).cell,
+);
 
-/** Equal cells, row after row. Cells are kept by position, so a change of player is cheap. */
-export function TileGrid({ columns, children }: Props) {
-  const cell = [styles.cell, { width: `${100 / columns}%` as const }];
-  return (
-    <View style={styles.grid}>
-      {Children.toArray(children).map((child, position) => (
-        <View key={position} style={cell}>
-          {child}
-        </View>
-      ))}
-    </View>
-  );
-}
+/** Tiles styled by `cellIn`, row after row. */
+export const TileGrid = ({ children }: { children: ReactNode }) => (
+  <View style={styles.grid}>{children}</View>
+);
 
 const styles = StyleSheet.create({
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    marginHorizontal: -GAP / 2,
+    columnGap: `${GAP_PERCENT}%`,
     rowGap: 10,
   },
-  cell: { paddingHorizontal: GAP / 2 },
 });

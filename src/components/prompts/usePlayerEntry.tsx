@@ -40,7 +40,7 @@ export function usePlayerEntry(record: MatchRecord) {
   const ask = useCallback(
     (type: PlayerEventType) => {
       const at = momentNow(matchId);
-      setStep(at && { type, at });
+      setStep(open => open ?? (at && { type, at }));
     },
     [matchId],
   );

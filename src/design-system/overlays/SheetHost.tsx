@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
-import { Activity, memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -25,7 +25,7 @@ const Handle = memo(() => {
   const pull = useMemo((): PanGestureConfig => {
     const release = (distance: number) => {
       if (distance > PULL_TO_CLOSE) {
-        shownSheet()?.onClose();
+        shownSheet()?.panel.onClose();
       }
       snapToIndex(0);
     };
@@ -50,12 +50,16 @@ const Handle = memo(() => {
 
 const HANDLE = <Handle />;
 
+const StillPanel = memo(Panel);
+
 const HostedSheet = memo(({ id }: { id: string }) => {
   const sheet = useSheets(sheets => sheets[id]);
+  // Moving the host away hides a closed sheet at once; folding it up can wait a frame.
+  const isFolded = useDeferredValue(sheet?.isWaiting) && sheet?.isWaiting;
   return sheet ? (
-    <Activity mode={sheet.isWaiting ? 'hidden' : 'visible'}>
-      <Panel {...sheet} handle={HANDLE} />
-    </Activity>
+    <View style={[StyleSheet.absoluteFill, isFolded && styles.folded]}>
+      <StillPanel {...sheet.panel} handle={HANDLE} />
+    </View>
   ) : null;
 });
 
@@ -100,9 +104,8 @@ export function SheetHost() {
 }
 
 const styles = StyleSheet.create({
+  folded: { display: 'none' },
   away: {
-    opacity: 0,
-    pointerEvents: 'none',
     transform: [{ translateX: '-100%' }],
   },
 });

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sunk } from '../themes/theme';
-import { guardTap, type TapHandlers } from './doubleTap';
+import { guardTap, rememberTap, type TapHandlers } from './doubleTap';
 
 export type ViewRef = ComponentRef<typeof View>;
 
@@ -18,6 +18,8 @@ export type TouchableProps = TapHandlers &
     label?: string;
     /** How it shows a press: by dimming, or by sinking into its shadow. */
     feedback?: 'dim' | 'sink';
+    /** Acts as the finger lands. Only for what records nothing, and does no harm if done twice. */
+    eager?: boolean;
     style?: StyleProp<ViewStyle>;
     ref?: Ref<ViewRef>;
     children?: ReactNode;
@@ -29,15 +31,19 @@ export function Touchable({
   onPress,
   onEcho,
   repeatable,
+  eager,
   style,
   ...props
 }: TouchableProps) {
+  const press = guardTap({ onPress, onEcho, repeatable });
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
-      onPress={guardTap({ onPress, onEcho, repeatable })}
+      onPress={press}
+      onTouchStart={eager ? press : undefined}
+      onTouchEnd={eager ? rememberTap : undefined}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
     />
   );

@@ -4,7 +4,7 @@ const WITHIN_MS = 350;
 const WITHIN_POINTS = 20;
 
 // One memory for the whole app, so that a second tap cannot land on what the first one opened.
-let lastTap: { x: number; y: number; at: number } | undefined;
+let lastTap: ReturnType<typeof tapOf>;
 
 export type TapHandlers = {
   onPress?: () => void;
@@ -14,23 +14,26 @@ export type TapHandlers = {
   onEcho?: () => void;
 };
 
-/** Typing or dragging between two taps shows that they were separate. */
-export function forgetTap() {
-  lastTap = undefined;
+/** A press from a keyboard or a screen reader has no place, and always counts. */
+function tapOf(event?: GestureResponderEvent) {
+  const point = event?.nativeEvent.changedTouches?.[0] ?? event?.nativeEvent;
+  return event && point?.pageX
+    ? { x: point.pageX, y: point.pageY, at: event.timeStamp }
+    : undefined;
 }
+
+export function rememberTap(event?: GestureResponderEvent) {
+  lastTap = tapOf(event);
+}
+
+/** Typing or dragging between two taps shows that they were separate. */
+export const forgetTap = () => rememberTap();
 
 /** A press handler that acts once for a double tap. */
 export const guardTap =
   ({ onPress, repeatable, onEcho }: TapHandlers) =>
   (event?: GestureResponderEvent) => {
-    // A press from a keyboard or a screen reader has no place, and always counts.
-    const tap = event?.nativeEvent.pageX
-      ? {
-          x: event.nativeEvent.pageX,
-          y: event.nativeEvent.pageY,
-          at: event.timeStamp,
-        }
-      : undefined;
+    const tap = tapOf(event);
     if (
       tap &&
       lastTap &&

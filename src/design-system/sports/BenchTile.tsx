@@ -66,9 +66,10 @@ export function BenchTile({
   chosen,
   roomy,
   children,
+  cover,
   style,
   ...touch
-}: TouchableProps & FaceProps) {
+}: TouchableProps & FaceProps & { cover?: ReactNode }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -82,6 +83,7 @@ export function BenchTile({
       ]}
     >
       <Face {...{ shirt, card, chosen, roomy, children }} />
+      {cover}
     </Touchable>
   );
 }
@@ -89,10 +91,10 @@ export function BenchTile({
 type SeatProps = TouchableProps & { icon: IconName; text: string };
 
 /** An open seat, which adds someone. */
-export const OpenSeat = memo(({ icon, text, ...touch }: SeatProps) => {
+export const OpenSeat = memo(({ icon, text, style, ...touch }: SeatProps) => {
   const styles = useStyles();
   return (
-    <Touchable {...touch} style={[styles.tile, styles.open]}>
+    <Touchable {...touch} style={[styles.tile, styles.open, style]}>
       <Icon name={icon} size={18} color="action" />
       <Text variant="nameSmall" color="action" maxFontSizeMultiplier={1.15}>
         {text}

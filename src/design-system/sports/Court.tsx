@@ -49,12 +49,10 @@ type Props = {
   /** Draws a slot's token, to fill a box of this height. */
   renderSlot: (slot: Slot, height: number) => ReactNode;
   style?: StyleProp<ViewStyle>;
-  /** Drawn over the court. */
-  children?: ReactNode;
 };
 
 /** Our half of the court, with the diamond's five slots. It takes the size that it is given. */
-export function Court({ renderSlot, style, children }: Props) {
+export function Court({ renderSlot, style }: Props) {
   const styles = useStyles();
   const { size, measured } = useSize({ width: 340, height: 320 });
   const boxes = useMemo(() => courtLayout(size), [size]);
@@ -72,7 +70,6 @@ export function Court({ renderSlot, style, children }: Props) {
           </View>
         ))}
       </View>
-      {children}
     </View>
   );
 }

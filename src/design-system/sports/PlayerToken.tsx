@@ -1,5 +1,6 @@
+import memoize from 'lodash/memoize';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { makeStyles, solidShadow } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
@@ -17,9 +18,19 @@ type Props = {
 
 const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.2 });
 
+const typeFor = memoize((height: number) =>
+  StyleSheet.create({
+    number: sized(height * 0.52),
+    name: sized(height * 0.22 + 4),
+    detail: sized(Math.floor(height * 0.28)),
+    indent: { paddingLeft: height * 0.2 - 5 },
+  }),
+);
+
 /** A player on the court. It fills its slot, and keeps its paper colour in both themes. */
 export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
   const styles = useStyles();
+  const type = typeFor(height);
   return (
     <View style={styles.token}>
       <View
@@ -33,18 +44,18 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           variant="figure"
           color="white"
           allowFontScaling={false}
-          style={sized(height * 0.52)}
+          style={type.number}
         >
           {shirt.number ?? '–'}
         </Text>
       </View>
-      <View style={[styles.words, { paddingLeft: height * 0.2 - 5 }]}>
+      <View style={[styles.words, type.indent]}>
         <Text
           variant="name"
           color="ink"
           numberOfLines={1}
           allowFontScaling={false}
-          style={sized(height * 0.22 + 4)}
+          style={type.name}
         >
           {shirt.shortName}
         </Text>
@@ -53,7 +64,7 @@ export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
           color="inkSecond"
           numberOfLines={1}
           allowFontScaling={false}
-          style={sized(Math.floor(height * 0.28))}
+          style={type.detail}
         >
           {children}
         </Text>

@@ -10,6 +10,7 @@ import {
 import { formatRemaining } from '../../engine/match/time';
 import { useTicking } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
+import type { Fixture } from './Scoreboard';
 
 function Notice({
   isAlarm,
@@ -42,10 +43,8 @@ function TimeoutMinute({ matchId }: { matchId: string }) {
   return left ? <Notice>Timeout {left}</Notice> : null;
 }
 
-type Props = { matchId: string; teamId: string; opponentId: string };
-
 /** Warnings stand in the court's free corners, where they hide nothing and move nothing. */
-export const CourtNotices = memo(({ matchId, teamId, opponentId }: Props) => {
+export const CourtNotices = memo(({ matchId, teamId, opponentId }: Fixture) => {
   const styles = useStyles();
   const team = useTeamIdentity(teamId).code;
   const opponent = useTeamIdentity(opponentId).code;

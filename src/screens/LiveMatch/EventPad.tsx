@@ -74,15 +74,16 @@ export const EventPad = memo(
       <View
         style={[styles.pad, { rowGap: gap, marginRight: size.shadow - gap }]}
       >
-        {cell(<PlayerEventKey {...entry} type="goal" />)}
-        {cell(<PlayerEventKey {...entry} type="foul" />)}
-        {cell(<PlayerEventKey {...entry} type="save" />)}
+        {cell(<PlayerEventKey {...entry} eager type="goal" />)}
+        {cell(<PlayerEventKey {...entry} eager type="foul" />)}
+        {cell(<PlayerEventKey {...entry} eager type="save" />)}
         {cell(<TeamKey matchId={matchId} type="oppGoal" />)}
-        {cell(<PlayerEventKey {...entry} type="yellow" />)}
-        {cell(<PlayerEventKey {...entry} type="red" />)}
+        {cell(<PlayerEventKey {...entry} eager type="yellow" />)}
+        {cell(<PlayerEventKey {...entry} eager type="red" />)}
         {cell(
           <Key
             label="Sub"
+            eager
             mark={<Icon name="sub" size={18} />}
             onPress={onSub}
             style={styles.fill}

@@ -1,12 +1,4 @@
-import { memo, useEffect, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
 import { MatchClock } from '../../components/MatchClock';
 import {
   Crest,
@@ -16,20 +8,20 @@ import {
   Row,
   Slab,
   space,
-  spring,
   Text,
   Touchable,
   useLayout,
 } from '../../design-system';
-import type { MatchRecord } from '../../domain/match';
-import { foulLevel } from '../../engine/match/advice';
 import type { Side } from '../../engine/match/events';
-import { latestPeriod, replay, type Tally } from '../../engine/match/replay';
 import { periodName } from '../../engine/match/time';
+import { useTicking } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
+import { Score } from './Score';
 import { TeamCounters } from './TeamCounters';
 
-const TeamBadge = memo(({ teamId, side }: { teamId: string; side: Side }) => {
+export type Fixture = { matchId: string; teamId: string; opponentId: string };
+
+function TeamBadge({ teamId, side }: { teamId: string; side: Side }) {
   const styles = useStyles();
   const team = useTeamIdentity(teamId);
   const { isTablet, isLandscape } = useLayout();
@@ -51,125 +43,82 @@ const TeamBadge = memo(({ teamId, side }: { teamId: string; side: Side }) => {
       </Text>
     </Row>
   );
-});
+}
 
-/** Pulses on a goal. */
-const Score = memo((score: Tally) => {
+function ClockFace({
+  matchId,
+  onPress,
+}: {
+  matchId: string;
+  onPress: () => void;
+}) {
   const styles = useStyles();
   const { isTablet } = useLayout();
-  const goals = score.for + score.against;
-  const shownGoals = useRef(goals);
-  const scale = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  useEffect(() => {
-    if (goals > shownGoals.current) {
-      scale.set(
-        withSequence(withTiming(1.22, { duration: 90 }), withSpring(1, spring)),
-      );
-    }
-    shownGoals.current = goals;
-  }, [goals, scale]);
-  return (
-    <Animated.View style={pulse}>
-      <Text
-        variant="score"
-        color="onSlab"
-        testID="score"
-        style={isTablet && styles.tabletScore}
-      >
-        {score.for} – {score.against}
-      </Text>
-    </Animated.View>
+  const isRunning = useTicking(matchId, ({ match }) => match.clockRunning);
+  const period = useTicking(matchId, ({ match }) =>
+    periodName(match.currentPeriod, match.settingsSnapshot),
   );
-});
-
-type ClockProps = {
-  matchId: string;
-  period: string;
-  isRunning: boolean;
-  onPress: () => void;
-};
-
-const ClockFace = memo(
-  ({ matchId, period, isRunning, onPress }: ClockProps) => {
-    const styles = useStyles();
-    const { isTablet } = useLayout();
-    return (
-      <Touchable
-        accessibilityHint="Adjusts the clock"
-        onPress={onPress}
-        style={styles.clockButton}
+  return (
+    <Touchable
+      accessibilityHint="Adjusts the clock"
+      onPress={onPress}
+      style={styles.clockButton}
+    >
+      <Text
+        variant="clock"
+        color={isRunning ? 'signal' : 'ink'}
+        testID="clock"
+        style={[
+          styles.clock,
+          isTablet && styles.tabletClock,
+          !isRunning && styles.paused,
+        ]}
       >
-        <Text
-          variant="clock"
-          color={isRunning ? 'signal' : 'ink'}
-          testID="clock"
-          style={[
-            styles.clock,
-            isTablet && styles.tabletClock,
-            !isRunning && styles.paused,
-          ]}
-        >
-          <MatchClock matchId={matchId} />
-        </Text>
-        <Text
-          variant="tag"
-          color={isRunning ? 'onSlabSecond' : 'signal'}
-          maxFontSizeMultiplier={1}
-        >
-          {period} · {isRunning ? '± Adjust' : 'Paused ±'}
-        </Text>
-      </Touchable>
-    );
-  },
-);
+        <MatchClock matchId={matchId} />
+      </Text>
+      <Text
+        variant="tag"
+        color={isRunning ? 'onSlabSecond' : 'signal'}
+        maxFontSizeMultiplier={1}
+      >
+        {period} · {isRunning ? '± Adjust' : 'Paused ±'}
+      </Text>
+    </Touchable>
+  );
+}
 
-type Props = {
-  record: MatchRecord;
+type Props = Fixture & {
   onBack: () => void;
   onMore: () => void;
   onAdjust: () => void;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Scoreboard({ record, onBack, onMore, onAdjust, style }: Props) {
+export function Scoreboard({
+  matchId,
+  teamId,
+  opponentId,
+  onBack,
+  onMore,
+  onAdjust,
+  style,
+}: Props) {
   const styles = useStyles();
-  const { match } = record;
-  const rules = match.settingsSnapshot;
-  const played = replay(record);
-  const { fouls, timeouts } = latestPeriod(played);
-  const counters = (side: Side) => (
-    <TeamCounters
-      side={side}
-      fouls={fouls[side]}
-      level={foulLevel(record, side)}
-      threshold={rules.foulThreshold}
-      timeouts={timeouts[side]}
-      timeoutsAllowed={rules.timeouts}
-    />
-  );
   return (
     <Slab style={[styles.slab, style]}>
       <Row>
         <IconButton icon="back" label="Back" color="onSlab" onPress={onBack} />
         <Row fill gap="sm">
-          <TeamBadge teamId={match.teamId} side="for" />
-          <Score {...played.score} />
-          <TeamBadge teamId={match.opponentId} side="against" />
+          <TeamBadge teamId={teamId} side="for" />
+          <Score matchId={matchId} />
+          <TeamBadge teamId={opponentId} side="against" />
         </Row>
         <IconButton icon="more" label="More" color="onSlab" onPress={onMore} />
       </Row>
       <Row style={styles.figures}>
-        {counters('for')}
-        <ClockFace
-          matchId={match.id}
-          period={periodName(match.currentPeriod, rules)}
-          isRunning={match.clockRunning}
-          onPress={onAdjust}
-        />
-        {counters('against')}
+        <TeamCounters matchId={matchId} side="for" />
+        <ClockFace matchId={matchId} onPress={onAdjust} />
+        <TeamCounters matchId={matchId} side="against" />
       </Row>
     </Slab>
   );
@@ -187,13 +136,12 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.md,
     marginTop: -3,
   },
-  tabletScore: { fontSize: 68, lineHeight: 76, marginHorizontal: space.sm },
-  tabletClock: { fontSize: 52, lineHeight: 58 },
   clockButton: { minWidth: 112, alignItems: 'center' },
   clock: {
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
     overflow: 'hidden',
   },
+  tabletClock: { fontSize: 52, lineHeight: 58 },
   paused: { backgroundColor: colors.signal },
 }));

@@ -9,8 +9,7 @@ import { RestTime, StintTime } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { PickTile } from '../../components/prompts/PickTile';
 import { OUTFIELD } from '../../components/prompts/PlayerPrompt';
-import { standingBy } from '../../components/prompts/standingBy';
-import { TileGrid } from '../../components/prompts/TileGrid';
+import { cellIn, TileGrid } from '../../components/prompts/TileGrid';
 import { clockNote } from '../../components/prompts/usePlayerEntry';
 import {
   Key,
@@ -18,6 +17,7 @@ import {
   Section,
   Sheet,
   Stack,
+  standingBy,
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
@@ -37,6 +37,7 @@ type Props = {
   onClose: () => void;
 };
 
+const COLUMNS = 5;
 const UNTOUCHED = {
   picked: [] as string[],
   showsAllFours: false,
@@ -97,6 +98,7 @@ function Prompt({ record, at, onClose }: Props) {
           person={person}
           card={cardOf(played, person.id)}
           chosen={picked.includes(person.id)}
+          columns={COLUMNS}
           Time={Time}
           onPick={at && toggle}
         />
@@ -104,7 +106,6 @@ function Prompt({ record, at, onClose }: Props) {
 
   return (
     <Sheet
-      isWaiting={!at}
       title={at ? 'Substitution' : ''}
       note={at && clockNote(record, at)}
       action={<PromptClock record={record} />}
@@ -132,7 +133,7 @@ function Prompt({ record, at, onClose }: Props) {
         )}
         <Stack gap="md" fill={isSplit}>
           <Section title="Pick who comes off">
-            <TileGrid columns={5}>
+            <TileGrid>
               {tiles(
                 [
                   ...OUTFIELD.map(slot => played.lineup[slot]),
@@ -143,13 +144,14 @@ function Prompt({ record, at, onClose }: Props) {
             </TileGrid>
           </Section>
           <Section title="And who goes on, in the same order">
-            <TileGrid columns={5}>
+            <TileGrid>
               {tiles(played.bench, RestTime)}
               <OpenSeat
                 label="Add guest"
                 text="Guest"
                 icon="addPerson"
                 onPress={addGuest}
+                style={cellIn(COLUMNS)}
               />
             </TileGrid>
           </Section>

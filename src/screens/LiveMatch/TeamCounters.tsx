@@ -2,8 +2,10 @@ import range from 'lodash/range';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, useTheme, type ColorRole } from '../../design-system';
-import type { FoulLevel } from '../../engine/match/advice';
+import { foulLevel, type FoulLevel } from '../../engine/match/advice';
 import type { Side } from '../../engine/match/events';
+import { latestPeriod, replay } from '../../engine/match/replay';
+import { useTicking } from '../../store/matchHooks';
 
 const LEVEL_COLORS: Record<FoulLevel, ColorRole> = {
   below: 'onSlab',
@@ -13,18 +15,23 @@ const LEVEL_COLORS: Record<FoulLevel, ColorRole> = {
 
 const PIPS_PER_ROW = 5;
 
-type Props = {
-  side: Side;
-  fouls: number;
-  level: FoulLevel;
-  threshold: number;
-  timeouts: number;
-  timeoutsAllowed: number;
-};
+type Props = { matchId: string; side: Side };
 
 /** One team's fouls and timeouts in this period. */
-export const TeamCounters = memo((props: Props) => {
-  const { side, fouls, level, threshold } = props;
+export const TeamCounters = memo(({ matchId, side }: Props) => {
+  const fouls =
+    useTicking(matchId, record => latestPeriod(replay(record)).fouls[side]) ??
+    0;
+  const level =
+    useTicking(matchId, record => foulLevel(record, side)) ?? 'below';
+  const threshold =
+    useTicking(matchId, ({ match }) => match.settingsSnapshot.foulThreshold) ??
+    0;
+  const timeouts = useTicking(
+    matchId,
+    record =>
+      `${latestPeriod(replay(record)).timeouts[side]}/${record.match.settingsSnapshot.timeouts}`,
+  );
   const color = LEVEL_COLORS[level];
   const ink = useTheme().colors[color];
   return (
@@ -55,7 +62,7 @@ export const TeamCounters = memo((props: Props) => {
         </Row>
       </Row>
       <Text variant="eyebrow" color="onSlabSecond" maxFontSizeMultiplier={1.1}>
-        Timeouts {props.timeouts}/{props.timeoutsAllowed}
+        Timeouts {timeouts}
       </Text>
     </View>
   );

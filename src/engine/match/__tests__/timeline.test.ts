@@ -19,7 +19,7 @@ test('goals carry the score, and each period ends with it', () => {
     '7′ Unión Sur | Goal | 1–1',
     '20′ Half-time | 1–1',
     '21′ Unknown scorer | Goal | 2–1',
-    '21′ Own goal | Goal | 3–1',
+    '21′ Own goal | By Unión Sur | 3–1',
     '40′ Full time | 3–1',
   ]);
 });

@@ -1,0 +1,63 @@
+import { useDeferredValue, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { space, spring, Text, useLayout } from '../../design-system';
+import { replay } from '../../engine/match/replay';
+import { useTicking } from '../../store/matchHooks';
+
+function Figures({
+  matchId,
+  scale,
+}: {
+  matchId: string;
+  scale: SharedValue<number>;
+}) {
+  const { isTablet } = useLayout();
+  const ours = useTicking(matchId, record => replay(record).score.for) ?? 0;
+  const theirs =
+    useTicking(matchId, record => replay(record).score.against) ?? 0;
+  const goals = useDeferredValue(ours + theirs);
+  const pulsedAt = useRef(goals);
+  useEffect(() => {
+    if (goals > pulsedAt.current) {
+      scale.set(
+        withSequence(withTiming(1.22, { duration: 90 }), withSpring(1, spring)),
+      );
+    }
+    pulsedAt.current = goals;
+  }, [goals, scale]);
+  return (
+    <Text
+      variant="score"
+      color="onSlab"
+      testID="score"
+      style={isTablet && styles.large}
+    >
+      {`${ours} – ${theirs}`}
+    </Text>
+  );
+}
+
+/** The score, which pulses once a goal has been painted. */
+export function Score({ matchId }: { matchId: string }) {
+  const scale = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
+  return (
+    <Animated.View style={pulse}>
+      <Figures matchId={matchId} scale={scale} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  large: { fontSize: 68, lineHeight: 76, marginHorizontal: space.sm },
+});
