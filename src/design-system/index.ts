@@ -34,6 +34,7 @@ export { standingBy } from './overlays/standingBy';
 export { showError, showToast, useToastOffset } from './overlays/toast';
 export { useIsOverlayOpen, useOverlay } from './overlays/useOverlay';
 
+export { AfterFirstPaint } from './primitives/AfterFirstPaint';
 export { deferred } from './primitives/deferred';
 export { forgetTap } from './primitives/doubleTap';
 export { Icon } from './primitives/Icon';

@@ -1,5 +1,5 @@
 import type { ImportOptions, OnProgress } from '../storage/transfer';
-import { forgetHistory, noteInHistory } from './history';
+import { forgetHistory, loadHistory, noteInHistory } from './history';
 import { replaceOpenedMatches } from './matches';
 import { repository, retryUnsaved, usePersistence } from './persistence';
 import { updateSettings } from './settings';
@@ -13,6 +13,8 @@ export async function exportData(onProgress: OnProgress) {
 
 /** Imports a file, and shows what came in on every screen at once. */
 export async function importData(file: unknown, options?: ImportOptions) {
+  // A read of the history may store a match again, which must not land on top of the import.
+  await loadHistory();
   const imported = await repository().importAll(file, options);
   useTeams.setState(({ teams }) => ({
     teams: new Map([

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { Stack } from '../../design-system';
+import { AfterFirstPaint, Stack } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { RunCommand } from '../../engine/match/command';
 import { refusalIfSentOff } from '../../engine/match/recording';
@@ -39,7 +39,9 @@ export function LineupBoard({ record, run, children }: Props) {
     <BoardContext value={board}>
       <Stack fill>
         {children}
-        <DragLayer />
+        <AfterFirstPaint>
+          <DragLayer />
+        </AfterFirstPaint>
       </Stack>
     </BoardContext>
   );

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { AfterFirstPaint } from '../../design-system';
 import { useBoard, useBoardState, useSpot, type Spot } from './boardContext';
 import { DragSurface } from './DragSurface';
 
@@ -21,7 +22,9 @@ export function usePlace(spot: Spot, scrolls = false) {
     };
     return {
       surface: (
-        <DragSurface spotKey={key} scrolls={scrolls} onPickUp={onPickUp} />
+        <AfterFirstPaint>
+          <DragSurface spotKey={key} scrolls={scrolls} onPickUp={onPickUp} />
+        </AfterFirstPaint>
       ),
       touch: {
         ref,

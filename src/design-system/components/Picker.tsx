@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
+import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../themes/theme';
 import { ChipFace } from './Chip';
 import { Field, FieldFace, type FieldProps } from './Field';
@@ -19,6 +21,44 @@ type Props<Value> = {
 const NO_CHOICE = '';
 const NO_PLACEHOLDER = {};
 
+type NativeProps = {
+  label: string;
+  items: Option<string>[];
+  value: string;
+  onChange: (value: string) => void;
+};
+
+const NativePicker = memo(({ label, items, value, onChange }: NativeProps) => {
+  const { isDark } = useTheme();
+  const spoken = `${label}, ${items.find(item => item.value === value)?.label}`;
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <PickerSelect
+        items={items.map(item => ({ ...item, key: `:${item.value}` }))}
+        value={value}
+        placeholder={NO_PLACEHOLDER}
+        darkTheme={isDark}
+        fixAndroidTouchableBug
+        // It also reports the value that it has just been given.
+        onValueChange={next => next !== value && onChange(next)}
+        pickerProps={{
+          accessibilityLabel: Platform.OS === 'android' ? spoken : label,
+          prompt: label,
+        }}
+        touchableWrapperProps={{
+          accessibilityLabel: spoken,
+          accessibilityRole: 'button',
+          importantForAccessibility: 'no',
+          style: styles.viewContainer,
+        }}
+        style={styles}
+      >
+        <View />
+      </PickerSelect>
+    </View>
+  );
+}, isEqual);
+
 /** The platform's own picker, laid invisibly over a face in the app's style. */
 export function Picker<Value extends string>({
   label,
@@ -28,7 +68,6 @@ export function Picker<Value extends string>({
   blank,
   children,
 }: Props<Value> & { children: ReactNode }) {
-  const { isDark } = useTheme();
   const current = value ?? NO_CHOICE;
   const items: Option<string>[] = [
     ...(blank ? [{ value: NO_CHOICE, label: blank }] : []),
@@ -38,37 +77,18 @@ export function Picker<Value extends string>({
   if (!items.some(item => item.value === current)) {
     items.unshift({ value: current, label: current });
   }
-  const spoken = `${label}, ${items.find(item => item.value === current)?.label}`;
+  const choose = useLatestCallback((next: string) =>
+    onChange(next === NO_CHOICE ? undefined : (next as Value)),
+  );
   return (
     <View>
       <View aria-hidden>{children}</View>
-      <View style={StyleSheet.absoluteFill}>
-        <PickerSelect
-          items={items.map(item => ({ ...item, key: `:${item.value}` }))}
-          value={current}
-          placeholder={NO_PLACEHOLDER}
-          darkTheme={isDark}
-          fixAndroidTouchableBug
-          onValueChange={(next: Value) => {
-            if (next !== current) {
-              onChange(next === NO_CHOICE ? undefined : next);
-            }
-          }}
-          pickerProps={{
-            accessibilityLabel: Platform.OS === 'android' ? spoken : label,
-            prompt: label,
-          }}
-          touchableWrapperProps={{
-            accessibilityLabel: spoken,
-            accessibilityRole: 'button',
-            importantForAccessibility: 'no',
-            style: styles.viewContainer,
-          }}
-          style={styles}
-        >
-          <View />
-        </PickerSelect>
-      </View>
+      <NativePicker
+        label={label}
+        items={items}
+        value={current}
+        onChange={choose}
+      />
     </View>
   );
 }

@@ -1,6 +1,7 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { AfterFirstPaint } from '../primitives/AfterFirstPaint';
 import { deferred } from '../primitives/deferred';
 import { makeStyles } from '../themes/theme';
 import { useOpenQuestion } from './confirmation';
@@ -29,12 +30,13 @@ function Underlay({ children }: { children: ReactNode }) {
 /** Draws the sheet, confirmations and toasts over the app. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const question = useOpenQuestion(state => state.question);
-  const isPastFirstScreen = useDeferredValue(true, false);
   const toast = useToast(state => state.toast);
   return (
     <Portal.Host>
       <Underlay>{children}</Underlay>
-      {isPastFirstScreen && <SheetHost />}
+      <AfterFirstPaint>
+        <SheetHost />
+      </AfterFirstPaint>
       {question && <ConfirmationDialog {...question} />}
       {toast && <ToastView key={toast.id} {...toast} />}
     </Portal.Host>

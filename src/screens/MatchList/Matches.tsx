@@ -44,54 +44,59 @@ export const Matches = memo((props: Props) => {
     ({ match }) => match.teamId !== history[0]?.match.teamId,
   );
   return (
-    <SectionList
-      sections={groups}
-      stickySectionHeadersEnabled={false}
-      initialNumToRender={Math.floor(height / size.row)}
-      windowSize={5}
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <Stack gap="md">
-          <Row gap="sm" wrap>
-            <TextFilter by="season" {...filtering} />
-            <TextFilter by="competition" {...filtering} />
-          </Row>
-          {live.map((match, index) => (
-            <LiveCard
-              key={match.id}
-              match={match}
-              isFirst={index === 0}
-              onPress={onPress}
-            />
-          ))}
-        </Stack>
-      }
-      ListEmptyComponent={
-        live.length < history.length ? (
-          <EmptyState
-            title="No matches for these filters"
-            message="Try another season or competition."
-          >
-            <Button label="Clear filters" onPress={() => onFilter({})} />
-          </EmptyState>
-        ) : undefined
-      }
-      renderSectionHeader={({ section }) => <Heading group={section} />}
-      renderItem={({ item, index, section }) => (
-        <MatchRow
-          match={item}
-          isFirst={index === 0}
-          isLast={index === section.data.length - 1}
-          isSelected={item.id === selectedId}
-          namesTeam={namesTeam}
-          onPress={onPress}
-        />
-      )}
-    />
+    <>
+      <Row gap="sm" wrap style={styles.filters}>
+        <TextFilter by="season" {...filtering} />
+        <TextFilter by="competition" {...filtering} />
+      </Row>
+      <SectionList
+        // A new filter starts a new list: from the top, and with one screenful to draw.
+        key={JSON.stringify(filter)}
+        sections={groups}
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={Math.floor(height / size.row)}
+        windowSize={5}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <Stack gap="md">
+            {live.map((match, index) => (
+              <LiveCard
+                key={match.id}
+                match={match}
+                isFirst={index === 0}
+                onPress={onPress}
+              />
+            ))}
+          </Stack>
+        }
+        ListEmptyComponent={
+          live.length < history.length ? (
+            <EmptyState
+              title="No matches for these filters"
+              message="Try another season or competition."
+            >
+              <Button label="Clear filters" onPress={() => onFilter({})} />
+            </EmptyState>
+          ) : undefined
+        }
+        renderSectionHeader={({ section }) => <Heading group={section} />}
+        renderItem={({ item, index, section }) => (
+          <MatchRow
+            match={item}
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+            isSelected={item.id === selectedId}
+            namesTeam={namesTeam}
+            onPress={onPress}
+          />
+        )}
+      />
+    </>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm },
+  filters: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  content: { flexGrow: 1, padding: space.lg, paddingTop: space.xs },
   month: { paddingTop: space.lg, paddingBottom: space.sm },
 });
