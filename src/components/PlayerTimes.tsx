@@ -1,5 +1,4 @@
-import { StyleSheet, Text as Span } from 'react-native';
-import { fonts, useTheme } from '../design-system';
+import { createContext, use } from 'react';
 import {
   currentStintMs,
   restMs,
@@ -7,19 +6,29 @@ import {
   type PlayerFigures,
 } from '../engine/match/figures';
 import { timePlayedMs } from '../engine/match/reading';
-import { figuresOf, replay } from '../engine/match/replay';
+import { figuresOf, replay, type Replay } from '../engine/match/replay';
 import { formatElapsed, MINUTE } from '../engine/match/time';
 import { useTicking } from '../store/matchHooks';
 
 type Props = { matchId: string; personId: string | undefined };
 
-const usePlayerTime = <Value extends string | number>(
+/** Inside it, times stand still at one moment and do not follow the clock. */
+export const TimesAt = createContext<
+  { played: Replay; playedMs: number } | undefined
+>(undefined);
+
+function usePlayerTime<Value extends string | number>(
   { matchId, personId }: Props,
   read: (figures: PlayerFigures, playedMs: number) => Value,
-) =>
-  useTicking(matchId, (record, now) =>
-    read(figuresOf(replay(record), personId), timePlayedMs(record, now)),
+) {
+  const still = use(TimesAt);
+  return useTicking(matchId, (record, now) =>
+    read(
+      figuresOf(still?.played ?? replay(record), personId),
+      still?.playedMs ?? timePlayedMs(record, now),
+    ),
   );
+}
 
 export const useMinutesPlayed = (props: Props) =>
   usePlayerTime(props, (figures, playedMs) =>
@@ -33,18 +42,6 @@ export function StintTime(props: Props) {
   );
 }
 
-export function StintAndTotal(props: Props) {
-  const { colors } = useTheme();
-  return (
-    <>
-      <Span style={[styles.stint, { color: colors.ink }]}>
-        <StintTime {...props} />
-      </Span>
-      {` · ${useMinutesPlayed(props)} min`}
-    </>
-  );
-}
-
 /** `brief` gives whole minutes, for a narrow seat. */
 export function RestTime({ brief, ...props }: Props & { brief?: boolean }) {
   return usePlayerTime(props, (figures, playedMs) => {
@@ -55,7 +52,3 @@ export function RestTime({ brief, ...props }: Props & { brief?: boolean }) {
     return brief ? `${Math.floor(ms / MINUTE)}′` : formatElapsed(ms);
   });
 }
-
-const styles = StyleSheet.create({
-  stint: { fontFamily: fonts.condensedBold },
-});

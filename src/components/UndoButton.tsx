@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, size, Text, Touchable } from '../design-system';
 import { undo } from '../engine/match/undo';
@@ -7,43 +7,35 @@ import { useTicking } from '../store/matchHooks';
 
 /** Says what it will take back. Its width is fixed, so that it stays under the finger. */
 export const UndoButton = memo(({ matchId }: { matchId: string }) => {
-  const action = useDeferredValue(
-    useTicking(matchId, ({ journal }) => journal.at(-1)?.label),
+  const action = useTicking(matchId, ({ journal }) => journal.at(-1)?.label);
+  const color = action ? 'action' : 'textSecond';
+  return (
+    <Touchable
+      label={action ? `Undo ${action}` : 'Undo'}
+      disabled={!action}
+      onPress={() => runOnMatch(matchId, undo)}
+      style={styles.button}
+    >
+      <Row gap="xs">
+        <Icon name="undo" size={18} color={color} />
+        <Text variant="button" color={color} maxFontSizeMultiplier={1.1}>
+          Undo
+        </Text>
+      </Row>
+      {action ? (
+        <Text
+          variant="time"
+          color="textSecond"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+          style={styles.action}
+        >
+          {action}
+        </Text>
+      ) : null}
+    </Touchable>
   );
-  return <UndoFace matchId={matchId} action={action} />;
 });
-
-const UndoFace = memo(
-  ({ matchId, action }: { matchId: string; action?: string }) => {
-    const color = action ? 'action' : 'textSecond';
-    return (
-      <Touchable
-        label={action ? `Undo ${action}` : 'Undo'}
-        disabled={!action}
-        onPress={() => runOnMatch(matchId, undo)}
-        style={styles.button}
-      >
-        <Row gap="xs">
-          <Icon name="undo" size={18} color={color} />
-          <Text variant="button" color={color} maxFontSizeMultiplier={1.1}>
-            Undo
-          </Text>
-        </Row>
-        {action ? (
-          <Text
-            variant="time"
-            color="textSecond"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-            style={styles.action}
-          >
-            {action}
-          </Text>
-        ) : null}
-      </Touchable>
-    );
-  },
-);
 
 const styles = StyleSheet.create({
   button: {

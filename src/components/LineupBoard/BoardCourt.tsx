@@ -1,5 +1,5 @@
 import { memo, type ComponentProps } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   CardMark,
   Court,
@@ -20,7 +20,7 @@ import { replay } from '../../engine/match/replay';
 import { formatRemaining } from '../../engine/match/time';
 import { usePeople, useTicking } from '../../store/matchHooks';
 import { cardOf, spokenPerson } from '../personMarks';
-import { StintAndTotal, useMinutesPlayed } from '../PlayerTimes';
+import { StintTime, useMinutesPlayed } from '../PlayerTimes';
 import { usePlace } from './usePlace';
 
 type SlotProps = {
@@ -75,6 +75,7 @@ const CourtSlot = memo(
     const minutes = useMinutesPlayed({ matchId, personId: person?.id });
     const advice = useShortHanded(matchId, slot);
     const played = phase !== 'setup' && `${minutes} min`;
+    const isPlaying = phase === 'playing';
     const state = isSelected && 'selected';
     return (
       <Touchable
@@ -94,12 +95,11 @@ const CourtSlot = memo(
             height={height}
             inGoal={slot === 'GK'}
             card={card}
+            lead={
+              isPlaying && <StintTime matchId={matchId} personId={person.id} />
+            }
           >
-            {phase === 'playing' ? (
-              <StintAndTotal matchId={matchId} personId={person.id} />
-            ) : (
-              played || slotName
-            )}
+            {isPlaying ? ` · ${played}` : played || slotName}
           </PlayerToken>
         ) : (
           <Vacancy slotName={slotName} advice={advice} />
@@ -135,7 +135,7 @@ export function BoardCourt({ record, ...court }: Props) {
 }
 
 const useStyles = makeStyles(colors => ({
-  slot: { flex: 1 },
+  slot: StyleSheet.absoluteFill,
   faded: { opacity: 0.35 },
   ring: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -54,10 +54,8 @@ const StillPanel = memo(Panel);
 
 const HostedSheet = memo(({ id }: { id: string }) => {
   const sheet = useSheets(sheets => sheets[id]);
-  // Moving the host away hides a closed sheet at once; folding it up can wait a frame.
-  const isFolded = useDeferredValue(sheet?.isWaiting) && sheet?.isWaiting;
   return sheet ? (
-    <View style={[StyleSheet.absoluteFill, isFolded && styles.folded]}>
+    <View style={[StyleSheet.absoluteFill, sheet.isWaiting && styles.folded]}>
       <StillPanel {...sheet.panel} handle={HANDLE} />
     </View>
   ) : null;

@@ -1,9 +1,10 @@
 import memoize from 'lodash/memoize';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '../primitives/Text';
+import { StyleSheet, Text, View } from 'react-native';
 import { makeStyles, solidShadow } from '../themes/theme';
+import { lightColors } from '../tokens/colors';
 import { radius, size, space } from '../tokens/measures';
+import { fonts, typography } from '../tokens/typography';
 import { ShirtMarks, type CardColour, type Shirt } from './marks';
 
 type Props = {
@@ -12,63 +13,70 @@ type Props = {
   height: number;
   inGoal?: boolean;
   card?: CardColour;
+  /** A figure in bold, at the start of the line under the name. */
+  lead?: ReactNode;
   /** The line under the name. */
   children?: ReactNode;
 };
 
 const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.2 });
 
-const typeFor = memoize((height: number) =>
-  StyleSheet.create({
-    number: sized(height * 0.52),
-    name: sized(height * 0.22 + 4),
-    detail: sized(Math.floor(height * 0.28)),
-    indent: { paddingLeft: height * 0.2 - 5 },
-  }),
-);
+const typeFor = memoize((height: number) => {
+  const line = { marginLeft: '29%', paddingLeft: height * 0.2 - 5 } as const;
+  return StyleSheet.create({
+    number: {
+      ...typography.figure,
+      fontSize: height * 0.52,
+      lineHeight: height - 2 * size.frame,
+    },
+    name: {
+      ...typography.name,
+      ...line,
+      ...sized(height * 0.22 + 4),
+      color: lightColors.ink,
+    },
+    detail: {
+      ...typography.time,
+      ...line,
+      ...sized(Math.floor(height * 0.28)),
+      color: lightColors.inkSecond,
+    },
+  });
+});
+
+const FITTED = { allowFontScaling: false, numberOfLines: 1 };
 
 /** A player on the court. It fills its slot, and keeps its paper colour in both themes. */
-export function PlayerToken({ shirt, height, inGoal, card, children }: Props) {
+export function PlayerToken({
+  shirt,
+  height,
+  inGoal,
+  card,
+  lead,
+  children,
+}: Props) {
   const styles = useStyles();
   const type = typeFor(height);
   return (
     <View style={styles.token}>
-      <View
+      <Text
+        {...FITTED}
         style={[
+          type.number,
           styles.number,
           inGoal && styles.keeper,
           shirt.isGuest && styles.guest,
         ]}
       >
-        <Text
-          variant="figure"
-          color="white"
-          allowFontScaling={false}
-          style={type.number}
-        >
-          {shirt.number ?? '–'}
-        </Text>
-      </View>
-      <View style={[styles.words, type.indent]}>
-        <Text
-          variant="name"
-          color="ink"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={type.name}
-        >
-          {shirt.shortName}
-        </Text>
-        <Text
-          variant="time"
-          color="inkSecond"
-          numberOfLines={1}
-          allowFontScaling={false}
-          style={type.detail}
-        >
-          {children}
-        </Text>
-      </View>
+        {shirt.number ?? '–'}
+      </Text>
+      <Text {...FITTED} style={type.name}>
+        {shirt.shortName}
+      </Text>
+      <Text {...FITTED} style={type.detail}>
+        {lead ? <Text style={styles.lead}>{lead}</Text> : null}
+        {children}
+      </Text>
       <ShirtMarks shirt={shirt} card={card} />
     </View>
   );
@@ -83,24 +91,27 @@ export function EmptyToken({ children }: { children: ReactNode }) {
 const useStyles = makeStyles(colors => ({
   token: {
     ...solidShadow(colors.ink),
-    flex: 1,
-    flexDirection: 'row',
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
     borderWidth: size.frame,
     borderColor: colors.ink,
     borderRadius: radius.control,
     backgroundColor: colors.paper,
   },
   number: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
     width: '29%',
-    alignItems: 'center',
-    justifyContent: 'center',
+    textAlign: 'center',
+    color: colors.white,
     borderTopLeftRadius: 2,
     borderBottomLeftRadius: 2,
     backgroundColor: colors.ink,
   },
   keeper: { backgroundColor: colors.keeper },
   guest: { backgroundColor: colors.guest },
-  words: { flex: 1, justifyContent: 'center' },
+  lead: { fontFamily: fonts.condensedBold, color: colors.ink },
   empty: {
     flex: 1,
     flexDirection: 'row',

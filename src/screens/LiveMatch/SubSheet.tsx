@@ -5,7 +5,7 @@ import useLatestCallback from 'use-latest-callback';
 import { explainRefusal } from '../../components/explainRefusal';
 import { GuestModal } from '../../components/guests';
 import { cardOf } from '../../components/personMarks';
-import { RestTime, StintTime } from '../../components/PlayerTimes';
+import { RestTime, StintTime, TimesAt } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { PickTile } from '../../components/prompts/PickTile';
 import { OUTFIELD } from '../../components/prompts/PlayerPrompt';
@@ -24,7 +24,7 @@ import type { MatchRecord } from '../../domain/match';
 import { offeredFours } from '../../engine/match/fours';
 import type { Lineup } from '../../engine/match/lineup';
 import { refusalIfSentOff } from '../../engine/match/recording';
-import { replay } from '../../engine/match/replay';
+import { latestPeriod, replay } from '../../engine/match/replay';
 import { changeLineup, planChanges } from '../../engine/match/substitutions';
 import type { Moment } from '../../engine/match/time';
 import { useLastMatch, usePeople, useRun } from '../../store/matchHooks';
@@ -67,6 +67,10 @@ function Prompt({ record, at, onClose }: Props) {
   const update = (changes: Partial<typeof state>) =>
     setState({ ...state, ...changes });
   const played = replay(record);
+  const playedMs =
+    latestPeriod(played).fromMs +
+    (at?.clockMs ?? latestPeriod(played).lastEventMs);
+  const times = useMemo(() => ({ played, playedMs }), [played, playedMs]);
   const { picked } = state;
   const on = picked.filter(id => played.bench.includes(id));
   const off = xor(picked, on);
@@ -132,29 +136,31 @@ function Prompt({ record, at, onClose }: Props) {
           </Stack>
         )}
         <Stack gap="md" fill={isSplit}>
-          <Section title="Pick who comes off">
-            <TileGrid>
-              {tiles(
-                [
-                  ...OUTFIELD.map(slot => played.lineup[slot]),
-                  played.lineup.GK,
-                ],
-                StintTime,
-              )}
-            </TileGrid>
-          </Section>
-          <Section title="And who goes on, in the same order">
-            <TileGrid>
-              {tiles(played.bench, RestTime)}
-              <OpenSeat
-                label="Add guest"
-                text="Guest"
-                icon="addPerson"
-                onPress={addGuest}
-                style={cellIn(COLUMNS)}
-              />
-            </TileGrid>
-          </Section>
+          <TimesAt value={times}>
+            <Section title="Pick who comes off">
+              <TileGrid>
+                {tiles(
+                  [
+                    ...OUTFIELD.map(slot => played.lineup[slot]),
+                    played.lineup.GK,
+                  ],
+                  StintTime,
+                )}
+              </TileGrid>
+            </Section>
+            <Section title="And who goes on, in the same order">
+              <TileGrid>
+                {tiles(played.bench, RestTime)}
+                <OpenSeat
+                  label="Add guest"
+                  text="Guest"
+                  icon="addPerson"
+                  onPress={addGuest}
+                  style={cellIn(COLUMNS)}
+                />
+              </TileGrid>
+            </Section>
+          </TimesAt>
         </Stack>
       </Stack>
       {state.isAddingGuest && (

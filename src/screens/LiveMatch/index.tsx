@@ -50,7 +50,7 @@ const LiveScreen = memo((fixture: Fixture) => {
         </Stack>
       }
       bench={
-        <WithRecordNext matchId={matchId}>
+        <WithRecord matchId={matchId}>
           {record => (
             <BoardBench
               record={record}
@@ -58,7 +58,7 @@ const LiveScreen = memo((fixture: Fixture) => {
               onAddGuest={open.guest}
             />
           )}
-        </WithRecordNext>
+        </WithRecord>
       }
       strip={
         <Row gap="xs">

@@ -63,7 +63,7 @@ export function Rankings({ players, width, children }: Props) {
       <View style={edges}>
         {rankPlayers(players, sortedBy).map((ranked, index) => (
           <ListCardSlice
-            key={ranked.player.playerId}
+            key={index}
             isFirst={false}
             isLast={index === players.length - 1}
           >
