@@ -174,7 +174,7 @@ test('a long list draws only the rows near the screen, down to the oldest match'
   await expect.poll(() => rows.count()).toBeLessThan(matches.length / 2);
 });
 
-test('a tablet shows the chosen result beside the list, one tap from its summary', async ({
+test('a tablet shows the chosen result in full beside the list, and can reopen it', async ({
   app,
   page,
 }) => {
@@ -182,7 +182,12 @@ test('a tablet shows the chosen result beside the list, one tap from its summary
   await app.open(dataWith(league, cup));
   await app.tap(app.tab('Matches'));
   await expect(app.id('score')).toHaveText('1 – 2');
-  await app.tap(app.id('match-row').last(), 'Open summary');
+  await app.tap(app.id('match-row').last());
   await expect(app.button('Export PDF')).toBeVisible();
   await expect(app.id('score')).toHaveText('3 – 1');
+  await app.tap('More', 'Delete', app.id('confirm'));
+  await expect(app.id('match-row')).toHaveCount(1);
+  await expect(app.id('score')).toHaveText('1 – 2');
+  await app.tap('More', 'Reopen match');
+  await expect(app.button('Undo reopening')).toBeVisible();
 });

@@ -105,6 +105,14 @@ export async function setup(app, stop) {
   await stop('setup-incomplete');
   await app.tap(app.id('player-1'), app.id('slot-GK'));
   await stop('setup');
-  await app.tap(app.button(/^Edit details/));
+  if (await app.button(/^Edit details/).isVisible()) {
+    await app.tap(app.button(/^Edit details/));
+  }
   await stop('setup-details');
+  await app.tap(app.button(/^Time,/));
+  await expect(app.button(/^ok$/i)).toBeVisible();
+  await stop('setup-time');
+  await app.tap(app.button(/^ok$/i), app.button(/^Date,/));
+  await expect(app.button('Type in date')).toBeVisible();
+  await stop('setup-date');
 }

@@ -6,12 +6,13 @@ import {
 import { useCallback } from 'react';
 import { BackHandler } from 'react-native';
 
+export const TO_MATCHES = StackActions.popTo('Tabs', { screen: 'Matches' });
+
 /** Leaves a match for the Matches tab, also when the app opened straight into it. */
 export function useLeaveMatch() {
   const navigation = useNavigation();
   const leave = useCallback(
-    () =>
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Matches' })),
+    () => navigation.dispatch(TO_MATCHES),
     [navigation],
   );
   useFocusEffect(

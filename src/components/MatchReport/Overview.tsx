@@ -99,13 +99,7 @@ function Details({ match }: { match: Match }) {
   );
 }
 
-type Props = {
-  record: MatchRecord;
-  /** For a pane that has only part of a tablet's width. */
-  oneColumn?: boolean;
-};
-
-export function Overview({ record, oneColumn }: Props) {
+export function Overview({ record }: { record: MatchRecord }) {
   const cast = useCast(record);
   // The page opens with its first chart, and the rest follows without holding that up.
   const hasOpened = useDeferredValue(true, false);
@@ -122,7 +116,7 @@ export function Overview({ record, oneColumn }: Props) {
       <Details match={record.match} />
     </>
   );
-  return useReportLayout().hasTwoColumns && !oneColumn ? (
+  return useReportLayout().hasTwoColumns ? (
     <Row gap="lg" align="top">
       <Stack fill gap="md">
         {charts}

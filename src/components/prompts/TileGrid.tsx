@@ -2,7 +2,7 @@ import memoize from 'lodash/memoize';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const GAP_PERCENT = 1.6;
+const GAP_PERCENT = 2;
 
 /** The style that gives a tile its share of a row. */
 export const cellIn = memoize(

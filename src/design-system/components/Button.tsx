@@ -74,7 +74,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.tag },
-  content: { minHeight: size.touch + 2 },
+  content: { minHeight: size.touch + 2, paddingHorizontal: 2 },
   label: { ...typography.button, flexShrink: 1, marginHorizontal: space.sm },
   pressed: sunk,
 });

@@ -6,7 +6,7 @@ import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/stats/filter';
 import { listMatches } from '../../engine/stats/listing';
 import { Matches } from './Matches';
-import { ResultPreview } from './ResultPreview';
+import { SummaryPane } from './SummaryPane';
 
 type Props = { history: MatchDigest[]; header: ReactNode };
 
@@ -15,7 +15,7 @@ export function MatchBrowser({ history, header }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isTablet, isWide } = useLayout();
-  const hasPreview = isTablet && isWide;
+  const hasPane = isTablet && isWide;
   const [filter, setFilter] = useState<MatchFilter>({});
   const [chosenId, setChosenId] = useState<string>();
   const listing = useMemo(
@@ -23,7 +23,7 @@ export function MatchBrowser({ history, header }: Props) {
     [history, filter],
   );
   const { results } = listing;
-  const previewed = hasPreview
+  const shown = hasPane
     ? (results.find(({ id }) => id === chosenId) ?? results[0])
     : undefined;
 
@@ -31,35 +31,30 @@ export function MatchBrowser({ history, header }: Props) {
     ({ id, status }: Match) => {
       if (status === 'setup') {
         navigation.navigate('MatchSetup', { draftId: id });
-      } else if (status === 'finished' && hasPreview) {
+      } else if (status === 'finished' && hasPane) {
         setChosenId(id);
       } else {
         navigation.navigate('Match', { matchId: id });
       }
     },
-    [navigation, hasPreview],
+    [navigation, hasPane],
   );
 
   return (
     <Screen aboveTabs scrolls={false}>
       <Row fill align="stretch">
-        <Stack fill={!hasPreview} style={hasPreview && styles.sidebar}>
+        <Stack fill={!hasPane} style={hasPane && styles.sidebar}>
           {header}
           <Matches
             history={history}
             listing={listing}
             filter={filter}
             onFilter={setFilter}
-            selectedId={previewed?.id}
+            selectedId={shown?.id}
             onPress={choose}
           />
         </Stack>
-        {hasPreview && (
-          <ResultPreview
-            matchId={previewed?.id}
-            isMainAction={listing.live.length === 0}
-          />
-        )}
+        {hasPane && <SummaryPane matchId={shown?.id} />}
       </Row>
     </Screen>
   );

@@ -13,6 +13,7 @@ import {
   Row,
   Section,
   Text,
+  useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
@@ -33,6 +34,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
   const format = useSettings(
     ({ periods, periodMin }) => `${periods} × ${periodMin}`,
   );
+  const { isTablet } = useLayout();
   const draft = useDraft(initial);
   const { record, run } = draft;
   const details = useDetailsForm(record.match);
@@ -98,7 +100,6 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
               label="Start match"
               note={format}
               tone="primary"
-              icon="play"
               flex={1}
               disabled={Boolean(problem)}
               onPress={finish.start}
@@ -124,7 +125,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
         >
           <BoardBench
             record={record}
-            seatHeight={52}
+            seatHeight={isTablet ? 62 : 52}
             onAddGuest={() => setGuestForm({})}
           />
         </Section>

@@ -19,6 +19,7 @@ import {
   Row,
   Stack,
   Touchable,
+  useLayout,
 } from '../../design-system';
 import { HOME_AWAY_LABELS } from '../../domain/labels';
 import type { TeamRecord } from '../../domain/team';
@@ -47,7 +48,7 @@ function OpponentCrest({ details }: Pick<Props, 'details'>) {
   return <Crest team={identityOf(team)} size={40} />;
 }
 
-/** Who plays whom, and the other details in one line that opens their form. */
+/** Who plays whom, and the other details: in full where there is room, or as one line that opens them. */
 export function Fixture({
   details,
   teams,
@@ -56,6 +57,8 @@ export function Fixture({
   isEditing,
   onEdit,
 }: Props) {
+  const { isTablet, isLandscape } = useLayout();
+  const hasRoom = isTablet && isLandscape;
   const teamName = useTeamIdentity(teamId).name;
   const { control, trigger } = details.form;
   const [competition, season, homeAway, dateTime, venue] = useWatch({
@@ -102,18 +105,21 @@ export function Fixture({
             <OpponentField details={details} frameless />
           </Stack>
         </Row>
-        <Touchable
-          label={`Edit details: ${line}`}
-          onPress={() => onEdit(true)}
-          style={styles.details}
-        >
-          <Text variant="label" numberOfLines={2}>
-            {line}
-          </Text>
-          <Icon name="edit" size={18} />
-        </Touchable>
+        {!hasRoom && (
+          <Touchable
+            label={`Edit details: ${line}`}
+            onPress={() => onEdit(true)}
+            style={styles.details}
+          >
+            <Text variant="label" numberOfLines={2}>
+              {line}
+            </Text>
+            <Icon name="edit" size={18} />
+          </Touchable>
+        )}
       </ListCard>
-      {isEditing && (
+      {hasRoom && <DetailsFields details={details} />}
+      {isEditing && !hasRoom && (
         <FormModal
           title="Match details"
           onClose={closeIfGood}

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Row, Screen, space, Stack, useLayout } from '../../design-system';
+import { ScrollView } from 'react-native';
+import {
+  makeStyles,
+  Row,
+  Screen,
+  space,
+  Stack,
+  useLayout,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
 
@@ -29,6 +36,7 @@ export function SetupPage({
   footer,
   children,
 }: Props) {
+  const styles = useStyles();
   const { height, isLandscape } = useLayout();
   const court = (
     <Stack style={[styles.grows, styles.underHeading]}>
@@ -77,7 +85,7 @@ export function SetupPage({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   grows: { flexGrow: 1 },
   underHeading: { marginTop: -space.md },
   courtPane: { paddingLeft: space.lg, paddingVertical: space.md },
@@ -88,7 +96,9 @@ const styles = StyleSheet.create({
   },
   buttons: {
     paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    paddingBottom: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
   },
-});
+}));

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { explainRefusal } from '../../components/explainRefusal';
 import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
+import { TO_MATCHES } from '../../components/useLeaveMatch';
 import { ask, showToast } from '../../design-system';
 import { editDetails, kickOff } from '../../engine/match/setup';
 import { listInWords } from '../../engine/text';
@@ -48,7 +49,7 @@ export function useFinishSetup(
     if (outcome.ok) {
       saveMatch(outcome.value);
       release();
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Matches' }));
+      navigation.dispatch(TO_MATCHES);
       showToast('Draft saved');
     }
   });

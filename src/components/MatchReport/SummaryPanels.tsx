@@ -1,6 +1,7 @@
-import { explainRefusal } from '../../components/explainRefusal';
-import { GuestModal } from '../../components/guests';
-import { useLeaveMatch } from '../../components/useLeaveMatch';
+import { useNavigation } from '@react-navigation/native';
+import { explainRefusal } from '../explainRefusal';
+import { GuestModal } from '../guests';
+import { TO_MATCHES } from '../useLeaveMatch';
 import { ask, deferred, Menu, showToast } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { reopenMatch } from '../../engine/match/periods';
@@ -12,8 +13,7 @@ import { useTeamIdentity } from '../../store/teams';
 
 const EditDetailsModal = deferred(
   async () =>
-    (await import('../../components/MatchDetails/EditDetailsModal'))
-      .EditDetailsModal,
+    (await import('../MatchDetails/EditDetailsModal')).EditDetailsModal,
 );
 
 export type SummaryPanel = 'menu' | 'details' | 'guests';
@@ -28,7 +28,7 @@ type Props = {
 export function SummaryPanels({ record, panel, onChange }: Props) {
   const { match } = record;
   const run = useRun(match.id);
-  const leave = useLeaveMatch();
+  const navigation = useNavigation();
   const opponent = useTeamIdentity(match.opponentId);
   const close = () => onChange(undefined);
 
@@ -40,7 +40,7 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
       destructive: true,
     });
     if (answer) {
-      leave();
+      navigation.dispatch(TO_MATCHES);
       deleteMatch(match.id);
       showToast('Match deleted');
     }
@@ -75,7 +75,9 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
               label: 'Reopen match',
               detail: 'It leaves Stats until it is ended again',
               icon: 'reopen',
-              onPress: () => explainRefusal(run(reopenMatch)),
+              onPress: () =>
+                explainRefusal(run(reopenMatch)) &&
+                navigation.navigate('Match', { matchId: match.id }),
             },
             {
               label: 'Delete',
