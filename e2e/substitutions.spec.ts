@@ -1,6 +1,6 @@
 import { liveMatch, ms } from '../test/builders';
 import { centreOf, expect, test } from './support/app';
-import { openMatch } from './support/matches';
+import { openMatch, secondHalf } from './support/matches';
 
 test('a bench player dragged onto the pivot is logged, and gains the minutes that follow', async ({
   app,
@@ -18,6 +18,19 @@ test('a bench player dragged onto the pivot is logged, and gains the minutes tha
   expect(await app.id('player-9').boundingBox()).toEqual(seat);
   await app.tap('Log');
   await expect(app.id('event-row')).toHaveText('3′Mateo for DaniSubstitution');
+});
+
+test('a four that is held and slid away from is shown on the court, and not recorded', async ({
+  app,
+}) => {
+  await openMatch(app, secondHalf());
+  await app.tap('Sub');
+  await app.drag(app.id('four').first(), app.id('pick-9'), () =>
+    expect(app.id('slot-PIV')).toContainText('Mateo'),
+  );
+  await expect(app.id('slot-PIV')).toContainText('Dani');
+  await app.tap('Close');
+  await expect(app.button('Undo goal')).toBeVisible();
 });
 
 test('a drop anywhere else springs back', async ({ app }) => {

@@ -16,11 +16,11 @@ import type { MatchRecord, Slot } from '../../domain/match';
 import { shortHandedLeftMs } from '../../engine/match/advice';
 import type { Person } from '../../engine/match/people';
 import { phaseOf, type Phase } from '../../engine/match/reading';
-import { replay } from '../../engine/match/replay';
 import { formatRemaining } from '../../engine/match/time';
 import { usePeople, useTicking } from '../../store/matchHooks';
 import { cardOf, spokenPerson } from '../personMarks';
 import { StintTime, useMinutesPlayed } from '../PlayerTimes';
+import { useShownReplay } from './boardContext';
 import { usePlace } from './usePlace';
 
 type SlotProps = {
@@ -116,7 +116,7 @@ type Props = Omit<ComponentProps<typeof Court>, 'renderSlot'> & {
 
 export function BoardCourt({ record, ...court }: Props) {
   const people = usePeople(record);
-  const played = replay(record);
+  const played = useShownReplay(record);
   return (
     <Court
       {...court}

@@ -15,12 +15,11 @@ type Props = {
   spotKey: string;
   /** On a bench that scrolls, sideways movement is left to the scroll. */
   scrolls: boolean;
-  onPickUp: () => void;
 };
 
 /** Lies over a player, and follows the finger on the UI thread. */
-export const DragSurface = memo(({ spotKey, scrolls, onPickUp }: Props) => {
-  const { heldKey, fingerX, fingerY, drop } = useBoard();
+export const DragSurface = memo(({ spotKey, scrolls }: Props) => {
+  const { heldKey, fingerX, fingerY, pickUp, drop } = useBoard();
   const config = useMemo((): PanGestureConfig => {
     const follow = (finger: { absoluteX: number; absoluteY: number }) => {
       'worklet';
@@ -40,7 +39,7 @@ export const DragSurface = memo(({ spotKey, scrolls, onPickUp }: Props) => {
         'worklet';
         heldKey.set(spotKey);
         follow(finger);
-        scheduleOnRN(onPickUp);
+        scheduleOnRN(pickUp, spotKey);
       },
       onUpdate: follow,
       onDeactivate: ({ absoluteX, absoluteY, canceled }) => {
@@ -50,7 +49,7 @@ export const DragSurface = memo(({ spotKey, scrolls, onPickUp }: Props) => {
         }
       },
     };
-  }, [spotKey, scrolls, heldKey, fingerX, fingerY, onPickUp, drop]);
+  }, [spotKey, scrolls, heldKey, fingerX, fingerY, pickUp, drop]);
   return (
     <GestureDetector
       gesture={usePanGesture(config)}

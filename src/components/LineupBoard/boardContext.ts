@@ -8,8 +8,10 @@ import {
 import type { SharedValue } from 'react-native-reanimated';
 import { useStore, type StoreApi } from 'zustand';
 import type { ViewRef } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
 import type { Place } from '../../engine/match/lineup';
 import type { Person } from '../../engine/match/people';
+import { replay } from '../../engine/match/replay';
 import type { Zone } from './dropZones';
 
 /** A slot, a seat or a button: anything that a player can be dropped on. */
@@ -30,6 +32,8 @@ export type BoardState = {
   selected?: Spot;
   dragged?: Spot;
   hovered?: Spot;
+  /** The match as a held button would leave it. The board shows this instead. */
+  preview?: MatchRecord;
 };
 
 export type Board = {
@@ -57,6 +61,9 @@ export function useBoard() {
 
 export const useBoardState = <Value>(select: (state: BoardState) => Value) =>
   useStore(useBoard().state, select);
+
+export const useShownReplay = (record: MatchRecord) =>
+  replay(useBoardState(({ preview }) => preview) ?? record);
 
 /** Makes a view a spot on the board. Returns the ref to give it. */
 export function useSpot(spot: Spot) {

@@ -30,12 +30,14 @@ export function createBoard(rules: Rules): Board {
   const fingerY = makeMutable(0);
   const zones = makeMutable<Zone[]>([]);
   let measured: Zone[] = [];
+  // The release that ends a drag can also arrive as a press on the same spot.
+  let releasedKey: string | undefined;
 
   function tap(key: string) {
     const { selected } = state.getState();
     const spot = spots.get(key);
     state.setState({ selected: undefined });
-    if (!spot?.place || selected?.key === key) {
+    if (!spot?.place || key === selected?.key || key === releasedKey) {
       return;
     }
     const isExchange =
@@ -96,6 +98,8 @@ export function createBoard(rules: Rules): Board {
     const zone = isCancelled ? undefined : zoneAt(measured, x, y);
     const home = measured.find(({ key }) => key === dragged?.key);
     zones.set([]);
+    releasedKey = dragged?.key;
+    setTimeout(() => (releasedKey = undefined));
     if (dragged && home && !isAccepted(dragged, zone && spots.get(zone.key))) {
       springBack(home);
     } else {

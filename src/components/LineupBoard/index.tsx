@@ -32,7 +32,7 @@ export function LineupBoard({ record, run, children }: Props) {
   });
   // A first tap lapses when anything else is entered, so it cannot cause a change much later.
   useLayoutEffect(() => {
-    board.state.setState({ selected: undefined });
+    board.state.setState({ selected: undefined, preview: undefined });
   }, [board, record.events, record.players]);
 
   return (

@@ -9,38 +9,23 @@ import { DragSurface } from './DragSurface';
  */
 export function usePlace(spot: Spot, scrolls = false) {
   const { key } = spot;
-  const { tap, pickUp } = useBoard();
-  const ref = useSpot(spot);
-  const isSelected = useBoardState(({ selected }) => selected?.key === key);
-  const isDragged = useBoardState(({ dragged }) => dragged?.key === key);
-
-  const { touch, surface } = useMemo(() => {
-    let hasMoved = false;
-    const onPickUp = () => {
-      hasMoved = true;
-      pickUp(key);
-    };
-    return {
-      surface: (
-        <AfterFirstPaint>
-          <DragSurface spotKey={key} scrolls={scrolls} onPickUp={onPickUp} />
-        </AfterFirstPaint>
-      ),
-      touch: {
-        ref,
-        accessibilityHint: 'Select two places to exchange their players',
-        onPressIn: () => {
-          hasMoved = false;
-        },
-        onPress: () => {
-          if (!hasMoved) {
-            tap(key);
-          }
-          hasMoved = false;
-        },
-      },
-    };
-  }, [key, scrolls, ref, tap, pickUp]);
-
-  return { touch, surface: spot.person && surface, isSelected, isDragged };
+  const { tap } = useBoard();
+  const surface = useMemo(
+    () => (
+      <AfterFirstPaint>
+        <DragSurface spotKey={key} scrolls={scrolls} />
+      </AfterFirstPaint>
+    ),
+    [key, scrolls],
+  );
+  return {
+    touch: {
+      ref: useSpot(spot),
+      accessibilityHint: 'Select two places to exchange their players',
+      onPress: () => tap(key),
+    },
+    surface: spot.person && surface,
+    isSelected: useBoardState(({ selected }) => selected?.key === key),
+    isDragged: useBoardState(({ dragged }) => dragged?.key === key),
+  };
 }

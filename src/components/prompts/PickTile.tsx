@@ -22,18 +22,29 @@ type Props = {
   chosen?: boolean;
   /** The time to show beside the number. */
   Time?: typeof StintTime;
-  /** Absent while the tile cannot be picked. */
-  onPick?: (personId: string) => void;
+  /** Off while it cannot be picked, so that no two tiles share one. */
+  hasTestID: boolean;
+  onPick: (personId: string) => void;
 };
 
 /** A player in a prompt. */
 export const PickTile = memo(
-  ({ matchId, person, card, columns, large, chosen, Time, onPick }: Props) => {
+  ({
+    matchId,
+    person,
+    card,
+    columns,
+    large,
+    chosen,
+    Time,
+    hasTestID,
+    onPick,
+  }: Props) => {
     const blocks = useBlockStyles();
     const touch = {
       label: spokenPerson(person, card, chosen && 'selected'),
-      testID: onPick && `pick-${person.number ?? person.id}`,
-      onPress: () => onPick?.(person.id),
+      testID: hasTestID ? `pick-${person.number ?? person.id}` : undefined,
+      onPress: () => onPick(person.id),
     };
     const ink = chosen ? 'ink' : 'text';
     const content = useMemo(

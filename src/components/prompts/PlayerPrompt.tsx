@@ -41,7 +41,7 @@ function Prompt({ record, question, onClose }: Props) {
   const people = usePeople(record);
   const played = replay(record);
   const pick = useLatestCallback((personId: string) =>
-    question?.onPick(personId),
+    personId === question?.takenId ? undefined : question?.onPick(personId),
   );
   const {
     title = '',
@@ -64,7 +64,8 @@ function Prompt({ record, question, onClose }: Props) {
           columns={columns[large ? 'court' : 'bench']}
           large={large}
           chosen={person.id === takenId}
-          onPick={question && person.id !== takenId ? pick : undefined}
+          hasTestID={question !== undefined && person.id !== takenId}
+          onPick={pick}
         />
       ));
 

@@ -42,8 +42,7 @@ export function Touchable({
       aria-label={label}
       {...props}
       onPress={press}
-      onTouchStart={eager ? press : undefined}
-      onTouchEnd={eager ? rememberTap : undefined}
+      {...(eager && { onTouchStart: press, onTouchEnd: rememberTap })}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
     />
   );

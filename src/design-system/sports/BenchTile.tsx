@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
@@ -25,27 +24,24 @@ const Face = memo(({ shirt, card, chosen, roomy, children }: FaceProps) => {
   const ink = chosen || card === 'red' ? second : 'text';
   return (
     <>
-      <View style={styles.top}>
+      <Text
+        variant="figure"
+        color={ink}
+        allowFontScaling={false}
+        style={roomy ? styles.roomyNumber : styles.number}
+      >
+        {shirt.number ?? '–'}
+      </Text>
+      {children ? (
         <Text
-          variant="figure"
-          color={ink}
+          variant="time"
+          color={second}
           allowFontScaling={false}
-          style={roomy ? styles.roomyNumber : styles.number}
+          style={[styles.note, roomy && styles.roomyNote]}
         >
-          {shirt.number ?? '–'}
+          {children}
         </Text>
-        {children ? (
-          <Text
-            variant="time"
-            color={second}
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={roomy ? styles.roomyNote : styles.note}
-          >
-            {children}
-          </Text>
-        ) : null}
-      </View>
+      ) : null}
       <Text
         variant={roomy ? 'name' : 'nameSmall'}
         color={ink}
@@ -122,14 +118,15 @@ const useStyles = makeStyles(colors => ({
     borderStyle: 'dashed',
     backgroundColor: 'transparent',
   },
-  top: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
   number: { fontSize: 22, lineHeight: 23 },
   roomyTile: { paddingHorizontal: 10 },
   roomyNumber: { fontSize: 30, lineHeight: 31 },
-  roomyNote: { fontSize: 18, lineHeight: 22 },
-  note: { fontSize: 13, marginTop: 3 },
+  roomyNote: { right: 10, marginBottom: 0, fontSize: 18, lineHeight: 20 },
+  note: {
+    position: 'absolute',
+    right: 4,
+    bottom: '50%',
+    marginBottom: -2,
+    fontSize: 13,
+  },
 }));

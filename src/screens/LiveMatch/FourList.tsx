@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import {
   Icon,
   LinkButton,
@@ -48,6 +48,7 @@ type Props = {
   people: People;
   /** Absent while the sheet is out of sight. */
   onPick?: (outfield: Lineup) => void;
+  whileHeld: (outfield: Lineup) => ViewProps;
   showsAll: boolean;
   onShowAll: () => void;
 };
@@ -56,6 +57,7 @@ export function FourList({
   fours,
   people,
   onPick,
+  whileHeld,
   showsAll,
   onShowAll,
 }: Props) {
@@ -68,6 +70,7 @@ export function FourList({
             key={position}
             testID={onPick && 'four'}
             onPress={() => onPick?.(four.lineup)}
+            {...whileHeld(four.lineup)}
             style={styles.row}
           >
             <FourWords four={four} people={people} />

@@ -1,9 +1,10 @@
 import xor from 'lodash/xor';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { explainRefusal } from '../../components/explainRefusal';
 import { GuestModal } from '../../components/guests';
+import { usePreview } from '../../components/LineupBoard/usePreview';
 import { cardOf } from '../../components/personMarks';
 import { RestTime, StintTime, TimesAt } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
@@ -63,6 +64,7 @@ function Prompt({ record, at, onClose }: Props) {
     () => offeredFours(record, lastMatch, Date.now()),
     [record, lastMatch],
   );
+  const hasOpened = useDeferredValue(at !== undefined);
   const [state, setState] = useState(UNTOUCHED);
   const update = (changes: Partial<typeof state>) =>
     setState({ ...state, ...changes });
@@ -81,9 +83,11 @@ function Prompt({ record, at, onClose }: Props) {
     setState(UNTOUCHED);
     onClose();
   }
+  const changeTo = (lineup: Lineup) =>
+    changeLineup({ ...played.lineup, ...lineup }, at);
   const sendOn = (lineup: Lineup) =>
-    explainRefusal(run(changeLineup({ ...played.lineup, ...lineup }, at))) &&
-    close();
+    explainRefusal(run(changeTo(lineup))) && close();
+  const preview = usePreview(matchId);
   const addGuest = useLatestCallback(() => update({ isAddingGuest: true }));
   const toggle = useLatestCallback((personId: string) => {
     const refusal = refusalIfSentOff(record, [personId]);
@@ -104,7 +108,8 @@ function Prompt({ record, at, onClose }: Props) {
           chosen={picked.includes(person.id)}
           columns={COLUMNS}
           Time={Time}
-          onPick={at && toggle}
+          hasTestID={hasOpened}
+          onPick={toggle}
         />
       ));
 
@@ -130,6 +135,7 @@ function Prompt({ record, at, onClose }: Props) {
               fours={fours}
               people={people}
               onPick={at && sendOn}
+              whileHeld={lineup => preview(changeTo(lineup))}
               showsAll={state.showsAllFours}
               onShowAll={() => update({ showsAllFours: true })}
             />
