@@ -1,4 +1,3 @@
-import { createContext, use } from 'react';
 import {
   currentStintMs,
   restMs,
@@ -6,29 +5,19 @@ import {
   type PlayerFigures,
 } from '../engine/match/figures';
 import { timePlayedMs } from '../engine/match/reading';
-import { figuresOf, replay, type Replay } from '../engine/match/replay';
+import { figuresOf, replay } from '../engine/match/replay';
 import { formatElapsed, MINUTE } from '../engine/match/time';
 import { useTicking } from '../store/matchHooks';
 
 type Props = { matchId: string; personId: string | undefined };
 
-/** Inside it, times stand still at one moment and do not follow the clock. */
-export const TimesAt = createContext<
-  { played: Replay; playedMs: number } | undefined
->(undefined);
-
-function usePlayerTime<Value extends string | number>(
+const usePlayerTime = <Value extends string | number>(
   { matchId, personId }: Props,
   read: (figures: PlayerFigures, playedMs: number) => Value,
-) {
-  const still = use(TimesAt);
-  return useTicking(matchId, (record, now) =>
-    read(
-      figuresOf(still?.played ?? replay(record), personId),
-      still?.playedMs ?? timePlayedMs(record, now),
-    ),
+) =>
+  useTicking(matchId, (record, now) =>
+    read(figuresOf(replay(record), personId), timePlayedMs(record, now)),
   );
-}
 
 export const useMinutesPlayed = (props: Props) =>
   usePlayerTime(props, (figures, playedMs) =>

@@ -13,28 +13,26 @@ type Props = {
 };
 
 export function Section({ title, action, style, children }: Props) {
+  const heading = (
+    <Text variant="eyebrow" color="textSecond" role="heading" numberOfLines={1}>
+      {title}
+    </Text>
+  );
   return (
     <Stack gap={action ? undefined : 'sm'} style={style}>
-      <Row
-        gap="sm"
-        style={[styles.heading, Boolean(action) && styles.withAction]}
-      >
-        <Text
-          variant="eyebrow"
-          color="textSecond"
-          role="heading"
-          numberOfLines={1}
-        >
-          {title}
-        </Text>
-        {action}
-      </Row>
+      {action ? (
+        <Row gap="sm" style={styles.line}>
+          {heading}
+          {action}
+        </Row>
+      ) : (
+        heading
+      )}
       {children}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between' },
-  withAction: { minHeight: size.touch },
+  line: { minHeight: size.touch, justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
@@ -21,6 +21,16 @@ export type PanelProps = {
   children: ReactNode;
 };
 
+const Outside = memo(({ onPress }: { onPress: () => void }) => (
+  <Touchable
+    role="none"
+    aria-hidden
+    tabIndex={-1}
+    onPress={onPress}
+    style={StyleSheet.absoluteFill}
+  />
+));
+
 /** The framed panel that sheets and forms share. A tap outside closes it. */
 export function Panel({
   title,
@@ -40,13 +50,7 @@ export function Panel({
   };
   return (
     <View style={[styles.stage, insets]}>
-      <Touchable
-        role="none"
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
+      <Outside onPress={onClose} />
       <View
         role="dialog"
         aria-modal

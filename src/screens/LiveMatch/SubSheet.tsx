@@ -6,7 +6,7 @@ import { explainRefusal } from '../../components/explainRefusal';
 import { GuestModal } from '../../components/guests';
 import { usePreview } from '../../components/LineupBoard/usePreview';
 import { cardOf } from '../../components/personMarks';
-import { RestTime, StintTime, TimesAt } from '../../components/PlayerTimes';
+import { RestTime, StintTime } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { PickTile } from '../../components/prompts/PickTile';
 import { OUTFIELD } from '../../components/prompts/PlayerPrompt';
@@ -25,7 +25,7 @@ import type { MatchRecord } from '../../domain/match';
 import { offeredFours } from '../../engine/match/fours';
 import type { Lineup } from '../../engine/match/lineup';
 import { refusalIfSentOff } from '../../engine/match/recording';
-import { latestPeriod, replay } from '../../engine/match/replay';
+import { replay } from '../../engine/match/replay';
 import { changeLineup, planChanges } from '../../engine/match/substitutions';
 import type { Moment } from '../../engine/match/time';
 import { useLastMatch, usePeople, useRun } from '../../store/matchHooks';
@@ -69,10 +69,6 @@ function Prompt({ record, at, onClose }: Props) {
   const update = (changes: Partial<typeof state>) =>
     setState({ ...state, ...changes });
   const played = replay(record);
-  const playedMs =
-    latestPeriod(played).fromMs +
-    (at?.clockMs ?? latestPeriod(played).lastEventMs);
-  const times = useMemo(() => ({ played, playedMs }), [played, playedMs]);
   const { picked } = state;
   const on = picked.filter(id => played.bench.includes(id));
   const off = xor(picked, on);
@@ -142,31 +138,29 @@ function Prompt({ record, at, onClose }: Props) {
           </Stack>
         )}
         <Stack gap="md" fill={isSplit}>
-          <TimesAt value={times}>
-            <Section title="Pick who comes off">
-              <TileGrid>
-                {tiles(
-                  [
-                    ...OUTFIELD.map(slot => played.lineup[slot]),
-                    played.lineup.GK,
-                  ],
-                  StintTime,
-                )}
-              </TileGrid>
-            </Section>
-            <Section title="And who goes on, in the same order">
-              <TileGrid>
-                {tiles(played.bench, RestTime)}
-                <OpenSeat
-                  label="Add guest"
-                  text="Guest"
-                  icon="addPerson"
-                  onPress={addGuest}
-                  style={cellIn(COLUMNS)}
-                />
-              </TileGrid>
-            </Section>
-          </TimesAt>
+          <Section title="Pick who comes off">
+            <TileGrid>
+              {tiles(
+                [
+                  ...OUTFIELD.map(slot => played.lineup[slot]),
+                  played.lineup.GK,
+                ],
+                StintTime,
+              )}
+            </TileGrid>
+          </Section>
+          <Section title="And who goes on, in the same order">
+            <TileGrid>
+              {tiles(played.bench, RestTime)}
+              <OpenSeat
+                label="Add guest"
+                text="Guest"
+                icon="addPerson"
+                onPress={addGuest}
+                style={cellIn(COLUMNS)}
+              />
+            </TileGrid>
+          </Section>
         </Stack>
       </Stack>
       {state.isAddingGuest && (
