@@ -104,6 +104,8 @@ export function SheetHost() {
 const styles = StyleSheet.create({
   folded: { display: 'none' },
   away: {
+    opacity: 0,
+    pointerEvents: 'none',
     transform: [{ translateX: '-100%' }],
   },
 });

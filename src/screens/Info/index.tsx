@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { version } from '../../../package.json';
+import { version } from '../../../app.json';
 import { Banner } from '../../components/Banner';
 import { Columns } from '../../components/Columns';
 import {

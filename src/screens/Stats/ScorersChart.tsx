@@ -1,46 +1,66 @@
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
-import { Card, Row, Section, space, Text, useTheme } from '../../design-system';
-import { scorersInWords, topScorers } from '../../engine/stats/rankings';
+import Svg, { Path, Rect } from 'react-native-svg';
+import {
+  Card,
+  Row,
+  Section,
+  space,
+  Text,
+  useSize,
+  useTheme,
+} from '../../design-system';
+import {
+  scorersInWords,
+  topScorers,
+  type Ranked,
+} from '../../engine/stats/rankings';
 import type { PlayerTotals } from '../../engine/stats/totals';
 
 const BAR_HEIGHT = 16;
 /** Up to this many goals, a bar is notched once for each. */
 const MOST_NOTCHES = 20;
 
-function Bar({ goals, most }: { goals: number; most: number }) {
+type BarProps = { goals: number; most: number; width: number };
+
+function Bar({ goals, most, width }: BarProps) {
   const { colors } = useTheme();
-  // Half a per cent at each end leaves room for the outline.
-  const share = (count: number) => (99 * count) / most;
-  const notches = most <= MOST_NOTCHES ? range(1, goals) : [];
+  // A point at each end leaves room for the outline.
+  const lengthOf = (count: number) => ((width - 2) * count) / most;
+  const notches = (most <= MOST_NOTCHES ? range(1, goals) : []).map(
+    count => `M${1 + lengthOf(count)} 1V${BAR_HEIGHT - 1}`,
+  );
   return (
-    <Svg width="100%" height={BAR_HEIGHT}>
-      <Rect width="100%" height={BAR_HEIGHT} rx={3} fill={colors.inset} />
-      <Rect
-        x="0.5%"
-        y={1}
-        width={`${share(goals)}%`}
-        height={BAR_HEIGHT - 2}
-        rx={2}
+    <Svg width={width} height={BAR_HEIGHT}>
+      <Rect width={width} height={BAR_HEIGHT} rx={3} fill={colors.inset} />
+      <Path
+        d={`M1 1h${lengthOf(goals)}V${BAR_HEIGHT - 1}H1Z${notches.join('')}`}
         fill={goals === most ? colors.signal : colors.action}
         stroke={colors.ink}
-        strokeWidth={1.5}
+        strokeWidth={1.25}
+        strokeLinejoin="round"
       />
-      {notches.map(count => {
-        const x = `${0.5 + share(count)}%`;
-        return (
-          <Line
-            key={count}
-            x1={x}
-            x2={x}
-            y1={1}
-            y2={BAR_HEIGHT - 1}
-            stroke={colors.ink}
-          />
-        );
-      })}
     </Svg>
+  );
+}
+
+function Bars({ scorers, most }: { scorers: Ranked[]; most: number }) {
+  const { size, measured } = useSize({ width: 0, height: 0 });
+  return (
+    <>
+      <View {...measured} />
+      {scorers.map(({ player }, place) => (
+        <View key={place}>
+          <Row gap="sm" style={styles.caption}>
+            <Text variant="label" numberOfLines={1}>
+              {player.name}
+            </Text>
+            <Text variant="figureSmall">{player.goals}</Text>
+          </Row>
+          <Bar goals={player.goals} most={most} width={size.width} />
+        </View>
+      ))}
+    </>
   );
 }
 
@@ -58,17 +78,7 @@ export function ScorersChart({ players, places }: Props) {
           aria-label={scorersInWords(scorers)}
           style={styles.chart}
         >
-          {scorers.map(({ player }) => (
-            <View key={player.playerId}>
-              <Row gap="sm" style={styles.caption}>
-                <Text variant="label" numberOfLines={1}>
-                  {player.name}
-                </Text>
-                <Text variant="figureSmall">{player.goals}</Text>
-              </Row>
-              <Bar goals={player.goals} most={most} />
-            </View>
-          ))}
+          <Bars scorers={scorers} most={most} />
         </Card>
       ) : (
         <Card>
@@ -82,6 +92,6 @@ export function ScorersChart({ players, places }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: space.xs, paddingTop: space.sm },
+  chart: { gap: space.xs, paddingTop: space.xs },
   caption: { justifyContent: 'space-between', paddingHorizontal: 1 },
 });
