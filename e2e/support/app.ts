@@ -165,6 +165,13 @@ export class App {
   async drag(from, to, whileHeld) {
     const start = await centreOf(from);
     const end = to.boundingBox ? await centreOf(to) : to;
+    // A screen takes drags a moment after it first shows.
+    await this.page.evaluate(
+      () =>
+        new Promise(resolve =>
+          requestIdleCallback(() => resolve(), { timeout: 2000 }),
+        ),
+    );
     await this.touch('touchStart', start);
     for (let step = 1; step <= 10; step += 1) {
       await this.touch('touchMove', {

@@ -43,13 +43,14 @@ export function ToastView({ message, isError }: Toast) {
 const useStyles = makeStyles(colors => ({
   lane: {
     position: 'absolute',
-    left: space.xl,
-    right: space.xl,
+    left: space.md,
+    right: space.md,
     alignItems: 'center',
     pointerEvents: 'none',
   },
   toast: {
     ...solidShadow(colors.ink),
+    width: '100%',
     maxWidth: 420,
     marginTop: space.sm,
     paddingHorizontal: space.md,
