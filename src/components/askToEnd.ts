@@ -5,7 +5,7 @@ import {
   formatElapsed,
   periodLengthMs,
   periodName,
-  SECOND,
+  wholeSecondsMs,
 } from '../engine/match/time';
 import { matchRecord, runOnMatch } from '../store/matches';
 import { explainRefusal } from './explainRefusal';
@@ -22,7 +22,7 @@ export async function askToEnd(matchId: string, what: 'period' | 'match') {
   const isEarly = phaseOf(record) === 'playing' && !isTimeUp(record, now);
   const period = periodName(match.currentPeriod, match.settingsSnapshot);
   // The second on the button is the one that counts, however long the question stands.
-  const shownMs = Math.floor(readClock(record, now) / SECOND) * SECOND;
+  const shownMs = wholeSecondsMs(readClock(record, now));
   const fullMs = periodLengthMs(match.settingsSnapshot);
   const label = endsMatch ? 'End match' : 'End period';
   const answer = await ask({

@@ -8,7 +8,12 @@ import {
 import type { Command } from '../../engine/match/command';
 import { addEvent, editEvents } from '../../engine/match/corrections';
 import { isCard, type Happening } from '../../engine/match/events';
-import { MINUTE, SECOND, type Moment } from '../../engine/match/time';
+import {
+  MINUTE,
+  SECOND,
+  wholeSecondsMs,
+  type Moment,
+} from '../../engine/match/time';
 
 /** Offered among the scorers. */
 export const OWN_GOAL = 'own-goal';
@@ -84,7 +89,7 @@ export function momentOf(
 ): Moment {
   const clockMs = minutes * MINUTE + seconds * SECOND;
   const isUnmoved =
-    period === was.period && clockMs === was.clockMs - (was.clockMs % SECOND);
+    period === was.period && clockMs === wholeSecondsMs(was.clockMs);
   return { period, clockMs: isUnmoved ? was.clockMs : clockMs };
 }
 

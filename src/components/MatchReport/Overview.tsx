@@ -1,6 +1,7 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
+  AfterFirstPaint,
   Court,
   LinkButton,
   ListCard,
@@ -102,19 +103,20 @@ function Details({ match }: { match: Match }) {
 export function Overview({ record }: { record: MatchRecord }) {
   const cast = useCast(record);
   // The page opens with its first chart, and the rest follows without holding that up.
-  const hasOpened = useDeferredValue(true, false);
   const charts = (
     <>
       <GoalsChart record={record} cast={cast} />
-      {hasOpened && <RotationChart record={record} people={cast.people} />}
+      <AfterFirstPaint>
+        <RotationChart record={record} people={cast.people} />
+      </AfterFirstPaint>
     </>
   );
-  const lists = hasOpened && (
-    <>
+  const lists = (
+    <AfterFirstPaint>
       <Goals record={record} cast={cast} />
       <StartingFive record={record} cast={cast} />
       <Details match={record.match} />
-    </>
+    </AfterFirstPaint>
   );
   return useReportLayout().hasTwoColumns ? (
     <Row gap="lg" align="top">

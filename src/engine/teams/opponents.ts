@@ -4,26 +4,28 @@ import type { Context } from '../outcome';
 import { foldText } from '../text';
 import { createTeam } from './identity';
 
-/**
- * The opponent that a typed name means: a known one, regardless of case,
- * accents and spacing, or else a new one. Among namesakes `currentId` wins.
- */
-export function opponentNamed(
+/** Matches regardless of case, accents and spacing. Among namesakes `currentId` wins. */
+export function knownOpponent(
   name: string,
   teams: TeamRecord[],
-  context: Context,
   currentId?: string,
-): TeamRecord {
+) {
   const namesakes = teams.filter(
     ({ team }) =>
       team.kind === 'opponent' && foldText(team.name) === foldText(name),
   );
-  const [known] = sortBy(namesakes, [
+  return sortBy(namesakes, [
     ({ team }) => team.id !== currentId,
     ({ team }) => team.archived,
-  ]);
-  return (
-    known ??
-    createTeam({ kind: 'opponent', name: name.replace(/\s+/g, ' ') }, context)
-  );
+  ])[0];
 }
+
+/** The opponent that a typed name means: a known one, or else a new one. */
+export const opponentNamed = (
+  name: string,
+  teams: TeamRecord[],
+  context: Context,
+  currentId?: string,
+): TeamRecord =>
+  knownOpponent(name, teams, currentId) ??
+  createTeam({ kind: 'opponent', name: name.replace(/\s+/g, ' ') }, context);

@@ -25,8 +25,7 @@ import { HOME_AWAY_LABELS } from '../../domain/labels';
 import type { TeamRecord } from '../../domain/team';
 import { asWritten, formatAsWritten } from '../../engine/dates';
 import { identityOf } from '../../engine/teams/identity';
-import { opponentNamed } from '../../engine/teams/opponents';
-import { engineContext } from '../../store/context';
+import { knownOpponent } from '../../engine/teams/opponents';
 import { useAllTeams, useTeamIdentity } from '../../store/teams';
 
 type Props = {
@@ -44,7 +43,9 @@ function OpponentCrest({ details }: Pick<Props, 'details'>) {
     control: details.form.control,
     name: 'opponent',
   }).trim();
-  const { team } = opponentNamed(name || '?', useAllTeams(), engineContext());
+  const team = knownOpponent(name, useAllTeams())?.team ?? {
+    name: name || '?',
+  };
   return <Crest team={identityOf(team)} size={40} />;
 }
 
