@@ -3,12 +3,15 @@ const LAYERS = [
   'navigation',
   'screens',
   'components',
+  'flows',
   'routes',
   'store',
-  'report',
+  'pdf',
+  'presenters',
   'storage',
   'platform',
   'design-system',
+  'i18n',
   'engine',
   'domain',
 ];
@@ -39,6 +42,16 @@ module.exports = {
       'engine-is-pure',
       { path: '^src/(engine|domain)' },
       { path: 'node_modules/(@?react|zustand)' },
+    ),
+    forbid(
+      'engine-returns-facts',
+      { path: '^src/(engine|domain|storage|platform)' },
+      { path: '@lingui' },
+    ),
+    forbid(
+      'stores-show-nothing',
+      { path: '^src/store' },
+      { path: '^src/design-system' },
     ),
     forbid(
       'screens-share-through-components',

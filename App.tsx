@@ -1,6 +1,9 @@
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/design-system';
+import { warnOfStorageProblems } from './src/flows/storageWarnings';
+import { activateLanguage } from './src/i18n/language';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary, NewerStore } from './src/screens/Recovery';
 import { deviceRepository } from './src/storage/deviceRepository';
@@ -8,9 +11,12 @@ import type { Repository } from './src/storage/repository';
 import { useSettings } from './src/store/settings';
 import { useStartup } from './src/store/startup';
 
+activateLanguage();
+
 type Props = { repository?: Repository };
 
 export default function App({ repository = deviceRepository }: Props) {
+  useEffect(warnOfStorageProblems, []);
   const startup = useStartup(repository);
   const theme = useSettings(settings => settings.theme);
   return (

@@ -1,6 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  plugins: [
+    '@lingui/babel-plugin-lingui-macro',
+    'react-native-worklets/plugin',
+  ],
   env: {
     // Bundles only the parts of Paper that are used.
     production: { plugins: ['react-native-paper/babel'] },

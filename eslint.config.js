@@ -1,8 +1,11 @@
 const reactNative = require('@react-native/eslint-config/flat');
+const lingui = require('eslint-plugin-lingui');
 const globals = require('globals');
 
 module.exports = [
-  { ignores: ['android', 'ios', 'build', 'dist', 'vendor'] },
+  {
+    ignores: ['android', 'ios', 'build', 'dist', 'vendor'],
+  },
   // The project has no Flow, and the preset's Flow plugin predates ESLint 9.
   ...reactNative.filter(({ plugins }) => !plugins?.['ft-flow']),
   {
@@ -17,6 +20,43 @@ module.exports = [
             'Import the one module that is needed: the root doubles the bundle.',
         })),
       ],
+    },
+  },
+  {
+    files: [
+      'src/{screens,components,flows,navigation,presenters,pdf}/**',
+      'src/design-system/{components,overlays,primitives,sports}/**',
+    ],
+    ignores: [
+      '**/__tests__/**',
+      '**/*.json',
+      'src/pdf/styleSheet.ts',
+      'src/navigation/{RootNavigator,Tabs}.tsx',
+    ],
+    plugins: { lingui },
+    rules: {
+      // At a module's top level a sentence would keep the language that the app started in.
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Codes, which are one word with no leading capital; slots and positions; colours; SVG paths.
+          ignore: [
+            '^(?![A-Z])\\S*$',
+            '^(GK|DEF|LW|RW|WING|PIV)$',
+            '^[\\d\\s.,MLHVZahv-]+$',
+          ],
+          ignoreNames: ['testID', 'screen', 'key'],
+          ignoreFunctions: [
+            'html',
+            'path',
+            'Error',
+            'navigation.*',
+            'StackActions.*',
+          ],
+        },
+      ],
+      'react/jsx-no-literals': ['error', { allowedStrings: ['·', '′', '%'] }],
     },
   },
   {

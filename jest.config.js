@@ -20,7 +20,11 @@ module.exports = {
   // On a new machine the first test to render the app also compiles it.
   testTimeout: 300_000,
   resolver: 'react-native-reanimated/jest/resolver',
-  transform: { ...preset.transform, '\\.mjs$': 'babel-jest' },
+  transform: {
+    ...preset.transform,
+    '\\.mjs$': 'babel-jest',
+    '\\.po$': './test/catalogueTransform.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
   moduleNameMapper: {
     ...aliases,

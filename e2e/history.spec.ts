@@ -1,5 +1,5 @@
 import { demoSeason } from '../dev/demo/season';
-import { startClock } from '../src/engine/match/clock';
+import { startClock } from '../src/engine/match/commands/clock';
 import {
   buildOpponent,
   buildTeam,

@@ -1,24 +1,38 @@
 import * as v from 'valibot';
 import { matchRecordSchema, SLOTS } from '../src/domain/match';
+import { currentPeriodOf } from '../src/domain/periods';
 import { DEFAULT_SETTINGS } from '../src/domain/settings';
 import { addGuest } from '../src/engine/guests/roster';
-import { pauseClock, settleClock, startClock } from '../src/engine/match/clock';
+import {
+  pauseClock,
+  settleClock,
+  startClock,
+} from '../src/engine/match/commands/clock';
 import {
   addEvent,
   deleteEvents,
   editEvents,
-} from '../src/engine/match/corrections';
-import { timeOnCourtMs } from '../src/engine/match/figures';
-import { peopleOf } from '../src/engine/match/people';
-import { endMatch, endPeriod, startPeriod } from '../src/engine/match/periods';
-import { readClock, timePlayedMs } from '../src/engine/match/reading';
-import { recordEvent } from '../src/engine/match/recording';
+} from '../src/engine/match/commands/corrections';
+import {
+  endMatch,
+  endPeriod,
+  startPeriod,
+} from '../src/engine/match/commands/periods';
+import { recordEvent } from '../src/engine/match/commands/recording';
+import {
+  createDraft,
+  editDetails,
+  kickOff,
+} from '../src/engine/match/commands/setup';
+import {
+  changeLineup,
+  movePlayer,
+} from '../src/engine/match/commands/substitutions';
+import { readClock, timePlayedMs } from '../src/engine/match/queries/reading';
 import { figuresOf, replay } from '../src/engine/match/replay';
-import { createDraft, editDetails, kickOff } from '../src/engine/match/setup';
-import { changeLineup, movePlayer } from '../src/engine/match/substitutions';
-import { formatDuration, periodLengthMs } from '../src/engine/match/time';
-import { timelineOf } from '../src/engine/match/timeline';
-import { createTeam } from '../src/engine/teams/identity';
+import { timeOnCourtMs } from '../src/engine/match/replay/figures';
+import { createTeam } from '../src/engine/teams/createTeam';
+import { formatDuration } from '../src/presenters/figures';
 
 export const KICK_OFF = Date.parse('2027-01-09T18:30:00Z');
 
@@ -109,7 +123,7 @@ class ScriptedMatch {
   run(command) {
     const outcome = this.attempt(command);
     if (!outcome.ok) {
-      throw new Error(outcome.message);
+      throw new Error(outcome.reason.code);
     }
     return this;
   }
@@ -146,9 +160,11 @@ class ScriptedMatch {
         ),
       ),
     );
-  endPeriod = () => this.run(endPeriod(periodLengthMs(this.rules)));
+  endPeriod = () =>
+    this.run(endPeriod(currentPeriodOf(this.record.match).lengthMs));
   nextPeriod = () => this.endPeriod().run(startPeriod);
-  finish = () => this.run(endMatch(periodLengthMs(this.rules)));
+  finish = () =>
+    this.run(endMatch(currentPeriodOf(this.record.match).lengthMs));
 
   /** Closes the app and opens it again: the match goes through its stored form. */
   restart() {
@@ -172,14 +188,6 @@ class ScriptedMatch {
     this.attempt(editEvents([{ ...event, ...changes }]));
   delete = (...events) =>
     this.attempt(deleteEvents(events.map(({ id }) => id)));
-
-  get timeline() {
-    return timelineOf(this.record, {
-      people: peopleOf(this.record.players),
-      teamName: this.team.team.name,
-      opponentName: this.opponent.team.name,
-    });
-  }
 
   get clockMs() {
     return readClock(this.record, this.now);

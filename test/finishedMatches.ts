@@ -1,5 +1,9 @@
-import { endMatch, endPeriod, startPeriod } from '../src/engine/match/periods';
-import { formatElapsed } from '../src/engine/match/time';
+import {
+  endMatch,
+  endPeriod,
+  startPeriod,
+} from '../src/engine/match/commands/periods';
+import { formatElapsed } from '../src/presenters/figures';
 import { LEO, liveMatch, ms, TIAGO } from './builders';
 
 /** 2–1 at half-time. The guest Leo starts; the guest Tiago never comes on. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { recordEvent } from '../src/engine/match/recording';
-import { movePlayer } from '../src/engine/match/substitutions';
-import { startClock } from '../src/engine/match/clock';
+import { recordEvent } from '../src/engine/match/commands/recording';
+import { movePlayer } from '../src/engine/match/commands/substitutions';
+import { startClock } from '../src/engine/match/commands/clock';
 import {
   buildOpponent,
   buildTeam,

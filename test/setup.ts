@@ -20,8 +20,7 @@ jest.mock('react-native-html-to-pdf', () => require('./htmlToPdf'));
 beforeEach(require('./phone').resetPhone);
 beforeEach(require('./htmlToPdf').resetPrinter);
 
-// Its timer would fire between a test's steps, outside act().
-jest.mock('../src/navigation/useWarmUp', () => ({ useWarmUp() {} }));
+require('../src/i18n/language').activateLanguage();
 
 // The bottom sheet passes Reanimated web-only arguments, and finds no native scroll view here.
 const SHEET_WARNINGS =

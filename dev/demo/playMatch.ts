@@ -1,20 +1,23 @@
 import type { MatchRecord } from '../../src/domain/match';
+import { currentPeriodOf } from '../../src/domain/periods';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import type { TeamRecord } from '../../src/domain/team';
 import { addGuest } from '../../src/engine/guests/roster';
-import { adjustClock } from '../../src/engine/match/clock';
-import type { Command } from '../../src/engine/match/command';
-import type { Happening } from '../../src/engine/match/events';
-import { endPeriod, startPeriod } from '../../src/engine/match/periods';
-import { recordEvent } from '../../src/engine/match/recording';
-import { replay } from '../../src/engine/match/replay';
+import { adjustClock } from '../../src/engine/match/commands/clock';
+import type { Command } from '../../src/engine/match/commands/command';
+import {
+  endPeriod,
+  startPeriod,
+} from '../../src/engine/match/commands/periods';
+import { recordEvent } from '../../src/engine/match/commands/recording';
 import {
   createDraft,
   editDetails,
   kickOff,
-} from '../../src/engine/match/setup';
-import { changeLineup } from '../../src/engine/match/substitutions';
-import { periodLengthMs } from '../../src/engine/match/time';
+} from '../../src/engine/match/commands/setup';
+import { changeLineup } from '../../src/engine/match/commands/substitutions';
+import type { Happening } from '../../src/engine/match/events';
+import { replay } from '../../src/engine/match/replay';
 import type { Context } from '../../src/engine/outcome';
 
 /** Defender, wings and pivot, by shirt number. */
@@ -101,7 +104,7 @@ export function playMatch(
     run(adjustClock(clockMs - record.match.clockMs));
   }
 
-  const fullMs = periodLengthMs(DEFAULT_SETTINGS);
+  const fullMs = currentPeriodOf(record.match).lengthMs;
   run(editDetails({ opponentId, competition: 'League' }));
   run(addGuest({ name: 'Leo', number: 20, position: 'WING' }));
   run(

@@ -1,6 +1,6 @@
 import type { Player, TeamRecord } from '../../src/domain/team';
 import type { Context } from '../../src/engine/outcome';
-import { createTeam } from '../../src/engine/teams/identity';
+import { createTeam } from '../../src/engine/teams/createTeam';
 
 // Every name here is made up.
 const PLAYERS: [number, string, Player['position']][] = [

@@ -1,4 +1,4 @@
-import { startClock } from '../../src/engine/match/clock';
+import { startClock } from '../../src/engine/match/commands/clock';
 import {
   buildOpponent,
   buildTeam,

@@ -1,4 +1,7 @@
-import { endPeriod, startPeriod } from '../../src/engine/match/periods';
+import {
+  endPeriod,
+  startPeriod,
+} from '../../src/engine/match/commands/periods';
 import { liveMatch, ms } from '../../test/builders';
 import {
   atHalfTime,

@@ -1,3 +1,4 @@
+import { SCHEMA_VERSION } from '../../src/domain/settings';
 import { buildClub } from '../../test/club';
 import { deviceWith } from '../../test/storeData';
 import { expect } from '../support/app';
@@ -68,7 +69,7 @@ export async function exporting(app, stop) {
 
 export async function recovery(app, stop) {
   const at = stopAt(app, stop);
-  await app.open({ settings: { schemaVersion: 2 } });
+  await app.open({ settings: { schemaVersion: SCHEMA_VERSION + 1 } });
   await at('newer-store', 'Update Rombo');
 
   await app.open(buildClub());

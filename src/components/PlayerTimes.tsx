@@ -1,13 +1,14 @@
+import { MINUTE } from '../domain/time';
+import { timePlayedMs } from '../engine/match/queries/reading';
+import { figuresOf, replay } from '../engine/match/replay';
 import {
   currentStintMs,
   restMs,
   timeOnCourtMs,
   type PlayerFigures,
-} from '../engine/match/figures';
-import { timePlayedMs } from '../engine/match/reading';
-import { figuresOf, replay } from '../engine/match/replay';
-import { formatElapsed, MINUTE } from '../engine/match/time';
-import { useTicking } from '../store/matchHooks';
+} from '../engine/match/replay/figures';
+import { formatElapsed } from '../presenters/figures';
+import { useMatchValue } from '../store/matchHooks';
 
 type Props = { matchId: string; personId: string | undefined };
 
@@ -15,14 +16,14 @@ const usePlayerTime = <Value extends string | number>(
   { matchId, personId }: Props,
   read: (figures: PlayerFigures, playedMs: number) => Value,
 ) =>
-  useTicking(matchId, (record, now) =>
+  useMatchValue(matchId, (record, now) =>
     read(figuresOf(replay(record), personId), timePlayedMs(record, now)),
   );
 
 export const useMinutesPlayed = (props: Props) =>
   usePlayerTime(props, (figures, playedMs) =>
     Math.floor(timeOnCourtMs(figures, playedMs) / MINUTE),
-  );
+  ) ?? 0;
 
 /** These go inside a Text, and are all that a tick redraws. */
 export function StintTime(props: Props) {

@@ -1,26 +1,33 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, size, Text, Touchable } from '../design-system';
-import { undo } from '../engine/match/undo';
+import { undo } from '../engine/match/commands/undo';
+import { actionNoun } from '../presenters/events';
 import { runOnMatch } from '../store/matches';
-import { useTicking } from '../store/matchHooks';
+import { useMatchValue } from '../store/matchHooks';
 
 /** Says what it will take back. Its width is fixed, so that it stays under the finger. */
 export const UndoButton = memo(({ matchId }: { matchId: string }) => {
-  const action = useTicking(matchId, ({ journal }) => journal.at(-1)?.label);
+  const action = useMatchValue(matchId, ({ journal }) => {
+    const last = journal.at(-1);
+    return last && actionNoun(last.action);
+  });
   const color = action ? 'action' : 'textSecond';
   return (
     <Touchable
-      label={action ? `Undo ${action}` : 'Undo'}
+      label={action ? t`Undo ${action}` : t`Undo`}
       disabled={!action}
       onPress={() => runOnMatch(matchId, undo)}
       style={styles.button}
     >
       <Row gap="xs">
         <Icon name="undo" size={18} color={color} />
-        <Text variant="button" color={color} maxFontSizeMultiplier={1.1}>
-          Undo
-        </Text>
+        <Text
+          variant="button"
+          color={color}
+          maxFontSizeMultiplier={1.1}
+        >{t`Undo`}</Text>
       </Row>
       {action ? (
         <Text

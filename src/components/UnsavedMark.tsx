@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tag } from '../design-system';
@@ -9,7 +10,7 @@ export function UnsavedMark() {
   const { top, right } = useSafeAreaInsets();
   return hasUnsaved ? (
     <View role="status" style={[styles.corner, { top, right }]}>
-      <Tag label="Not saved" fill="alarm" color="ink" />
+      <Tag label={t`Not saved`} fill="alarm" color="ink" />
     </View>
   ) : null;
 }

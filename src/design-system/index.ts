@@ -2,6 +2,7 @@ export { Button } from './components/Button';
 export { Card, ListCard, ListCardSlice } from './components/Card';
 export { Chip } from './components/Chip';
 export { ComboField } from './components/ComboField';
+export type { Suggestions } from './components/ComboField';
 export { DateField } from './components/DateField';
 export { EmptyState } from './components/EmptyState';
 export { Field, FieldError } from './components/Field';
@@ -25,17 +26,15 @@ export type { TextFieldProps } from './components/TextField';
 export { Toggle } from './components/Toggle';
 export { useBlockStyles } from './components/tones';
 
-export { ask, askToDiscard } from './overlays/confirmation';
+export { ask, askToDiscard, tell } from './overlays/confirmation';
 export { FormModal } from './overlays/FormModal';
 export { Menu } from './overlays/Menu';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
-export { standingBy } from './overlays/standingBy';
+
 export { showError, showToast, useToastOffset } from './overlays/toast';
 export { useIsOverlayOpen, useOverlay } from './overlays/useOverlay';
 
-export { AfterFirstPaint } from './primitives/AfterFirstPaint';
-export { deferred } from './primitives/deferred';
 export { forgetTap } from './primitives/doubleTap';
 export { Icon } from './primitives/Icon';
 export type { IconName } from './primitives/icons';
@@ -52,6 +51,7 @@ export {
   CaptainTag,
   CardMark,
   GuestTag,
+  positionCode,
   PositionTag,
   ShirtMarks,
 } from './sports/marks';

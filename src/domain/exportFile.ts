@@ -3,7 +3,10 @@ import type { Match, MatchEvent, MatchPlayer, MatchRecord } from './match';
 import { settingsSchema } from './settings';
 import type { Player, StaffMember, Team } from './team';
 
-export const FILE_VERSION = 1;
+/** The version that each format is written in. Every earlier one is still read. */
+export const FILE_VERSIONS = { 'futsal-team': 1, 'futsal-backup': 2 } as const;
+
+export type FileFormat = keyof typeof FILE_VERSIONS;
 
 /** The open match and the date of the last export belong to the device. */
 export const exportedSettingsSchema = v.omit(settingsSchema, [
@@ -13,9 +16,9 @@ export const exportedSettingsSchema = v.omit(settingsSchema, [
 
 export type ExportedSettings = v.InferOutput<typeof exportedSettingsSchema>;
 
-type Heading<Format> = {
-  format: Format;
-  version: typeof FILE_VERSION;
+type Heading<Name extends FileFormat> = {
+  format: Name;
+  version: (typeof FILE_VERSIONS)[Name];
   exportedAt: string;
 };
 
@@ -34,3 +37,6 @@ export type BackupFile = Heading<'futsal-backup'> & {
   courtSlots: MatchRecord['slots'];
   events: MatchEvent[];
 };
+
+/** Part of the format, and so the same in every language. */
+export const PLACEHOLDER_NAME = 'Unknown team';

@@ -1,6 +1,7 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
+import { asMessage, type FieldProblem } from './fieldProblems';
 import { LIMITS } from './limits';
 
 /** Absent, null and blank all come out as undefined. */
@@ -15,7 +16,7 @@ export const optional = <Schema extends v.GenericSchema>(schema: Schema) =>
   );
 
 export const wholeNumber = (min: number, max: number) => {
-  const message = `Enter a whole number from ${min} to ${max}`;
+  const message = asMessage({ code: 'wholeNumber', min, max });
   return v.pipe(
     v.number(message),
     v.integer(message),
@@ -29,15 +30,18 @@ const textUpTo = (limit: number) =>
     v.string(),
     v.normalize(),
     v.trim(),
-    v.maxCodePoints(limit, `Use at most ${limit} characters`),
+    v.maxCodePoints(limit, asMessage({ code: 'tooLong', limit })),
   );
 
 export const id = v.pipe(
   v.string(),
   v.nonEmpty(),
-  v.maxLength(LIMITS.name, `Use at most ${LIMITS.name} characters`),
+  v.maxLength(LIMITS.name, asMessage({ code: 'tooLong', limit: LIMITS.name })),
   // Such as "__proto__", which would upset anything that is keyed by id.
-  v.check(text => !(text in Object.prototype), 'That word cannot be an id'),
+  v.check(
+    text => !(text in Object.prototype),
+    asMessage({ code: 'reservedId' }),
+  ),
 );
 
 /** One line: pasted line breaks, control characters and no-break spaces become a space. */
@@ -47,9 +51,9 @@ export const shortText = v.pipe(
   textUpTo(LIMITS.name),
 );
 export const notes = textUpTo(LIMITS.notes);
-export const requiredText = (message: string) =>
-  v.pipe(shortText, v.nonEmpty(message));
-export const name = requiredText('Enter a name');
+export const requiredText = (problem: FieldProblem) =>
+  v.pipe(shortText, v.nonEmpty(asMessage(problem)));
+export const name = requiredText({ code: 'noName' });
 
 export const shirtNumber = wholeNumber(1, LIMITS.shirtNumber);
 
@@ -58,26 +62,29 @@ export const typedShirtNumber = v.pipe(
   v.string(),
   v.normalize('NFKC'),
   v.trim(),
-  v.regex(/^(#?\d+)?$/, `Enter a whole number from 1 to ${LIMITS.shirtNumber}`),
+  v.regex(
+    /^(#?\d+)?$/,
+    asMessage({ code: 'wholeNumber', min: 1, max: LIMITS.shirtNumber }),
+  ),
   v.transform(text => (text ? Number(text.replace('#', '')) : undefined)),
   v.optional(shirtNumber),
 );
 
 const realDate = v.check<string, string>(
   text => isValid(parseISO(text)),
-  'Enter a date that exists',
+  asMessage({ code: 'noSuchDate' }),
 );
 
 export const calendarDate = v.pipe(
   v.string(),
-  v.isoDate('Write the date as YYYY-MM-DD'),
+  v.isoDate(asMessage({ code: 'dateShape' })),
   realDate,
 );
 
 /** For times that nothing is worked out from, so only their shape is checked. */
 export const timestamp = v.pipe(
   v.string(),
-  v.isoTimestamp('Write the time as 2027-01-09T19:30:00+01:00'),
+  v.isoTimestamp(asMessage({ code: 'timeShape' })),
 );
 
 export const instant = v.pipe(timestamp, realDate);

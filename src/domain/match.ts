@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { actionSchema } from './actions';
+import { EVENT_TYPES } from './eventKinds';
 import * as field from './fields';
 import { matchRulesSchema, RULE_RANGES } from './settings';
 import { positionSchema } from './team';
@@ -13,7 +15,7 @@ export const matchSchema = v.object({
   id: field.id,
   teamId: field.id,
   opponentId: field.id,
-  season: field.requiredText('Enter a season'),
+  season: field.requiredText({ code: 'noSeason' }),
   competition: field.optional(field.shortText),
   dateTime: field.instant,
   homeAway: v.picklist(['home', 'away']),
@@ -51,21 +53,7 @@ export const courtSlotSchema = v.object({
 export const matchEventSchema = v.object({
   id: field.id,
   matchId: field.id,
-  type: v.picklist([
-    'goal',
-    'oppGoal',
-    'foul',
-    'oppFoul',
-    'yellow',
-    'red',
-    'save',
-    'timeout',
-    'oppTimeout',
-    'sub',
-    'swap',
-    'periodStart',
-    'periodEnd',
-  ]),
+  type: v.picklist(EVENT_TYPES),
   period,
   clockMs: count,
   playerId: field.optional(field.id),
@@ -85,7 +73,7 @@ const listPatch = <Row extends v.GenericSchema>(row: Row) =>
 
 /** What it takes to put a match back as it was before one action. */
 const journalEntrySchema = v.object({
-  label: v.string(),
+  action: actionSchema,
   events: listPatch(matchEventSchema),
   players: listPatch(matchPlayerSchema),
   progress: v.optional(
@@ -108,6 +96,5 @@ export type Slot = (typeof SLOTS)[number];
 export type Match = v.InferOutput<typeof matchSchema>;
 export type MatchPlayer = v.InferOutput<typeof matchPlayerSchema>;
 export type MatchEvent = v.InferOutput<typeof matchEventSchema>;
-export type EventType = MatchEvent['type'];
 export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;
 export type MatchRecord = v.InferOutput<typeof matchRecordSchema>;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import * as field from './fields';
 
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 export const RULE_RANGES = {
   periodMin: [1, 60],

@@ -1,9 +1,10 @@
 import * as v from 'valibot';
+import { asMessage } from './fieldProblems';
 import * as field from './fields';
 
-const POSITIONS = ['GK', 'DEF', 'WING', 'PIV'] as const;
-const FEET = ['L', 'R', 'B'] as const;
-const AVAILABILITIES = [
+export const POSITIONS = ['GK', 'DEF', 'WING', 'PIV'] as const;
+export const FEET = ['L', 'R', 'B'] as const;
+export const AVAILABILITIES = [
   'available',
   'injured',
   'suspended',
@@ -20,7 +21,7 @@ export const teamSchema = v.object({
   colour: field.optional(
     v.pipe(
       v.string(),
-      v.regex(/^(#([\da-f]{3}){1,2})?$/i, 'Write the colour as #RRGGBB'),
+      v.regex(/^(#([\da-f]{3}){1,2})?$/i, asMessage({ code: 'colourShape' })),
     ),
   ),
   notes: field.optional(field.notes),

@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -24,7 +23,3 @@ export const asWritten = (dateTime: string) => parseISO(dateTime.slice(0, 19));
 export const dayAsWritten = (dateTime: string) => dateTime.slice(0, 10);
 
 export const monthAsWritten = (dateTime: string) => dateTime.slice(0, 7);
-
-/** `pattern` is a date-fns pattern, such as "d MMM yyyy". */
-export const formatAsWritten = (dateTime: string, pattern: string) =>
-  format(asWritten(dateTime), pattern);

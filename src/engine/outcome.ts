@@ -1,10 +1,11 @@
-/** Why a command was not carried out, in words for the coach. */
-export type Refusal = {
-  ok: false;
-  message: string;
-  /** Set when a shirt number is taken. */
-  clash?: { holderId: string; freeNumber?: number };
-};
+import type { RosterReason } from './guests/reasons';
+import type { MatchReason } from './match/reasons';
+import type { TeamReason } from './teams/reasons';
+
+export type Reason = MatchReason | RosterReason | TeamReason;
+
+/** Why a command was not carried out. */
+export type Refusal<Why extends Reason = Reason> = { ok: false; reason: Why };
 
 export type Outcome<Value> = { ok: true; value: Value } | Refusal;
 
@@ -16,8 +17,7 @@ export const accept = <Value>(value: Value): Outcome<Value> => ({
   value,
 });
 
-export const refuse = (message: string, clash?: Refusal['clash']): Refusal => ({
+export const refuse = <Why extends Reason>(reason: Why): Refusal<Why> => ({
   ok: false,
-  message,
-  clash,
+  reason,
 });

@@ -1,27 +1,23 @@
+import { t } from '@lingui/core/macro';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { useLeaveMatch } from '../components/useLeaveMatch';
 import { EmptyState, Header, Screen } from '../design-system';
-import { phaseOf } from '../engine/match/reading';
+import { phaseOf } from '../engine/match/queries/reading';
+import { useLeaveMatch } from '../flows/useLeaveMatch';
 import { keepAwake } from '../platform/keepAwake';
 import type { RootScreenProps } from '../routes';
+import { Interval } from '../screens/Interval';
 import { LiveMatch } from '../screens/LiveMatch';
+import { MatchSummary } from '../screens/MatchSummary';
 import { useMatch } from '../store/matchHooks';
 import { updateSettings } from '../store/settings';
-import { screens } from './screens';
-
-const VIEWS = {
-  playing: LiveMatch,
-  interval: screens.Interval,
-  finished: screens.MatchSummary,
-};
 
 function MissingMatch() {
   return (
-    <Screen header={<Header title="Match" onBack={useLeaveMatch()} />}>
+    <Screen header={<Header title={t`Match`} onBack={useLeaveMatch()} />}>
       <EmptyState
-        title="This match cannot be opened"
-        message="It has been deleted, or its data could not be read. A backup can restore it."
+        title={t`This match cannot be opened`}
+        message={t`It has been deleted, or its data could not be read. A backup can restore it.`}
       />
     </Screen>
   );
@@ -50,6 +46,12 @@ export function MatchRoute({ route }: RootScreenProps<'Match'>) {
   if (!record || phase === 'setup') {
     return <MissingMatch />;
   }
-  const View = VIEWS[phase];
-  return <View key={matchId} record={record} />;
+  switch (phase) {
+    case 'playing':
+      return <LiveMatch key={matchId} record={record} />;
+    case 'interval':
+      return <Interval key={matchId} record={record} />;
+    case 'finished':
+      return <MatchSummary key={matchId} record={record} />;
+  }
 }

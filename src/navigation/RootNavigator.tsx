@@ -6,18 +6,19 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
-import { TransferProgress } from '../components/transfer/TransferProgress';
+import { ProgressDialog } from '../components/ProgressDialog';
 import { UnsavedMark } from '../components/UnsavedMark';
-import { deferred, OverlayHost, useTheme } from '../design-system';
+import { OverlayHost, useTheme } from '../design-system';
 import type { RootParams } from '../routes';
+import { MatchSetup } from '../screens/MatchSetup';
+import { PlayerEditor } from '../screens/PlayerEditor';
+import { TeamEditor } from '../screens/TeamEditor';
 import { matchRecord } from '../store/matches';
 import { useSettings } from '../store/settings';
 import { MatchRoute } from './MatchRoute';
-import { screens } from './screens';
-import { useWarmUp } from './useWarmUp';
+import { Tabs } from './Tabs';
 
 const Root = createNativeStackNavigator<RootParams>();
-const Tabs = deferred(async () => (await import('./Tabs')).Tabs);
 
 // From iOS 26 a swipe back can start anywhere, and would beat a drag.
 const NO_SWIPE_BACK = { gestureEnabled: false };
@@ -38,7 +39,6 @@ export function RootNavigator() {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [isDark, colors]);
-  useWarmUp();
 
   return (
     <NavigationContainer
@@ -48,12 +48,12 @@ export function RootNavigator() {
     >
       <OverlayHost>
         <Root.Navigator screenOptions={{ headerShown: false, animation }}>
-          <Root.Screen name="Tabs" component={Tabs} />
-          <Root.Screen name="TeamEditor" component={screens.TeamEditor} />
-          <Root.Screen name="PlayerEditor" component={screens.PlayerEditor} />
+          <Root.Screen name="Tabs" getComponent={() => Tabs} />
+          <Root.Screen name="TeamEditor" getComponent={() => TeamEditor} />
+          <Root.Screen name="PlayerEditor" getComponent={() => PlayerEditor} />
           <Root.Screen
             name="MatchSetup"
-            component={screens.MatchSetup}
+            getComponent={() => MatchSetup}
             options={NO_SWIPE_BACK}
           />
           <Root.Screen
@@ -63,7 +63,7 @@ export function RootNavigator() {
           />
         </Root.Navigator>
         <UnsavedMark />
-        <TransferProgress />
+        <ProgressDialog />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import Animated, {
@@ -16,6 +17,7 @@ import {
   useLayout,
   type IconName,
 } from '../design-system';
+import { wordsFor } from '../i18n/phrases';
 import type { TabParams } from '../routes';
 
 const ICONS: Record<keyof TabParams, IconName> = {
@@ -24,6 +26,13 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Stats: 'stats',
   Settings: 'settings',
 };
+
+const tabName = wordsFor<keyof TabParams>({
+  Teams: msg`Teams`,
+  Matches: msg`Matches`,
+  Stats: msg`Stats`,
+  Settings: msg`Settings`,
+});
 
 type TabProps = {
   name: keyof TabParams;
@@ -42,7 +51,7 @@ function Tab({ name, isActive, onPress }: TabProps) {
   return (
     <Touchable
       role="tab"
-      label={name}
+      label={tabName(name)}
       aria-selected={isActive}
       repeatable
       onPress={onPress}
@@ -55,7 +64,7 @@ function Tab({ name, isActive, onPress }: TabProps) {
         </View>
       </View>
       <Text variant={isWide ? 'name' : 'nameSmall'} color={color}>
-        {name}
+        {tabName(name)}
       </Text>
     </Touchable>
   );

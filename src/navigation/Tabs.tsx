@@ -8,27 +8,32 @@ import type {
   TabParams,
   TeamsStackParams,
 } from '../routes';
-import { screens } from './screens';
+import { Info } from '../screens/Info';
+import { MatchList } from '../screens/MatchList';
+import { Settings } from '../screens/Settings';
+import { Stats } from '../screens/Stats';
+import { TeamDetail } from '../screens/TeamDetail';
+import { TeamList } from '../screens/TeamList';
 import { TabBar } from './TabBar';
 
 const NO_HEADER = { headerShown: false };
 
 const Tab = createBottomTabNavigator<TabParams>();
-const Teams = createNativeStackNavigator<TeamsStackParams>();
-const Settings = createNativeStackNavigator<SettingsStackParams>();
+const TeamPages = createNativeStackNavigator<TeamsStackParams>();
+const SettingsPages = createNativeStackNavigator<SettingsStackParams>();
 
 const TeamsStack = () => (
-  <Teams.Navigator screenOptions={NO_HEADER}>
-    <Teams.Screen name="TeamList" component={screens.TeamList} />
-    <Teams.Screen name="TeamDetail" component={screens.TeamDetail} />
-  </Teams.Navigator>
+  <TeamPages.Navigator screenOptions={NO_HEADER}>
+    <TeamPages.Screen name="TeamList" getComponent={() => TeamList} />
+    <TeamPages.Screen name="TeamDetail" getComponent={() => TeamDetail} />
+  </TeamPages.Navigator>
 );
 
 const SettingsStack = () => (
-  <Settings.Navigator screenOptions={NO_HEADER}>
-    <Settings.Screen name="SettingsHome" component={screens.Settings} />
-    <Settings.Screen name="Info" component={screens.Info} />
-  </Settings.Navigator>
+  <SettingsPages.Navigator screenOptions={NO_HEADER}>
+    <SettingsPages.Screen name="SettingsHome" getComponent={() => Settings} />
+    <SettingsPages.Screen name="Info" getComponent={() => Info} />
+  </SettingsPages.Navigator>
 );
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
@@ -36,8 +41,8 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export const Tabs = () => (
   <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
     <Tab.Screen name="Teams" component={TeamsStack} />
-    <Tab.Screen name="Matches" component={screens.MatchList} />
-    <Tab.Screen name="Stats" component={screens.Stats} />
+    <Tab.Screen name="Matches" getComponent={() => MatchList} />
+    <Tab.Screen name="Stats" getComponent={() => Stats} />
     <Tab.Screen name="Settings" component={SettingsStack} />
   </Tab.Navigator>
 );

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { fileExists, moveToCache } from './files';
+import { PdfFailure } from './PdfFailure';
 import { A4, MARGIN_PT } from './pdfPage';
 import { shareFile } from './share';
 
@@ -35,15 +36,12 @@ async function convert({ html, name }: Page) {
       baseURL: 'file:///android_asset/fonts/',
     }),
     new Promise<never>((_, reject) => {
-      timer = setTimeout(
-        () => reject(new Error('It took too long.')),
-        TIMEOUT_MS,
-      );
+      timer = setTimeout(() => reject(new PdfFailure('tooSlow')), TIMEOUT_MS);
     }),
   ]).finally(() => clearTimeout(timer));
   // iOS reports success whether or not it could write.
   if (!(await fileExists(filePath))) {
-    throw new Error('The file was not written. The device may be full.');
+    throw new PdfFailure('notWritten');
   }
   // Android adds random digits to the name.
   return moveToCache(filePath, `${name}.pdf`);

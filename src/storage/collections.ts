@@ -1,9 +1,14 @@
 import * as v from 'valibot';
 import { matchRecordSchema, type MatchRecord } from '../domain/match';
-import { settingsSchema, type Settings } from '../domain/settings';
+import {
+  SCHEMA_VERSION,
+  settingsSchema,
+  type Settings,
+} from '../domain/settings';
 import { teamRecordSchema, type TeamRecord } from '../domain/team';
-import { digestOf } from '../engine/stats/digest';
+import { digestOf } from '../engine/history/digest';
 import { DamagedError } from './errors';
+import { migrate } from './migrations';
 
 /** The settings, one team or one match. Each is JSON under its own key. */
 export type Collection = 'settings' | `team:${string}` | `match:${string}`;
@@ -20,10 +25,14 @@ export interface Collections {
   load<Name extends Collection>(
     collection: Name,
   ): Promise<RowsOf<Name> | undefined>;
-  /** Rejects if the write fails; the next write tries it again. */
+  /**
+   * Rejects if the write fails; the next write tries it again. If the stored rows
+   * could not be read before and now can, `layOver` makes what is written from them.
+   */
   save<Name extends Collection>(
     collection: Name,
     rows: RowsOf<Name>,
+    layOver?: (stored: RowsOf<Name>) => RowsOf<Name>,
   ): Promise<void>;
   remove(collection: Collection): Promise<void>;
   /** The ids of the stored teams or matches. */
@@ -31,17 +40,25 @@ export interface Collections {
 }
 
 /** A collection as the device holds it. Only a match has a digest. */
-export type Stored = { text: string; digest?: string };
+export type Stored = {
+  text: string;
+  digest?: string;
+  /** Makes what is written from the text that it would replace unread. */
+  layOver?: (storedText: string) => Stored;
+};
 
 export const digestKey = (collection: string) => `digest:${collection}`;
 
+const versioned = (rows: object) =>
+  JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...rows });
+
 export function encode(rows: RowsOf<Collection>): Stored {
   if (!('match' in rows)) {
-    return { text: JSON.stringify(rows) };
+    return { text: versioned(rows) };
   }
   const isFinished = rows.match.status === 'finished';
   return {
-    text: JSON.stringify(isFinished ? { ...rows, journal: [] } : rows),
+    text: versioned(isFinished ? { ...rows, journal: [] } : rows),
     digest: JSON.stringify(digestOf(rows)),
   };
 }
@@ -58,7 +75,15 @@ export function decode<Name extends Collection>(
   text: string,
 ) {
   const rows = v.safeParse(
-    v.pipe(v.string(), v.parseJson(), schemaOf(collection)),
+    v.pipe(
+      v.string(),
+      v.parseJson(),
+      v.looseObject({}),
+      v.transform((stored): unknown =>
+        migrate(stored, collection === 'settings'),
+      ),
+      schemaOf(collection),
+    ),
     text,
     { abortEarly: true },
   );

@@ -1,6 +1,10 @@
 import * as v from 'valibot';
 import { matchDigestSchema, type MatchDigest } from '../domain/digest';
-import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import {
+  DEFAULT_SETTINGS,
+  SCHEMA_VERSION,
+  type Settings,
+} from '../domain/settings';
 import {
   decode,
   digestKey,
@@ -10,13 +14,19 @@ import {
 } from './collections';
 import type { Device } from './device';
 import { DamagedError, NewerStoreError } from './errors';
-import { migrate } from './migrations';
-import type { Exported, Imported, ImportOptions, OnProgress } from './transfer';
+import {
+  exportAll,
+  importAll,
+  type Exported,
+  type Imported,
+  type ImportOptions,
+  type OnProgress,
+} from './transfer';
 import { createWriteQueue } from './writeQueue';
 
 /** All of the app's data. */
 export interface Repository extends Collections {
-  /** Comes before any other call: migrates an older store, refuses a newer one, and reads the settings. */
+  /** Comes before any other call: refuses a store from a newer version, and reads the settings. */
   open(): Promise<Settings>;
   /** The digests of up to 500 matches, where stored and current; the others need their match loaded. */
   loadDigests(matchIds: string[]): Promise<(MatchDigest | undefined)[]>;
@@ -58,12 +68,14 @@ export function createRepository(device: Device): Repository {
 
   async function readSettings() {
     const text = await device.getItem('settings');
-    if (text !== null) {
-      return decode('settings', await migrate(device, text));
+    const settings =
+      text === null ? DEFAULT_SETTINGS : decode('settings', text);
+    const current = encode(settings);
+    if (text === null || JSON.parse(text).schemaVersion !== SCHEMA_VERSION) {
+      // They go out with the first change, so that an older app knows to leave the store alone.
+      unsaved.set('settings', current);
     }
-    // They go out with the first change, so that no data is stored without its version.
-    unsaved.set('settings', encode(DEFAULT_SETTINGS));
-    return DEFAULT_SETTINGS;
+    return settings;
   }
 
   const collections: Collections = {
@@ -75,8 +87,11 @@ export function createRepository(device: Device): Repository {
       return queued ? decode(collection, queued.text) : undefined;
     },
 
-    async save(collection, rows) {
-      unsaved.set(collection, encode(rows));
+    async save(collection, rows, layOver) {
+      unsaved.set(collection, {
+        ...encode(rows),
+        layOver: layOver && (text => encode(layOver(decode(collection, text)))),
+      });
       await queue.flush();
     },
 
@@ -112,9 +127,7 @@ export function createRepository(device: Device): Repository {
       });
     },
 
-    exportAll: async onProgress =>
-      (await import('./transfer')).exportAll(collections, onProgress),
-    importAll: async (file, options) =>
-      (await import('./transfer')).importAll(collections, file, options),
+    exportAll: onProgress => exportAll(collections, onProgress),
+    importAll: (file, options) => importAll(collections, file, options),
   };
 }

@@ -8,10 +8,10 @@ import {
   type Choice,
   type Plan,
   type Preview,
-} from '../engine/transfer/plan';
-import { readFile, type Contents } from '../engine/transfer/readFile';
-import type { Shelf } from '../engine/transfer/shelf';
-import { backupOf } from '../engine/transfer/writeFile';
+} from '../engine/files/plan';
+import { checkFile, type Contents } from '../engine/files/checkFile';
+import type { StoredById } from '../engine/files/onDevice';
+import { backupOf } from '../engine/files/fileContents';
 import type { Collection, Collections, RowsOf } from './collections';
 import { DamagedError } from './errors';
 
@@ -51,25 +51,25 @@ async function tryLoad<Name extends Collection>(
   }
 }
 
-async function readShelf<Kind extends 'team' | 'match'>(
+async function readAll<Kind extends 'team' | 'match'>(
   store: Collections,
   kind: Kind,
   onProgress: OnProgress = noop,
 ) {
   const ids = await store.list(kind);
-  const shelf: Shelf<RowsOf<`${Kind}:${string}`>> = new Map();
+  const stored: StoredById<RowsOf<`${Kind}:${string}`>> = new Map();
   for (const some of chunk(ids, COLLECTIONS_PER_STEP)) {
-    await onProgress('reading', shelf.size / ids.length);
+    await onProgress('reading', stored.size / ids.length);
     const found = await Promise.all(
       some.map(id => tryLoad(store, `${kind}:${id}` as const)),
     );
-    some.forEach((id, index) => found[index] && shelf.set(id, found[index]));
+    some.forEach((id, index) => found[index] && stored.set(id, found[index]));
   }
-  return shelf;
+  return stored;
 }
 
-const unreadableIds = (shelf: Shelf<object>) =>
-  [...shelf.keys()].filter(id => typeof shelf.get(id) === 'string');
+const unreadableIds = (stored: StoredById<object>) =>
+  [...stored.keys()].filter(id => typeof stored.get(id) === 'string');
 
 export async function exportAll(
   store: Collections,
@@ -77,8 +77,8 @@ export async function exportAll(
 ): Promise<Exported> {
   const stored = (await tryLoad(store, 'settings')) ?? DEFAULT_SETTINGS;
   const settings = typeof stored === 'string' ? undefined : stored;
-  const teams = await readShelf(store, 'team');
-  const matches = await readShelf(store, 'match', onProgress);
+  const teams = await readAll(store, 'team');
+  const matches = await readAll(store, 'match', onProgress);
   return {
     file: backupOf({ teams, matches }, settings, Date.now()),
     leftOut: {
@@ -90,7 +90,7 @@ export async function exportAll(
 }
 
 async function check(file: unknown, onProgress: OnProgress): Promise<Contents> {
-  const reading = readFile(file);
+  const reading = checkFile(file);
   let step = reading.next();
   while (!step.done) {
     await onProgress('checking', step.value);
@@ -135,8 +135,8 @@ export async function importAll(
   const contents = await check(file, onProgress);
   const { isBackup } = contents;
   const held = {
-    teams: await readShelf(store, 'team'),
-    matches: isBackup ? await readShelf(store, 'match', onProgress) : new Map(),
+    teams: await readAll(store, 'team'),
+    matches: isBackup ? await readAll(store, 'match', onProgress) : new Map(),
   };
   const preview = previewImport(contents, held);
   const choice = await choose(preview);

@@ -1,4 +1,6 @@
+import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
+import isError from 'lodash/isError';
 import noop from 'lodash/noop';
 import { digestKey, type Collection, type Stored } from './collections';
 import { KEYS_PER_CALL, type Device } from './device';
@@ -39,6 +41,19 @@ export function createWriteQueue(device: Device) {
     unreadable.delete(collection);
   }
 
+  /** Makes way for a change to a collection that could not be read. */
+  async function makeWay(collection: Collection) {
+    const text = await device.getItem(collection);
+    const layOver = unsaved.get(collection)?.layOver;
+    const merged = text !== null && layOver && attempt(layOver, text);
+    if (merged && !isError(merged)) {
+      unsaved.set(collection, merged);
+      unreadable.delete(collection);
+    } else {
+      await copyAside(collection);
+    }
+  }
+
   /** A match and its digest go in one atomic call, so they never disagree. */
   async function writeBatch(batch: Change[]) {
     const texts: Record<string, string> = {};
@@ -70,7 +85,7 @@ export function createWriteQueue(device: Device) {
     nextDrain = undefined;
     const failures: unknown[] = [];
     for (const each of [...unreadable].filter(key => unsaved.has(key))) {
-      await copyAside(each).catch(error => failures.push(error));
+      await makeWay(each).catch(error => failures.push(error));
     }
     const ready = [...unsaved].filter(([key]) => !unreadable.has(key));
     for (const batch of chunk(ready, KEYS_PER_CALL / 2)) {

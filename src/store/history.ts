@@ -7,8 +7,8 @@ import {
   earlierMatches,
   withChanges,
   type HistoryChanges,
-} from '../engine/match/history';
-import { digestOf } from '../engine/stats/digest';
+} from '../engine/history/history';
+import { digestOf } from '../engine/history/digest';
 import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
 
 /** Small reads leave room for taps in between. */
@@ -27,7 +27,7 @@ const isCurrent = (changes: HistoryChanges) =>
   useHistoryStore.getState().reading?.changes === changes;
 
 async function rebuildDigest(matchId: string, changes: HistoryChanges) {
-  const record = await loadOrWarn(`match:${matchId}`, 'A match');
+  const record = await loadOrWarn('match', matchId);
   // Saving stores its digest for next time, but must not undo a change made meanwhile.
   const isUntouched = isCurrent(changes) && !changes.has(matchId);
   if (record?.match.status === 'finished' && isUntouched) {

@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import type { Match, MatchRecord } from '../domain/match';
-import type { RunCommand } from '../engine/match/command';
-import { peopleOf } from '../engine/match/people';
-import { readClock } from '../engine/match/reading';
-import { SECOND } from '../engine/match/time';
-import type { Cast } from '../engine/match/timeline';
+import type { RunCommand } from '../engine/match/commands/command';
+import { peopleOf } from '../engine/match/queries/people';
+import { readClock } from '../engine/match/queries/reading';
+import { SECOND } from '../domain/time';
+import type { Cast } from '../presenters/timeline';
 import { useLastMatchId } from './history';
 import {
   loadMatch,
@@ -34,7 +34,9 @@ export const useLastMatch = (match: Match) =>
   useMatch(useLastMatchId(match)) ?? undefined;
 
 /** A value that follows a match and its clock. The component redraws only when it changes. */
-export const useTicking = <Value extends string | number | boolean | undefined>(
+export const useMatchValue = <
+  Value extends string | number | boolean | undefined,
+>(
   matchId: string,
   read: (record: MatchRecord, now: number) => Value,
 ) =>

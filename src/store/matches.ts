@@ -1,9 +1,9 @@
 import { create } from 'zustand';
 import type { MatchRecord } from '../domain/match';
-import { settleClock } from '../engine/match/clock';
-import type { Command } from '../engine/match/command';
+import { settleClock } from '../engine/match/commands/clock';
+import type { Command } from '../engine/match/commands/command';
 import { refuse, type Outcome } from '../engine/outcome';
-import { digestOf } from '../engine/stats/digest';
+import { digestOf } from '../engine/history/digest';
 import { engineContext } from './context';
 import { noteInHistory } from './history';
 import { loadOrWarn, persist, repository } from './persistence';
@@ -32,7 +32,7 @@ function keep(matchId: string, record: MatchRecord | null, now = Date.now()) {
 
 export async function loadMatch(matchId: string) {
   if (!matchRecord(matchId)) {
-    const stored = await loadOrWarn(`match:${matchId}`, 'A match');
+    const stored = await loadOrWarn('match', matchId);
     // An action may have come in while it was being read.
     if (!matchRecord(matchId)) {
       keep(matchId, stored ?? null);
@@ -79,7 +79,7 @@ export function runOnMatch(
 ): Outcome<MatchRecord> {
   const record = matchRecord(matchId);
   if (!record) {
-    return refuse('That match no longer exists.');
+    return refuse({ code: 'matchGone' });
   }
   const context = engineContext();
   const outcome = command(settleClock(record, context.now), context);

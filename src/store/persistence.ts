@@ -1,8 +1,10 @@
 import { create } from 'zustand';
-import { showError } from '../design-system';
-import type { Collection } from '../storage/collections';
 import { deviceRepository } from '../storage/deviceRepository';
 import type { Repository } from '../storage/repository';
+
+export type StorageProblem =
+  | { code: 'saveFailed' }
+  | { code: 'unreadable'; what: 'settings' | 'team' | 'match' | 'list' };
 
 type Persistence = {
   repository: Repository;
@@ -10,8 +12,8 @@ type Persistence = {
   hasUnsaved: boolean;
   /** The store was written by a newer version of the app, and is left alone. */
   isFromNewerVersion?: boolean;
-  /** A write that has to wait for a read. It is tried after every other. */
-  heldBack?: () => Promise<void>;
+  /** The latest thing that the coach should hear about. */
+  problem?: StorageProblem;
 };
 
 export const usePersistence = create<Persistence>(() => ({
@@ -23,33 +25,32 @@ export const repository = () => usePersistence.getState().repository;
 
 /** Follows a write. The app keeps its state either way. */
 export async function persist(write: Promise<void>) {
-  const hasUnsaved = await write
-    .then(() => usePersistence.getState().heldBack?.())
-    .then(
-      () => false,
-      () => true,
-    );
-  // While the mark shows, a toast for every tap would only hide the scoreboard.
+  const hasUnsaved = await write.then(
+    () => false,
+    () => true,
+  );
+  // While the mark shows, a warning for every tap would only hide the scoreboard.
   if (hasUnsaved && !usePersistence.getState().hasUnsaved) {
-    showError('Could not save. Your changes are kept and will be tried again.');
+    usePersistence.setState({ problem: { code: 'saveFailed' } });
   }
   usePersistence.setState({ hasUnsaved });
 }
 
 export const retryUnsaved = () => persist(repository().retry());
 
-export const warnOfUnreadable = (what: string) =>
-  showError(`${what} could not be read. Nothing has been overwritten.`);
+export const noteUnreadable = (
+  what: Extract<StorageProblem, { code: 'unreadable' }>['what'],
+) => usePersistence.setState({ problem: { code: 'unreadable', what } });
 
-/** What cannot be read shows as empty, with a toast. */
-export async function loadOrWarn<Name extends Collection>(
-  collection: Name,
-  what: string,
+/** What cannot be read shows as empty, and is noted as a problem. */
+export async function loadOrWarn<Kind extends 'team' | 'match'>(
+  kind: Kind,
+  id: string,
 ) {
   try {
-    return await repository().load(collection);
+    return await repository().load(`${kind}:${id}` as const);
   } catch {
-    warnOfUnreadable(what);
+    noteUnreadable(kind);
     return undefined;
   }
 }
@@ -58,7 +59,7 @@ export async function listOrWarn(kind: 'team' | 'match') {
   try {
     return await repository().list(kind);
   } catch {
-    warnOfUnreadable('Your data');
+    noteUnreadable('list');
     return [];
   }
 }

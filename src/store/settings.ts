@@ -1,67 +1,47 @@
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
 import { create } from 'zustand';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import { DamagedError, NewerStoreError } from '../storage/errors';
 import {
+  noteUnreadable,
   persist,
   repository,
-  retryUnsaved,
   usePersistence,
-  warnOfUnreadable,
 } from './persistence';
 
 export const useSettings = create<Settings>(() => DEFAULT_SETTINGS);
 
-/** While the stored settings cannot be read: the changes to lay over them once they can. */
-let waiting: Partial<Settings> | undefined;
-
-/** Undefined if the device gives no answer. Damaged settings have been copied aside, and start afresh. */
-async function openStore() {
-  try {
-    return await repository().open();
-  } catch (error) {
-    if (error instanceof DamagedError) {
-      warnOfUnreadable('The settings');
-      return DEFAULT_SETTINGS;
-    }
-    if (error instanceof NewerStoreError) {
-      usePersistence.setState({ isFromNewerVersion: true });
-      return DEFAULT_SETTINGS;
-    }
-    return undefined;
-  }
-}
+/** While the stored settings have not been read: the changes to lay over them once they are. */
+let changedUnread: Partial<Settings> | undefined;
 
 export async function loadSettings() {
-  const stored = await openStore();
-  waiting = stored ? undefined : {};
-  useSettings.setState(stored ?? DEFAULT_SETTINGS, true);
-  if (!stored) {
-    warnOfUnreadable('The settings');
+  changedUnread = undefined;
+  try {
+    useSettings.setState(await repository().open(), true);
+  } catch (error) {
+    useSettings.setState(DEFAULT_SETTINGS, true);
+    if (error instanceof NewerStoreError) {
+      usePersistence.setState({ isFromNewerVersion: true });
+      return;
+    }
+    // Damaged settings have been copied aside, and start afresh.
+    changedUnread = error instanceof DamagedError ? undefined : {};
+    noteUnreadable('settings');
   }
 }
 
-const save = () => repository().save('settings', useSettings.getState());
-
-async function saveOverStored() {
-  const stored = await openStore();
-  if (waiting && stored) {
-    useSettings.setState({ ...stored, ...waiting }, true);
-    usePersistence.setState({ heldBack: undefined });
-    waiting = undefined;
-    await save();
-  } else if (Object.keys(waiting ?? {}).some(key => key !== 'openMatchId')) {
-    // Which match is open is not worth a "Not saved" over a match that is being saved.
-    throw new Error('The settings cannot be read');
-  }
+function layOver(stored: Settings) {
+  useSettings.setState({ ...stored, ...changedUnread }, true);
+  changedUnread = undefined;
+  return useSettings.getState();
 }
 
 export function updateSettings(changes: Partial<Settings>) {
   useSettings.setState(changes);
-  if (waiting) {
-    waiting = { ...waiting, ...changes };
-    usePersistence.setState({ heldBack: saveOverStored });
-    retryUnsaved();
-  } else {
-    persist(save());
+  changedUnread &&= { ...changedUnread, ...changes };
+  // Which match is open is not worth a "Not saved" over a match that is being saved.
+  if (!changedUnread || !isEmpty(omit(changedUnread, 'openMatchId'))) {
+    persist(repository().save('settings', useSettings.getState(), layOver));
   }
 }

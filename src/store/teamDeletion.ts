@@ -1,7 +1,7 @@
 import type { MatchRecord } from '../domain/match';
 import type { Player, Team } from '../domain/team';
 import { accept, refuse } from '../engine/outcome';
-import { digestOf } from '../engine/stats/digest';
+import { digestOf } from '../engine/history/digest';
 import {
   matchesLostWith,
   matchesToRename,
@@ -43,9 +43,7 @@ async function wholeHistory() {
 }
 
 const inDoubt = (name: string) =>
-  refuse(
-    `${name} cannot be deleted just now: a match could not be read, and may depend on them.`,
-  );
+  refuse({ code: 'unreadMatchMayDepend', name });
 
 /** What deleting a team would take with it, and the way to go ahead. */
 export async function planTeamDeletion(team: Team) {

@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import type { Player, TeamRecord } from '../domain/team';
 import { accept, refuse } from '../engine/outcome';
 import type { TeamCommand } from '../engine/teams/editing';
-import { identityOf } from '../engine/teams/identity';
 import { opponentNamed } from '../engine/teams/opponents';
+import { identityOf } from '../presenters/teamIdentity';
 import { engineContext } from './context';
 import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
 
@@ -33,9 +33,7 @@ export function useTeamIdentity(teamId: string) {
 
 export async function loadTeams() {
   const ids = await listOrWarn('team');
-  const records = await Promise.all(
-    ids.map(id => loadOrWarn(`team:${id}`, 'A team')),
-  );
+  const records = await Promise.all(ids.map(id => loadOrWarn('team', id)));
   useTeams.setState({
     teams: new Map(
       records.flatMap(each => (each ? [[each.team.id, each]] : [])),
@@ -71,9 +69,7 @@ export function saveChange(record: TeamRecord, command: TeamCommand) {
 
 export function runOnTeam(teamId: string, command: TeamCommand) {
   const record = useTeams.getState().teams.get(teamId);
-  return record
-    ? saveChange(record, command)
-    : refuse('That team no longer exists.');
+  return record ? saveChange(record, command) : refuse({ code: 'teamGone' });
 }
 
 /** The id of the opponent that a typed name means. A new name is saved for later matches. */

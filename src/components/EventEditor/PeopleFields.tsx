@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { ListCard, Row, Stack, Toggle } from '../../design-system';
-import type { EventType, MatchRecord } from '../../domain/match';
-import { isCard } from '../../engine/match/events';
-import { nameInText } from '../../engine/match/people';
+import { isCard, type EventType } from '../../domain/eventKinds';
+import type { MatchRecord } from '../../domain/match';
 import { byShirtNumber } from '../../engine/teams/squad';
+import { nameInText, numbered } from '../../presenters/people';
 import { usePeople } from '../../store/matchHooks';
 import { FormPicker } from '../forms/FormPicker';
 import {
   OWN_GOAL,
-  ROLES,
+  rolesIn,
   type ParsedEvent,
   type TypedEvent,
 } from './eventForm';
@@ -33,14 +34,14 @@ export function PeopleFields({
 }: Props) {
   const people = byShirtNumber([...usePeople(record).values()]).map(person => ({
     value: person.id,
-    label: [person.number, nameInText(person)].join(' ').trim(),
+    label: numbered(person.number, nameInText(person)),
   }));
   const isOwnGoal =
     useWatch({ control, name: `pairs.${index}.first` }) === OWN_GOAL;
   const { field: foul } = useController({ control, name: 'countsAsFoul' });
-  const [first, second] = ROLES[type] ?? [];
+  const [first, second] = rolesIn(type);
   const ownGoal =
-    type === 'goal' ? [{ value: OWN_GOAL, label: 'Own goal' }] : [];
+    type === 'goal' ? [{ value: OWN_GOAL, label: t`Own goal` }] : [];
   if (!first) {
     return null;
   }
@@ -69,7 +70,7 @@ export function PeopleFields({
       {isCard({ type }) && mayBeFoul && (
         <ListCard>
           <Toggle
-            label="Counts as a team foul"
+            label={t`Counts as a team foul`}
             value={foul.value}
             onChange={foul.onChange}
           />

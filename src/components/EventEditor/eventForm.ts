@@ -1,19 +1,13 @@
+import { t } from '@lingui/core/macro';
 import * as v from 'valibot';
+import { isCard, type EventType } from '../../domain/eventKinds';
+import { asMessage } from '../../domain/fieldProblems';
 import * as field from '../../domain/fields';
-import {
-  matchEventSchema,
-  type EventType,
-  type MatchEvent,
-} from '../../domain/match';
-import type { Command } from '../../engine/match/command';
-import { addEvent, editEvents } from '../../engine/match/corrections';
-import { isCard, type Happening } from '../../engine/match/events';
-import {
-  MINUTE,
-  SECOND,
-  wholeSecondsMs,
-  type Moment,
-} from '../../engine/match/time';
+import { matchEventSchema, type MatchEvent } from '../../domain/match';
+import { MINUTE, SECOND, wholeSecondsMs, type Moment } from '../../domain/time';
+import type { Command } from '../../engine/match/commands/command';
+import { addEvent, editEvents } from '../../engine/match/commands/corrections';
+import type { Happening } from '../../engine/match/events';
 
 /** Offered among the scorers. */
 export const OWN_GOAL = 'own-goal';
@@ -24,29 +18,41 @@ type Role = {
 };
 
 /** Who each kind of event names, as its first and second player. */
-export const ROLES: Partial<Record<EventType, [Role, Role?]>> = {
-  goal: [
-    { label: 'Scorer', blank: 'Unknown' },
-    { label: 'Assist', blank: 'No assist' },
-  ],
-  foul: [{ label: 'Player', blank: 'Unknown' }],
-  save: [{ label: 'Player' }],
-  yellow: [{ label: 'Player' }],
-  red: [{ label: 'Player' }],
-  sub: [
-    { label: 'Off', blank: 'Nobody' },
-    { label: 'On', blank: 'Nobody' },
-  ],
-  swap: [{ label: 'Player' }, { label: 'Swaps with', blank: 'Empty slot' }],
-};
+export const rolesIn = (type: EventType): [Role?, Role?] =>
+  (
+    ({
+      goal: [
+        { label: t`Scorer`, blank: t`Unknown` },
+        { label: t`Assist`, blank: t`No assist` },
+      ],
+      foul: [{ label: t`Player`, blank: t`Unknown` }],
+      save: [{ label: t`Player` }],
+      yellow: [{ label: t`Player` }],
+      red: [{ label: t`Player` }],
+      sub: [
+        { label: t`Off`, blank: t`Nobody` },
+        { label: t`On`, blank: t`Nobody` },
+      ],
+      swap: [
+        { label: t`Player` },
+        { label: t`Swaps with`, blank: t`Empty slot` },
+      ],
+      oppGoal: [],
+      oppFoul: [],
+      timeout: [],
+      oppTimeout: [],
+      periodStart: [],
+      periodEnd: [],
+    }) satisfies Record<EventType, [Role?, Role?]>
+  )[type];
 
 const typedCount = (most: number) =>
   v.pipe(
     v.string(),
     v.trim(),
-    v.regex(/^\d*$/, `Enter 0 to ${most}`),
+    v.regex(/^\d*$/, asMessage({ code: 'countUpTo', most })),
     v.transform(Number),
-    v.maxValue(most, `Enter 0 to ${most}`),
+    v.maxValue(most, asMessage({ code: 'countUpTo', most })),
   );
 
 export const eventFormSchema = v.object({
@@ -95,7 +101,7 @@ export function momentOf(
 
 function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
   const { first, second } = parsed.pairs[index] ?? {};
-  const [firstRole, secondRole] = ROLES[type] ?? [];
+  const [firstRole, secondRole] = rolesIn(type);
   const isOwnGoal = first === OWN_GOAL;
   return {
     type,

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -13,34 +13,35 @@ import {
   Row,
   Text,
 } from '../../design-system';
-import { EVENT_LABELS } from '../../domain/labels';
+import { EVENT_TYPES, isPeriodMarker } from '../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../domain/match';
-import type { Command } from '../../engine/match/command';
+import type { Command } from '../../engine/match/commands/command';
 import {
   deleteEvents,
   refusalIfUnplayed,
-} from '../../engine/match/corrections';
-import { isIntervalCard, isPeriodMarker } from '../../engine/match/events';
-import { momentAt } from '../../engine/match/reading';
-import { periodName } from '../../engine/match/time';
+} from '../../engine/match/commands/corrections';
+import { isIntervalCard } from '../../engine/match/events';
+import { momentAt } from '../../engine/match/queries/reading';
+import { eventName } from '../../presenters/events';
+import { periodName } from '../../presenters/periods';
+import { refusalText } from '../../presenters/refusals';
 import { useRun } from '../../store/matchHooks';
 import { useSettings } from '../../store/settings';
 import { FormPicker } from '../forms/FormPicker';
 import { FormText } from '../forms/FormText';
-import { GuestModal } from '../guests';
+import { resolverFor } from '../forms/resolverFor';
+import { GuestModal } from '../guests/GuestModal';
 import { PromptClock } from '../prompts/ClockToggle';
 import {
   commandFor,
   eventAsTyped,
   eventFormSchema,
   momentOf,
-  ROLES,
+  rolesIn,
 } from './eventForm';
 import { PeopleFields } from './PeopleFields';
 
-const ADDABLE = optionsFrom(EVENT_LABELS).filter(
-  ({ value }) => !isPeriodMarker({ type: value }),
-);
+const ADDABLE = EVENT_TYPES.filter(type => !isPeriodMarker({ type }));
 
 type Props = {
   record: MatchRecord;
@@ -50,14 +51,14 @@ type Props = {
 };
 
 export function EventEditor({ record, events, onClose }: Props) {
-  const { id: matchId, currentPeriod, settingsSnapshot } = record.match;
+  const { id: matchId, currentPeriod } = record.match;
   const run = useRun(matchId);
   const countsAsFoul = useSettings(settings => settings.cardsAsFouls);
   const [lead, ...rest] = events;
   const [was] = useState(() => lead ?? momentAt(record, Date.now()));
   const [isAddingGuest, setAddingGuest] = useState(false);
   const { control, formState, handleSubmit, setError, setValue } = useForm({
-    resolver: valibotResolver(eventFormSchema),
+    resolver: resolverFor(eventFormSchema),
     defaultValues: eventAsTyped(
       [lead ?? { type: 'goal', countsAsFoul }, ...rest],
       was,
@@ -68,7 +69,7 @@ export function EventEditor({ record, events, onClose }: Props) {
   const periods = range(1, Math.max(currentPeriod, was.period) + 1).map(
     period => ({
       value: String(period),
-      label: periodName(period, settingsSnapshot),
+      label: periodName(period, record.match),
     }),
   );
 
@@ -77,7 +78,7 @@ export function EventEditor({ record, events, onClose }: Props) {
     return outcome.ok
       ? onClose()
       : setError(isTimeAtFault ? 'root.time' : 'root.replay', {
-          message: outcome.message,
+          message: refusalText(outcome),
         });
   }
   const save = handleSubmit(parsed => {
@@ -99,7 +100,7 @@ export function EventEditor({ record, events, onClose }: Props) {
 
   return (
     <FormModal
-      title={lead ? `Edit ${EVENT_LABELS[type]}` : 'Add event'}
+      title={lead ? t`Edit ${eventName(type)}` : t`Add event`}
       isDirty={isDirty}
       onClose={onClose}
       action={<PromptClock record={record} />}
@@ -108,10 +109,15 @@ export function EventEditor({ record, events, onClose }: Props) {
           <FieldError message={errors.root?.replay?.message} />
           <Row gap="md">
             {lead && (
-              <Button label="Delete" icon="delete" flex={2} onPress={remove} />
+              <Button
+                label={t`Delete`}
+                icon="delete"
+                flex={2}
+                onPress={remove}
+              />
             )}
             <Button
-              label={lead ? 'Save changes' : 'Add to log'}
+              label={lead ? t`Save changes` : t`Add to log`}
               tone="primary"
               flex={3}
               onPress={save}
@@ -122,8 +128,8 @@ export function EventEditor({ record, events, onClose }: Props) {
     >
       {!lead && (
         <PickerField
-          label="Event"
-          options={ADDABLE}
+          label={t`Event`}
+          options={optionsFrom(ADDABLE, eventName)}
           value={type}
           onChange={(chosen = type) => {
             setValue('type', chosen);
@@ -145,21 +151,23 @@ export function EventEditor({ record, events, onClose }: Props) {
         <FormPicker
           control={control}
           name="period"
-          label="Period"
+          label={t`Period`}
           options={periods}
           style={styles.period}
         />
-        <FormText {...digits} name="minutes" label="Minutes" />
-        <FormText {...digits} name="seconds" label="Seconds" />
+        <FormText {...digits} name="minutes" label={t`Minutes`} />
+        <FormText {...digits} name="seconds" label={t`Seconds`} />
       </Row>
       <FieldError message={errors.root?.time?.message} />
       <Row gap="sm">
-        <Text variant="caption" color="textSecond" style={styles.hint}>
-          Time played since the period began.
-        </Text>
-        {ROLES[type] && (
+        <Text
+          variant="caption"
+          color="textSecond"
+          style={styles.hint}
+        >{t`Time played since the period began.`}</Text>
+        {rolesIn(type).length > 0 && (
           <LinkButton
-            label="Add guest"
+            label={t`Add guest`}
             icon="addPerson"
             onPress={() => setAddingGuest(true)}
           />

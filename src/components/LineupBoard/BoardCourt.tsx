@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -11,16 +12,18 @@ import {
   Touchable,
   type CardColour,
 } from '../../design-system';
-import { SLOT_LABELS } from '../../domain/labels';
 import type { MatchRecord, Slot } from '../../domain/match';
-import { shortHandedLeftMs } from '../../engine/match/advice';
-import type { Person } from '../../engine/match/people';
-import { phaseOf, type Phase } from '../../engine/match/reading';
-import { formatRemaining } from '../../engine/match/time';
-import { usePeople, useTicking } from '../../store/matchHooks';
-import { cardOf, spokenPerson } from '../personMarks';
+import { SECOND } from '../../domain/time';
+import { shortHandedLeftMs } from '../../engine/match/queries/advice';
+import type { Person } from '../../engine/match/queries/people';
+import { phaseOf, type Phase } from '../../engine/match/queries/reading';
+import { replay } from '../../engine/match/replay';
+import { spokenList } from '../../i18n/phrases';
+import { formatRemaining } from '../../presenters/figures';
+import { slotName } from '../../presenters/names';
+import { cardOf, spokenPerson } from '../../presenters/people';
+import { useMatchValue, usePeople } from '../../store/matchHooks';
 import { StintTime, useMinutesPlayed } from '../PlayerTimes';
-import { useShownReplay } from './boardContext';
 import { usePlace } from './usePlace';
 
 type SlotProps = {
@@ -32,31 +35,36 @@ type SlotProps = {
   card?: CardColour;
 };
 
-const MAY_COME_ON = 'A player may come on';
-
-/** What a sent-off player's slot says; undefined for any other slot. */
-const useShortHanded = (matchId: string, slot: Slot) =>
-  useTicking(matchId, (record, now) => {
+/** Whole seconds until a sent-off player's slot may be filled; undefined for any other slot. */
+const useSecondsShort = (matchId: string, slot: Slot) =>
+  useMatchValue(matchId, (record, now) => {
     const leftMs = shortHandedLeftMs(record, slot, now);
-    if (leftMs === undefined) {
-      return undefined;
-    }
-    return leftMs > 0 ? `${formatRemaining(leftMs)} short` : MAY_COME_ON;
+    return leftMs && Math.ceil(leftMs / SECOND);
   });
 
-function Vacancy({ slotName, advice }: { slotName: string; advice?: string }) {
-  const isOver = advice === MAY_COME_ON;
+const shortHandedAdvice = (seconds: number) =>
+  seconds > 0
+    ? t`${formatRemaining(seconds * SECOND)} short`
+    : t`A player may come on`;
+
+function Vacancy({
+  text,
+  secondsShort,
+}: {
+  text: string;
+  secondsShort?: number;
+}) {
   return (
     <EmptyToken>
-      {advice && !isOver ? <CardMark card="red" /> : null}
+      {secondsShort ? <CardMark card="red" /> : null}
       <Text
         variant="eyebrow"
-        color={isOver ? 'signal' : 'white'}
+        color={secondsShort === 0 ? 'signal' : 'white'}
         align="center"
         allowFontScaling={false}
         numberOfLines={2}
       >
-        {advice ?? slotName}
+        {text}
       </Text>
     </EmptyToken>
   );
@@ -65,25 +73,27 @@ function Vacancy({ slotName, advice }: { slotName: string; advice?: string }) {
 const CourtSlot = memo(
   ({ matchId, phase, slot, height, person, card }: SlotProps) => {
     const styles = useStyles();
-    const slotName = SLOT_LABELS[slot];
+    const place = slotName(slot);
     const { surface, touch, isSelected, isDragged } = usePlace({
       key: slot,
       place: { slot },
       person,
-      caption: person ? `for ${person.shortName}` : slotName,
+      caption: person ? t`for ${person.shortName}` : place,
     });
     const minutes = useMinutesPlayed({ matchId, personId: person?.id });
-    const advice = useShortHanded(matchId, slot);
-    const played = phase !== 'setup' && `${minutes} min`;
+    const secondsShort = useSecondsShort(matchId, slot);
+    const advice =
+      secondsShort !== undefined && shortHandedAdvice(secondsShort);
+    const played = phase !== 'setup' && t`${minutes} min`;
     const isPlaying = phase === 'playing';
-    const state = isSelected && 'selected';
+    const state = isSelected && t`selected`;
     return (
       <Touchable
         {...touch}
         label={
           person
-            ? spokenPerson(person, card, slotName, played, state)
-            : [slotName, 'empty', advice, state].filter(Boolean).join(', ')
+            ? spokenPerson(person, card, place, played, state)
+            : spokenList(place, t`empty`, advice, state)
         }
         testID={person && `player-${person.number ?? person.id}`}
         style={[styles.slot, isDragged && styles.faded]}
@@ -99,10 +109,10 @@ const CourtSlot = memo(
               isPlaying && <StintTime matchId={matchId} personId={person.id} />
             }
           >
-            {isPlaying ? ` · ${played}` : played || slotName}
+            {isPlaying ? ` · ${played}` : played || place}
           </PlayerToken>
         ) : (
-          <Vacancy slotName={slotName} advice={advice} />
+          <Vacancy text={advice || place} secondsShort={secondsShort} />
         )}
         {surface}
       </Touchable>
@@ -116,7 +126,7 @@ type Props = Omit<ComponentProps<typeof Court>, 'renderSlot'> & {
 
 export function BoardCourt({ record, ...court }: Props) {
   const people = usePeople(record);
-  const played = useShownReplay(record);
+  const played = replay(record);
   return (
     <Court
       {...court}

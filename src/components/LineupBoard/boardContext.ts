@@ -8,10 +8,8 @@ import {
 import type { SharedValue } from 'react-native-reanimated';
 import { useStore, type StoreApi } from 'zustand';
 import type { ViewRef } from '../../design-system';
-import type { MatchRecord } from '../../domain/match';
 import type { Place } from '../../engine/match/lineup';
-import type { Person } from '../../engine/match/people';
-import { replay } from '../../engine/match/replay';
+import type { Person } from '../../engine/match/queries/people';
 import type { Zone } from './dropZones';
 
 /** A slot, a seat or a button: anything that a player can be dropped on. */
@@ -32,8 +30,6 @@ export type BoardState = {
   selected?: Spot;
   dragged?: Spot;
   hovered?: Spot;
-  /** The match as a held button would leave it. The board shows this instead. */
-  preview?: MatchRecord;
 };
 
 export type Board = {
@@ -61,9 +57,6 @@ export function useBoard() {
 
 export const useBoardState = <Value>(select: (state: BoardState) => Value) =>
   useStore(useBoard().state, select);
-
-export const useShownReplay = (record: MatchRecord) =>
-  replay(useBoardState(({ preview }) => preview) ?? record);
 
 /** Makes a view a spot on the board. Returns the ref to give it. */
 export function useSpot(spot: Spot) {

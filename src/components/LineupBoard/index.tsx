@@ -1,10 +1,10 @@
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
-import { AfterFirstPaint, Stack } from '../../design-system';
+import { Stack } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import type { RunCommand } from '../../engine/match/command';
-import { refusalIfSentOff } from '../../engine/match/recording';
-import { movePlayer } from '../../engine/match/substitutions';
-import { explainRefusal } from '../explainRefusal';
+import type { RunCommand } from '../../engine/match/commands/command';
+import { refusalIfSentOff } from '../../engine/match/commands/recording';
+import { movePlayer } from '../../engine/match/commands/substitutions';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { BoardContext } from './boardContext';
 import { createBoard } from './createBoard';
 import { DragLayer } from './DragLayer';
@@ -20,10 +20,10 @@ export function LineupBoard({ record, run, children }: Props) {
   const [board] = useState(() =>
     createBoard({
       move: (from, to) =>
-        explainRefusal(latest.current.run(movePlayer(from, to))),
+        acceptedOrTold(latest.current.run(movePlayer(from, to))),
       maySelect: personId => {
         const refusal = refusalIfSentOff(latest.current.record, [personId]);
-        return !refusal || explainRefusal(refusal);
+        return !refusal || acceptedOrTold(refusal);
       },
     }),
   );
@@ -32,16 +32,14 @@ export function LineupBoard({ record, run, children }: Props) {
   });
   // A first tap lapses when anything else is entered, so it cannot cause a change much later.
   useLayoutEffect(() => {
-    board.state.setState({ selected: undefined, preview: undefined });
+    board.state.setState({ selected: undefined });
   }, [board, record.events, record.players]);
 
   return (
     <BoardContext value={board}>
       <Stack fill>
         {children}
-        <AfterFirstPaint>
-          <DragLayer />
-        </AfterFirstPaint>
+        <DragLayer />
       </Stack>
     </BoardContext>
   );

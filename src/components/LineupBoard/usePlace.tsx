@@ -1,5 +1,4 @@
-import { useMemo } from 'react';
-import { AfterFirstPaint } from '../../design-system';
+import { t } from '@lingui/core/macro';
 import { useBoard, useBoardState, useSpot, type Spot } from './boardContext';
 import { DragSurface } from './DragSurface';
 
@@ -10,21 +9,14 @@ import { DragSurface } from './DragSurface';
 export function usePlace(spot: Spot, scrolls = false) {
   const { key } = spot;
   const { tap } = useBoard();
-  const surface = useMemo(
-    () => (
-      <AfterFirstPaint>
-        <DragSurface spotKey={key} scrolls={scrolls} />
-      </AfterFirstPaint>
-    ),
-    [key, scrolls],
-  );
+
   return {
     touch: {
       ref: useSpot(spot),
-      accessibilityHint: 'Select two places to exchange their players',
+      accessibilityHint: t`Select two places to exchange their players`,
       onPress: () => tap(key),
     },
-    surface: spot.person && surface,
+    surface: spot.person && <DragSurface spotKey={key} scrolls={scrolls} />,
     isSelected: useBoardState(({ selected }) => selected?.key === key),
     isDragged: useBoardState(({ dragged }) => dragged?.key === key),
   };

@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateField, optionsFrom, Row } from '../../design-system';
-import { HOME_AWAY_LABELS } from '../../domain/labels';
 import { asWritten, toDateTime } from '../../engine/dates';
+import { homeAwayName } from '../../presenters/names';
 import { FormPicker } from '../forms/FormPicker';
 import { FormText } from '../forms/FormText';
 import type { DetailsForm } from './detailsForm';
@@ -17,15 +18,15 @@ export function OpponentField({
     <FormText
       control={form.control}
       name="opponent"
-      label="Opponent"
+      label={t`Opponent`}
       frameless={frameless}
       placeholder={
         known.opponent.length > 0
-          ? 'Type or pick the opponent'
-          : 'Type the opponent’s name'
+          ? t`Type or pick the opponent`
+          : t`Type the opponent’s name`
       }
       autoCapitalize="words"
-      suggestions={known.opponent}
+      suggestions={{ label: t`Choose opponent`, texts: known.opponent }}
     />
   );
 }
@@ -44,35 +45,35 @@ export function DetailsFields({ details: { form, known } }: Props) {
       <FormText
         control={control}
         name="competition"
-        label="Competition"
-        placeholder="League, cup, friendly…"
+        label={t`Competition`}
+        placeholder={t`League, cup, friendly…`}
         autoCapitalize="words"
-        suggestions={known.competition}
+        suggestions={{ label: t`Choose competition`, texts: known.competition }}
       />
       <Row gap="sm" align="top">
         <FormText
           control={control}
           name="season"
-          label="Season"
-          suggestions={known.season}
+          label={t`Season`}
+          suggestions={{ label: t`Choose season`, texts: known.season }}
           style={styles.half}
         />
         <FormPicker
           control={control}
           name="homeAway"
-          label="Home or away"
-          options={optionsFrom(HOME_AWAY_LABELS)}
+          label={t`Home or away`}
+          options={optionsFrom(['home', 'away'], homeAwayName)}
           style={styles.half}
         />
       </Row>
       <Row gap="sm" align="top">
-        <DateField {...when} label="Date" mode="date" />
-        <DateField {...when} label="Time" mode="time" />
+        <DateField {...when} label={t`Date`} mode="date" />
+        <DateField {...when} label={t`Time`} mode="time" />
       </Row>
       <FormText
         control={control}
         name="venue"
-        label="Venue"
+        label={t`Venue`}
         autoCapitalize="words"
       />
     </>

@@ -1,6 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { Button, FormModal } from '../../design-system';
 import type { Match } from '../../domain/match';
-import { editDetails } from '../../engine/match/setup';
+import { editDetails } from '../../engine/match/commands/setup';
 import { runOnMatch } from '../../store/matches';
 import { DetailsFields, OpponentField } from './DetailsFields';
 import { useDetailsForm } from './detailsForm';
@@ -16,10 +17,10 @@ export function EditDetailsModal({ match, onClose }: Props) {
   });
   return (
     <FormModal
-      title="Edit details"
+      title={t`Edit details`}
       isDirty={details.form.formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Save" tone="primary" onPress={save} />}
+      footer={<Button label={t`Save`} tone="primary" onPress={save} />}
     >
       <OpponentField details={details} />
       <DetailsFields details={details} />

@@ -1,20 +1,20 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import sortBy from 'lodash/sortBy';
 import { useForm } from 'react-hook-form';
 import * as v from 'valibot';
 import { requiredText } from '../../domain/fields';
 import { matchSchema, type Match } from '../../domain/match';
 import { seasonOf } from '../../engine/dates';
-import { knownSpelling, valuesUsed } from '../../engine/match/history';
-import type { MatchDetails } from '../../engine/match/setup';
+import { knownSpelling, valuesUsed } from '../../engine/history/history';
+import type { MatchDetails } from '../../engine/match/commands/setup';
 import { foldText } from '../../engine/text';
 import { useHistory } from '../../store/history';
 import { saveOpponent, useAllTeams, useTeam } from '../../store/teams';
+import { resolverFor } from '../forms/resolverFor';
 
 const { season, competition, dateTime, homeAway, venue } = matchSchema.entries;
 
 const detailsSchema = v.object({
-  opponent: requiredText('Enter or pick an opponent'),
+  opponent: requiredText({ code: 'noOpponent' }),
   season,
   competition,
   dateTime,
@@ -26,7 +26,7 @@ const detailsSchema = v.object({
 export function useDetailsForm(match: Match) {
   const opponent = useTeam(match.opponentId)?.team.name ?? '';
   const form = useForm({
-    resolver: valibotResolver(detailsSchema),
+    resolver: resolverFor(detailsSchema),
     defaultValues: {
       opponent,
       season: match.season,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, Row, Section, space, Text } from '../../design-system';
-import type { Legend } from '../../engine/charts/drawing';
+import type { Legend } from '../../presenters/charts/drawing';
 import { ChartDrawing } from './ChartDrawing';
 
 type Props = {

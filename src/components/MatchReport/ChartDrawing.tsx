@@ -1,6 +1,6 @@
 import Svg, { Path, Text } from 'react-native-svg';
 import { fonts, useTheme } from '../../design-system';
-import { LABEL_SIZE, type Drawing } from '../../engine/charts/drawing';
+import { LABEL_SIZE, type Drawing } from '../../presenters/charts/drawing';
 
 /** Decoration only: whatever holds a drawing carries the words. */
 export function ChartDrawing({ width, height, shapes, labels }: Drawing) {

@@ -1,8 +1,17 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ask, Button } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { wordsFor } from '../../i18n/phrases';
+import { exportReport } from '../../pdf/exportReport';
+import { PdfFailure } from '../../platform/PdfFailure';
 import { usePeople } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
+
+const failureText = wordsFor<PdfFailure['code']>({
+  tooSlow: msg`It took too long.`,
+  notWritten: msg`The file was not written. The device may be full.`,
+});
 
 export function ExportPdfButton({ record }: { record: MatchRecord }) {
   const people = usePeople(record);
@@ -13,13 +22,13 @@ export function ExportPdfButton({ record }: { record: MatchRecord }) {
   async function exportPdf() {
     setBusy(true);
     try {
-      const { exportReport } = await import('../../report/exportReport');
       await exportReport({ record, people, team, opponent });
     } catch (error) {
       ask({
-        title: 'The PDF could not be exported',
-        message: (error as Error).message,
-        confirm: 'Try again',
+        title: t`The PDF could not be exported`,
+        message:
+          error instanceof PdfFailure ? failureText(error.code) : undefined,
+        confirm: t`Try again`,
       }).then(answer => answer && exportPdf());
     } finally {
       setBusy(false);
@@ -28,7 +37,7 @@ export function ExportPdfButton({ record }: { record: MatchRecord }) {
 
   return (
     <Button
-      label={isBusy ? 'Exporting PDF…' : 'Export PDF'}
+      label={isBusy ? t`Exporting PDF…` : t`Export PDF`}
       tone="primary"
       icon="share"
       busy={isBusy}

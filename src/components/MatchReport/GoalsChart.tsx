@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import { Text, useLayout, useSize } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
@@ -6,8 +7,8 @@ import {
   goalsChart,
   goalsLegend,
   goalsSummary,
-} from '../../engine/charts/goalsChart';
-import type { Cast } from '../../engine/match/timeline';
+} from '../../presenters/charts/goalsChart';
+import type { Cast } from '../../presenters/timeline';
 import { ChartCard } from './ChartCard';
 import { ChartDrawing } from './ChartDrawing';
 
@@ -19,7 +20,7 @@ export function GoalsChart({ record, cast }: Props) {
   const caveat = goalsCaveat(record);
   return (
     <ChartCard
-      title="Goals over time"
+      title={t`Goals over time`}
       summary={goalsSummary(record, cast)}
       legend={goalsLegend(cast)}
     >

@@ -1,14 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { Crest, Row, ScoreSlab, Slab, space, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { finalResult } from '../../engine/match/queries/result';
 import { replay } from '../../engine/match/replay';
-import { periodName } from '../../engine/match/time';
-import {
-  finalResult,
-  fixtureLine,
-  periodScores,
-} from '../../engine/report/headline';
-import { RESULT_LABELS } from '../../engine/stats/totals';
+import { formatScore } from '../../presenters/figures';
+import { fixtureLine, periodScores } from '../../presenters/matchFacts';
+import { resultName } from '../../presenters/names';
+import { periodName } from '../../presenters/periods';
 import { useTeamIdentity } from '../../store/teams';
 
 const RESULT_INKS = {
@@ -52,19 +51,19 @@ export function MatchSlab({ record }: Props) {
       heading={
         result ? (
           <>
-            Full time ·{' '}
+            {t`Full time`} ·{' '}
             <Text variant="eyebrow" color={RESULT_INKS[result]}>
-              {RESULT_LABELS[result]}
+              {resultName(result)}
             </Text>
           </>
         ) : (
-          `${periodName(match.currentPeriod, match.settingsSnapshot)} over`
+          t`${periodName(match.currentPeriod, match)} over`
         )
       }
       isLive={!result}
       team={useTeamIdentity(match.teamId)}
       opponent={useTeamIdentity(match.opponentId)}
-      score={replay(record).score}
+      score={formatScore(replay(record).score, 'wide')}
       scoreTestID="score"
     >
       <PeriodScores record={record} />
@@ -98,7 +97,7 @@ export function LowMatchSlab({ record }: Props) {
         <Crest team={team} onSlab />
         <Text {...name}>{team.name}</Text>
         <Text variant="clock" color="onSlab" testID="score">
-          {score.for} – {score.against}
+          {formatScore(score, 'wide')}
         </Text>
         <Text {...name} align="right">
           {opponent.name}

@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  AfterFirstPaint,
   Court,
   LinkButton,
   ListCard,
@@ -14,11 +14,11 @@ import {
   Stack,
   Text,
 } from '../../design-system';
-import { SLOT_LABELS } from '../../domain/labels';
 import type { Match, MatchRecord } from '../../domain/match';
 import { startingLineup } from '../../engine/match/lineup';
-import type { Cast } from '../../engine/match/timeline';
-import { goalRows, matchFacts } from '../../engine/report/headline';
+import { goalRows, matchFacts } from '../../presenters/matchFacts';
+import { slotName } from '../../presenters/names';
+import type { Cast } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
 import { EventRow } from '../Timeline/EventRow';
 import { GoalsChart } from './GoalsChart';
@@ -33,12 +33,12 @@ function Goals({ record, cast }: PartProps) {
   const [limit, setLimit] = useState(FIRST_GOALS);
   const rows = goalRows(record, cast);
   return (
-    <Section title="Goals">
+    <Section title={t`Goals`}>
       <ListCard>
         {rows.length === 0 && (
           <ListRow
-            title="No goals"
-            detail="If one was missed, add it under Timeline."
+            title={t`No goals`}
+            detail={t`If one was missed, add it under Timeline.`}
           />
         )}
         {rows.slice(0, limit).map(row => (
@@ -46,7 +46,7 @@ function Goals({ record, cast }: PartProps) {
         ))}
         {rows.length > limit && (
           <LinkButton
-            label={`Show all ${rows.length} goals`}
+            label={t`Show all ${rows.length} goals`}
             icon="expand"
             onPress={() => setLimit(Infinity)}
           />
@@ -59,7 +59,7 @@ function Goals({ record, cast }: PartProps) {
 function StartingFive({ record, cast }: PartProps) {
   const starters = startingLineup(record.players);
   return (
-    <Section title="Starting five">
+    <Section title={t`Starting five`}>
       <Court
         style={styles.court}
         renderSlot={(slot, height) => {
@@ -71,7 +71,7 @@ function StartingFive({ record, cast }: PartProps) {
                 height={height}
                 inGoal={slot === 'GK'}
               >
-                {SLOT_LABELS[slot]}
+                {slotName(slot)}
               </PlayerToken>
             )
           );
@@ -83,7 +83,7 @@ function StartingFive({ record, cast }: PartProps) {
 
 function Details({ match }: { match: Match }) {
   return (
-    <Section title="Details">
+    <Section title={t`Details`}>
       <ListCard>
         {matchFacts(match).map(({ label, value }) => (
           <Row key={label} gap="md" style={styles.fact}>
@@ -102,21 +102,19 @@ function Details({ match }: { match: Match }) {
 
 export function Overview({ record }: { record: MatchRecord }) {
   const cast = useCast(record);
-  // The page opens with its first chart, and the rest follows without holding that up.
+
   const charts = (
     <>
       <GoalsChart record={record} cast={cast} />
-      <AfterFirstPaint>
-        <RotationChart record={record} people={cast.people} />
-      </AfterFirstPaint>
+      <RotationChart record={record} people={cast.people} />
     </>
   );
   const lists = (
-    <AfterFirstPaint>
+    <>
       <Goals record={record} cast={cast} />
       <StartingFive record={record} cast={cast} />
       <Details match={record.match} />
-    </AfterFirstPaint>
+    </>
   );
   return useReportLayout().hasTwoColumns ? (
     <Row gap="lg" align="top">

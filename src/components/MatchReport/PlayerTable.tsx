@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { ListCard, Stack, Text, useSize } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { rotationChart } from '../../engine/charts/rotationChart';
-import { COLUMNS_KEY } from '../../engine/report/columns';
-import { playerLines, teamLine } from '../../engine/report/playerLines';
+import { playerLines, teamLine } from '../../engine/match/queries/playerLines';
+import { rotationChart } from '../../presenters/charts/rotationChart';
+import { columnsKey } from '../../presenters/playerTable';
+import { unrankedGoalsNote } from '../../presenters/stats';
 import { usePeople } from '../../store/matchHooks';
 import { ChartDrawing } from './ChartDrawing';
 import { HeadingRow, PlayerRow, tableLayout, TeamRow } from './tableRows';
@@ -13,6 +15,7 @@ import { useReportLayout } from './useReportLayout';
 export function PlayerTable({ record }: { record: MatchRecord }) {
   const lines = playerLines(record, usePeople(record));
   const team = teamLine(record);
+  const note = unrankedGoalsNote(team);
   const { hasTwoColumns } = useReportLayout();
   const layout = tableLayout([...lines, team], hasTwoColumns);
   const hasChart = hasTwoColumns && team.playedMs > 0;
@@ -20,7 +23,7 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
   const chart = size.width > 0 && rotationChart(record, size.width);
   return (
     <Stack gap="sm">
-      <ListCard role="table" aria-label="Players">
+      <ListCard role="table" aria-label={t`Players`}>
         <HeadingRow layout={layout}>
           {hasChart && (
             <View {...measured} style={styles.chart}>
@@ -41,9 +44,9 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
           {hasChart && <View style={styles.chart} />}
         </TeamRow>
       </ListCard>
-      {team.note ? <Text variant="caption">{team.note}</Text> : null}
+      {note ? <Text variant="caption">{note}</Text> : null}
       <Text variant="caption" color="textSecond">
-        {COLUMNS_KEY}
+        {columnsKey()}
       </Text>
     </Stack>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import {
@@ -9,7 +10,7 @@ import {
   space,
   useLayout,
 } from '../../design-system';
-import { useLeaveMatch } from '../useLeaveMatch';
+import { useLeaveMatch } from '../../flows/useLeaveMatch';
 import { useReportLayout } from './useReportLayout';
 
 /** On a screen lower than this, blocks stand closer together. */
@@ -38,7 +39,7 @@ export function ReportPage(props: Props) {
     <Header
       title={title}
       onBack={useLeaveMatch()}
-      actions={<IconButton icon="more" label="More" onPress={onMore} />}
+      actions={<IconButton icon="more" label={t`More`} onPress={onMore} />}
     />
   );
   const { isSideways } = useReportLayout();

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { Row, Stack } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
@@ -10,13 +11,13 @@ import { PlayerTable } from './PlayerTable';
 import { RotationChart } from './RotationChart';
 import { useReportLayout } from './useReportLayout';
 
-export const REPORT_PANES = [
-  { value: 'overview', label: 'Overview' },
-  { value: 'players', label: 'Players' },
-  { value: 'timeline', label: 'Timeline' },
-] as const;
+export type ReportPaneName = 'overview' | 'players' | 'timeline';
 
-export type ReportPaneName = (typeof REPORT_PANES)[number]['value'];
+export const reportPanes = (): { value: ReportPaneName; label: string }[] => [
+  { value: 'overview', label: t`Overview` },
+  { value: 'players', label: t`Players` },
+  { value: 'timeline', label: t`Timeline` },
+];
 
 /** On a tablet the charts stay beside the events, and follow each correction. */
 function Story({ record }: { record: MatchRecord }) {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -9,21 +10,23 @@ import {
   useSize,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import type { People } from '../../engine/match/queries/people';
+import {
+  playerLines,
+  type PlayerLine,
+} from '../../engine/match/queries/playerLines';
+import { timePlayedMs } from '../../engine/match/queries/reading';
 import {
   inOrderOfPlay,
-  NO_MINUTES,
-  ROTATION_LEGEND,
+  noMinutesNote,
   rotationChart,
+  rotationLegend,
   rotationSummary,
-} from '../../engine/charts/rotationChart';
-import type { People } from '../../engine/match/people';
-import { timePlayedMs } from '../../engine/match/reading';
-import { formatDuration } from '../../engine/match/time';
-import { playerLines, type PlayerLine } from '../../engine/report/playerLines';
+} from '../../presenters/charts/rotationChart';
+import { formatDuration } from '../../presenters/figures';
 import { ChartCard } from './ChartCard';
 import { ChartDrawing } from './ChartDrawing';
 
-const TITLE = 'Rotation and minutes';
 const ROW_HEIGHT = 26;
 
 const inkOf = ({ appeared }: PlayerLine) => (appeared ? 'text' : 'textSecond');
@@ -54,9 +57,9 @@ type Props = { record: MatchRecord; people: People };
 export function RotationChart({ record, people }: Props) {
   if (timePlayedMs(record) === 0) {
     return (
-      <Section title={TITLE}>
+      <Section title={t`Rotation and minutes`}>
         <Card>
-          <Text color="textSecond">{NO_MINUTES}</Text>
+          <Text color="textSecond">{noMinutesNote()}</Text>
         </Card>
       </Section>
     );
@@ -64,9 +67,9 @@ export function RotationChart({ record, people }: Props) {
   const lines = inOrderOfPlay(playerLines(record, people));
   return (
     <ChartCard
-      title={TITLE}
+      title={t`Rotation and minutes`}
       summary={rotationSummary(lines)}
-      legend={ROTATION_LEGEND}
+      legend={rotationLegend()}
     >
       <Row align="stretch" style={styles.chart}>
         <View style={[styles.underScale, styles.names]}>

@@ -1,20 +1,17 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { explainRefusal } from '../explainRefusal';
-import { GuestModal } from '../guests';
-import { TO_MATCHES } from '../useLeaveMatch';
-import { ask, deferred, Menu, showToast } from '../../design-system';
+import { ask, Menu, showToast } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { reopenMatch } from '../../engine/match/periods';
+import { reopenMatch } from '../../engine/match/commands/periods';
 import { replay } from '../../engine/match/replay';
-import { formatScore } from '../../engine/match/timeline';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { TO_MATCHES } from '../../flows/useLeaveMatch';
+import { formatScore } from '../../presenters/figures';
 import { deleteMatch } from '../../store/matches';
 import { useRun } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
-
-const EditDetailsModal = deferred(
-  async () =>
-    (await import('../MatchDetails/EditDetailsModal')).EditDetailsModal,
-);
+import { GuestModal } from '../guests/GuestModal';
+import { EditDetailsModal } from '../MatchDetails/EditDetailsModal';
 
 export type SummaryPanel = 'menu' | 'details' | 'guests';
 
@@ -34,15 +31,15 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
 
   async function askToDelete() {
     const answer = await ask({
-      title: 'Delete this match?',
-      message: `The ${formatScore(replay(record).score)} against ${opponent.name} will leave Matches and Stats, with all its events. This cannot be undone.`,
-      confirm: 'Delete match',
+      title: t`Delete this match?`,
+      message: t`The ${formatScore(replay(record).score)} against ${opponent.name} will leave Matches and Stats, with all its events. This cannot be undone.`,
+      confirm: t`Delete match`,
       destructive: true,
     });
     if (answer) {
       navigation.dispatch(TO_MATCHES);
       deleteMatch(match.id);
-      showToast('Match deleted');
+      showToast(t`Match deleted`);
     }
   }
 
@@ -56,31 +53,31 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
     case 'menu':
       return (
         <Menu
-          title="Match"
+          title={t`Match`}
           onClose={close}
           items={[
             {
-              label: 'Edit details',
-              detail: 'Opponent, season, competition, date and venue',
+              label: t`Edit details`,
+              detail: t`Opponent, season, competition, date and venue`,
               icon: 'edit',
               onPress: () => onChange('details'),
             },
             {
-              label: 'Guests and late arrivals',
-              detail: 'Add or edit a guest, or add one to the squad',
+              label: t`Guests and late arrivals`,
+              detail: t`Add or edit a guest, or add one to the squad`,
               icon: 'addPerson',
               onPress: () => onChange('guests'),
             },
             {
-              label: 'Reopen match',
-              detail: 'It leaves Stats until it is ended again',
+              label: t`Reopen match`,
+              detail: t`It leaves Stats until it is ended again`,
               icon: 'reopen',
               onPress: () =>
-                explainRefusal(run(reopenMatch)) &&
+                acceptedOrTold(run(reopenMatch)) &&
                 navigation.navigate('Match', { matchId: match.id }),
             },
             {
-              label: 'Delete',
+              label: t`Delete`,
               icon: 'delete',
               destructive: true,
               onPress: askToDelete,

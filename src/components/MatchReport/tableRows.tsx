@@ -1,4 +1,4 @@
-import kebabCase from 'lodash/kebabCase';
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
@@ -13,13 +13,17 @@ import {
   Stack,
   Text,
 } from '../../design-system';
-import { cellText, COLUMNS } from '../../engine/report/columns';
+import type {
+  Counts,
+  PlayerLine,
+} from '../../engine/match/queries/playerLines';
+import { spokenList } from '../../i18n/phrases';
+import { spokenPerson } from '../../presenters/people';
 import {
+  cellText,
   partPlayed,
-  type Counts,
-  type PlayerLine,
-} from '../../engine/report/playerLines';
-import { spokenPerson } from '../personMarks';
+  playerColumns,
+} from '../../presenters/playerTable';
 
 const CHARACTER_WIDTH = 8;
 const NARROWEST_COLUMN = 21;
@@ -28,7 +32,7 @@ const LARGEST_TEXT = 1.1;
 
 /** The columns, each as wide as its longest figure. */
 export function tableLayout(rows: Counts[], isRoomy: boolean) {
-  const columns = COLUMNS.map(column => {
+  const columns = playerColumns().map(column => {
     const longest = Math.max(...rows.map(row => cellText(row, column).length));
     const width = Math.max((longest + 1) * CHARACTER_WIDTH, NARROWEST_COLUMN);
     return { ...column, style: { width: width + (isRoomy ? space.md : 0) } };
@@ -39,9 +43,9 @@ export function tableLayout(rows: Counts[], isRoomy: boolean) {
 type Layout = ReturnType<typeof tableLayout>;
 
 const spokenCounts = (counts: Counts) =>
-  COLUMNS.map(column => `${column.name} ${cellText(counts, column)}`).join(
-    ', ',
-  );
+  playerColumns()
+    .map(column => `${column.name} ${cellText(counts, column)}`)
+    .join(', ');
 
 /** `children` follow the figures. */
 type RowProps = { layout: Layout; children: ReactNode };
@@ -56,7 +60,7 @@ function Cells({ counts, layout }: { counts: Counts; layout: Layout }) {
       <Text
         key={column.key}
         role="cell"
-        testID={kebabCase(column.name)}
+        testID={column.testID}
         variant="figureSmall"
         color={value === 0 ? 'textSecond' : ink}
         align="center"
@@ -74,9 +78,7 @@ export function HeadingRow({ layout, children }: RowProps) {
   return (
     <Row role="row" style={[styles.row, styles.heading]}>
       <Stack fill role="columnheader">
-        <Text variant="eyebrow" color="textSecond">
-          Player
-        </Text>
+        <Text variant="eyebrow" color="textSecond">{t`Player`}</Text>
       </Stack>
       {layout.columns.map(column => (
         <View
@@ -147,11 +149,11 @@ export function TeamRow(props: RowProps & { counts: Counts }) {
     <Row
       accessible
       role="row"
-      aria-label={`Team, ${spokenCounts(counts)}`}
+      aria-label={spokenList(t`Team`, spokenCounts(counts))}
       style={[styles.row, styles.total]}
     >
       <Stack fill role="rowheader">
-        <Text variant="button">Team</Text>
+        <Text variant="button">{t`Team`}</Text>
       </Stack>
       <Cells counts={counts} layout={layout} />
       {children}

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Segments } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { ExportPdfButton } from './ExportPdfButton';
 import { MatchSlab } from './MatchSlab';
-import { REPORT_PANES, ReportPane, type ReportPaneName } from './ReportPane';
+import { ReportPane, reportPanes, type ReportPaneName } from './ReportPane';
 import { SummaryPanels, type SummaryPanel } from './SummaryPanels';
 
 /** The parts of a match's summary, for its own screen or for the pane beside the list. */
@@ -11,13 +12,13 @@ export function useSummary(record: MatchRecord) {
   const [pane, setPane] = useState<ReportPaneName>('overview');
   const [panel, setPanel] = useState<SummaryPanel>();
   return {
-    title: 'Match summary',
+    title: t`Match summary`,
     onMore: () => setPanel('menu'),
     slab: <MatchSlab record={record} />,
     segments: (
       <Segments
-        label="Summary"
-        options={REPORT_PANES}
+        label={t`Summary`}
+        options={reportPanes()}
         value={pane}
         onChange={setPane}
       />

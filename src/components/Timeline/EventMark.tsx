@@ -1,30 +1,16 @@
 import { StyleSheet, View } from 'react-native';
-import { CardMark, Icon, type IconName } from '../../design-system';
-import type { TimelineRow } from '../../engine/match/timeline';
+import { CardMark, Icon } from '../../design-system';
+import { cardsShown, iconShown } from '../../presenters/eventMarks';
+import type { TimelineRow } from '../../presenters/timeline';
 
-type Kind = TimelineRow['kind'];
-
-const ICONS: Partial<Record<Kind, IconName>> = {
-  goal: 'goal',
-  oppGoal: 'goal',
-  foul: 'foul',
-  oppFoul: 'foul',
-  save: 'save',
-  timeout: 'timeout',
-  oppTimeout: 'timeout',
-  sub: 'sub',
-  swap: 'swap',
-};
-
-export function EventMark({ kind }: { kind: Kind }) {
-  const icon = ICONS[kind];
+export function EventMark({ kind }: { kind: TimelineRow['kind'] }) {
+  const icon = iconShown(kind);
   return (
     <View style={styles.mark}>
       {icon && <Icon name={icon} color={kind === 'goal' ? 'action' : 'text'} />}
-      {(kind === 'yellow' || kind === 'secondYellow') && (
-        <CardMark card="yellow" />
-      )}
-      {(kind === 'red' || kind === 'secondYellow') && <CardMark card="red" />}
+      {cardsShown(kind).map(card => (
+        <CardMark key={card} card={card} />
+      ))}
     </View>
   );
 }

@@ -8,7 +8,8 @@ import {
   space,
   Text,
 } from '../../design-system';
-import { formatScore, type TimelineRow } from '../../engine/match/timeline';
+import { formatScore } from '../../presenters/figures';
+import type { TimelineRow } from '../../presenters/timeline';
 import { EventMark } from './EventMark';
 
 type Props = { row: TimelineRow; onPress?: (row: TimelineRow) => void };

@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactNode } from 'react';
 import {
   Chip,
-  deferred,
   LinkButton,
   ListCard,
   ListRow,
@@ -10,13 +10,10 @@ import {
   Text,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { timelineOf, type TimelineRow } from '../../engine/match/timeline';
+import { timelineOf, type TimelineRow } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
+import { EventEditor } from '../EventEditor';
 import { EventRow } from './EventRow';
-
-const EventEditor = deferred(
-  async () => (await import('../EventEditor')).EventEditor,
-);
 
 const FIRST_ROWS = { log: 12, story: 60 };
 
@@ -51,19 +48,19 @@ export function Timeline({ record, as, action, scrolls }: Props) {
         <Row fill>
           {as === 'story' && all.some(isChangeRow) ? (
             <Chip
-              label="Substitutions"
+              label={t`Substitutions`}
               icon={showsChanges ? 'check' : undefined}
               selected={showsChanges}
               onPress={() => setShowsChanges(!showsChanges)}
             />
           ) : (
             <Text variant="eyebrow" color="textSecond" numberOfLines={1}>
-              {all.length > 0 && 'Tap a row to edit'}
+              {all.length > 0 && t`Tap a row to edit`}
             </Text>
           )}
         </Row>
         <LinkButton
-          label="Add event"
+          label={t`Add event`}
           icon="add"
           onPress={() => setEdited({ events: [] })}
         />
@@ -72,8 +69,8 @@ export function Timeline({ record, as, action, scrolls }: Props) {
       <ListCard scrolls={scrolls}>
         {rows.length === 0 && (
           <ListRow
-            title="No events yet"
-            detail="Goals, fouls, cards and changes show here as you enter them."
+            title={t`No events yet`}
+            detail={t`Goals, fouls, cards and changes show here as you enter them.`}
           />
         )}
         {rows.slice(0, limit).map(row => (
@@ -81,7 +78,7 @@ export function Timeline({ record, as, action, scrolls }: Props) {
         ))}
         {rows.length > limit && (
           <LinkButton
-            label={as === 'log' ? 'Show earlier events' : 'Show later events'}
+            label={as === 'log' ? t`Show earlier events` : t`Show later events`}
             icon="expand"
             onPress={() => setLimit(limit * 4)}
           />

@@ -4,13 +4,17 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import { ComboField, type TextFieldProps } from '../../design-system';
+import {
+  ComboField,
+  type Suggestions,
+  type TextFieldProps,
+} from '../../design-system';
 
 type Props<Values extends FieldValues, Parsed> = TextFieldProps & {
   control: Control<Values, unknown, Parsed>;
   name: FieldPathByValue<Values, string | null | undefined>;
   /** Earlier entries, to pick instead of typing. */
-  suggestions?: string[];
+  suggestions?: Suggestions;
 };
 
 /** A text field bound to a form, with the form's error beside it. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFormContext } from 'react-hook-form';
 import { FormText } from './FormText';
 
@@ -8,7 +9,7 @@ export function NotesField() {
     <FormText
       control={control}
       name="notes"
-      label="Notes"
+      label={t`Notes`}
       multiline
       autoCorrect
     />

@@ -1,18 +1,19 @@
+import { t } from '@lingui/core/macro';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { optionsFrom, Row, Stack } from '../../design-system';
 import { typedShirtNumber } from '../../domain/fields';
-import { POSITION_LABELS } from '../../domain/labels';
-import type { Refusal } from '../../engine/outcome';
+import { POSITIONS } from '../../domain/team';
 import type { TypedPlayer } from '../../engine/teams/players';
+import { positionName } from '../../presenters/names';
 import { FormPicker } from './FormPicker';
 import { FormText } from './FormText';
-import { NumberProblem } from './NumberProblem';
+import { NumberProblem, type NumberRefusal } from './NumberProblem';
 
 type Props = {
   /** Asked as the number is typed. */
-  clashOf: (number: number | undefined) => Refusal | undefined;
+  clashOf: (number: number | undefined) => NumberRefusal | undefined;
   autoFocus?: boolean;
   /** Called by the keyboard's Done key in the number. */
   onSubmit?: () => void;
@@ -35,7 +36,7 @@ export function ShirtFields({ clashOf, autoFocus, onSubmit }: Props) {
           <FormText
             control={control}
             name="name"
-            label="Name"
+            label={t`Name`}
             autoFocus={autoFocus}
             autoCapitalize="words"
             enterKeyHint="next"
@@ -46,7 +47,7 @@ export function ShirtFields({ clashOf, autoFocus, onSubmit }: Props) {
         <FormText
           control={control}
           name="number"
-          label="Number"
+          label={t`Number`}
           inputMode="numeric"
           error={Boolean(errors.number ?? clash)}
           onSubmitEditing={onSubmit}
@@ -61,9 +62,9 @@ export function ShirtFields({ clashOf, autoFocus, onSubmit }: Props) {
       <FormPicker
         control={control}
         name="position"
-        label="Position"
-        blank="Not set"
-        options={optionsFrom(POSITION_LABELS)}
+        label={t`Position`}
+        blank={t`Not set`}
+        options={optionsFrom(POSITIONS, positionName)}
       />
     </>
   );

@@ -1,5 +1,5 @@
+import { t } from '@lingui/core/macro';
 import { ask, Chip, Row, Section } from '../../design-system';
-import { AVAILABILITY_LABELS } from '../../domain/labels';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import {
@@ -7,11 +7,15 @@ import {
   clashInMatch,
   editGuest,
 } from '../../engine/guests/roster';
-import type { RunCommand } from '../../engine/match/command';
+import type { RunCommand } from '../../engine/match/commands/command';
 import { byShirtNumber } from '../../engine/teams/squad';
-import { usePeople } from '../../store/matchHooks';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { dotted } from '../../i18n/phrases';
+import { availabilityName } from '../../presenters/names';
+import { numbered } from '../../presenters/people';
+import { refusalText } from '../../presenters/refusals';
+import { availabilityInText } from '../../presenters/teams';
 import { useSquad } from '../../store/teams';
-import { explainRefusal } from '../explainRefusal';
 
 type Props = {
   title: string;
@@ -21,11 +25,10 @@ type Props = {
 };
 
 const reasonOut = ({ availability }: Player) =>
-  availability === 'available' ? undefined : AVAILABILITY_LABELS[availability];
+  availability === 'available' ? undefined : availabilityName(availability);
 
 /** The squad players who are not in the match. A tap brings one onto the bench. */
 export function Absentees({ title, record, run, onAdded }: Props) {
-  const people = usePeople(record);
   const absent = byShirtNumber(useSquad(record.match.teamId)).filter(
     ({ id }) => !record.players.some(({ playerId }) => playerId === id),
   );
@@ -33,17 +36,17 @@ export function Absentees({ title, record, run, onAdded }: Props) {
   /** Settles who wears a number that is taken. Undefined if the coach backs out. */
   async function withFreeNumber(player: Player) {
     const refusal = clashInMatch(record, player.number);
-    const number = refusal?.clash?.freeNumber;
-    const holder = people.get(refusal?.clash?.holderId ?? '');
-    if (!refusal || !holder) {
+    if (!refusal) {
       return player;
     }
-    const give = (name: string) => `Give ${name} ${number ?? 'no number'}`;
+    const { holder, freeNumber: number } = refusal.reason;
+    const give = (name: string) =>
+      number ? t`Give ${name} ${number}` : t`Give ${name} no number`;
     // Until kick-off a squad player keeps the squad's number, so only the guest can change.
     const mayChoose = holder.isGuest && record.match.status !== 'setup';
     const answer = await ask({
-      title: `Number ${player.number} is taken`,
-      message: refusal.message,
+      title: t`Number ${refusal.reason.number} is taken`,
+      message: refusalText(refusal),
       confirm: give(holder.isGuest ? holder.shortName : player.name),
       alternative: mayChoose ? give(player.name) : undefined,
     });
@@ -55,16 +58,15 @@ export function Absentees({ title, record, run, onAdded }: Props) {
   }
 
   async function add(player: Player) {
-    const reason = reasonOut(player)?.toLowerCase();
     const isWanted =
-      !reason ||
+      player.availability === 'available' ||
       (await ask({
-        title: `${player.name} is ${reason}`,
-        message: 'Put them on the bench anyway?',
-        confirm: 'Add anyway',
+        title: availabilityInText(player),
+        message: t`Put them on the bench anyway?`,
+        confirm: t`Add anyway`,
       }));
-    const numbered = isWanted && (await withFreeNumber(player));
-    if (numbered && explainRefusal(run(addSquadPlayer(numbered)))) {
+    const arrival = isWanted && (await withFreeNumber(player));
+    if (arrival && acceptedOrTold(run(addSquadPlayer(arrival)))) {
       onAdded(player);
     }
   }
@@ -75,12 +77,10 @@ export function Absentees({ title, record, run, onAdded }: Props) {
         {absent.map(player => (
           <Chip
             key={player.id}
-            label={[
-              [player.number, player.name].join(' ').trim(),
+            label={dotted(
+              numbered(player.number, player.name),
               reasonOut(player),
-            ]
-              .filter(Boolean)
-              .join(' · ')}
+            )}
             icon={player.availability === 'injured' ? 'injury' : 'add'}
             muted={Boolean(reasonOut(player))}
             onPress={() => add(player)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import {
   Button,
@@ -10,7 +11,7 @@ import {
 import type { MatchRecord } from '../../domain/match';
 import { earlierGuests } from '../../engine/guests/earlierGuests';
 import { addGuest, type Guest } from '../../engine/guests/roster';
-import type { RunCommand } from '../../engine/match/command';
+import type { RunCommand } from '../../engine/match/commands/command';
 import { foldText } from '../../engine/text';
 import { useHistory } from '../../store/history';
 import { usePeople } from '../../store/matchHooks';
@@ -59,15 +60,17 @@ export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
 
   return (
     <FormModal
-      title="Add guest"
-      note="Plays this match only"
+      title={t`Add guest`}
+      note={t`Plays this match only`}
       action={<PromptClock record={record} />}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button label="Add to bench" tone="primary" onPress={submit} />}
+      footer={
+        <Button label={t`Add to bench`} tone="primary" onPress={submit} />
+      }
     >
       {offered.length > 0 && (
-        <Section title="Played with you before">
+        <Section title={t`Played with you before`}>
           <Row gap="sm" wrap>
             {offered.map(guest => (
               <Chip
@@ -81,20 +84,20 @@ export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
         </Section>
       )}
       {fields}
-      <Text variant="caption" color="textSecond">
-        Guests count in the score and the match summary, never in squad
-        rankings.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecond"
+      >{t`Guests count in the score and the match summary, never in squad rankings.`}</Text>
       {record.match.status !== 'setup' && (
         <Absentees
-          title="Or someone from the squad"
+          title={t`Or someone from the squad`}
           record={record}
           run={run}
           onAdded={onClose}
         />
       )}
       {guests.length > 0 && (
-        <Section title="Edit a guest in this match">
+        <Section title={t`Edit a guest in this match`}>
           <Row gap="sm" wrap>
             {guests.map(guest => (
               <Chip

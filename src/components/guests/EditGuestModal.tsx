@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, FieldError, FormModal, Row, Text } from '../../design-system';
@@ -7,8 +8,9 @@ import {
   removeFromMatch,
   type Guest,
 } from '../../engine/guests/roster';
-import type { RunCommand } from '../../engine/match/command';
-import type { Person } from '../../engine/match/people';
+import type { RunCommand } from '../../engine/match/commands/command';
+import type { Person } from '../../engine/match/queries/people';
+import { refusalText } from '../../presenters/refusals';
 import { PromptClock } from '../prompts/ClockToggle';
 import { useGuestForm } from './useGuestForm';
 
@@ -39,32 +41,39 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
     });
   const remove = () => {
     const outcome = run(removeFromMatch(guest.id));
-    return outcome.ok ? onClose() : setRefusal(outcome.message);
+    return outcome.ok ? onClose() : setRefusal(refusalText(outcome));
   };
 
   return (
     <FormModal
-      title="Edit guest"
+      title={t`Edit guest`}
       action={<PromptClock record={record} />}
       isDirty={isDirty}
       onClose={onClose}
-      footer={<Button label="Save guest" tone="primary" onPress={saveAnd()} />}
+      footer={
+        <Button label={t`Save guest`} tone="primary" onPress={saveAnd()} />
+      }
     >
       {fields}
       <Row gap="md">
         <Button
-          label="Add to squad"
+          label={t`Add to squad`}
           icon="addPerson"
           flex={3}
           onPress={saveAnd(addToSquad)}
         />
-        <Button label="Remove" icon="removePerson" flex={2} onPress={remove} />
+        <Button
+          label={t`Remove`}
+          icon="removePerson"
+          flex={2}
+          onPress={remove}
+        />
       </Row>
       <FieldError message={refusal} />
-      <Text variant="caption" color="textSecond">
-        Someone added to the squad stays a guest in this match and in earlier
-        ones.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecond"
+      >{t`Someone added to the squad stays a guest in this match and in earlier ones.`}</Text>
     </FormModal>
   );
 }

@@ -1,4 +1,3 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { MatchRecord } from '../../domain/match';
 import {
@@ -6,6 +5,7 @@ import {
   guestFormSchema,
   type Guest,
 } from '../../engine/guests/roster';
+import { resolverFor } from '../forms/resolverFor';
 import { ShirtFields } from '../forms/ShirtFields';
 
 export const guestAsTyped = (guest?: Guest) => ({
@@ -20,7 +20,7 @@ export function useGuestForm(
   guest?: Guest & { id: string },
 ) {
   const form = useForm({
-    resolver: valibotResolver(guestFormSchema),
+    resolver: resolverFor(guestFormSchema),
     defaultValues: guestAsTyped(guest),
   });
   const fields = (

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../design-system';
 
@@ -8,7 +9,7 @@ export function ReadingHistory() {
     <ActivityIndicator
       size="large"
       color={colors.action}
-      aria-label="Loading matches"
+      aria-label={t`Loading matches`}
       style={styles.centre}
     />
   );

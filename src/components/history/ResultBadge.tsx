@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { makeStyles, radius, Text } from '../../design-system';
-import { RESULT_LABELS, type Result } from '../../engine/stats/totals';
+import type { Result } from '../../engine/match/queries/result';
+import { resultLetter } from '../../presenters/names';
 
 /** W, D or L. Whatever holds it carries the word. */
 export function ResultBadge({ result }: { result: Result }) {
@@ -8,7 +9,7 @@ export function ResultBadge({ result }: { result: Result }) {
   return (
     <View style={[styles.badge, styles[result]]}>
       <Text variant="figureSmall" color="white" allowFontScaling={false}>
-        {RESULT_LABELS[result][0]}
+        {resultLetter(result)}
       </Text>
     </View>
   );

@@ -1,20 +1,16 @@
+import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { PickerChip } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
-import { knownSpelling, valuesUsed } from '../../engine/match/history';
-import type { MatchFilter } from '../../engine/stats/filter';
+import type { MatchFilter } from '../../engine/history/filter';
+import { knownSpelling, valuesUsed } from '../../engine/history/history';
 
 type Props = {
-  by: keyof typeof WORDS;
+  by: 'season' | 'competition';
   /** The matches whose seasons or competitions are offered. */
   history: MatchDigest[];
   filter: MatchFilter;
   onChange: (filter: MatchFilter) => void;
-};
-
-const WORDS = {
-  season: { label: 'Season', blank: 'All seasons' },
-  competition: { label: 'Competition', blank: 'All competitions' },
 };
 
 /** The chip that filters by season or by competition. */
@@ -23,7 +19,8 @@ export function TextFilter({ by, history, filter, onChange }: Props) {
   const chosen = filter[by];
   return (
     <PickerChip
-      {...WORDS[by]}
+      label={by === 'season' ? t`Season` : t`Competition`}
+      blank={by === 'season' ? t`All seasons` : t`All competitions`}
       options={known.map(value => ({ value, label: value }))}
       value={chosen && knownSpelling(chosen, known)}
       onChange={value => onChange({ ...filter, [by]: value })}

@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Key } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { pauseClock, startClock } from '../../engine/match/clock';
-import { phaseOf } from '../../engine/match/reading';
+import { pauseClock, startClock } from '../../engine/match/commands/clock';
+import { phaseOf } from '../../engine/match/queries/reading';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { runOnMatch } from '../../store/matches';
-import { useTicking } from '../../store/matchHooks';
-import { explainRefusal } from '../explainRefusal';
+import { useMatchValue } from '../../store/matchHooks';
 
 type Props = {
   matchId: string;
@@ -15,11 +16,11 @@ type Props = {
 };
 
 export const ClockToggle = memo(({ matchId, large, style }: Props) => {
-  const isRunning = useTicking(matchId, ({ match }) => match.clockRunning);
-  const verb = isRunning ? 'Pause' : 'Start';
+  const isRunning = useMatchValue(matchId, ({ match }) => match.clockRunning);
+  const verb = isRunning ? t`Pause` : t`Start`;
   return (
     <Key
-      label={`${verb} clock`}
+      label={isRunning ? t`Pause clock` : t`Start clock`}
       text={large ? undefined : verb}
       tone={isRunning ? 'slab' : 'signal'}
       large={large}
@@ -31,7 +32,7 @@ export const ClockToggle = memo(({ matchId, large, style }: Props) => {
         />
       }
       onPress={() =>
-        explainRefusal(runOnMatch(matchId, isRunning ? pauseClock : startClock))
+        acceptedOrTold(runOnMatch(matchId, isRunning ? pauseClock : startClock))
       }
       style={style}
     />

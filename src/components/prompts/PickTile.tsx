@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -8,8 +9,8 @@ import {
   useBlockStyles,
   type CardColour,
 } from '../../design-system';
-import type { Person } from '../../engine/match/people';
-import { spokenPerson } from '../personMarks';
+import type { Person } from '../../engine/match/queries/people';
+import { spokenPerson } from '../../presenters/people';
 import type { StintTime } from '../PlayerTimes';
 import { cellIn } from './TileGrid';
 
@@ -22,8 +23,8 @@ type Props = {
   chosen?: boolean;
   /** The time to show beside the number. */
   Time?: typeof StintTime;
-  /** Off while it cannot be picked, so that no two tiles share one. */
-  hasTestID: boolean;
+  /** Shown, but not to be picked. */
+  isTaken: boolean;
   onPick: (personId: string) => void;
 };
 
@@ -37,14 +38,14 @@ export const PickTile = memo(
     large,
     chosen,
     Time,
-    hasTestID,
+    isTaken,
     onPick,
   }: Props) => {
     const blocks = useBlockStyles();
     const touch = {
-      label: spokenPerson(person, card, chosen && 'selected'),
-      testID: hasTestID ? `pick-${person.number ?? person.id}` : undefined,
-      onPress: () => onPick(person.id),
+      label: spokenPerson(person, card, chosen && t`selected`),
+      testID: isTaken ? undefined : `pick-${person.number ?? person.id}`,
+      onPress: isTaken ? undefined : () => onPick(person.id),
     };
     const ink = chosen ? 'ink' : 'text';
     const content = useMemo(

@@ -1,19 +1,27 @@
-import capitalize from 'lodash/capitalize';
+import { msg } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { CardMark, Icon, Key } from '../../design-system';
+import { wordsFor } from '../../i18n/phrases';
 import { useSpot } from '../LineupBoard/boardContext';
 import type { PlayerEventType, usePlayerEntry } from './usePlayerEntry';
 
 export type PlayerEntry = Omit<ReturnType<typeof usePlayerEntry>, 'prompt'>;
+
+const keyName = wordsFor<PlayerEventType>({
+  goal: msg`Goal`,
+  foul: msg`Foul`,
+  save: msg({ message: 'Save', context: 'by a goalkeeper' }),
+  yellow: msg`Yellow`,
+  red: msg`Red`,
+});
 
 /** A tap asks for the player; a player dropped on it answers at once. */
 export function PlayerEventKey({
   type,
   ask,
   enter,
-  eager,
-}: PlayerEntry & { type: PlayerEventType; eager?: boolean }) {
-  const label = capitalize(type);
+}: PlayerEntry & { type: PlayerEventType }) {
+  const label = keyName(type);
   const ref = useSpot({
     key: type,
     caption: label,
@@ -23,7 +31,7 @@ export function PlayerEventKey({
   return (
     <Key
       ref={ref}
-      eager={eager}
+
       label={label}
       tone={isGoal ? 'primary' : 'plain'}
       mark={

@@ -1,24 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
-import {
-  Key,
-  Row,
-  Section,
-  Sheet,
-  standingBy,
-  useLayout,
-} from '../../design-system';
-import type { MatchRecord, Slot } from '../../domain/match';
+import { Key, Row, Section, Sheet, useLayout } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
 import { replay } from '../../engine/match/replay';
-import { usePeople } from '../../store/matchHooks';
-import { cardOf } from '../personMarks';
 import { PromptClock } from './ClockToggle';
-import { PickTile } from './PickTile';
-import { TileGrid } from './TileGrid';
+import { courtOrder, PickTiles } from './PickTiles';
 
-export const OUTFIELD: Slot[] = ['PIV', 'LW', 'RW', 'DEF'];
-
-export type Question = {
+export type PlayerQuestion = {
   title: string;
   note?: string;
   keeperFirst?: boolean;
@@ -31,44 +19,17 @@ export type Question = {
 
 type Props = {
   record: MatchRecord;
-  /** With none, the prompt waits out of sight. */
-  question?: Question;
+  question: PlayerQuestion;
   onClose: () => void;
 };
 
-function Prompt({ record, question, onClose }: Props) {
+/** Asks for a player: those on court first and large, and the bench below. */
+export function PlayerPrompt({ record, question, onClose }: Props) {
+  const { title, note, keeperFirst, takenId, others, onPick } = question;
   const { isWide } = useLayout();
-  const people = usePeople(record);
   const played = replay(record);
-  const pick = useLatestCallback((personId: string) =>
-    personId === question?.takenId ? undefined : question?.onPick(personId),
-  );
-  const {
-    title = '',
-    note,
-    keeperFirst,
-    takenId,
-    others = [],
-  } = question ?? {};
-  const slots: Slot[] = keeperFirst ? ['GK', ...OUTFIELD] : [...OUTFIELD, 'GK'];
   const columns = isWide ? { court: 5, bench: 10 } : { court: 3, bench: 5 };
-  const tiles = (ids: (string | undefined)[], large?: boolean) =>
-    ids
-      .flatMap(id => people.get(id ?? '') ?? [])
-      .map((person, position) => (
-        <PickTile
-          key={position}
-          matchId={record.match.id}
-          person={person}
-          card={cardOf(played, person.id)}
-          columns={columns[large ? 'court' : 'bench']}
-          large={large}
-          chosen={person.id === takenId}
-          hasTestID={question !== undefined && person.id !== takenId}
-          onPick={pick}
-        />
-      ));
-
+  const tiles = { record, takenId, onPick };
   return (
     <Sheet
       title={title}
@@ -76,12 +37,12 @@ function Prompt({ record, question, onClose }: Props) {
       action={<PromptClock record={record} />}
       onClose={onClose}
     >
-      <TileGrid>
-        {tiles(
-          slots.map(slot => played.lineup[slot]),
-          true,
-        )}
-      </TileGrid>
+      <PickTiles
+        {...tiles}
+        personIds={courtOrder(played.lineup, keeperFirst)}
+        columns={columns.court}
+        large
+      />
       {others.length > 0 && (
         <Row gap="sm">
           {others.map((other, position) => (
@@ -90,18 +51,16 @@ function Prompt({ record, question, onClose }: Props) {
         </Row>
       )}
       {played.bench.length > 0 && (
-        <Section title="Bench">
-          <TileGrid>{tiles(played.bench)}</TileGrid>
+        <Section title={t`Bench`}>
+          <PickTiles
+            {...tiles}
+            personIds={played.bench}
+            columns={columns.bench}
+          />
         </Section>
       )}
     </Sheet>
   );
 }
-
-/** Asks for a player: those on court first and large, and the bench below. */
-export const PlayerPrompt = standingBy(
-  Prompt,
-  ({ question }) => question !== undefined,
-);
 
 const styles = StyleSheet.create({ other: { flex: 1, minHeight: 48 } });

@@ -1,23 +1,29 @@
+import { msg, t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 import type { MatchRecord } from '../../domain/match';
+import type { Moment } from '../../domain/time';
+import {
+  recordAssist,
+  recordEvent,
+} from '../../engine/match/commands/recording';
 import type { Happening } from '../../engine/match/events';
-import { momentAt, phaseOf } from '../../engine/match/reading';
-import { recordAssist, recordEvent } from '../../engine/match/recording';
-import { formatClock, type Moment } from '../../engine/match/time';
+import { momentAt, phaseOf } from '../../engine/match/queries/reading';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { wordsFor } from '../../i18n/phrases';
+import { formatClock } from '../../presenters/figures';
 import { matchRecord, runOnMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
-import { explainRefusal } from '../explainRefusal';
-import { PlayerPrompt, type Question } from './PlayerPrompt';
+import { PlayerPrompt, type PlayerQuestion } from './PlayerPrompt';
 
-const QUESTIONS = {
-  goal: 'Who scored?',
-  foul: 'Who fouled?',
-  save: 'Who saved?',
-  yellow: 'Yellow card for',
-  red: 'Red card for',
-};
+const questionTitle = wordsFor({
+  goal: msg`Who scored?`,
+  foul: msg`Who fouled?`,
+  save: msg`Who saved?`,
+  yellow: msg`Yellow card for`,
+  red: msg`Red card for`,
+});
 
-export type PlayerEventType = keyof typeof QUESTIONS;
+export type PlayerEventType = Parameters<typeof questionTitle>[0];
 
 type Step = { type: PlayerEventType; at: Moment } | { scorerId: string };
 
@@ -29,7 +35,7 @@ export function momentNow(matchId: string) {
 
 /** "at 07:42", as the scoreboard showed it. */
 export const clockNote = ({ match }: MatchRecord, at: Moment) =>
-  `at ${formatClock(at.clockMs, match.settingsSnapshot, useSettings.getState().clockDirection)}`;
+  t`at ${formatClock(at, match, useSettings.getState().clockDirection)}`;
 
 /** Events that need a player: `ask` prompts for one, `enter` already has one. Render `prompt`. */
 export function usePlayerEntry(record: MatchRecord) {
@@ -56,34 +62,34 @@ export function usePlayerEntry(record: MatchRecord) {
       if (outcome.ok) {
         setStep(scorerId ? { scorerId } : undefined);
       }
-      return explainRefusal(outcome);
+      return acceptedOrTold(outcome);
     },
     [matchId],
   );
 
-  function questionFor(current: Step): Question {
+  function questionFor(current: Step): PlayerQuestion {
     if ('scorerId' in current) {
       return {
-        title: 'Who assisted?',
+        title: t`Who assisted?`,
         takenId: current.scorerId,
-        others: [{ label: 'No assist', onPress: close }],
+        others: [{ label: t`No assist`, onPress: close }],
         onPick: (personId: string) =>
-          explainRefusal(runOnMatch(matchId, recordAssist(personId))) &&
+          acceptedOrTold(runOnMatch(matchId, recordAssist(personId))) &&
           close(),
       };
     }
     const { type, at } = current;
-    const unknown = { label: 'Unknown', onPress: () => enter({ type }, at) };
+    const unknown = { label: t`Unknown`, onPress: () => enter({ type }, at) };
     const ownGoal = {
-      label: 'Own goal',
+      label: t`Own goal`,
       onPress: () => enter({ type, ownGoal: true }, at),
     };
     return {
-      title: QUESTIONS[type],
+      title: questionTitle(type),
       note:
         phaseOf(record) === 'playing'
           ? clockNote(record, at)
-          : 'at the interval',
+          : t`at the interval`,
       keeperFirst: type === 'save',
       others: {
         goal: [ownGoal, unknown],
@@ -96,10 +102,10 @@ export function usePlayerEntry(record: MatchRecord) {
     };
   }
 
-  const prompt = (
+  const prompt = step && (
     <PlayerPrompt
       record={record}
-      question={step && questionFor(step)}
+      question={questionFor(step)}
       onClose={close}
     />
   );

@@ -1,10 +1,11 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { CaptainTag, ListRow, PositionTag, Text } from '../../design-system';
-import { AVAILABILITY_LABELS, POSITION_LABELS } from '../../domain/labels';
 import type { Player } from '../../domain/team';
 import { ageOn } from '../../engine/teams/birthDate';
-import { plural } from '../../engine/text';
-import { FOOT_LABELS } from './teamWords';
+import { availabilityName, positionName } from '../../presenters/names';
+import { numbered } from '../../presenters/people';
+import { ageInWords, footInText } from '../../presenters/teams';
 
 type Props = { player: Player; onPress: () => void };
 
@@ -12,17 +13,15 @@ export function PlayerRow({ player, onPress }: Props) {
   const { name, number, position, foot, availability, captain, birthDate } =
     player;
   const absence =
-    availability === 'available'
-      ? undefined
-      : AVAILABILITY_LABELS[availability];
+    availability === 'available' ? undefined : availabilityName(availability);
   const facts = [
-    foot && `${FOOT_LABELS[foot]} ${foot === 'B' ? 'feet' : 'foot'}`,
-    birthDate && plural(ageOn(Date.now(), birthDate), 'year'),
+    foot && footInText(foot),
+    birthDate && ageInWords(ageOn(Date.now(), birthDate)),
   ].filter(Boolean);
   const spoken = [
-    [number, name].join(' ').trim(),
-    captain && 'captain',
-    position && POSITION_LABELS[position],
+    numbered(number, name),
+    captain && t`captain`,
+    position && positionName(position),
     absence,
     ...facts,
   ].filter(Boolean);

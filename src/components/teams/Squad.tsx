@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -12,14 +13,14 @@ import {
 import type { TeamRecord } from '../../domain/team';
 import { fullSquad } from '../../engine/teams/players';
 import { byShirtNumber } from '../../engine/teams/squad';
-import { explainRefusal } from '../explainRefusal';
+import { showRefusal } from '../../flows/acceptedOrTold';
+import { wordsFor } from '../../i18n/phrases';
 import { PlayerRow } from './PlayerRow';
 
-const FIRST_PLAYER_HINTS = {
-  own: 'A name is enough to add one. A match needs five, and guests can make up the numbers.',
-  opponent:
-    'You can play them without any. To keep track of their players, a name is enough.',
-};
+const firstPlayerHint = wordsFor({
+  own: msg`A name is enough to add one. A match needs five, and guests can make up the numbers.`,
+  opponent: msg`You can play them without any. To keep track of their players, a name is enough.`,
+});
 
 export function Squad({ record: { team, players } }: { record: TeamRecord }) {
   const navigation = useNavigation();
@@ -27,28 +28,28 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     navigation.navigate('PlayerEditor', { teamId: team.id, playerId });
   const add = () => {
     const refusal = fullSquad(players);
-    return refusal ? explainRefusal(refusal) : edit();
+    return refusal ? showRefusal(refusal) : edit();
   };
   const isEmpty = players.length === 0;
   const isNextStep = team.kind === 'own' && !team.archived;
 
   return (
     <Section
-      title="Squad"
+      title={t`Squad`}
       action={
         <View>
           {!isEmpty && (
-            <LinkButton label="Add player" icon="add" onPress={add} />
+            <LinkButton label={t`Add player`} icon="add" onPress={add} />
           )}
         </View>
       }
     >
       {isEmpty ? (
         <Card style={styles.empty}>
-          <Text variant="title">No players yet</Text>
-          <Text color="textSecond">{FIRST_PLAYER_HINTS[team.kind]}</Text>
+          <Text variant="title">{t`No players yet`}</Text>
+          <Text color="textSecond">{firstPlayerHint(team.kind)}</Text>
           <Button
-            label="Add player"
+            label={t`Add player`}
             icon="addPerson"
             tone={isNextStep ? 'primary' : 'plain'}
             onPress={add}

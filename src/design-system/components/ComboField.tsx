@@ -1,19 +1,23 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import { size } from '../tokens/measures';
 import { Picker } from './Picker';
 import { TextField, type TextFieldProps } from './TextField';
 
-type Props = TextFieldProps & { suggestions?: string[] };
+/** Earlier entries, and the name of the picker that offers them. */
+export type Suggestions = { label: string; texts: string[] };
+
+type Props = TextFieldProps & { suggestions?: Suggestions };
 
 /** A text field whose earlier entries can be picked instead of typed. */
-export function ComboField({ suggestions = [], ...field }: Props) {
-  const picker = suggestions.length > 0 && (
+export function ComboField({ suggestions, ...field }: Props) {
+  const picker = suggestions && suggestions.texts.length > 0 && (
     <Picker
-      label={`Choose ${field.label.toLowerCase()}`}
-      blank="Choose…"
-      options={suggestions.map(text => ({ value: text, label: text }))}
-      value={suggestions.find(text => text === field.value)}
+      label={suggestions.label}
+      blank={t`Choose…`}
+      options={suggestions.texts.map(text => ({ value: text, label: text }))}
+      value={suggestions.texts.find(text => text === field.value)}
       onChange={text => field.onChangeText?.(text ?? '')}
     >
       <View style={styles.button}>

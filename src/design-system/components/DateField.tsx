@@ -1,13 +1,9 @@
-import { format } from 'date-fns/format';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { deferred } from '../primitives/deferred';
+import { formatDate } from '../../i18n/dates';
 import { Touchable } from '../primitives/Touchable';
-import type { DateDialogProps } from './DateDialog';
+import { DateDialog, type DateDialogProps } from './DateDialog';
 import { Field, FieldFace, type FieldProps } from './Field';
-
-const DateDialog = deferred(
-  async () => (await import('./DateDialog')).DateDialog,
-);
 
 type Props = FieldProps &
   Omit<DateDialogProps, 'onClose'> & {
@@ -18,14 +14,12 @@ type Props = FieldProps &
 export function DateField({
   error,
   style,
-  blank = 'Not set',
+  blank = t`Not set`,
   ...dialog
 }: Props) {
   const [isOpen, setOpen] = useState(false);
   const { label, mode, value } = dialog;
-  const text = value
-    ? format(value, mode === 'date' ? 'd MMM yyyy' : 'HH:mm')
-    : blank;
+  const text = value ? formatDate(value, mode) : blank;
   return (
     <Field label={label} error={error} style={style}>
       <Touchable label={`${label}, ${text}`} onPress={() => setOpen(true)}>

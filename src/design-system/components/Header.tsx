@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -20,7 +21,7 @@ export function Header({ title, onBack, actions }: Props) {
       {onBack && (
         <IconButton
           icon="back"
-          label="Back"
+          label={t`Back`}
           onPress={onBack}
           style={styles.back}
         />

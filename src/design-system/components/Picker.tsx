@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -107,7 +108,7 @@ export function PickerField<Value extends string>({
     <Field label={props.label} error={error} style={style}>
       <Picker {...props}>
         <FieldFace
-          text={chosen ?? props.blank ?? 'Choose'}
+          text={chosen ?? props.blank ?? t`Choose`}
           isBlank={!chosen}
           icon="expand"
         />
@@ -130,14 +131,10 @@ export function PickerChip<Value extends string>(props: Props<Value>) {
   );
 }
 
-/** Options from a map of values to their words. */
 export const optionsFrom = <Value extends string>(
-  labels: Record<Value, string>,
-) =>
-  (Object.keys(labels) as Value[]).map(value => ({
-    value,
-    label: labels[value],
-  }));
+  values: readonly Value[],
+  nameOf: (value: Value) => string,
+) => values.map(value => ({ value, label: nameOf(value) }));
 
 const styles = StyleSheet.create({
   viewContainer: { flex: 1 },

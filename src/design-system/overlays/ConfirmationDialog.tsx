@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { Button } from '../components/Button';
@@ -16,7 +17,7 @@ export function ConfirmationDialog({
   confirm,
   destructive,
   alternative,
-  cancel = 'Cancel',
+  cancel = t`Cancel`,
   answer,
 }: OpenQuestion) {
   const styles = useStyles();

@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
-import { AfterFirstPaint } from '../primitives/AfterFirstPaint';
-import { deferred } from '../primitives/deferred';
 import { makeStyles } from '../themes/theme';
 import { useOpenQuestion } from './confirmation';
+import { ConfirmationDialog } from './ConfirmationDialog';
+import { SheetHost } from './SheetHost';
 import { useToast } from './toast';
 import { ToastView } from './ToastView';
 import { useIsOverlayOpen } from './useOverlay';
-
-const SheetHost = deferred(async () => (await import('./SheetHost')).SheetHost);
-const ConfirmationDialog = deferred(
-  async () => (await import('./ConfirmationDialog')).ConfirmationDialog,
-);
 
 function Underlay({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -34,9 +29,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
   return (
     <Portal.Host>
       <Underlay>{children}</Underlay>
-      <AfterFirstPaint>
-        <SheetHost />
-      </AfterFirstPaint>
+      <SheetHost />
       {question && <ConfirmationDialog {...question} />}
       {toast && <ToastView key={toast.id} {...toast} />}
     </Portal.Host>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,7 +71,7 @@ export function Panel({
             {handle}
           </Row>
           {action}
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label={t`Close`} onPress={onClose} />
         </Row>
         <ScrollView
           tabIndex={0}

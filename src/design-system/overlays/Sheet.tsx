@@ -1,13 +1,11 @@
-import { createContext, use, useId, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { create } from 'zustand';
 import type { PanelProps } from './Panel';
 import { useOverlay } from './useOverlay';
 
-type Hosted = { panel: PanelProps; isWaiting: boolean; isCovered: boolean };
-
-export const useSheets = create<Record<string, Hosted>>(() => ({}));
-
-export const IsWaiting = createContext(false);
+export const useSheet = create<{ panel?: PanelProps; isCovered?: boolean }>(
+  () => ({}),
+);
 
 /**
  * Shows its content in the app's one bottom sheet for as long as it is rendered.
@@ -15,16 +13,10 @@ export const IsWaiting = createContext(false);
  * Forms with text fields go in a FormModal.
  */
 export function Sheet(panel: PanelProps) {
-  const id = useId();
-  const isWaiting = use(IsWaiting);
-  const isCovered = useOverlay(panel.onClose, !isWaiting);
+  const isCovered = useOverlay(panel.onClose);
   useLayoutEffect(() => {
-    useSheets.setState({ [id]: { panel, isWaiting, isCovered } });
-  }, [id, panel, isWaiting, isCovered]);
-  useLayoutEffect(
-    () => () =>
-      useSheets.setState(({ [id]: _gone, ...others }) => others, true),
-    [id],
-  );
+    useSheet.setState({ panel, isCovered });
+    return () => useSheet.setState({}, true);
+  }, [panel, isCovered]);
   return null;
 }

@@ -8,7 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Panel, scrim } from './Panel';
-import { useSheets } from './Sheet';
+import { useSheet } from './Sheet';
 
 // The sheet is clear and fills the screen, with the panel at its foot, so no content waits to be measured.
 // The library ignores a position of exactly zero, so it stops just short of a top that is just off screen.
@@ -16,16 +16,13 @@ const FULL_HEIGHT = { snapPoints: ['99.9%'], topInset: -2 };
 const QUICK = { duration: 100 };
 const PULL_TO_CLOSE = 64;
 
-const shownSheet = (sheets = useSheets.getState()) =>
-  Object.values(sheets).find(({ isWaiting }) => !isWaiting);
-
 /** Lies over a panel's title. Pulled down, it takes the sheet along and closes it. */
 const Handle = memo(() => {
   const { animatedPosition, snapToIndex } = useBottomSheet();
   const pull = useMemo((): PanGestureConfig => {
     const release = (distance: number) => {
       if (distance > PULL_TO_CLOSE) {
-        shownSheet()?.panel.onClose();
+        useSheet.getState().panel?.onClose();
       }
       snapToIndex(0);
     };
@@ -50,20 +47,9 @@ const Handle = memo(() => {
 
 const HANDLE = <Handle />;
 
-const StillPanel = memo(Panel);
-
-const HostedSheet = memo(({ id }: { id: string }) => {
-  const sheet = useSheets(sheets => sheets[id]);
-  return sheet ? (
-    <View style={[StyleSheet.absoluteFill, sheet.isWaiting && styles.folded]}>
-      <StillPanel {...sheet.panel} handle={HANDLE} />
-    </View>
-  ) : null;
-});
-
-function HostedSheets() {
-  const ids = useSheets(sheets => Object.keys(sheets).join(' '));
-  return ids.split(' ').map(id => <HostedSheet key={id} id={id} />);
+function HostedPanel() {
+  const panel = useSheet(sheet => sheet.panel);
+  return panel && <Panel {...panel} handle={HANDLE} />;
 }
 
 const STANDING_SHEET = (
@@ -80,7 +66,7 @@ const STANDING_SHEET = (
     accessibilityRole={null}
     accessibilityLabel={null}
   >
-    <HostedSheets />
+    <HostedPanel />
   </BottomSheet>
 );
 
@@ -89,7 +75,7 @@ const STANDING_SHEET = (
  * While it shows nothing it is off screen and takes no touches.
  */
 export function SheetHost() {
-  const isCovered = useSheets(sheets => shownSheet(sheets)?.isCovered);
+  const isCovered = useSheet(sheet => sheet.isCovered);
   return (
     <View
       collapsable={false}
@@ -102,7 +88,6 @@ export function SheetHost() {
 }
 
 const styles = StyleSheet.create({
-  folded: { display: 'none' },
   away: {
     opacity: 0,
     pointerEvents: 'none',

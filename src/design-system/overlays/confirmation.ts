@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { create } from 'zustand';
 
 export type Question = {
@@ -33,9 +34,13 @@ export function ask(question: Question) {
 
 export const askToDiscard = () =>
   ask({
-    title: 'Discard changes?',
-    message: 'What you have entered here has not been saved.',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
+    title: t`Discard changes?`,
+    message: t`What you have entered here has not been saved.`,
+    confirm: t`Discard`,
+    cancel: t`Keep editing`,
     destructive: true,
   });
+
+/** A notice that can only be acknowledged. */
+export const tell = (notice: Pick<Question, 'title' | 'message'>) =>
+  ask({ ...notice, confirm: t`OK`, cancel: null });

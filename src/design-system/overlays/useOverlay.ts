@@ -12,13 +12,10 @@ export const useIsOverlayOpen = () =>
  * For anything drawn over the screen: the keyboard makes way, Android's back button closes it,
  * and what lies under it is hidden from screen readers. Returns whether it is itself covered.
  */
-export function useOverlay(onClose: () => void, isOpen = true) {
+export function useOverlay(onClose: () => void) {
   const id = useId();
   const close = useEffectEvent(onClose);
   useLayoutEffect(() => {
-    if (!isOpen) {
-      return undefined;
-    }
     Keyboard.dismiss();
     useOverlays.setState(({ open }) => ({ open: [...open, id] }));
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -31,6 +28,6 @@ export function useOverlay(onClose: () => void, isOpen = true) {
         open: open.filter(each => each !== id),
       }));
     };
-  }, [id, isOpen]);
+  }, [id]);
   return useOverlays(({ open }) => open.includes(id) && open.at(-1) !== id);
 }

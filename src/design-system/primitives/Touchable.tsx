@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { sunk } from '../themes/theme';
-import { guardTap, rememberTap, type TapHandlers } from './doubleTap';
+import { guardTap, type TapHandlers } from './doubleTap';
 
 export type ViewRef = ComponentRef<typeof View>;
 
@@ -18,8 +18,7 @@ export type TouchableProps = TapHandlers &
     label?: string;
     /** How it shows a press: by dimming, or by sinking into its shadow. */
     feedback?: 'dim' | 'sink';
-    /** Acts as the finger lands. Only for what records nothing, and does no harm if done twice. */
-    eager?: boolean;
+
     style?: StyleProp<ViewStyle>;
     ref?: Ref<ViewRef>;
     children?: ReactNode;
@@ -29,20 +28,18 @@ export function Touchable({
   label,
   feedback = 'dim',
   onPress,
-  onEcho,
+  onSwallowedTap,
   repeatable,
-  eager,
+
   style,
   ...props
 }: TouchableProps) {
-  const press = guardTap({ onPress, onEcho, repeatable });
   return (
     <Pressable
       role="button"
       aria-label={label}
       {...props}
-      onPress={press}
-      {...(eager && { onTouchStart: press, onTouchEnd: rememberTap })}
+      onPress={guardTap({ onPress, onSwallowedTap, repeatable })}
       style={({ pressed }) => [style, pressed && styles[feedback]]}
     />
   );

@@ -11,7 +11,7 @@ export type TapHandlers = {
   /** Every tap counts, as on a stepper. */
   repeatable?: boolean;
   /** Called instead of `onPress` for the second half of a double tap. */
-  onEcho?: () => void;
+  onSwallowedTap?: () => void;
 };
 
 /** A press from a keyboard or a screen reader has no place, and always counts. */
@@ -22,16 +22,14 @@ function tapOf(event?: GestureResponderEvent) {
     : undefined;
 }
 
-export function rememberTap(event?: GestureResponderEvent) {
-  lastTap = tapOf(event);
-}
-
 /** Typing or dragging between two taps shows that they were separate. */
-export const forgetTap = () => rememberTap();
+export function forgetTap() {
+  lastTap = undefined;
+}
 
 /** A press handler that acts once for a double tap. */
 export const guardTap =
-  ({ onPress, repeatable, onEcho }: TapHandlers) =>
+  ({ onPress, repeatable, onSwallowedTap }: TapHandlers) =>
   (event?: GestureResponderEvent) => {
     const tap = tapOf(event);
     if (
@@ -40,7 +38,7 @@ export const guardTap =
       Math.abs(tap.at - lastTap.at) < WITHIN_MS &&
       Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < WITHIN_POINTS
     ) {
-      onEcho?.();
+      onSwallowedTap?.();
       return;
     }
     lastTap = repeatable ? undefined : tap;

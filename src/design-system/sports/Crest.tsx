@@ -1,8 +1,8 @@
-import Color from 'color';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../themes/theme';
+import { crestInk } from './crestInk';
 
 export type CrestTeam = { initials: string; colour: string };
 
@@ -12,7 +12,6 @@ type Props = { team: CrestTeam; size?: number; onSlab?: boolean };
 export const Crest = memo(({ team, size = 36, onSlab }: Props) => {
   const { colors } = useTheme();
   const side = size * 0.76;
-  const isDark = Color(team.colour).contrast(Color(colors.white)) >= 4.5;
   const diamond = {
     width: side,
     height: side,
@@ -24,7 +23,7 @@ export const Crest = memo(({ team, size = 36, onSlab }: Props) => {
   const letters = {
     fontSize: size * 0.34,
     lineHeight: size * 0.42,
-    color: isDark ? colors.white : 'black',
+    color: crestInk(team.colour),
   };
   return (
     <View aria-hidden style={[styles.centre, { width: size, height: size }]}>

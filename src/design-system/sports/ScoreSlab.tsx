@@ -6,21 +6,21 @@ import { space } from '../tokens/measures';
 import { Crest, type CrestTeam } from './Crest';
 import { Slab } from './Slab';
 
-type Side = CrestTeam & { name: string };
+type NamedTeam = CrestTeam & { name: string };
 
 type Props = {
   /** The state of the match: "Full time · Win". */
   heading: ReactNode;
   isLive?: boolean;
-  team: Side;
-  opponent: Side;
-  score: { for: number; against: number };
+  team: NamedTeam;
+  opponent: NamedTeam;
+  score: string;
   scoreTestID?: string;
   /** Shown under the score. */
   children?: ReactNode;
 };
 
-function SideName({ side }: { side: Side }) {
+function SideName({ side }: { side: NamedTeam }) {
   return (
     <Stack fill gap="xs" style={styles.side}>
       <Crest team={side} size={44} onSlab />
@@ -51,7 +51,7 @@ export function ScoreSlab(props: Props) {
           testID={props.scoreTestID}
           style={styles.score}
         >
-          {score.for} – {score.against}
+          {score}
         </Text>
         <SideName side={opponent} />
       </Row>

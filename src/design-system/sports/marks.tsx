@@ -1,12 +1,22 @@
+import { msg, t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../domain/team';
+import { wordsFor } from '../../i18n/phrases';
 import { Tag } from '../components/Tag';
 import { makeStyles } from '../themes/theme';
 import type { ColorRole } from '../tokens/colors';
 
-export const GuestTag = () => <Tag label="Guest" fill="guest" color="white" />;
+export const GuestTag = () => (
+  <Tag label={t`Guest`} fill="guest" color="white" />
+);
 
-export const CaptainTag = () => <Tag label="C" fill="text" color="page" />;
+export const CaptainTag = () => (
+  <Tag
+    label={t({ message: 'C', context: 'captain' })}
+    fill="text"
+    color="page"
+  />
+);
 
 const POSITION_TINTS: Record<Position, { color: ColorRole; fill: ColorRole }> =
   {
@@ -16,8 +26,15 @@ const POSITION_TINTS: Record<Position, { color: ColorRole; fill: ColorRole }> =
     PIV: { color: 'red', fill: 'redTint' },
   };
 
+export const positionCode = wordsFor<Position>({
+  GK: msg({ message: 'GK', context: 'goalkeeper' }),
+  DEF: msg({ message: 'DEF', context: 'defender' }),
+  WING: msg({ message: 'WING', context: 'winger' }),
+  PIV: msg({ message: 'PIV', context: 'pivot' }),
+});
+
 export const PositionTag = ({ position }: { position: Position }) => (
-  <Tag label={position} large {...POSITION_TINTS[position]} />
+  <Tag label={positionCode(position)} large {...POSITION_TINTS[position]} />
 );
 
 export type CardColour = 'yellow' | 'red';

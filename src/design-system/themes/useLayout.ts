@@ -2,6 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const TABLET_SIDE = 600;
 const TWO_PANE_WIDTH = 760;
+const THREE_COLUMN_WIDTH = 1100;
 
 /** The named breakpoints. */
 export function useLayout() {
@@ -13,5 +14,7 @@ export function useLayout() {
     isTablet: Math.min(width, height) >= TABLET_SIDE,
     /** Room for two panes side by side: any tablet, or a phone on its side. */
     isWide: width >= TWO_PANE_WIDTH,
+    /** Room for a list, and two columns beside it. */
+    isVeryWide: width >= THREE_COLUMN_WIDTH,
   };
 }

@@ -1,10 +1,11 @@
 /** @jest-environment ./test/zoneEnvironment.js */
 import { liveMatch } from '../../../test/builders';
-import { formatAsWritten, seasonOf, toDateTime, toDay } from '../dates';
-import { newestFirst } from '../match/history';
-import { digestOf } from '../stats/digest';
-import { matching } from '../stats/filter';
-import { groupTitle, listMatches } from '../stats/listing';
+import { formatAsWritten, groupTitle } from '../../presenters/matchFacts';
+import { seasonOf, toDateTime, toDay } from '../dates';
+import { digestOf } from '../history/digest';
+import { matching } from '../history/filter';
+import { newestFirst } from '../history/history';
+import { listMatches } from '../history/listing';
 
 // The January match kicked off first.
 const NEW_YEARS_EVE = '2026-12-31T23:30:00-08:00';
@@ -40,10 +41,10 @@ describe.each([
   });
 
   test('a match shows the day and hour that were written', () => {
-    const shown = dateTime => formatAsWritten(dateTime, 'd MMM yyyy HH:mm');
-    expect(shown(NEW_YEARS_EVE)).toBe('31 Dec 2026 23:30');
-    expect(shown(NEW_YEARS_DAY)).toBe('1 Jan 2027 00:15');
-    expect(shown('2027-01-02T12:00:00.000Z')).toBe('2 Jan 2027 12:00');
+    const shown = dateTime => formatAsWritten(dateTime, 'dateAndTime');
+    expect(shown(NEW_YEARS_EVE)).toBe('Thu 31 Dec 2026, 23:30');
+    expect(shown(NEW_YEARS_DAY)).toBe('Fri 1 Jan 2027, 00:15');
+    expect(shown('2027-01-02T12:00:00.000Z')).toBe('Sat 2 Jan 2027, 12:00');
   });
 
   test('a date range includes both ends, at whatever hour they were picked', () => {

@@ -2,13 +2,10 @@ import uniqBy from 'lodash/uniqBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { earlierMatches } from '../match/history';
-import { storedName } from '../match/people';
-import { foldText } from '../text';
+import { earlierMatches } from '../history/history';
+import { storedName } from '../match/queries/people';
+import { guestKey } from './identity';
 import type { Guest } from './roster';
-
-/** Two guests called Leo are two people, so the number is part of who they are. */
-const keyOf = ({ name, number }: Guest) => `${foldText(name)}#${number}`;
 
 /** The team's guests from other matches, latest first, less those here or now in the squad. */
 export function earlierGuests(
@@ -17,9 +14,9 @@ export function earlierGuests(
   squad: Player[],
 ): Guest[] {
   const known = new Set([
-    ...players.map(each => keyOf({ ...each, name: storedName(each) })),
-    ...squad.map(keyOf),
+    ...players.map(each => guestKey({ ...each, name: storedName(each) })),
+    ...squad.map(guestKey),
   ]);
   const guests = earlierMatches(history, match).flatMap(each => each.guests);
-  return uniqBy(guests, keyOf).filter(guest => !known.has(keyOf(guest)));
+  return uniqBy(guests, guestKey).filter(guest => !known.has(guestKey(guest)));
 }

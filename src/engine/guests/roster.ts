@@ -1,12 +1,11 @@
 import * as v from 'valibot';
 import * as field from '../../domain/fields';
-import { EVENT_LABELS } from '../../domain/labels';
 import type { MatchPlayer, MatchRecord } from '../../domain/match';
+import { matchMinute } from '../../domain/periods';
 import { playerSchema, type Player } from '../../domain/team';
-import { commit, type Command } from '../match/command';
+import { commit, type Command } from '../match/commands/command';
 import { inMatchOrder, peopleIn } from '../match/events';
-import { nameInMatch, nameInText, peopleOf } from '../match/people';
-import { matchMinute } from '../match/time';
+import { peopleOf, personIn } from '../match/queries/people';
 import { refuse } from '../outcome';
 import { numberClash } from '../shirtNumbers';
 
@@ -19,18 +18,17 @@ export const guestFormSchema = v.object({
 export type Guest = Pick<Player, 'name' | 'number' | 'position'>;
 
 /** Numbers are unique among those in the match; the rest of the squad has no claim. */
-export const clashInMatch = (
+export function clashInMatch(
   { players }: MatchRecord,
   number: number | undefined,
   wearerId?: string,
-) =>
-  numberClash(
-    number,
-    [...peopleOf(players).values()]
-      .filter(({ id }) => id !== wearerId)
-      .map(person => ({ ...person, name: nameInText(person) })),
-    'in this match',
+) {
+  const others = [...peopleOf(players).values()].filter(
+    ({ id }) => id !== wearerId,
   );
+  const clash = numberClash(number, others);
+  return clash && refuse({ code: 'numberTakenInMatch', ...clash });
+}
 
 const guestFields = ({ name, number, position }: Guest) => ({
   guestName: name,
@@ -62,7 +60,7 @@ const addToBench =
       commit(
         record,
         { players: [...record.players, added] },
-        fields.isGuest ? 'added guest' : 'added player',
+        { code: fields.isGuest ? 'guestAdded' : 'playerAdded' },
       )
     );
   };
@@ -75,7 +73,7 @@ export const addSquadPlayer =
   (record, context) => {
     const { players } = record;
     if (players.some(({ playerId }) => playerId === player.id)) {
-      return refuse(`${player.name} is already in this match.`);
+      return refuse({ code: 'alreadyInMatch', name: player.name });
     }
     const captain = player.captain && !players.some(each => each.captain);
     return addToBench(squadFields({ ...player, captain }))(record, context);
@@ -85,14 +83,14 @@ export const editGuest =
   (guestId: string, guest: Guest): Command =>
   record => {
     if (!record.players.some(({ id, isGuest }) => id === guestId && isGuest)) {
-      return refuse('That guest is no longer in this match.');
+      return refuse({ code: 'guestGone' });
     }
     const players = record.players.map(player =>
       player.id === guestId ? { ...player, ...guestFields(guest) } : player,
     );
     return (
       clashInMatch(record, guest.number, guestId) ??
-      commit(record, { players }, 'guest edit')
+      commit(record, { players }, { code: 'guestEdit' })
     );
   };
 
@@ -101,21 +99,20 @@ export const removeFromMatch =
   (personId: string): Command =>
   record => {
     const { match, players, events } = record;
-    const cannot = `${nameInMatch(players, personId)} cannot be removed`;
+    const who = personIn(players, personId);
     const started = players.some(
       ({ id, startSlot }) => id === personId && startSlot,
     );
     if (started && match.status !== 'setup') {
-      return refuse(`${cannot}: they started this match.`);
+      return refuse({ code: 'startedMatch', who });
     }
     const event = inMatchOrder(events).find(each =>
       peopleIn(each).includes(personId),
     );
     if (event) {
-      const what = EVENT_LABELS[event.type].toLowerCase();
-      const minute = matchMinute(event, match.settingsSnapshot);
-      return refuse(`${cannot}: the ${what} at ${minute}′ names them.`);
+      const minute = matchMinute(event, match);
+      return refuse({ code: 'namedInEvent', who, type: event.type, minute });
     }
     const others = players.filter(({ id }) => id !== personId);
-    return commit(record, { players: others }, 'removal');
+    return commit(record, { players: others }, { code: 'removal' });
   };

@@ -1,28 +1,13 @@
+import { isCard, kindOf } from '../../domain/eventKinds';
 import type { MatchEvent } from '../../domain/match';
+import { isSameMoment, type Moment } from '../../domain/time';
 import type { Context } from '../outcome';
-import { isSameMoment, type Moment } from './time';
 
 /** What happened, without when. */
 export type Happening = Pick<
   MatchEvent,
   'type' | 'playerId' | 'secondPlayerId' | 'slot' | 'ownGoal'
 > & { countsAsFoul?: boolean };
-
-type Typed = Pick<MatchEvent, 'type'>;
-
-export const isCard = ({ type }: Typed) => type === 'yellow' || type === 'red';
-export const isGoal = ({ type }: Typed) =>
-  type === 'goal' || type === 'oppGoal';
-export const isChange = ({ type }: Typed) => type === 'sub' || type === 'swap';
-export const isTimeout = ({ type }: Typed) =>
-  type === 'timeout' || type === 'oppTimeout';
-export const isPeriodMarker = ({ type }: Typed) =>
-  type === 'periodStart' || type === 'periodEnd';
-
-export const addsFoul = (event: MatchEvent) =>
-  event.type === 'foul' ||
-  event.type === 'oppFoul' ||
-  (isCard(event) && event.countsAsFoul);
 
 /** A substitution with nobody coming off, or a move with nobody to swap with. */
 export const fillsEmptySlot = ({ type, playerId, secondPlayerId }: Happening) =>
@@ -38,13 +23,6 @@ export function isIntervalCard(events: MatchEvent[], event: MatchEvent) {
   );
 }
 
-export type Side = 'for' | 'against';
-
-export const sideOf = ({ type }: Typed): Side =>
-  type === 'oppGoal' || type === 'oppFoul' || type === 'oppTimeout'
-    ? 'against'
-    : 'for';
-
 export const peopleIn = ({ playerId, secondPlayerId }: Happening) =>
   [playerId, secondPlayerId].filter(id => id !== undefined);
 
@@ -55,7 +33,7 @@ export const inMatchOrder = (events: MatchEvent[]) =>
 /** Clears the fields that the event's type and players leave no meaning to. */
 export const tidyEvent = (event: MatchEvent): MatchEvent => ({
   ...event,
-  countsAsFoul: isCard(event) && event.countsAsFoul,
+  countsAsFoul: kindOf(event).foul === 'ifCounted' && event.countsAsFoul,
   slot: fillsEmptySlot(event) ? event.slot : undefined,
   ownGoal:
     (event.type === 'goal' && !event.playerId && event.ownGoal) || undefined,

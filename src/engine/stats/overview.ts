@@ -1,10 +1,9 @@
 import sortBy from 'lodash/sortBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { TeamRecord } from '../../domain/team';
-import { withStatus } from '../match/history';
-import { identityOf } from '../teams/identity';
+import { matching, type MatchFilter } from '../history/filter';
+import { withStatus } from '../history/history';
 import { foldText } from '../text';
-import { matching, type MatchFilter } from './filter';
 import { playerTotals, teamTotals } from './totals';
 
 type Teams = ReadonlyMap<string, TeamRecord>;
@@ -15,11 +14,11 @@ function teamChoices(ids: string[], teams: Teams) {
     const team = teams.get(id)?.team;
     return {
       id,
-      name: identityOf(team).name,
+      name: team?.name,
       archived: Boolean(team?.archived),
     };
   });
-  return sortBy(choices, ['archived', ({ name }) => foldText(name)]);
+  return sortBy(choices, ['archived', ({ name }) => name && foldText(name)]);
 }
 
 export type TeamChoice = ReturnType<typeof teamChoices>[number];

@@ -1,33 +1,26 @@
 import orderBy from 'lodash/orderBy';
-import { MINUTE } from '../match/time';
-import { foldText, listInWords, plural } from '../text';
+import { MINUTE } from '../../domain/time';
+import { foldText } from '../text';
 import type { PlayerTotals } from './totals';
 
-/** What players are ranked by, in the table's order, each with its words for one and for many. */
-export const MEASURE_WORDS = {
-  goals: ['goal', 'goals'],
-  assists: ['assist', 'assists'],
-  saves: ['save', 'saves'],
-  fouls: ['foul', 'fouls'],
-  yellows: ['yellow card', 'yellow cards'],
-  reds: ['red card', 'red cards'],
-  minutes: ['minute', 'minutes'],
-  matches: ['match', 'matches'],
-} as const;
+/** What players are ranked by, in the table's order. */
+export const MEASURES = [
+  'goals',
+  'assists',
+  'saves',
+  'fouls',
+  'yellows',
+  'reds',
+  'minutes',
+  'matches',
+] as const;
 
-export type Measure = keyof typeof MEASURE_WORDS;
-
-export const MEASURES = Object.keys(MEASURE_WORDS) as Measure[];
+export type Measure = (typeof MEASURES)[number];
 
 export const figureOf = (player: PlayerTotals, measure: Measure) =>
   measure === 'minutes'
     ? Math.round(player.playedMs / MINUTE)
     : player[measure];
-
-export function figureInWords(count: number, measure: Measure) {
-  const [one, many] = MEASURE_WORDS[measure];
-  return plural(count, one, many);
-}
 
 export type Ranked = { rank: number; player: PlayerTotals };
 
@@ -50,11 +43,3 @@ export const topScorers = (players: PlayerTotals[], lastRank: number) =>
   rankPlayers(players, 'goals').filter(
     ({ rank, player }) => player.goals > 0 && rank <= lastRank,
   );
-
-export const scorersInWords = (scorers: Ranked[]) =>
-  `Top scorers: ${listInWords(
-    scorers.map(
-      ({ player }) =>
-        `${player.name} with ${figureInWords(player.goals, 'goals')}`,
-    ),
-  )}.`;

@@ -1,30 +1,14 @@
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import type { MatchDigest } from '../../domain/digest';
-import type { Match } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { withStatus } from '../match/history';
-import { listInWords, plural } from '../text';
-
-export type Result = 'win' | 'draw' | 'loss';
-
-export const RESULT_LABELS: Record<Result, string> = {
-  win: 'Win',
-  draw: 'Draw',
-  loss: 'Loss',
-};
-
-export function resultOf({ scoreFor, scoreAgainst }: Match): Result {
-  if (scoreFor === scoreAgainst) {
-    return 'draw';
-  }
-  return scoreFor > scoreAgainst ? 'win' : 'loss';
-}
+import { withStatus } from '../history/history';
+import { resultOf, storedScore, type Result } from '../match/queries/result';
 
 /** The team's record over the finished matches, guests included. */
 export function teamTotals(digests: MatchDigest[]) {
   const counted = withStatus(digests, 'finished');
-  const results = counted.map(({ match }) => resultOf(match));
+  const results = counted.map(({ match }) => resultOf(storedScore(match)));
   const times = (result: Result) =>
     results.filter(each => each === result).length;
   const total = (key: keyof MatchDigest['totals']) =>
@@ -75,22 +59,3 @@ export function playerTotals(digests: MatchDigest[], squad: Player[]) {
 }
 
 export type PlayerTotals = ReturnType<typeof playerTotals>[number];
-
-/** Explains the goals that are in the team's total and in no player's line. */
-export function unrankedGoalsNote({
-  guestGoals,
-  ownGoals,
-  unknownGoals,
-}: TeamTotals) {
-  const parts = [
-    guestGoals > 0 && plural(guestGoals, 'goal by a guest', 'goals by guests'),
-    ownGoals > 0 && plural(ownGoals, 'own goal'),
-    unknownGoals > 0 &&
-      plural(
-        unknownGoals,
-        'goal by an unknown scorer',
-        'goals by unknown scorers',
-      ),
-  ].filter(part => part !== false);
-  return parts.length > 0 ? `Includes ${listInWords(parts)}.` : undefined;
-}

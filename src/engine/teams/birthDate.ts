@@ -1,7 +1,9 @@
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { parseISO } from 'date-fns/parseISO';
 import * as v from 'valibot';
+import { asMessage } from '../../domain/fieldProblems';
 import { calendarDate } from '../../domain/fields';
+import { instantMs } from '../../domain/time';
 
 const EARLIEST_YEAR = 1900;
 
@@ -14,11 +16,11 @@ export const typedBirthDate = (now: number) =>
     v.check(
       ({ day, month, year }) =>
         Boolean(day && month && year) || !(day || month || year),
-      'Enter the day, month and year, or leave all three blank',
+      asMessage({ code: 'partOfDate' }),
     ),
     v.check(
       ({ year }) => /^(\d{4})?$/.test(year),
-      'Write the year with four digits',
+      asMessage({ code: 'shortYear' }),
     ),
     v.transform(({ day, month, year }) =>
       year
@@ -28,11 +30,17 @@ export const typedBirthDate = (now: number) =>
     v.optional(
       v.pipe(
         v.string(),
-        v.check(date => v.is(calendarDate, date), 'Enter a date that exists'),
-        v.minValue(`${EARLIEST_YEAR}`, `Enter a year from ${EARLIEST_YEAR} on`),
         v.check(
-          date => parseISO(date).getTime() <= now,
-          'A birth date cannot be in the future',
+          date => v.is(calendarDate, date),
+          asMessage({ code: 'noSuchDate' }),
+        ),
+        v.minValue(
+          `${EARLIEST_YEAR}`,
+          asMessage({ code: 'yearTooEarly', earliest: EARLIEST_YEAR }),
+        ),
+        v.check(
+          date => instantMs(date) <= now,
+          asMessage({ code: 'bornInFuture' }),
         ),
       ),
     ),

@@ -2,7 +2,6 @@ import type { MatchDigest } from '../../domain/digest';
 import type { Match, MatchRecord } from '../../domain/match';
 import type { Player, Team } from '../../domain/team';
 import { accept, refuse, type Outcome } from '../outcome';
-import { plural } from '../text';
 
 /** The matches that would go with a team. One that others have played against has to stay. */
 export function matchesLostWith(
@@ -12,9 +11,7 @@ export function matchesLostWith(
   const matches = history.map(({ match }) => match);
   const against = matches.filter(({ opponentId }) => opponentId === id).length;
   return against > 0
-    ? refuse(
-        `${name} cannot be deleted: it is the opponent in ${plural(against, 'match', 'matches')}.`,
-      )
+    ? refuse({ code: 'opponentInUse', name, matches: against })
     : accept(matches.filter(({ teamId }) => teamId === id));
 }
 
@@ -29,9 +26,7 @@ export function matchesToRename(
       .map(({ name }) => ({ match, name })),
   );
   if (listings.some(({ match }) => match.status === 'live')) {
-    return refuse(
-      `${player.name} is in a match that is being played. End that match first.`,
-    );
+    return refuse({ code: 'playerInLiveMatch', name: player.name });
   }
   return accept(
     listings

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { asMessage } from '../../domain/fieldProblems';
 import * as field from '../../domain/fields';
 import {
   staffMemberSchema,
@@ -16,7 +17,10 @@ const typedStaffMember = v.pipe(
     name: field.shortText,
   }),
   v.forward(
-    v.check(({ name, role }) => Boolean(name) || !role, 'Enter a name'),
+    v.check(
+      ({ name, role }) => Boolean(name) || !role,
+      asMessage({ code: 'noName' }),
+    ),
     ['name'],
   ),
 );

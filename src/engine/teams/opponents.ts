@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import type { TeamRecord } from '../../domain/team';
 import type { Context } from '../outcome';
 import { foldText } from '../text';
-import { createTeam } from './identity';
+import { createTeam } from './createTeam';
 
 /** Matches regardless of case, accents and spacing. Among namesakes `currentId` wins. */
 export function knownOpponent(

@@ -36,19 +36,20 @@ const without = (squad: Player[], playerId: string) =>
 export const captainOf = (squad: Player[]) =>
   squad.find(({ captain }) => captain);
 
-export const clashInSquad = (
+export function clashInSquad(
   squad: Player[],
   number: number | undefined,
   wearerId: string,
-) => numberClash(number, without(squad, wearerId), 'in this squad');
+) {
+  const clash = numberClash(number, without(squad, wearerId));
+  return clash && refuse({ code: 'numberTakenInSquad', ...clash });
+}
 
 /** A refusal, if there is no room for one more player. */
 export const fullSquad = (squad: Player[]) =>
   squad.length < LIMITS.squad
     ? undefined
-    : refuse(
-        `A squad holds at most ${LIMITS.squad} players. Delete one to make room.`,
-      );
+    : refuse({ code: 'squadFull', limit: LIMITS.squad });
 
 /** Adds a player, or replaces the one with that id. A new captain takes the flag from the old. */
 export const putPlayer =

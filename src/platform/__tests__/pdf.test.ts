@@ -47,15 +47,13 @@ test('a printer that never answers is given up on, and the next export works', a
   await jest.advanceTimersByTimeAsync(30_000);
 
   const [stuck] = await exports;
-  expect(stuck.reason.message).toBe('It took too long.');
+  expect(stuck.reason.code).toBe('tooSlow');
   expect(sharedNames()).toEqual(['next.pdf']);
 });
 
 test('a file that was reported but never written is not shared', async () => {
   phone.isDiskFull = true;
-  await expect(exportPdf(page('final'))).rejects.toThrow(
-    'The file was not written.',
-  );
+  await expect(exportPdf(page('final'))).rejects.toThrow('notWritten');
   expect(phone.shared).toEqual([]);
 });
 

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import {
   ListCard,
@@ -19,7 +20,7 @@ export function Licences({ title, works }: { title: string; works: Work[] }) {
         {works.map(work => (
           <ListRow
             key={work.name}
-            label={`${work.name}, ${work.licence} licence`}
+            label={t`${work.name}, ${work.licence} licence`}
             title={work.name}
             trailing={<Tag label={work.licence} large />}
             onPress={() => setOpen(work)}
@@ -27,7 +28,7 @@ export function Licences({ title, works }: { title: string; works: Work[] }) {
         ))}
       </ListCard>
       {open && (
-        <Sheet title="Licence" onClose={() => setOpen(undefined)}>
+        <Sheet title={t`Licence`} onClose={() => setOpen(undefined)}>
           <Text variant="name">{open.name}</Text>
           <Text variant="caption" color="textSecond">
             {open.paragraphs.join('\n\n')}

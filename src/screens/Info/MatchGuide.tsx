@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import {
   ListCard,
@@ -8,38 +9,38 @@ import {
   Text,
 } from '../../design-system';
 
-const STEPS = [
+const steps = () => [
   {
-    title: 'Pick your five',
-    text: 'Open your team and tap New match. Name the opponent, then drag or tap five players into the diamond. Add guest brings in someone for this match only.',
+    title: t`Pick your five`,
+    text: t`Open your team and tap New match. Name the opponent, then drag or tap five players into the diamond. Add guest brings in someone for this match only.`,
   },
   {
-    title: 'Run the clock',
-    text: 'Start and pause it with the hall’s clock. Minutes on court count only while it runs, and it carries on if you lock the phone.',
+    title: t`Run the clock`,
+    text: t`Start and pause it with the hall’s clock. Minutes on court count only while it runs, and it carries on if you lock the phone.`,
   },
   {
-    title: 'Record what happens',
-    text: 'Tap Goal, Foul, Save or a card, then the player. Or drag the player straight onto the button.',
+    title: t`Record what happens`,
+    text: t`Tap Goal, Foul, Save or a card, then the player. Or drag the player straight onto the button.`,
   },
   {
-    title: 'Make changes',
-    text: 'Drag a substitute onto the player coming off, or tap one and then the other. Sub changes a whole line at once.',
+    title: t`Make changes`,
+    text: t`Drag a substitute onto the player coming off, or tap one and then the other. Sub changes a whole line at once.`,
   },
   {
-    title: 'Put mistakes right',
-    text: 'Undo takes back your last action. Tap any event in the log to edit or delete it, even after the match.',
+    title: t`Put mistakes right`,
+    text: t`Undo takes back your last action. Tap any event in the log to edit or delete it, even after the match.`,
   },
   {
-    title: 'Finish and share',
-    text: 'End period and End match are under More. The summary has everyone’s minutes, and Export PDF sends it on.',
+    title: t`Finish and share`,
+    text: t`End period and End match are under More. The summary has everyone’s minutes, and Export PDF sends it on.`,
   },
 ];
 
 export function MatchGuide() {
   return (
-    <Section title="How to run a match">
+    <Section title={t`How to run a match`}>
       <ListCard>
-        {STEPS.map(({ title, text }, index) => (
+        {steps().map(({ title, text }, index) => (
           <Row key={title} gap="md" align="top" style={styles.step}>
             <Text variant="figure" color="action">
               {index + 1}

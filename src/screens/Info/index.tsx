@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { version } from '../../../app.json';
 import { Banner } from '../../components/Banner';
@@ -20,16 +21,13 @@ import notices from './notices.json';
 
 function Privacy() {
   return (
-    <Section title="Privacy">
+    <Section title={t`Privacy`}>
       <Card>
         <Row gap="md" align="top">
           <Icon name="privacy" size={24} color="action" />
           <Stack fill gap="xs">
-            <Text variant="button">No data is collected</Text>
-            <Text color="textSecond">
-              Rombo has no accounts, adverts or tracking, and works offline. It
-              sends nothing anywhere: files go only where you share them.
-            </Text>
+            <Text variant="button">{t`No data is collected`}</Text>
+            <Text color="textSecond">{t`Rombo has no accounts, adverts or tracking, and works offline. It sends nothing anywhere: files go only where you share them.`}</Text>
           </Stack>
         </Row>
       </Card>
@@ -43,12 +41,12 @@ export function Info() {
   return (
     <Screen
       aboveTabs
-      header={<Header title="Info" onBack={() => navigation.goBack()} />}
+      header={<Header title={t`Info`} onBack={() => navigation.goBack()} />}
     >
       <Banner
         mark={<RomboMark size={64} />}
-        title="Rombo"
-        detail={`Futsal from the bench · Version ${version}`}
+        title={t`Rombo`}
+        detail={t`Futsal from the bench · Version ${version}`}
       />
       <Columns
         beside={isWide}
@@ -56,8 +54,8 @@ export function Info() {
         second={
           <>
             <Privacy />
-            <Licences title="Font licences" works={notices.fonts} />
-            <Licences title="Library licences" works={notices.libraries} />
+            <Licences title={t`Font licences`} works={notices.fonts} />
+            <Licences title={t`Library licences`} works={notices.libraries} />
           </>
         }
       />

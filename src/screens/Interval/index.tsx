@@ -1,8 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { askToEnd } from '../../components/askToEnd';
-import { explainRefusal } from '../../components/explainRefusal';
-import { GuestModal } from '../../components/guests';
+import { GuestModal } from '../../components/guests/GuestModal';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
@@ -12,8 +11,8 @@ import {
 } from '../../components/MatchReport/MatchSlab';
 import { ReportPage } from '../../components/MatchReport/ReportPage';
 import {
-  REPORT_PANES,
   ReportPane,
+  reportPanes,
   type ReportPaneName,
 } from '../../components/MatchReport/ReportPane';
 import { PlayerEventKey } from '../../components/prompts/PlayerEventKey';
@@ -29,17 +28,18 @@ import {
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { startPeriod } from '../../engine/match/periods';
-import { intervalName } from '../../engine/match/time';
+import { startPeriod } from '../../engine/match/commands/periods';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { askToEnd } from '../../flows/askToEnd';
+import { intervalName } from '../../presenters/periods';
 import { useRun } from '../../store/matchHooks';
 import { BesideRotation } from './BesideRotation';
 
-const PANES = [{ value: 'lineup', label: 'Line-up' }, ...REPORT_PANES] as const;
 const TABLET_SEAT_HEIGHT = 64;
 
 /** The summary so far, with the board for the next period's line-up. */
 export function Interval({ record }: { record: MatchRecord }) {
-  const { id: matchId, currentPeriod, settingsSnapshot } = record.match;
+  const { id: matchId, currentPeriod } = record.match;
   const run = useRun(matchId);
   const { isTablet, isLandscape } = useLayout();
   const { prompt, ...entry } = usePlayerEntry(record);
@@ -79,13 +79,13 @@ export function Interval({ record }: { record: MatchRecord }) {
   return (
     <LineupBoard record={record} run={run}>
       <ReportPage
-        title={intervalName(currentPeriod, settingsSnapshot)}
+        title={intervalName(currentPeriod, record.match)}
         onMore={() => setPanel('menu')}
         slab={<Slab record={record} />}
         segments={
           <Segments
-            label="Interval"
-            options={PANES}
+            label={t`Interval`}
+            options={[{ value: 'lineup', label: t`Line-up` }, ...reportPanes()]}
             value={pane}
             onChange={setPane}
           />
@@ -93,10 +93,10 @@ export function Interval({ record }: { record: MatchRecord }) {
         aside={isLineup && !hasChartBeside && bench}
         mainButton={
           <Button
-            label={`Start period ${currentPeriod + 1}`}
+            label={t`Start period ${currentPeriod + 1}`}
             tone="primary"
             icon="play"
-            onPress={() => explainRefusal(run(startPeriod))}
+            onPress={() => acceptedOrTold(run(startPeriod))}
           />
         }
       >
@@ -108,16 +108,16 @@ export function Interval({ record }: { record: MatchRecord }) {
       )}
       {panel === 'menu' && (
         <Menu
-          title="Match"
+          title={t`Match`}
           onClose={close}
           items={[
             {
-              label: 'Guests and late arrivals',
+              label: t`Guests and late arrivals`,
               icon: 'addPerson',
               onPress: () => setPanel('guests'),
             },
             {
-              label: 'End match',
+              label: t`End match`,
               icon: 'stop',
               onPress: () => askToEnd(matchId, 'match'),
             },

@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
-import { explainRefusal } from '../../components/explainRefusal';
 import { MatchClock } from '../../components/MatchClock';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { Key, Row, Sheet, Slab, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { adjustClock } from '../../engine/match/clock';
-import { SECOND } from '../../engine/match/time';
-import { signed } from '../../engine/text';
+import { SECOND } from '../../domain/time';
+import { adjustClock } from '../../engine/match/commands/clock';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { signed } from '../../presenters/figures';
 import { runOnMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
 
@@ -21,7 +22,7 @@ export function AdjustClockSheet({ record, onClose }: Props) {
     ({ clockDirection }) => clockDirection === 'down',
   );
   const adjust = (seconds: number) =>
-    explainRefusal(
+    acceptedOrTold(
       runOnMatch(
         matchId,
         adjustClock((countsDown ? -seconds : seconds) * SECOND),
@@ -29,7 +30,7 @@ export function AdjustClockSheet({ record, onClose }: Props) {
     );
   return (
     <Sheet
-      title="Adjust clock"
+      title={t`Adjust clock`}
       action={<PromptClock record={record} />}
       onClose={onClose}
     >
@@ -38,14 +39,14 @@ export function AdjustClockSheet({ record, onClose }: Props) {
           <MatchClock matchId={matchId} />
         </Text>
         <Text variant="eyebrow" color="onSlabSecond" align="center">
-          {countsDown ? 'Time left' : 'Time played'}
+          {countsDown ? t`Time left` : t`Time played`}
         </Text>
       </Slab>
       <Row gap="sm">
         {STEPS.map(seconds => (
           <Key
             key={seconds}
-            label={`${signed(seconds)} s`}
+            label={t`${signed(seconds)} s`}
             text={`${signed(seconds)}″`}
             large
             repeatable
@@ -54,10 +55,10 @@ export function AdjustClockSheet({ record, onClose }: Props) {
           />
         ))}
       </Row>
-      <Text variant="caption" color="textSecond">
-        The players’ minutes follow the clock. Going back past an event takes
-        the event back too.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecond"
+      >{t`The players’ minutes follow the clock. Going back past an event takes the event back too.`}</Text>
     </Sheet>
   );
 }

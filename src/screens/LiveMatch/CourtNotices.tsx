@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, size, space, Text } from '../../design-system';
@@ -6,9 +7,9 @@ import {
   hasTooFewPlayers,
   isClockForgotten,
   timeoutLeftMs,
-} from '../../engine/match/advice';
-import { formatRemaining } from '../../engine/match/time';
-import { useTicking } from '../../store/matchHooks';
+} from '../../engine/match/queries/advice';
+import { formatRemaining } from '../../presenters/figures';
+import { useMatchValue } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 import type { Fixture } from './Scoreboard';
 
@@ -36,38 +37,40 @@ function Notice({
 }
 
 function TimeoutMinute({ matchId }: { matchId: string }) {
-  const left = useTicking(matchId, (record, now) => {
+  const left = useMatchValue(matchId, (record, now) => {
     const ms = timeoutLeftMs(record, now);
     return ms && formatRemaining(ms);
   });
-  return left ? <Notice>Timeout {left}</Notice> : null;
+  return left ? <Notice>{t`Timeout ${left}`}</Notice> : null;
 }
+
+const freeKickTo = (team: string) => t`Direct free kick to ${team}`;
 
 /** Warnings stand in the court's free corners, where they hide nothing and move nothing. */
 export const CourtNotices = memo(({ matchId, teamId, opponentId }: Fixture) => {
   const styles = useStyles();
   const team = useTeamIdentity(teamId).code;
   const opponent = useTeamIdentity(opponentId).code;
-  const areWeOver = useTicking(
+  const areWeOver = useMatchValue(
     matchId,
     record => foulLevel(record, 'for') === 'above',
   );
-  const areTheyOver = useTicking(
+  const areTheyOver = useMatchValue(
     matchId,
     record => foulLevel(record, 'against') === 'above',
   );
-  const isTooFew = useTicking(matchId, hasTooFewPlayers);
-  const isForgotten = useTicking(matchId, isClockForgotten);
+  const isTooFew = useMatchValue(matchId, hasTooFewPlayers);
+  const isForgotten = useMatchValue(matchId, isClockForgotten);
   return (
     <>
       <View style={[styles.corner, styles.left]}>
-        {isTooFew && <Notice isAlarm>Fewer than three on court</Notice>}
-        {areWeOver && <Notice isAlarm>Direct free kick to {opponent}</Notice>}
+        {isTooFew && <Notice isAlarm>{t`Fewer than three on court`}</Notice>}
+        {areWeOver && <Notice isAlarm>{freeKickTo(opponent)}</Notice>}
         <TimeoutMinute matchId={matchId} />
       </View>
       <View style={[styles.corner, styles.right]}>
-        {isForgotten && <Notice>The clock is stopped</Notice>}
-        {areTheyOver && <Notice isAlarm>Direct free kick to {team}</Notice>}
+        {isForgotten && <Notice>{t`The clock is stopped`}</Notice>}
+        {areTheyOver && <Notice isAlarm>{freeKickTo(team)}</Notice>}
       </View>
     </>
   );

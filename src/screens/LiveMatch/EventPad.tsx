@@ -1,26 +1,36 @@
+import { msg, t } from '@lingui/core/macro';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { askToEnd } from '../../components/askToEnd';
-import { explainRefusal } from '../../components/explainRefusal';
+import { ClockToggle } from '../../components/prompts/ClockToggle';
 import {
   PlayerEventKey,
   type PlayerEntry,
 } from '../../components/prompts/PlayerEventKey';
-import { ClockToggle } from '../../components/prompts/ClockToggle';
-import { Icon, Key, showError, size } from '../../design-system';
-import { EVENT_LABELS } from '../../domain/labels';
-import { hasTimeoutLeft } from '../../engine/match/advice';
-import { isTimeout, sideOf } from '../../engine/match/events';
-import { isTimeUp } from '../../engine/match/reading';
-import { recordEvent } from '../../engine/match/recording';
-import { NO_TIMEOUTS_LEFT } from '../../engine/match/revise';
+import { Icon, Key, size } from '../../design-system';
+import { isTimeout, sideOf } from '../../domain/eventKinds';
+import { recordEvent } from '../../engine/match/commands/recording';
+import { NO_TIMEOUTS_LEFT } from '../../engine/match/commands/revise';
+import { hasTimeoutLeft } from '../../engine/match/queries/advice';
+import { isTimeUp } from '../../engine/match/queries/reading';
+import { acceptedOrTold, showRefusal } from '../../flows/acceptedOrTold';
+import { askToEnd } from '../../flows/askToEnd';
+import { wordsFor } from '../../i18n/phrases';
+import { eventName } from '../../presenters/events';
 import { matchRecord, runOnMatch } from '../../store/matches';
-import { useTicking } from '../../store/matchHooks';
+import { useMatchValue } from '../../store/matchHooks';
 
 type TeamKeyProps = {
   matchId: string;
   type: 'oppGoal' | 'oppFoul' | 'timeout' | 'oppTimeout';
 };
+
+/** As printed on each key, with its line break. */
+const keyText = wordsFor<TeamKeyProps['type']>({
+  oppGoal: msg`Opp.\ngoal`,
+  oppFoul: msg`Opp.\nfoul`,
+  timeout: msg({ message: 'Timeout', context: 'on its key' }),
+  oppTimeout: msg`Opp.\ntimeout`,
+});
 
 /** An event with no player: one tap records it. */
 function TeamKey({ matchId, type }: TeamKeyProps) {
@@ -28,25 +38,25 @@ function TeamKey({ matchId, type }: TeamKeyProps) {
   const explainLimit = () => {
     const record = matchRecord(matchId);
     if (record && isTimeout({ type }) && !hasTimeoutLeft(record, side)) {
-      showError(NO_TIMEOUTS_LEFT);
+      showRefusal(NO_TIMEOUTS_LEFT);
     }
   };
   return (
     <Key
-      label={EVENT_LABELS[type]}
-      text={EVENT_LABELS[type].replace(' ', '\n')}
+      label={eventName(type)}
+      text={keyText(type)}
       tone={side === 'for' ? 'plain' : 'quiet'}
-      onPress={() => explainRefusal(runOnMatch(matchId, recordEvent({ type })))}
-      onEcho={explainLimit}
+      onPress={() => acceptedOrTold(runOnMatch(matchId, recordEvent({ type })))}
+      onSwallowedTap={explainLimit}
       style={styles.fill}
     />
   );
 }
 
 function ClockKey({ matchId }: { matchId: string }) {
-  return useTicking(matchId, isTimeUp) ? (
+  return useMatchValue(matchId, isTimeUp) ? (
     <Key
-      label="End period"
+      label={t`End period`}
       tone="signal"
       large
       onPress={() => askToEnd(matchId, 'period')}
@@ -74,16 +84,16 @@ export const EventPad = memo(
       <View
         style={[styles.pad, { rowGap: gap, marginRight: size.shadow - gap }]}
       >
-        {cell(<PlayerEventKey {...entry} eager type="goal" />)}
-        {cell(<PlayerEventKey {...entry} eager type="foul" />)}
-        {cell(<PlayerEventKey {...entry} eager type="save" />)}
+        {cell(<PlayerEventKey {...entry} type="goal" />)}
+        {cell(<PlayerEventKey {...entry} type="foul" />)}
+        {cell(<PlayerEventKey {...entry} type="save" />)}
         {cell(<TeamKey matchId={matchId} type="oppGoal" />)}
-        {cell(<PlayerEventKey {...entry} eager type="yellow" />)}
-        {cell(<PlayerEventKey {...entry} eager type="red" />)}
+        {cell(<PlayerEventKey {...entry} type="yellow" />)}
+        {cell(<PlayerEventKey {...entry} type="red" />)}
         {cell(
           <Key
-            label="Sub"
-            eager
+            label={t`Sub`}
+
             mark={<Icon name="sub" size={18} />}
             onPress={onSub}
             style={styles.fill}

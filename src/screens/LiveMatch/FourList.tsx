@@ -1,5 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Icon,
   LinkButton,
@@ -11,12 +12,13 @@ import {
   Text,
   Touchable,
 } from '../../design-system';
-import type { Four } from '../../engine/match/fours';
 import { onCourt, type Lineup } from '../../engine/match/lineup';
-import { nameInText, type People } from '../../engine/match/people';
-import { formatDuration } from '../../engine/match/time';
+import type { Four } from '../../engine/match/queries/fours';
+import type { People } from '../../engine/match/queries/people';
 import { byShirtNumber } from '../../engine/teams/squad';
-import { signed } from '../../engine/text';
+import { dotted } from '../../i18n/phrases';
+import { formatDuration, signed } from '../../presenters/figures';
+import { nameInText } from '../../presenters/people';
 
 const FIRST_FOURS = 3;
 
@@ -24,7 +26,7 @@ const FourWords = memo(({ four, people }: { four: Four; people: People }) => {
   const players = byShirtNumber(
     onCourt(four.lineup).flatMap(id => people.get(id) ?? []),
   );
-  const when = four.fromLastMatch ? 'together last match' : 'together';
+  const time = formatDuration(four.togetherMs);
   return (
     <>
       <Text variant="figure" maxFontSizeMultiplier={1} style={styles.numbers}>
@@ -35,7 +37,12 @@ const FourWords = memo(({ four, people }: { four: Four; people: People }) => {
           {players.map(nameInText).join(', ')}
         </Text>
         <Text variant="caption" color="textSecond">
-          {`${formatDuration(four.togetherMs)} ${when} · ${signed(four.plusMinus)}`}
+          {dotted(
+            four.fromLastMatch
+              ? t`${time} together last match`
+              : t`${time} together`,
+            signed(four.plusMinus),
+          )}
         </Text>
       </Stack>
       <Icon name="up" color="action" />
@@ -46,9 +53,8 @@ const FourWords = memo(({ four, people }: { four: Four; people: People }) => {
 type Props = {
   fours: Four[];
   people: People;
-  /** Absent while the sheet is out of sight. */
-  onPick?: (outfield: Lineup) => void;
-  whileHeld: (outfield: Lineup) => ViewProps;
+  onPick: (outfield: Lineup) => void;
+
   showsAll: boolean;
   onShowAll: () => void;
 };
@@ -57,27 +63,27 @@ export function FourList({
   fours,
   people,
   onPick,
-  whileHeld,
+
   showsAll,
   onShowAll,
 }: Props) {
   const shown = showsAll ? fours : fours.slice(0, FIRST_FOURS);
   return (
-    <Section title="Send a four on, in one tap">
+    <Section title={t`Send a four on, in one tap`}>
       <ListCard>
         {shown.map((four, position) => (
           <Touchable
             key={position}
-            testID={onPick && 'four'}
-            onPress={() => onPick?.(four.lineup)}
-            {...whileHeld(four.lineup)}
+            testID="four"
+            onPress={() => onPick(four.lineup)}
+
             style={styles.row}
           >
             <FourWords four={four} people={people} />
           </Touchable>
         ))}
         {fours.length > shown.length && (
-          <LinkButton label="More fours" icon="expand" onPress={onShowAll} />
+          <LinkButton label={t`More fours`} icon="expand" onPress={onShowAll} />
         )}
       </ListCard>
     </Section>

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space, Text, useBlockStyles } from '../../design-system';
+import { isGoal } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
-import { isGoal } from '../../engine/match/events';
-import { nameInText } from '../../engine/match/people';
+import { nameInText } from '../../presenters/people';
 import { useCast } from '../../store/matchHooks';
 
 const SHOWN_MS = 1400;
@@ -39,7 +40,7 @@ export function GoalBanner({ record }: { record: MatchRecord }) {
       style={[blocks[isOurs ? 'signal' : 'slab'], styles.banner]}
     >
       <Text variant="display" color={ink}>
-        {isOurs ? 'Goal!' : 'Against'}
+        {isOurs ? t`Goal!` : t`Against`}
       </Text>
       <Text variant="nameSmall" color={ink} numberOfLines={1}>
         {scorer ? nameInText(scorer) : team}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import findLast from 'lodash/findLast';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
@@ -12,10 +13,11 @@ import {
   Text,
   Touchable,
 } from '../../design-system';
+import { isCard } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
-import { editEvents } from '../../engine/match/corrections';
-import { isCard } from '../../engine/match/events';
-import { actionRow, actionsOf } from '../../engine/match/timeline';
+import { editEvents } from '../../engine/match/commands/corrections';
+import { actionsOf } from '../../engine/match/queries/actions';
+import { actionRow } from '../../presenters/timeline';
 import { runOnMatch } from '../../store/matches';
 import { useCast } from '../../store/matchHooks';
 
@@ -82,16 +84,16 @@ export function LatestAction({ record, onEditGuest }: Props) {
         <Lines
           title={person?.shortName ?? selected.caption}
           isGuest={person?.isGuest}
-          detail="Tap who changes places"
+          detail={t`Tap who changes places`}
         />
         {person?.isGuest && (
-          <LinkButton label="Edit" onPress={() => onEditGuest(person.id)} />
+          <LinkButton label={t`Edit`} onPress={() => onEditGuest(person.id)} />
         )}
       </Row>
     );
   }
   if (!row) {
-    return <Lines title="Ready" detail="Drag a player to substitute" />;
+    return <Lines title={t`Ready`} detail={t`Drag a player to substitute`} />;
   }
   const card = row.events.find(event => isCard(event) && event.countsAsFoul);
   const summary = (
@@ -100,14 +102,14 @@ export function LatestAction({ record, onEditGuest }: Props) {
       <Lines
         title={`${row.minute}′ ${row.title}`}
         isGuest={row.person?.isGuest}
-        detail={card ? '+1 team foul · Take off' : row.detail}
+        detail={card ? t`+1 team foul · Take off` : row.detail}
         isOffer={Boolean(card)}
       />
     </Row>
   );
   return card ? (
     <Touchable
-      accessibilityHint="Keeps the card and takes its foul off the count"
+      accessibilityHint={t`Keeps the card and takes its foul off the count`}
       onPress={() =>
         runOnMatch(
           record.match.id,

@@ -12,7 +12,7 @@ import {
   usePlayerEntry,
 } from '../../components/prompts/usePlayerEntry';
 import type { MatchRecord } from '../../domain/match';
-import type { Moment } from '../../engine/match/time';
+import type { Moment } from '../../domain/time';
 import { LivePanels, type LivePanel } from './LivePanels';
 import { SubSheet } from './SubSheet';
 
@@ -58,7 +58,7 @@ export function LiveOverlays({ record, ref }: Props) {
   return (
     <>
       {prompt}
-      <SubSheet record={record} at={subAt} onClose={closeSub} />
+      {subAt && <SubSheet record={record} at={subAt} onClose={closeSub} />}
       <LivePanels record={record} panel={panel} onChange={show} />
     </>
   );

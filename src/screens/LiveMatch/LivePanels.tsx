@@ -1,10 +1,11 @@
-import { askToEnd } from '../../components/askToEnd';
-import { GuestModal } from '../../components/guests';
+import { t } from '@lingui/core/macro';
+import { GuestModal } from '../../components/guests/GuestModal';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
 import { Menu, Sheet } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { askToEnd } from '../../flows/askToEnd';
 import { useRun } from '../../store/matchHooks';
 import { AdjustClockSheet } from './AdjustClockSheet';
 import { useTimeUpQuestion } from './useTimeUpQuestion';
@@ -17,7 +18,7 @@ type Props = {
   onChange: (panel: LivePanel | undefined) => void;
 };
 
-/** Whatever is open over the live screen, apart from the prompts that stand by. */
+/** Whatever is open over the live screen, apart from the prompts. */
 export function LivePanels({ record, panel, onChange }: Props) {
   const matchId = record.match.id;
   const run = useRun(matchId);
@@ -32,7 +33,7 @@ export function LivePanels({ record, panel, onChange }: Props) {
       return <AdjustClockSheet record={record} onClose={close} />;
     case 'log':
       return (
-        <Sheet title="Event log" action={clock} onClose={close}>
+        <Sheet title={t`Event log`} action={clock} onClose={close}>
           <Timeline
             record={record}
             as="log"
@@ -43,27 +44,27 @@ export function LivePanels({ record, panel, onChange }: Props) {
     case 'menu':
       return (
         <Menu
-          title="Match"
+          title={t`Match`}
           action={clock}
           onClose={close}
           items={[
             {
-              label: 'Adjust clock',
+              label: t`Adjust clock`,
               icon: 'clock',
               onPress: () => onChange('clock'),
             },
             {
-              label: 'Guests and late arrivals',
+              label: t`Guests and late arrivals`,
               icon: 'addPerson',
               onPress: () => onChange({}),
             },
             {
-              label: 'End period',
+              label: t`End period`,
               icon: 'timeout',
               onPress: () => askToEnd(matchId, 'period'),
             },
             {
-              label: 'End match',
+              label: t`End match`,
               icon: 'stop',
               onPress: () => askToEnd(matchId, 'match'),
             },

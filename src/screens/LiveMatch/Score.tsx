@@ -10,7 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { space, spring, Text, useLayout } from '../../design-system';
 import { replay } from '../../engine/match/replay';
-import { useTicking } from '../../store/matchHooks';
+import { formatScore } from '../../presenters/figures';
+import { useMatchValue } from '../../store/matchHooks';
 
 function Figures({
   matchId,
@@ -20,9 +21,9 @@ function Figures({
   scale: SharedValue<number>;
 }) {
   const { isTablet } = useLayout();
-  const ours = useTicking(matchId, record => replay(record).score.for) ?? 0;
+  const ours = useMatchValue(matchId, record => replay(record).score.for) ?? 0;
   const theirs =
-    useTicking(matchId, record => replay(record).score.against) ?? 0;
+    useMatchValue(matchId, record => replay(record).score.against) ?? 0;
   const goals = useDeferredValue(ours + theirs);
   const pulsedAt = useRef(goals);
   useEffect(() => {
@@ -40,7 +41,7 @@ function Figures({
       testID="score"
       style={isTablet && styles.large}
     >
-      {`${ours} – ${theirs}`}
+      {formatScore({ for: ours, against: theirs }, 'wide')}
     </Text>
   );
 }

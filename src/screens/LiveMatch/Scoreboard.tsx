@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { MatchClock } from '../../components/MatchClock';
 import {
@@ -12,9 +13,9 @@ import {
   Touchable,
   useLayout,
 } from '../../design-system';
-import type { Side } from '../../engine/match/events';
-import { periodName } from '../../engine/match/time';
-import { useTicking } from '../../store/matchHooks';
+import type { Side } from '../../domain/eventKinds';
+import { periodName } from '../../presenters/periods';
+import { useMatchValue } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 import { Score } from './Score';
 import { TeamCounters } from './TeamCounters';
@@ -54,13 +55,13 @@ function ClockFace({
 }) {
   const styles = useStyles();
   const { isTablet } = useLayout();
-  const isRunning = useTicking(matchId, ({ match }) => match.clockRunning);
-  const period = useTicking(matchId, ({ match }) =>
-    periodName(match.currentPeriod, match.settingsSnapshot),
+  const isRunning = useMatchValue(matchId, ({ match }) => match.clockRunning);
+  const period = useMatchValue(matchId, ({ match }) =>
+    periodName(match.currentPeriod, match),
   );
   return (
     <Touchable
-      accessibilityHint="Adjusts the clock"
+      accessibilityHint={t`Adjusts the clock`}
       onPress={onPress}
       style={styles.clockButton}
     >
@@ -81,7 +82,7 @@ function ClockFace({
         color={isRunning ? 'onSlabSecond' : 'signal'}
         maxFontSizeMultiplier={1}
       >
-        {period} · {isRunning ? '± Adjust' : 'Paused ±'}
+        {period} · {isRunning ? t`± Adjust` : t`Paused ±`}
       </Text>
     </Touchable>
   );
@@ -107,13 +108,23 @@ export function Scoreboard({
   return (
     <Slab style={[styles.slab, style]}>
       <Row>
-        <IconButton icon="back" label="Back" color="onSlab" onPress={onBack} />
+        <IconButton
+          icon="back"
+          label={t`Back`}
+          color="onSlab"
+          onPress={onBack}
+        />
         <Row fill gap="sm">
           <TeamBadge teamId={teamId} side="for" />
           <Score matchId={matchId} />
           <TeamBadge teamId={opponentId} side="against" />
         </Row>
-        <IconButton icon="more" label="More" color="onSlab" onPress={onMore} />
+        <IconButton
+          icon="more"
+          label={t`More`}
+          color="onSlab"
+          onPress={onMore}
+        />
       </Row>
       <Row style={styles.figures}>
         <TeamCounters matchId={matchId} side="for" />

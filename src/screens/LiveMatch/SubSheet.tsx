@@ -1,16 +1,13 @@
+import { t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { explainRefusal } from '../../components/explainRefusal';
-import { GuestModal } from '../../components/guests';
-import { usePreview } from '../../components/LineupBoard/usePreview';
-import { cardOf } from '../../components/personMarks';
+import { GuestModal } from '../../components/guests/GuestModal';
 import { RestTime, StintTime } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
-import { PickTile } from '../../components/prompts/PickTile';
-import { OUTFIELD } from '../../components/prompts/PlayerPrompt';
-import { cellIn, TileGrid } from '../../components/prompts/TileGrid';
+import { courtOrder, PickTiles } from '../../components/prompts/PickTiles';
+import { cellIn } from '../../components/prompts/TileGrid';
 import { clockNote } from '../../components/prompts/usePlayerEntry';
 import {
   Key,
@@ -18,23 +15,27 @@ import {
   Section,
   Sheet,
   Stack,
-  standingBy,
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { offeredFours } from '../../engine/match/fours';
+import type { Moment } from '../../domain/time';
+import { refusalIfSentOff } from '../../engine/match/commands/recording';
+import {
+  changeLineup,
+  planChanges,
+} from '../../engine/match/commands/substitutions';
 import type { Lineup } from '../../engine/match/lineup';
-import { refusalIfSentOff } from '../../engine/match/recording';
+import { offeredFours } from '../../engine/match/queries/fours';
 import { replay } from '../../engine/match/replay';
-import { changeLineup, planChanges } from '../../engine/match/substitutions';
-import type { Moment } from '../../engine/match/time';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { refusalText } from '../../presenters/refusals';
 import { useLastMatch, usePeople, useRun } from '../../store/matchHooks';
 import { FourList } from './FourList';
 
 type Props = {
   record: MatchRecord;
-  /** When Sub was tapped. Until then the sheet waits out of sight. */
-  at?: Moment;
+  /** When Sub was tapped.  */
+  at: Moment;
   onClose: () => void;
 };
 
@@ -47,14 +48,15 @@ const UNTOUCHED = {
 
 function confirmLabel(off: string[], on: string[]) {
   if (off.length <= on.length) {
-    return 'Make changes';
+    return t`Make changes`;
   }
   return on.length === 0
-    ? 'Off without replacement'
-    : `Make changes, ${off.length - on.length} short`;
+    ? t`Off without replacement`
+    : t`Make changes, ${off.length - on.length} short`;
 }
 
-function Prompt({ record, at, onClose }: Props) {
+/** Several changes as one action. */
+export function SubSheet({ record, at, onClose }: Props) {
   const matchId = record.match.id;
   const run = useRun(matchId);
   const { isWide } = useLayout();
@@ -64,7 +66,6 @@ function Prompt({ record, at, onClose }: Props) {
     () => offeredFours(record, lastMatch, Date.now()),
     [record, lastMatch],
   );
-  const hasOpened = useDeferredValue(at !== undefined);
   const [state, setState] = useState(UNTOUCHED);
   const update = (changes: Partial<typeof state>) =>
     setState({ ...state, ...changes });
@@ -75,50 +76,28 @@ function Prompt({ record, at, onClose }: Props) {
   const isSplit = isWide && fours.length > 0;
   const plan = planChanges(record, off, on);
 
-  function close() {
-    setState(UNTOUCHED);
-    onClose();
-  }
-  const changeTo = (lineup: Lineup) =>
-    changeLineup({ ...played.lineup, ...lineup }, at);
   const sendOn = (lineup: Lineup) =>
-    explainRefusal(run(changeTo(lineup))) && close();
-  const preview = usePreview(matchId);
+    acceptedOrTold(run(changeLineup({ ...played.lineup, ...lineup }, at))) &&
+    onClose();
   const addGuest = useLatestCallback(() => update({ isAddingGuest: true }));
   const toggle = useLatestCallback((personId: string) => {
     const refusal = refusalIfSentOff(record, [personId]);
     return refusal
-      ? explainRefusal(refusal)
+      ? acceptedOrTold(refusal)
       : update({ picked: xor(picked, [personId]) });
   });
 
-  const tiles = (ids: (string | undefined)[], Time: typeof StintTime) =>
-    ids
-      .flatMap(id => people.get(id ?? '') ?? [])
-      .map((person, position) => (
-        <PickTile
-          key={position}
-          matchId={matchId}
-          person={person}
-          card={cardOf(played, person.id)}
-          chosen={picked.includes(person.id)}
-          columns={COLUMNS}
-          Time={Time}
-          hasTestID={hasOpened}
-          onPick={toggle}
-        />
-      ));
-
+  const tiles = { record, chosenIds: picked, columns: COLUMNS, onPick: toggle };
   return (
     <Sheet
-      title={at ? 'Substitution' : ''}
-      note={at && clockNote(record, at)}
+      title={t`Substitution`}
+      note={clockNote(record, at)}
       action={<PromptClock record={record} />}
-      onClose={close}
+      onClose={onClose}
       footer={
         <Key
           tone="primary"
-          label={plan.ok ? confirmLabel(off, on) : plan.message}
+          label={plan.ok ? confirmLabel(off, on) : refusalText(plan)}
           disabled={!plan.ok || picked.length === 0}
           onPress={() => plan.ok && sendOn(plan.value)}
         />
@@ -130,36 +109,31 @@ function Prompt({ record, at, onClose }: Props) {
             <FourList
               fours={fours}
               people={people}
-              onPick={at && sendOn}
-              whileHeld={lineup => preview(changeTo(lineup))}
+              onPick={sendOn}
+
               showsAll={state.showsAllFours}
               onShowAll={() => update({ showsAllFours: true })}
             />
           </Stack>
         )}
         <Stack gap="md" fill={isSplit}>
-          <Section title="Pick who comes off">
-            <TileGrid>
-              {tiles(
-                [
-                  ...OUTFIELD.map(slot => played.lineup[slot]),
-                  played.lineup.GK,
-                ],
-                StintTime,
-              )}
-            </TileGrid>
+          <Section title={t`Pick who comes off`}>
+            <PickTiles
+              {...tiles}
+              personIds={courtOrder(played.lineup)}
+              Time={StintTime}
+            />
           </Section>
-          <Section title="And who goes on, in the same order">
-            <TileGrid>
-              {tiles(played.bench, RestTime)}
+          <Section title={t`And who goes on, in the same order`}>
+            <PickTiles {...tiles} personIds={played.bench} Time={RestTime}>
               <OpenSeat
-                label="Add guest"
-                text="Guest"
+                label={t`Add guest`}
+                text={t`Guest`}
                 icon="addPerson"
                 onPress={addGuest}
                 style={cellIn(COLUMNS)}
               />
-            </TileGrid>
+            </PickTiles>
           </Section>
         </Stack>
       </Stack>
@@ -173,8 +147,5 @@ function Prompt({ record, at, onClose }: Props) {
     </Sheet>
   );
 }
-
-/** Several changes as one action. */
-export const SubSheet = standingBy(Prompt, ({ at }) => at !== undefined);
 
 const styles = StyleSheet.create({ sideBySide: { flexDirection: 'row' } });

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, useTheme, type ColorRole } from '../../design-system';
-import { foulLevel, type FoulLevel } from '../../engine/match/advice';
-import type { Side } from '../../engine/match/events';
+import type { Side } from '../../domain/eventKinds';
+import { foulLevel, type FoulLevel } from '../../engine/match/queries/advice';
 import { latestPeriod, replay } from '../../engine/match/replay';
-import { useTicking } from '../../store/matchHooks';
+import { useMatchValue } from '../../store/matchHooks';
 
 const LEVEL_COLORS: Record<FoulLevel, ColorRole> = {
   below: 'onSlab',
@@ -20,26 +21,33 @@ type Props = { matchId: string; side: Side };
 /** One team's fouls and timeouts in this period. */
 export const TeamCounters = memo(({ matchId, side }: Props) => {
   const fouls =
-    useTicking(matchId, record => latestPeriod(replay(record)).fouls[side]) ??
-    0;
+    useMatchValue(
+      matchId,
+      record => latestPeriod(replay(record)).fouls[side],
+    ) ?? 0;
   const level =
-    useTicking(matchId, record => foulLevel(record, side)) ?? 'below';
+    useMatchValue(matchId, record => foulLevel(record, side)) ?? 'below';
   const threshold =
-    useTicking(matchId, ({ match }) => match.settingsSnapshot.foulThreshold) ??
-    0;
-  const timeouts = useTicking(
-    matchId,
-    record =>
-      `${latestPeriod(replay(record)).timeouts[side]}/${record.match.settingsSnapshot.timeouts}`,
-  );
+    useMatchValue(
+      matchId,
+      ({ match }) => match.settingsSnapshot.foulThreshold,
+    ) ?? 0;
+  const timeouts =
+    useMatchValue(
+      matchId,
+      record =>
+        `${latestPeriod(replay(record)).timeouts[side]}/${record.match.settingsSnapshot.timeouts}`,
+    ) ?? '';
   const color = LEVEL_COLORS[level];
   const ink = useTheme().colors[color];
   return (
     <View style={[styles.counters, side === 'against' && styles.theirs]}>
       <Row gap="xs">
-        <Text variant="eyebrow" color={color} maxFontSizeMultiplier={1.1}>
-          Fouls
-        </Text>
+        <Text
+          variant="eyebrow"
+          color={color}
+          maxFontSizeMultiplier={1.1}
+        >{t`Fouls`}</Text>
         <Text
           variant="figure"
           color={color}
@@ -62,7 +70,7 @@ export const TeamCounters = memo(({ matchId, side }: Props) => {
         </Row>
       </Row>
       <Text variant="eyebrow" color="onSlabSecond" maxFontSizeMultiplier={1.1}>
-        Timeouts {timeouts}
+        {t`Timeouts ${timeouts}`}
       </Text>
     </View>
   );

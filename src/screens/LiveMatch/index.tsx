@@ -1,15 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
-import { usePreview } from '../../components/LineupBoard/usePreview';
 import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
-import { useLeaveMatch } from '../../components/useLeaveMatch';
 import { LinkButton, Row, Stack, useLayout } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { undo } from '../../engine/match/undo';
+import { useLeaveMatch } from '../../flows/useLeaveMatch';
 import { useClockTicks, useRun } from '../../store/matchHooks';
 import { CourtNotices } from './CourtNotices';
 import { EventPad } from './EventPad';
@@ -19,15 +18,6 @@ import { LiveLayout, useLiveMeasures } from './LiveLayout';
 import { LiveOverlays, useOverlayControls } from './LiveOverlays';
 import { Scoreboard, type Fixture } from './Scoreboard';
 import { WithRecord, WithRecordNext } from './WithRecord';
-
-function PreviewedUndo({ matchId }: { matchId: string }) {
-  const preview = usePreview(matchId);
-  return (
-    <Stack {...preview(undo)}>
-      <UndoButton matchId={matchId} />
-    </Stack>
-  );
-}
 
 /** Drawn once. Each part follows the match by itself. */
 const LiveScreen = memo((fixture: Fixture) => {
@@ -78,9 +68,9 @@ const LiveScreen = memo((fixture: Fixture) => {
               <LatestAction record={record} onEditGuest={open.guest} />
             )}
           </WithRecordNext>
-          <PreviewedUndo matchId={matchId} />
+          <UndoButton matchId={matchId} />
           {!isTablet && (
-            <LinkButton label="Log" icon="log" onPress={open.log} />
+            <LinkButton label={t`Log`} icon="log" onPress={open.log} />
           )}
         </Row>
       }

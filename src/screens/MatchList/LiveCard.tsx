@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
@@ -13,9 +14,11 @@ import {
   Touchable,
 } from '../../design-system';
 import type { Match, MatchRecord } from '../../domain/match';
-import { phaseOf } from '../../engine/match/reading';
+import { phaseOf } from '../../engine/match/queries/reading';
+import { storedScore } from '../../engine/match/queries/result';
 import { replay } from '../../engine/match/replay';
-import { intervalName, periodName } from '../../engine/match/time';
+import { formatScore } from '../../presenters/figures';
+import { intervalName, periodName } from '../../presenters/periods';
 import { useClockTicks } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 import { useMatchInView } from './useMatchInView';
@@ -26,20 +29,20 @@ function TickingClock({ record }: { record: MatchRecord }) {
     <>
       {' · '}
       <MatchClock matchId={record.match.id} />
-      {!record.match.clockRunning && ' · Paused'}
+      {!record.match.clockRunning && ` · ${t`Paused`}`}
     </>
   );
 }
 
 function Progress({ record }: { record: MatchRecord }) {
   const isInView = useIsFocused();
-  const { currentPeriod, settingsSnapshot } = record.match;
+  const { match } = record;
   if (phaseOf(record) === 'interval') {
-    return ` · ${intervalName(currentPeriod, settingsSnapshot)}`;
+    return ` · ${intervalName(match.currentPeriod, match)}`;
   }
   return (
     <>
-      {` · ${periodName(currentPeriod, settingsSnapshot)}`}
+      {` · ${periodName(match.currentPeriod, match)}`}
       {isInView && <TickingClock record={record} />}
     </>
   );
@@ -58,26 +61,27 @@ export const LiveCard = memo(({ match, isFirst, onPress }: Props) => {
   const record = useMatchInView(match.id);
   const team = useTeamIdentity(match.teamId);
   const opponent = useTeamIdentity(match.opponentId);
-  const score = record
-    ? replay(record).score
-    : { for: match.scoreFor, against: match.scoreAgainst };
+  const score = record ? replay(record).score : storedScore(match);
   return (
     <Touchable
       testID="match-row"
-      label={`Live: ${team.name} ${score.for}, ${opponent.name} ${score.against}. Back to the match`}
+      label={t`Live: ${team.name} ${score.for}, ${opponent.name} ${score.against}. Back to the match`}
       onPress={() => onPress(match)}
     >
       <ScoreSlab
         isLive
-        heading={<>Live{record && <Progress record={record} />}</>}
+        heading={
+          <>
+            {t`Live`}
+            {record && <Progress record={record} />}
+          </>
+        }
         team={team}
         opponent={opponent}
-        score={score}
+        score={formatScore(score, 'wide')}
       >
         <View style={[styles.button, isFirst && styles.green]}>
-          <Text variant="button" color="ink">
-            Back to the match
-          </Text>
+          <Text variant="button" color="ink">{t`Back to the match`}</Text>
           <Icon name="forward" color="ink" />
         </View>
       </ScoreSlab>

@@ -3,8 +3,8 @@ import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { makeStyles, Row, Screen, Stack, useLayout } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
-import type { MatchFilter } from '../../engine/stats/filter';
-import { listMatches } from '../../engine/stats/listing';
+import type { MatchFilter } from '../../engine/history/filter';
+import { listMatches } from '../../engine/history/listing';
 import { Matches } from './Matches';
 import { SummaryPane } from './SummaryPane';
 

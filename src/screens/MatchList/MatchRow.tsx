@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { ResultBadge } from '../../components/history/ResultBadge';
 import {
@@ -8,10 +9,11 @@ import {
   Tag,
   Text,
 } from '../../design-system';
-import { HOME_AWAY_LABELS } from '../../domain/labels';
 import type { Match } from '../../domain/match';
-import { formatAsWritten } from '../../engine/dates';
-import { RESULT_LABELS, resultOf } from '../../engine/stats/totals';
+import { resultOf, storedScore } from '../../engine/match/queries/result';
+import { formatScore } from '../../presenters/figures';
+import { formatAsWritten } from '../../presenters/matchFacts';
+import { homeAwayName, resultName } from '../../presenters/names';
 import { useTeamIdentity } from '../../store/teams';
 
 type Props = {
@@ -30,16 +32,16 @@ export const MatchRow = memo(
     const team = useTeamIdentity(match.teamId);
     const opponent = useTeamIdentity(match.opponentId);
     const isDraft = match.status === 'setup';
-    const result = resultOf(match);
-    const score = `${match.scoreFor}–${match.scoreAgainst}`;
+    const result = resultOf(storedScore(match));
+    const score = formatScore(storedScore(match));
     // The date comes first, where a long name cannot push it out.
     const detail = [
-      formatAsWritten(match.dateTime, isDraft ? 'd MMM, HH:mm' : 'd MMM'),
-      HOME_AWAY_LABELS[match.homeAway],
+      formatAsWritten(match.dateTime, isDraft ? 'dayAndTime' : 'day'),
+      homeAwayName(match.homeAway),
       namesTeam && team.name,
       match.competition,
     ].filter(Boolean);
-    const outcome = isDraft ? 'Draft' : `${RESULT_LABELS[result]} ${score}`;
+    const outcome = isDraft ? t`Draft` : `${resultName(result)} ${score}`;
     return (
       <ListCardSlice {...slice}>
         <ListRow
@@ -52,7 +54,7 @@ export const MatchRow = memo(
           leading={<Crest team={opponent} />}
           trailing={
             isDraft ? (
-              <Tag label="Draft" large />
+              <Tag label={t`Draft`} large />
             ) : (
               <Row gap="sm">
                 <Text variant="figure">{score}</Text>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { TextFilter } from '../../components/history/TextFilter';
@@ -13,12 +14,9 @@ import {
 } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
-import type { MatchFilter } from '../../engine/stats/filter';
-import {
-  groupTitle,
-  type MatchGroup,
-  type MatchListing,
-} from '../../engine/stats/listing';
+import type { MatchFilter } from '../../engine/history/filter';
+import type { MatchGroup, MatchListing } from '../../engine/history/listing';
+import { groupTitle } from '../../presenters/matchFacts';
 import { LiveCard } from './LiveCard';
 import { MatchRow } from './MatchRow';
 
@@ -72,10 +70,10 @@ export const Matches = memo((props: Props) => {
         ListEmptyComponent={
           live.length < history.length ? (
             <EmptyState
-              title="No matches for these filters"
-              message="Try another season or competition."
+              title={t`No matches for these filters`}
+              message={t`Try another season or competition.`}
             >
-              <Button label="Clear filters" onPress={() => onFilter({})} />
+              <Button label={t`Clear filters`} onPress={() => onFilter({})} />
             </EmptyState>
           ) : undefined
         }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
 import { IsNarrowPane } from '../../components/MatchReport/useReportLayout';
@@ -14,13 +15,11 @@ import {
 import type { MatchRecord } from '../../domain/match';
 import { useMatch } from '../../store/matchHooks';
 
-const THREE_COLUMN_WIDTH = 1100;
-
 function Summary({ record }: { record: MatchRecord }) {
   const { title, onMore, slab, segments, pane, mainButton, panels } =
     useSummary(record);
   return (
-    <IsNarrowPane value={useLayout().width < THREE_COLUMN_WIDTH}>
+    <IsNarrowPane value={!useLayout().isVeryWide}>
       <Row gap="sm" style={styles.heading}>
         <Text
           variant="title"
@@ -31,7 +30,7 @@ function Summary({ record }: { record: MatchRecord }) {
           {title}
         </Text>
         {mainButton}
-        <IconButton icon="more" label="More" onPress={onMore} />
+        <IconButton icon="more" label={t`More`} onPress={onMore} />
       </Row>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {slab}
@@ -52,14 +51,14 @@ export function SummaryPane({ matchId }: { matchId?: string }) {
       {record && <Summary key={matchId} record={record} />}
       {!matchId && (
         <EmptyState
-          title="No result to show"
-          message="A finished match shows here, with its goals and rotation."
+          title={t`No result to show`}
+          message={t`A finished match shows here, with its goals and rotation.`}
         />
       )}
       {matchId && isInView && record === null && (
         <EmptyState
-          title="This match cannot be shown"
-          message="Its data could not be read. A backup can restore it."
+          title={t`This match cannot be shown`}
+          message={t`Its data could not be read. A backup can restore it.`}
         />
       )}
     </Stack>

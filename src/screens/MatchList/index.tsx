@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ReadingHistory } from '../../components/history/ReadingHistory';
 import {
@@ -16,8 +17,8 @@ export function MatchList() {
   const setUp = () => navigation.navigate('MatchSetup', {});
   const header = (
     <Header
-      title="Matches"
-      actions={<IconButton icon="add" label="New match" onPress={setUp} />}
+      title={t`Matches`}
+      actions={<IconButton icon="add" label={t`New match`} onPress={setUp} />}
     />
   );
   if (history?.length) {
@@ -27,11 +28,11 @@ export function MatchList() {
     <Screen aboveTabs header={header}>
       {history ? (
         <EmptyState
-          title="Play your first match"
-          message="Name the opponent, pick your five and kick off. Every result is kept here."
+          title={t`Play your first match`}
+          message={t`Name the opponent, pick your five and kick off. Every result is kept here.`}
         >
           <Button
-            label="Set up a match"
+            label={t`Set up a match`}
             tone="primary"
             icon="add"
             onPress={setUp}

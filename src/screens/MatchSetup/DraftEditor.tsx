@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { GuestModal } from '../../components/guests';
 import { Absentees } from '../../components/guests/Absentees';
+import { GuestModal } from '../../components/guests/GuestModal';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
 import { useDetailsForm } from '../../components/MatchDetails/detailsForm';
@@ -17,8 +18,9 @@ import {
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
+import { changeTeam, lineupProblem } from '../../engine/match/commands/setup';
 import { replay } from '../../engine/match/replay';
-import { changeTeam, lineupProblem } from '../../engine/match/setup';
+import { refusalText } from '../../presenters/refusals';
 import { deleteMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
 import { Fixture } from './Fixture';
@@ -46,8 +48,8 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
   async function deleteDraft() {
     if (
       await ask({
-        title: 'Delete this draft?',
-        confirm: 'Delete',
+        title: t`Delete this draft?`,
+        confirm: t`Delete`,
         destructive: true,
       })
     ) {
@@ -63,13 +65,13 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
         record={record}
         header={
           <Header
-            title={isSaved ? 'Draft match' : 'New match'}
+            title={isSaved ? t`Draft match` : t`New match`}
             onBack={() => navigation.goBack()}
             actions={
               isSaved && (
                 <IconButton
                   icon="delete"
-                  label="Delete draft"
+                  label={t`Delete draft`}
                   onPress={deleteDraft}
                 />
               )
@@ -95,9 +97,9 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
         }
         footer={
           <Row gap="md">
-            <Button label="Save draft" onPress={finish.saveDraft} />
+            <Button label={t`Save draft`} onPress={finish.saveDraft} />
             <Button
-              label="Start match"
+              label={t`Start match`}
               note={format}
               tone="primary"
               flex={1}
@@ -115,13 +117,13 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
               numberOfLines={1}
               aria-live="polite"
             >
-              {problem}
+              {refusalText(problem)}
             </Text>
           )
         }
       >
         <Section
-          title={`Bench · ${replay(record).bench.length} · Drag or tap into place`}
+          title={t`Bench · ${replay(record).bench.length} · Drag or tap into place`}
         >
           <BoardBench
             record={record}
@@ -130,7 +132,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
           />
         </Section>
         <Absentees
-          title="Not playing"
+          title={t`Not playing`}
           record={record}
           run={run}
           onAdded={({ id }) => finish.vouchFor(id)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { isToday } from 'date-fns/isToday';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -9,23 +10,25 @@ import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
 import {
   Button,
   Crest,
+  FormModal,
   Icon,
   ListCard,
-  size,
-  space,
-  Text,
-  FormModal,
   PickerField,
   Row,
+  size,
+  space,
   Stack,
+  Text,
   Touchable,
   useLayout,
 } from '../../design-system';
-import { HOME_AWAY_LABELS } from '../../domain/labels';
 import type { TeamRecord } from '../../domain/team';
-import { asWritten, formatAsWritten } from '../../engine/dates';
-import { identityOf } from '../../engine/teams/identity';
+import { asWritten } from '../../engine/dates';
 import { knownOpponent } from '../../engine/teams/opponents';
+import { dotted } from '../../i18n/phrases';
+import { formatAsWritten } from '../../presenters/matchFacts';
+import { homeAwayName } from '../../presenters/names';
+import { identityOf } from '../../presenters/teamIdentity';
 import { useAllTeams, useTeamIdentity } from '../../store/teams';
 
 type Props = {
@@ -66,13 +69,16 @@ export function Fixture({
     control,
     name: ['competition', 'season', 'homeAway', 'dateTime', 'venue'],
   });
-  const when = formatAsWritten(
-    dateTime,
-    isToday(asWritten(dateTime)) ? "'Today' HH:mm" : 'd MMM HH:mm',
+  const when = isToday(asWritten(dateTime))
+    ? t`Today ${formatAsWritten(dateTime, 'time')}`
+    : formatAsWritten(dateTime, 'dayAndTime');
+  const line = dotted(
+    competition ?? '',
+    season,
+    homeAwayName(homeAway),
+    when,
+    venue ?? '',
   );
-  const line = [competition, season, HOME_AWAY_LABELS[homeAway], when, venue]
-    .filter(Boolean)
-    .join(' · ');
   const closeIfGood = async () =>
     onEdit(!(await trigger(['competition', 'season', 'venue'])));
 
@@ -80,7 +86,7 @@ export function Fixture({
     <Stack gap="sm">
       {teams.length > 1 && (
         <PickerField
-          label="Team"
+          label={t`Team`}
           options={teams.map(({ team }) => ({
             value: team.id,
             label: team.name,
@@ -101,14 +107,14 @@ export function Fixture({
               numberOfLines={1}
               style={styles.against}
             >
-              {teamName} against
+              {t`${teamName} against`}
             </Text>
             <OpponentField details={details} frameless />
           </Stack>
         </Row>
         {!hasRoom && (
           <Touchable
-            label={`Edit details: ${line}`}
+            label={t`Edit details: ${line}`}
             onPress={() => onEdit(true)}
             style={styles.details}
           >
@@ -122,9 +128,11 @@ export function Fixture({
       {hasRoom && <DetailsFields details={details} />}
       {isEditing && !hasRoom && (
         <FormModal
-          title="Match details"
+          title={t`Match details`}
           onClose={closeIfGood}
-          footer={<Button label="Done" tone="primary" onPress={closeIfGood} />}
+          footer={
+            <Button label={t`Done`} tone="primary" onPress={closeIfGood} />
+          }
         >
           <DetailsFields details={details} />
         </FormModal>

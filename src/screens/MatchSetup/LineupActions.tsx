@@ -1,14 +1,15 @@
-import { explainRefusal } from '../../components/explainRefusal';
+import { t } from '@lingui/core/macro';
 import { useBoardState } from '../../components/LineupBoard/boardContext';
 import { LinkButton, Row, Section } from '../../design-system';
 import { SLOTS, type MatchRecord } from '../../domain/match';
 import { removeFromMatch } from '../../engine/guests/roster';
-import type { RunCommand } from '../../engine/match/command';
-import { earlierMatches } from '../../engine/match/history';
+import { earlierMatches } from '../../engine/history/history';
+import type { RunCommand } from '../../engine/match/commands/command';
+import { copyLineup } from '../../engine/match/commands/setup';
+import { movePlayer } from '../../engine/match/commands/substitutions';
 import { onCourt } from '../../engine/match/lineup';
 import { replay } from '../../engine/match/replay';
-import { copyLineup } from '../../engine/match/setup';
-import { movePlayer } from '../../engine/match/substitutions';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { useHistory } from '../../store/history';
 import { useSquad } from '../../store/teams';
 
@@ -28,11 +29,11 @@ export function LineupActions({ record, run, onEditGuest }: Props) {
   if (!person) {
     return (
       <Section
-        title={`Starting five · ${starters} of ${SLOTS.length}`}
+        title={t`Starting five · ${starters} of ${SLOTS.length}`}
         action={
           lastMatch ? (
             <LinkButton
-              label="Use last line-up"
+              label={t`Use last line-up`}
               onPress={() => run(copyLineup(lastMatch, squad))}
             />
           ) : (
@@ -42,7 +43,7 @@ export function LineupActions({ record, run, onEditGuest }: Props) {
       />
     );
   }
-  const remove = () => explainRefusal(run(removeFromMatch(person.id)));
+  const remove = () => acceptedOrTold(run(removeFromMatch(person.id)));
   return (
     <Section
       title={person.shortName}
@@ -50,20 +51,20 @@ export function LineupActions({ record, run, onEditGuest }: Props) {
         <Row gap="lg">
           {place?.slot && (
             <LinkButton
-              label="To bench"
+              label={t`To bench`}
               icon="down"
               onPress={() => run(movePlayer(place, {}))}
             />
           )}
           {person.isGuest ? (
             <LinkButton
-              label="Edit guest"
+              label={t`Edit guest`}
               icon="edit"
               onPress={() => onEditGuest(person.id)}
             />
           ) : (
             <LinkButton
-              label="Leave out"
+              label={t`Leave out`}
               icon="removePerson"
               onPress={remove}
             />

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button, EmptyState, Header, Screen } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
-import { createDraft } from '../../engine/match/setup';
+import { createDraft } from '../../engine/match/commands/setup';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
 import { useHistory } from '../../store/history';
@@ -40,15 +41,17 @@ export function MatchSetup({
   }
   return (
     <Screen
-      header={<Header title="New match" onBack={() => navigation.goBack()} />}
+      header={
+        <Header title={t`New match`} onBack={() => navigation.goBack()} />
+      }
     >
       {!team && (
         <EmptyState
-          title="First, your team"
-          message="A match needs a team of your own to play it."
+          title={t`First, your team`}
+          message={t`A match needs a team of your own to play it.`}
         >
           <Button
-            label="New team"
+            label={t`New team`}
             tone="primary"
             icon="add"
             onPress={() => navigation.replace('TeamEditor', { kind: 'own' })}

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { MatchRecord } from '../../domain/match';
-import type { RunCommand } from '../../engine/match/command';
-import { withTodaysSquad } from '../../engine/match/setup';
+import type { RunCommand } from '../../engine/match/commands/command';
+import { withTodaysSquad } from '../../engine/match/commands/setup';
 import { engineContext } from '../../store/context';
 import { useSquad } from '../../store/teams';
 

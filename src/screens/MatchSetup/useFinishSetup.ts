@@ -1,12 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { explainRefusal } from '../../components/explainRefusal';
-import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
-import { TO_MATCHES } from '../../components/useLeaveMatch';
 import { ask, showToast } from '../../design-system';
-import { editDetails, kickOff } from '../../engine/match/setup';
-import { listInWords } from '../../engine/text';
+import { editDetails, kickOff } from '../../engine/match/commands/setup';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { useLeaveGuard } from '../../flows/useLeaveGuard';
+import { TO_MATCHES } from '../../flows/useLeaveMatch';
+import { listInWords } from '../../i18n/phrases';
+import { availabilityInText } from '../../presenters/teams';
 import { saveMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
 import type { useDraft } from './useDraft';
@@ -33,13 +35,13 @@ export function useFinishSetup(
           !vouchedFor.has(id) &&
           record.players.some(({ playerId }) => playerId === id),
       )
-      .map(({ name, availability }) => `${name} is ${availability}`);
+      .map(availabilityInText);
     return (
       doubts.length === 0 ||
       ask({
-        title: 'Start anyway?',
+        title: t`Start anyway?`,
         message: `${listInWords(doubts)}.`,
-        confirm: 'Start anyway',
+        confirm: t`Start anyway`,
       })
     );
   }
@@ -50,7 +52,7 @@ export function useFinishSetup(
       saveMatch(outcome.value);
       release();
       navigation.dispatch(TO_MATCHES);
-      showToast('Draft saved');
+      showToast(t`Draft saved`);
     }
   });
 
@@ -60,7 +62,7 @@ export function useFinishSetup(
     }
     run(editDetails(settle(typed)));
     const outcome = run(kickOff(squad, useSettings.getState()));
-    if (explainRefusal(outcome)) {
+    if (acceptedOrTold(outcome)) {
       saveMatch(outcome.value);
       release();
       navigation.dispatch(

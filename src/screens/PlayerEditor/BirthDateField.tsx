@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useRef, type ComponentRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -16,7 +17,7 @@ import {
   typedBirthDate,
 } from '../../engine/teams/birthDate';
 import type { TypedPlayer } from '../../engine/teams/players';
-import { plural } from '../../engine/text';
+import { ageInWords } from '../../presenters/teams';
 
 type Input = ComponentRef<typeof TextInput>;
 
@@ -29,7 +30,7 @@ export function BirthDateField() {
   const now = Date.now();
   const date = v.safeParse(typedBirthDate(now), field.value);
   const age =
-    date.success && date.output && plural(ageOn(now, date.output), 'year');
+    date.success && date.output && ageInWords(ageOn(now, date.output));
 
   const part = (key: keyof typeof field.value, next?: keyof typeof inputs) => ({
     value: field.value[key],
@@ -46,12 +47,12 @@ export function BirthDateField() {
 
   return (
     <Section
-      title={age ? `Birth date · ${age}` : 'Birth date'}
+      title={age ? t`Birth date · ${age}` : t`Birth date`}
       action={
         <Stack>
           {Object.values(field.value).some(Boolean) && (
             <LinkButton
-              label="Clear date"
+              label={t`Clear date`}
               onPress={() => field.onChange(birthDateAsTyped())}
             />
           )}
@@ -63,20 +64,20 @@ export function BirthDateField() {
           <TextField
             {...part('day', 'month')}
             ref={field.ref}
-            label="Day"
-            placeholder="DD"
+            label={t`Day`}
+            placeholder={t`DD`}
           />
           <TextField
             {...part('month', 'year')}
             ref={inputs.month}
-            label="Month"
-            placeholder="MM"
+            label={t`Month`}
+            placeholder={t`MM`}
           />
           <TextField
             {...part('year')}
             ref={inputs.year}
-            label="Year"
-            placeholder="YYYY"
+            label={t`Year`}
+            placeholder={t`YYYY`}
           />
         </Row>
         <FieldError message={fieldState.error?.message} />

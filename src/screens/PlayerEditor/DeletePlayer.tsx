@@ -1,5 +1,14 @@
-import { ask, Icon, ListCard, ListRow, showToast } from '../../design-system';
+import { t } from '@lingui/core/macro';
+import {
+  ask,
+  Icon,
+  ListCard,
+  ListRow,
+  showToast,
+  tell,
+} from '../../design-system';
 import type { Player } from '../../domain/team';
+import { refusalText } from '../../presenters/refusals';
 import { planPlayerDeletion } from '../../store/teamDeletion';
 
 type Props = { player: Player; onDeleted: () => void };
@@ -8,20 +17,18 @@ export function DeletePlayer({ player, onDeleted }: Props) {
   async function remove() {
     const plan = await planPlayerDeletion(player);
     if (!plan.ok) {
-      const title = 'Cannot delete yet';
-      await ask({ title, message: plan.message, confirm: 'OK', cancel: null });
+      await tell({ title: t`Cannot delete yet`, message: refusalText(plan) });
       return;
     }
     const isSure = await ask({
-      title: `Delete ${player.name}?`,
-      message:
-        'They leave the squad for good. Any matches they played keep their name and figures.',
-      confirm: 'Delete',
+      title: t`Delete ${player.name}?`,
+      message: t`They leave the squad for good. Any matches they played keep their name and figures.`,
+      confirm: t`Delete`,
       destructive: true,
     });
     if (isSure) {
       plan.value.carryOut();
-      showToast(`${player.name} deleted`);
+      showToast(t`${player.name} deleted`);
       onDeleted();
     }
   }
@@ -29,7 +36,7 @@ export function DeletePlayer({ player, onDeleted }: Props) {
   return (
     <ListCard>
       <ListRow
-        title="Delete player"
+        title={t`Delete player`}
         titleColor="danger"
         leading={<Icon name="delete" color="danger" />}
         onPress={remove}

@@ -1,12 +1,13 @@
+import { t } from '@lingui/core/macro';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormPicker } from '../../components/forms/FormPicker';
 import { NotesField } from '../../components/forms/NotesField';
-import { FOOT_LABELS } from '../../components/teams/teamWords';
 import { ListCard, optionsFrom, Row, space, Toggle } from '../../design-system';
-import { AVAILABILITY_LABELS } from '../../domain/labels';
-import type { Player } from '../../domain/team';
+import { AVAILABILITIES, FEET, type Player } from '../../domain/team';
 import { captainOf, type TypedPlayer } from '../../engine/teams/players';
+import { availabilityName } from '../../presenters/names';
+import { footName } from '../../presenters/teams';
 import { BirthDateField } from './BirthDateField';
 
 /** Everything but the name, number and position. */
@@ -14,32 +15,34 @@ export function ProfileFields({ squad }: { squad: Player[] }) {
   const { control, getValues } = useFormContext<TypedPlayer>();
   const { field: captain } = useController({ control, name: 'captain' });
   const holder = captainOf(squad);
+  const holderNote = (name: string) =>
+    captain.value ? t`Takes over from ${name}` : t`Currently ${name}`;
   return (
     <>
       <Row gap="sm" align="top">
         <FormPicker
           control={control}
           name="foot"
-          label="Dominant foot"
-          blank="Not set"
-          options={optionsFrom(FOOT_LABELS)}
+          label={t`Dominant foot`}
+          blank={t`Not set`}
+          options={optionsFrom(FEET, footName)}
           style={styles.half}
         />
         <FormPicker
           control={control}
           name="availability"
-          label="Availability"
-          options={optionsFrom(AVAILABILITY_LABELS)}
+          label={t`Availability`}
+          options={optionsFrom(AVAILABILITIES, availabilityName)}
           style={styles.half}
         />
       </Row>
       <ListCard style={styles.captain}>
         <Toggle
-          label="Captain"
+          label={t`Captain`}
           detail={
             holder && holder.id !== getValues('id')
-              ? `${captain.value ? 'Takes over from' : 'Currently'} ${holder.name}`
-              : 'One to a team'
+              ? holderNote(holder.name)
+              : t`One to a team`
           }
           value={captain.value}
           onChange={captain.onChange}

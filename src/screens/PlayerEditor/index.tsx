@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { ShirtFields } from '../../components/forms/ShirtFields';
@@ -27,7 +28,7 @@ export function PlayerEditor({
       narrow
       header={
         <Header
-          title={playerId ? 'Edit player' : 'New player'}
+          title={playerId ? t`Edit player` : t`New player`}
           onBack={() => navigation.goBack()}
         />
       }
@@ -35,13 +36,13 @@ export function PlayerEditor({
         <Row gap="md">
           {startsBlank && (
             <Button
-              label="Save and add another"
+              label={t`Save and add another`}
               style={styles.button}
               onPress={saveAndAddAnother}
             />
           )}
           <Button
-            label="Save"
+            label={t`Save`}
             tone="primary"
             style={styles.button}
             onPress={save}

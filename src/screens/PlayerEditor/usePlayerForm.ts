@@ -1,9 +1,9 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
-import { showError, showToast } from '../../design-system';
+import { resolverFor } from '../../components/forms/resolverFor';
+import { showToast } from '../../design-system';
 import type { Player } from '../../domain/team';
 import {
   fullSquad,
@@ -11,6 +11,8 @@ import {
   playerFormSchema,
   putPlayer,
 } from '../../engine/teams/players';
+import { showRefusal } from '../../flows/acceptedOrTold';
+import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { newId } from '../../platform/newId';
 import { runOnTeam } from '../../store/teams';
 
@@ -18,7 +20,7 @@ import { runOnTeam } from '../../store/teams';
 export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
   const navigation = useNavigation();
   const form = useForm({
-    resolver: valibotResolver(playerFormSchema(Date.now())),
+    resolver: resolverFor(playerFormSchema(Date.now())),
     // A new player has an id from the start, so saving twice cannot make two.
     defaultValues: playerAsTyped({ id: newId(), ...player }),
   });
@@ -40,13 +42,13 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
       const outcome = runOnTeam(teamId, putPlayer(typed));
       if (!outcome.ok) {
         // A clash is already written under the number.
-        return outcome.clash
+        return outcome.reason.code === 'numberTakenInSquad'
           ? form.setFocus('number')
-          : showError(outcome.message);
+          : showRefusal(outcome);
       }
       squad = outcome.value.players;
       if (!player.id) {
-        showToast(`${typed.name} added: ${squad.length} in the squad`);
+        showToast(t`${typed.name} added: ${squad.length} in the squad`);
       }
     })();
     return squad;

@@ -1,7 +1,8 @@
-import { exportAllData } from '../../components/transfer';
-import { TransferProgress } from '../../components/transfer/TransferProgress';
+import { t } from '@lingui/core/macro';
+import { ProgressDialog } from '../../components/ProgressDialog';
 import { UnsavedMark } from '../../components/UnsavedMark';
 import { Button, EmptyState, OverlayHost, Screen } from '../../design-system';
+import { exportAllData } from '../../flows/files/exportFiles';
 import { updateSettings } from '../../store/settings';
 
 export function Crashed({ onRetry }: { onRetry: () => void }) {
@@ -14,24 +15,24 @@ export function Crashed({ onRetry }: { onRetry: () => void }) {
     <OverlayHost>
       <Screen>
         <EmptyState
-          title="Something went wrong"
-          message="This screen could not be shown. Your teams and matches are still on this device, and a running clock keeps time."
+          title={t`Something went wrong`}
+          message={t`This screen could not be shown. Your teams and matches are still on this device, and a running clock keeps time.`}
         >
           <Button
-            label="Try again"
+            label={t`Try again`}
             tone="primary"
             icon="reopen"
             onPress={retry}
           />
           <Button
-            label="Export all data"
+            label={t`Export all data`}
             icon="share"
             onPress={exportAllData}
           />
         </EmptyState>
       </Screen>
       <UnsavedMark />
-      <TransferProgress />
+      <ProgressDialog />
     </OverlayHost>
   );
 }

@@ -1,7 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { deferred } from '../../design-system';
-
-const Crashed = deferred(async () => (await import('./Crashed')).Crashed);
+import { Crashed } from './Crashed';
 
 /** Catches a screen that fails to draw, so that the data stays within reach. */
 export class ErrorBoundary extends Component<{ children: ReactNode }> {

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { ListCard, Section, Text, Toggle } from '../../design-system';
 import { RULE_RANGES } from '../../domain/settings';
 import { updateSettings, useSettings } from '../../store/settings';
@@ -11,35 +12,46 @@ export function MatchRules() {
     onChange: (value: number) => updateSettings({ [rule]: value }),
   });
   return (
-    <Section title="Match rules">
+    <Section title={t`Match rules`}>
       <ListCard>
         <Stepper
-          label="Period length"
-          detail="In minutes"
+          label={t`Period length`}
+          decrease={t`Decrease period length`}
+          increase={t`Increase period length`}
+          detail={t`In minutes`}
           {...count('periodMin')}
         />
-        <Stepper label="Periods" {...count('periods')} />
         <Stepper
-          label="Timeouts"
-          detail="Per team and period"
+          label={t`Periods`}
+          decrease={t`Decrease periods`}
+          increase={t`Increase periods`}
+          {...count('periods')}
+        />
+        <Stepper
+          label={t`Timeouts`}
+          decrease={t`Decrease timeouts`}
+          increase={t`Increase timeouts`}
+          detail={t`Per team and period`}
           {...count('timeouts')}
         />
         <Stepper
-          label="Foul warning"
-          detail="Free kicks above this"
+          label={t`Foul warning`}
+          decrease={t`Decrease foul warning`}
+          increase={t`Increase foul warning`}
+          detail={t`Free kicks above this`}
           {...count('foulThreshold')}
         />
         <Toggle
-          label="Cards count as fouls"
-          detail="Applies from the next card shown"
+          label={t`Cards count as fouls`}
+          detail={t`Applies from the next card shown`}
           value={settings.cardsAsFouls}
           onChange={cardsAsFouls => updateSettings({ cardsAsFouls })}
         />
       </ListCard>
-      <Text variant="caption" color="textSecond">
-        A match keeps the periods, timeouts and foul warning that it kicked off
-        with.
-      </Text>
+      <Text
+        variant="caption"
+        color="textSecond"
+      >{t`A match keeps the periods, timeouts and foul warning that it kicked off with.`}</Text>
     </Section>
   );
 }

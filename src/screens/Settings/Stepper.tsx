@@ -16,20 +16,31 @@ import {
 type Props = {
   label: string;
   detail?: string;
+  /** The spoken names of its two buttons. */
+  decrease: string;
+  increase: string;
   value: number;
   limits: readonly [number, number];
   onChange: (value: number) => void;
 };
 
 /** A row of a ListCard that counts up and down. Its figure opens a picker, for a long way to go. */
-export function Stepper({ label, detail, value, limits, onChange }: Props) {
+export function Stepper({
+  label,
+  detail,
+  decrease,
+  increase,
+  value,
+  limits,
+  onChange,
+}: Props) {
   const styles = useStyles();
   const [min, max] = limits;
   const options = range(min, max + 1)
     .map(String)
     .map(text => ({ value: text, label: text }));
-  const step = (verb: string, to: number) => ({
-    label: `${verb} ${label.toLowerCase()}`,
+  const step = (stepLabel: string, to: number) => ({
+    label: stepLabel,
     disabled: to < min || to > max,
     repeatable: true,
     onPress: () => onChange(to),
@@ -41,7 +52,7 @@ export function Stepper({ label, detail, value, limits, onChange }: Props) {
       detail={detail}
       trailing={
         <Row style={styles.frame}>
-          <IconButton icon="subtract" {...step('Decrease', value - 1)} />
+          <IconButton icon="subtract" {...step(decrease, value - 1)} />
           <Picker
             label={label}
             options={options}
@@ -53,7 +64,7 @@ export function Stepper({ label, detail, value, limits, onChange }: Props) {
               <Icon name="expand" size={14} color="textSecond" />
             </View>
           </Picker>
-          <IconButton icon="add" {...step('Increase', value + 1)} />
+          <IconButton icon="add" {...step(increase, value + 1)} />
         </Row>
       }
     />

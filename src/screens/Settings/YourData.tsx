@@ -1,39 +1,41 @@
-import { format } from 'date-fns/format';
+import { t } from '@lingui/core/macro';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { exportAllData, importFile } from '../../components/transfer';
 import { Button, Icon, Row, Section, Stack } from '../../design-system';
+import { exportAllData } from '../../flows/files/exportFiles';
+import { importFile } from '../../flows/files/importFile';
+import { formatDate } from '../../i18n/dates';
 import { useSettings } from '../../store/settings';
 
 export function YourData() {
   const exportedAt = useSettings(({ lastExportAt }) => lastExportAt);
   return (
-    <Section title="Your data">
+    <Section title={t`Your data`}>
       <Stack gap="md">
         {exportedAt ? (
           <Banner
             mark={<Icon name="privacy" size={44} color="actionOnSlab" />}
-            title={format(parseISO(exportedAt), 'd MMM yyyy')}
-            detail="Your last export. Anything newer is only on this device."
+            title={formatDate(parseISO(exportedAt), 'date')}
+            detail={t`Your last export. Anything newer is only on this device.`}
           />
         ) : (
           <Banner
             mark={<Icon name="archive" size={44} color="signal" />}
-            title="No export yet"
-            detail="This device holds the only copy of your teams and matches."
+            title={t`No export yet`}
+            detail={t`This device holds the only copy of your teams and matches.`}
           />
         )}
         <Row gap="md" wrap>
           <Button
-            label="Export all data"
+            label={t`Export all data`}
             tone="primary"
             icon="share"
             onPress={exportAllData}
             style={styles.button}
           />
           <Button
-            label="Import file"
+            label={t`Import file`}
             icon="import"
             onPress={importFile}
             style={styles.button}

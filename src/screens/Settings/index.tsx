@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { Columns } from '../../components/Columns';
 import {
@@ -11,20 +12,25 @@ import {
   Segments,
   useLayout,
 } from '../../design-system';
+import { wordsFor } from '../../i18n/phrases';
 import type { SettingsStackParams } from '../../routes';
 import { updateSettings, useSettings } from '../../store/settings';
 import { MatchRules } from './MatchRules';
 import { YourData } from './YourData';
 
-const DIRECTIONS = optionsFrom({ down: 'Counts down', up: 'Counts up' });
-const THEMES = optionsFrom({ system: 'System', light: 'Light', dark: 'Dark' });
+const directionName = wordsFor({ down: msg`Counts down`, up: msg`Counts up` });
+const themeName = wordsFor({
+  system: msg`System`,
+  light: msg`Light`,
+  dark: msg`Dark`,
+});
 
 function ClockDirection() {
   return (
-    <Section title="Clock direction">
+    <Section title={t`Clock direction`}>
       <Segments
-        label="Clock direction"
-        options={DIRECTIONS}
+        label={t`Clock direction`}
+        options={optionsFrom(['down', 'up'], directionName)}
         value={useSettings(settings => settings.clockDirection)}
         onChange={clockDirection => updateSettings({ clockDirection })}
       />
@@ -34,10 +40,10 @@ function ClockDirection() {
 
 function Theme() {
   return (
-    <Section title="Theme">
+    <Section title={t`Theme`}>
       <Segments
-        label="Theme"
-        options={THEMES}
+        label={t`Theme`}
+        options={optionsFrom(['system', 'light', 'dark'], themeName)}
         value={useSettings(settings => settings.theme)}
         onChange={theme => updateSettings({ theme })}
       />
@@ -50,7 +56,7 @@ export function Settings({
 }: NativeStackScreenProps<SettingsStackParams, 'SettingsHome'>) {
   const { isWide } = useLayout();
   return (
-    <Screen aboveTabs header={<Header title="Settings" />}>
+    <Screen aboveTabs header={<Header title={t`Settings`} />}>
       <Columns
         beside={isWide}
         first={
@@ -64,12 +70,12 @@ export function Settings({
           <>
             {isWide && <YourData />}
             <Theme />
-            <Section title="About">
+            <Section title={t`About`}>
               <ListCard>
                 <ListRow
-                  label="Info"
-                  title="Info"
-                  detail="How to run a match, privacy and licences"
+                  label={t`Info`}
+                  title={t`Info`}
+                  detail={t`How to run a match, privacy and licences`}
                   leading={<Icon name="info" />}
                   trailing={<Icon name="forward" color="textSecond" />}
                   onPress={() => navigation.navigate('Info')}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { parseISO } from 'date-fns/parseISO';
 import { StyleSheet } from 'react-native';
 import { TextFilter } from '../../components/history/TextFilter';
@@ -10,8 +11,9 @@ import {
   Stack,
 } from '../../design-system';
 import { toDay } from '../../engine/dates';
-import { isReversed, type MatchFilter } from '../../engine/stats/filter';
+import { isReversed, type MatchFilter } from '../../engine/history/filter';
 import type { StatsOverview, TeamChoice } from '../../engine/stats/overview';
+import { identityOf } from '../../presenters/teamIdentity';
 
 export type StatsFilter = MatchFilter & { showsDates?: boolean };
 
@@ -21,7 +23,7 @@ type Props = {
   onChange: (filter: StatsFilter) => void;
 };
 
-const toOption = ({ id, name, archived }: TeamChoice) => ({
+const toOption = ({ id, name = identityOf().name, archived }: TeamChoice) => ({
   value: id,
   label: archived ? `${name} (archived)` : name,
 });
@@ -34,7 +36,7 @@ export function Filters({ overview, filter, onChange }: Props) {
     <DateField
       mode="date"
       label={label}
-      blank="Any date"
+      blank={t`Any date`}
       value={filter[end] ? parseISO(filter[end]) : undefined}
       onChange={date => change({ [end]: toDay(date) })}
       style={styles.date}
@@ -45,14 +47,14 @@ export function Filters({ overview, filter, onChange }: Props) {
       <Stack gap="sm">
         <Row gap="sm" wrap>
           <PickerChip
-            label="Team"
+            label={t`Team`}
             options={overview.ownTeams.map(toOption)}
             value={overview.teamId}
             onChange={teamId => change({ teamId })}
           />
           <TextFilter by="season" {...filtering} />
           <Chip
-            label="Dates"
+            label={t`Dates`}
             icon="calendar"
             selected={showsDates}
             onPress={() =>
@@ -65,8 +67,8 @@ export function Filters({ overview, filter, onChange }: Props) {
           />
           <TextFilter by="competition" {...filtering} />
           <PickerChip
-            label="Opponent"
-            blank="All opponents"
+            label={t`Opponent`}
+            blank={t`All opponents`}
             options={overview.opponents.map(toOption)}
             value={filter.opponentId}
             onChange={opponentId => change({ opponentId })}
@@ -74,12 +76,14 @@ export function Filters({ overview, filter, onChange }: Props) {
         </Row>
         {showsDates && (
           <Row gap="sm">
-            {dateField('from', 'From')}
-            {dateField('to', 'To')}
+            {dateField('from', t`From`)}
+            {dateField('to', t`To`)}
           </Row>
         )}
         {isReversed(filter) && (
-          <FieldError message="The start date is after the end date. Change one of them." />
+          <FieldError
+            message={t`The start date is after the end date. Change one of them.`}
+          />
         )}
       </Stack>
     )

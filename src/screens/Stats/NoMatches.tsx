@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { Button, EmptyState } from '../../design-system';
 import type { StatsOverview } from '../../engine/stats/overview';
@@ -8,16 +9,16 @@ export function NoMatches({ overview }: { overview: StatsOverview }) {
   const navigation = useNavigation();
   return (
     <EmptyState
-      title="No finished matches match these filters"
+      title={t`No finished matches match these filters`}
       message={
         hasPlayed
-          ? 'Change a filter, or clear them all.'
-          : 'Finish a match, and the team’s record, top scorers and rankings start here.'
+          ? t`Change a filter, or clear them all.`
+          : t`Finish a match, and the team’s record, top scorers and rankings start here.`
       }
     >
       {!hasPlayed && (
         <Button
-          label="Set up a match"
+          label={t`Set up a match`}
           tone="primary"
           icon="add"
           onPress={() => navigation.navigate('MatchSetup', { teamId })}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { View } from 'react-native';
 import {
@@ -9,13 +10,13 @@ import {
   Text,
 } from '../../design-system';
 import {
-  figureInWords,
   figureOf,
   MEASURES,
   type Measure,
   type Ranked,
 } from '../../engine/stats/rankings';
-import { ordinal } from '../../engine/text';
+import { ordinal } from '../../i18n/phrases';
+import { figureInWords } from '../../presenters/stats';
 import { useTableStyles, type TableLayout } from './tableStyles';
 
 /** Figures from here up are set smaller, and do not grow with the system's text, to stay inside their column. */
@@ -50,7 +51,7 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
   const left = `${MEASURES.indexOf(sortedBy) * COLUMN_PERCENT}%` as const;
   const spoken = [
     ordinal(rank),
-    player.isFormer ? `${player.name}, former player` : player.name,
+    player.isFormer ? t`${player.name}, former player` : player.name,
     ...MEASURES.map(each => figureInWords(figureOf(player, each), each)),
   ];
   return (
@@ -75,9 +76,7 @@ export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
             {player.name}
           </Text>
           {player.isFormer && (
-            <Text variant="tag" color="textSecond">
-              Former player
-            </Text>
+            <Text variant="tag" color="textSecond">{t`Former player`}</Text>
           )}
         </Stack>
       </View>

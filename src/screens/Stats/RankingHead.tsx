@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { View } from 'react-native';
 import {
   CardMark,
@@ -6,30 +7,28 @@ import {
   Text,
   Touchable,
 } from '../../design-system';
-import {
-  MEASURE_WORDS,
-  MEASURES,
-  type Measure,
-} from '../../engine/stats/rankings';
+import { MEASURES, type Measure } from '../../engine/stats/rankings';
+import { wordsFor } from '../../i18n/phrases';
+import { measureNoun } from '../../presenters/stats';
 import { useTableStyles, type TableLayout } from './tableStyles';
 
-const LETTERS = {
-  goals: 'G',
-  assists: 'A',
-  saves: 'SV',
-  fouls: 'F',
-  minutes: 'Min',
-  matches: 'MP',
-};
+const lettersOf = wordsFor({
+  goals: msg({ message: 'G', context: 'goals' }),
+  assists: msg({ message: 'A', context: 'assists' }),
+  saves: msg({ message: 'SV', context: 'saves' }),
+  fouls: msg({ message: 'F', context: 'fouls' }),
+  minutes: msg({ message: 'MIN', context: 'minutes' }),
+  matches: msg({ message: 'MP', context: 'matches played' }),
+});
 
-export const COLUMN_KEY =
-  'G goals · A assists · SV saves · F fouls · MP matches played';
+export const rankingKey = () =>
+  t`G goals · A assists · SV saves · F fouls · MP matches played`;
 
 function Heading({ measure }: { measure: Measure }) {
   return measure === 'yellows' || measure === 'reds' ? (
     <CardMark card={measure === 'reds' ? 'red' : 'yellow'} />
   ) : (
-    <Text variant="eyebrow">{LETTERS[measure]}</Text>
+    <Text variant="eyebrow">{lettersOf(measure)}</Text>
   );
 }
 
@@ -45,9 +44,7 @@ export function RankingHead({ isStacked, sortedBy, onSort }: Props) {
     <View style={[styles.head, !isStacked && table.line]}>
       {!isStacked && (
         <View style={[table.who, table.whoBeside]}>
-          <Text variant="eyebrow" color="textSecond">
-            Player
-          </Text>
+          <Text variant="eyebrow" color="textSecond">{t`Player`}</Text>
         </View>
       )}
       <View style={[table.figures, !isStacked && table.figuresBeside]}>
@@ -57,7 +54,11 @@ export function RankingHead({ isStacked, sortedBy, onSort }: Props) {
             <Touchable
               key={measure}
               repeatable
-              label={`${isSorted ? 'Sorted' : 'Sort'} by ${MEASURE_WORDS[measure][1]}`}
+              label={
+                isSorted
+                  ? t`Sorted by ${measureNoun(measure)}`
+                  : t`Sort by ${measureNoun(measure)}`
+              }
               onPress={() => onSort(measure)}
               style={[styles.target, isSorted && table.sorted]}
             >

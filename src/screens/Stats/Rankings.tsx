@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
@@ -8,13 +9,10 @@ import {
   space,
   Text,
 } from '../../design-system';
-import {
-  MEASURE_WORDS,
-  rankPlayers,
-  type Measure,
-} from '../../engine/stats/rankings';
+import { rankPlayers, type Measure } from '../../engine/stats/rankings';
 import type { PlayerTotals } from '../../engine/stats/totals';
-import { COLUMN_KEY, RankingHead } from './RankingHead';
+import { measureNoun } from '../../presenters/stats';
+import { RankingHead, rankingKey } from './RankingHead';
 import { RankRow } from './RankRow';
 import { FIGURES_WIDTH } from './tableStyles';
 
@@ -49,7 +47,7 @@ export function Rankings({ players, width, children }: Props) {
         {children}
         {hasTable && (
           <Section
-            title={`Ranked by ${MEASURE_WORDS[sortedBy][1]} · tap a column`}
+            title={t`Ranked by ${measureNoun(sortedBy)} · tap a column`}
           />
         )}
       </View>
@@ -73,7 +71,7 @@ export function Rankings({ players, width, children }: Props) {
       </View>
       {hasTable && (
         <Text variant="caption" color="textSecond" style={styles.key}>
-          {COLUMN_KEY}
+          {rankingKey()}
         </Text>
       )}
     </ScrollView>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -10,12 +11,9 @@ import {
   useSize,
   useTheme,
 } from '../../design-system';
-import {
-  scorersInWords,
-  topScorers,
-  type Ranked,
-} from '../../engine/stats/rankings';
+import { topScorers, type Ranked } from '../../engine/stats/rankings';
 import type { PlayerTotals } from '../../engine/stats/totals';
+import { scorersInWords } from '../../presenters/stats';
 
 const BAR_HEIGHT = 16;
 /** Up to this many goals, a bar is notched once for each. */
@@ -70,7 +68,7 @@ export function ScorersChart({ players, places }: Props) {
   const scorers = topScorers(players, places);
   const most = scorers[0]?.player.goals;
   return (
-    <Section title="Top scorers">
+    <Section title={t`Top scorers`}>
       {most ? (
         <Card
           accessible
@@ -82,9 +80,7 @@ export function ScorersChart({ players, places }: Props) {
         </Card>
       ) : (
         <Card>
-          <Text color="textSecond">
-            No squad player scored in these matches.
-          </Text>
+          <Text color="textSecond">{t`No squad player scored in these matches.`}</Text>
         </Card>
       )}
     </Section>

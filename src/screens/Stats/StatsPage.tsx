@@ -9,7 +9,7 @@ import { Filters, type StatsFilter } from './Filters';
 import { NoMatches } from './NoMatches';
 import { Rankings } from './Rankings';
 import { ScorersChart } from './ScorersChart';
-import { TeamRecord } from './TeamRecord';
+import { RecordSlab } from './RecordSlab';
 
 /** The least that holds the chart beside the table. */
 const TWO_PANES = 700;
@@ -34,7 +34,7 @@ export const StatsPage = memo(({ history, filter, onFilter }: Props) => {
   const filters = (
     <Filters overview={overview} filter={filter} onChange={onFilter} />
   );
-  const record = <TeamRecord totals={overview.record} />;
+  const record = <RecordSlab totals={overview.record} />;
   const chart = <ScorersChart players={players} places={isTablet ? 10 : 5} />;
   const nothing = overview.record.results.length === 0 && (
     <NoMatches overview={overview} />

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { ReadingHistory } from '../../components/history/ReadingHistory';
 import { Header, LinkButton, Screen, space } from '../../design-system';
 import { useHistory } from '../../store/history';
 import type { StatsFilter } from './Filters';
 import { StatsPage } from './StatsPage';
-import { StyleSheet } from 'react-native';
 
 export function Stats() {
   const history = useHistory(useIsFocused());
@@ -14,7 +15,7 @@ export function Stats() {
   const clear = Object.values(narrowing).some(Boolean) && (
     <LinkButton
       icon="close"
-      label="Clear filters"
+      label={t`Clear filters`}
       onPress={() => setFilter({ teamId })}
       style={styles.clear}
     />
@@ -23,7 +24,7 @@ export function Stats() {
     <Screen
       aboveTabs
       scrolls={false}
-      header={<Header title="Stats" actions={clear} />}
+      header={<Header title={t`Stats`} actions={clear} />}
     >
       {history ? (
         <StatsPage history={history} filter={filter} onFilter={setFilter} />

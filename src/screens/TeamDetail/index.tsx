@@ -1,5 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { EditTeamButton, TeamSheet } from '../../components/teams/TeamSheet';
+import {
+  EditTeamButton,
+  TeamProfile,
+} from '../../components/teams/TeamProfile';
 import { Header, Screen } from '../../design-system';
 import type { TeamsStackParams } from '../../routes';
 import { useTeam } from '../../store/teams';
@@ -16,13 +20,13 @@ export function TeamDetail({
       narrow
       header={
         <Header
-          title={record?.team.kind === 'opponent' ? 'Opponent' : 'Team'}
+          title={record?.team.kind === 'opponent' ? t`Opponent` : t`Team`}
           onBack={() => navigation.goBack()}
           actions={record && <EditTeamButton teamId={teamId} />}
         />
       }
     >
-      {record && <TeamSheet record={record} />}
+      {record && <TeamProfile record={record} />}
     </Screen>
   );
 }

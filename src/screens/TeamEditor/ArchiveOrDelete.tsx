@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { archiveTeam, restoreTeam } from '../../components/teams/archiveTeam';
 import { Icon, ListCard, ListRow } from '../../design-system';
 import type { Team } from '../../domain/team';
-import { askToDelete } from './askToDelete';
+import { archiveTeam, restoreTeam } from '../../flows/teams/archiveTeam';
+import { askToDelete } from '../../flows/teams/askToDeleteTeam';
 
 type Props = { team: Team; onDeleted: () => void };
 
@@ -10,10 +11,10 @@ export function ArchiveOrDelete({ team, onDeleted }: Props) {
   const navigation = useNavigation();
 
   async function remove() {
-    const fate = await askToDelete(team);
-    if (fate === 'deleted') {
+    const decision = await askToDelete(team);
+    if (decision === 'deleted') {
       onDeleted();
-    } else if (fate === 'archived') {
+    } else if (decision === 'archived') {
       navigation.goBack();
     }
   }
@@ -22,17 +23,17 @@ export function ArchiveOrDelete({ team, onDeleted }: Props) {
     <ListCard>
       {team.archived ? (
         <ListRow
-          label="Restore team"
-          title="Restore team"
-          detail="Offers it for new matches again"
+          label={t`Restore team`}
+          title={t`Restore team`}
+          detail={t`Offers it for new matches again`}
           leading={<Icon name="restore" />}
           onPress={() => restoreTeam(team)}
         />
       ) : (
         <ListRow
-          label="Archive team"
-          title="Archive team"
-          detail="Keeps its history, and hides it from new matches"
+          label={t`Archive team`}
+          title={t`Archive team`}
+          detail={t`Keeps its history, and hides it from new matches`}
           leading={<Icon name="archive" />}
           onPress={() => {
             archiveTeam(team);
@@ -41,7 +42,7 @@ export function ArchiveOrDelete({ team, onDeleted }: Props) {
         />
       )}
       <ListRow
-        title="Delete team"
+        title={t`Delete team`}
         titleColor="danger"
         leading={<Icon name="delete" color="danger" />}
         onPress={remove}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useController, useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import {
@@ -12,7 +13,8 @@ import {
   useLayout,
 } from '../../design-system';
 import type { TypedTeam } from '../../engine/teams/editing';
-import { colourChoices } from '../../engine/teams/identity';
+import { dotted } from '../../i18n/phrases';
+import { colourChoices } from '../../presenters/teamIdentity';
 
 export function ColourField() {
   const styles = useStyles();
@@ -22,8 +24,8 @@ export function ColourField() {
   const choices = colourChoices(defaultValues?.colour ?? '');
   const chosen = choices.find(({ hex }) => hex === field.value?.toUpperCase());
   return (
-    <Field label={`Colour · ${chosen?.name}`}>
-      <Row role="radiogroup" aria-label="Colour" wrap>
+    <Field label={dotted(t`Colour`, chosen?.name)}>
+      <Row role="radiogroup" aria-label={t`Colour`} wrap>
         {choices.map(choice => (
           <Touchable
             key={choice.hex}

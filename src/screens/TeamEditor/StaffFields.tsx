@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useFieldArray, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormText } from '../../components/forms/FormText';
@@ -23,22 +24,23 @@ export function StaffFields() {
     );
   return (
     <Section
-      title="Staff"
-      action={<LinkButton label="Add staff" icon="add" onPress={add} />}
+      title={t`Staff`}
+      action={<LinkButton label={t`Add staff`} icon="add" onPress={add} />}
     >
       <Stack gap="sm">
         {fields.length === 0 && (
-          <Text variant="caption" color="textSecond">
-            Coaches, the delegate, the physio: whoever shares the bench.
-          </Text>
+          <Text
+            variant="caption"
+            color="textSecond"
+          >{t`Coaches, the delegate, the physio: whoever shares the bench.`}</Text>
         )}
         {fields.map(({ id }, index) => (
           <Row key={id} gap="sm" align="top">
             <FormText
               control={control}
               name={`staff.${index}.name`}
-              label={`Member ${index + 1}`}
-              placeholder="Their name"
+              label={t`Member ${index + 1}`}
+              placeholder={t`Their name`}
               autoCapitalize="words"
               enterKeyHint="next"
               submitBehavior="submit"
@@ -48,13 +50,13 @@ export function StaffFields() {
             <FormText
               control={control}
               name={`staff.${index}.role`}
-              label="Role"
-              aria-label={`Role of member ${index + 1}`}
+              label={t`Role`}
+              aria-label={t`Role of member ${index + 1}`}
               style={styles.half}
             />
             <IconButton
               icon="close"
-              label={`Remove member ${index + 1}`}
+              label={t`Remove member ${index + 1}`}
               onPress={() => remove(index)}
               style={styles.remove}
             />

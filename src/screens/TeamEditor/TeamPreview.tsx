@@ -1,8 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Crest } from '../../design-system';
 import type { TypedTeam } from '../../engine/teams/editing';
-import { identityOf } from '../../engine/teams/identity';
+import { identityOf } from '../../presenters/teamIdentity';
 
 /** The crest and scoreboard name that the form's entries make. */
 export function TeamPreview({ untitled }: { untitled: string }) {
@@ -22,8 +23,8 @@ export function TeamPreview({ untitled }: { untitled: string }) {
       title={identity.name || untitled}
       detail={
         identity.name
-          ? `On the scoreboard: ${identity.code.toUpperCase()}`
-          : 'All it needs is a name'
+          ? t`On the scoreboard: ${identity.code.toUpperCase()}`
+          : t`All it needs is a name`
       }
     />
   );

@@ -1,18 +1,17 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormText } from '../../components/forms/FormText';
 import { NotesField } from '../../components/forms/NotesField';
-import { useLeaveGuard } from '../../components/forms/useLeaveGuard';
-import { useTeamNavigation } from '../../components/teams/teamNavigation';
+import { resolverFor } from '../../components/forms/resolverFor';
 import { Button, Header, Row, Screen } from '../../design-system';
+import { leastUsedColour } from '../../engine/teams/colours';
+import { createTeam } from '../../engine/teams/createTeam';
 import { editTeam, teamFormSchema } from '../../engine/teams/editing';
-import {
-  createTeam,
-  identityOf,
-  leastUsedColour,
-} from '../../engine/teams/identity';
+import { useTeamNavigation } from '../../flows/teams/teamNavigation';
+import { useLeaveGuard } from '../../flows/useLeaveGuard';
+import { identityOf } from '../../presenters/teamIdentity';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
 import { saveChange, useAllTeams, useTeam } from '../../store/teams';
@@ -45,7 +44,7 @@ export function TeamEditor({
   const record = stored ?? opened;
   const { team } = record;
   const form = useForm({
-    resolver: valibotResolver(teamFormSchema),
+    resolver: resolverFor(teamFormSchema),
     defaultValues: {
       name: team.name,
       shortName: team.shortName ?? '',
@@ -61,25 +60,28 @@ export function TeamEditor({
     showTeam(team);
   });
   const isOwn = team.kind === 'own';
+  const titles = isOwn
+    ? { adding: t`New team`, editing: t`Edit team` }
+    : { adding: t`New opponent`, editing: t`Edit opponent` };
 
   return (
     <Screen
       narrow
       header={
         <Header
-          title={`${isNew ? 'New' : 'Edit'} ${isOwn ? 'team' : 'opponent'}`}
+          title={isNew ? titles.adding : titles.editing}
           onBack={() => navigation.goBack()}
         />
       }
-      footer={<Button label="Save" tone="primary" onPress={save} />}
+      footer={<Button label={t`Save`} tone="primary" onPress={save} />}
     >
       <FormProvider {...form}>
-        <TeamPreview untitled={isOwn ? 'Your team' : 'Their team'} />
+        <TeamPreview untitled={isOwn ? t`Your team` : t`Their team`} />
         <Row gap="sm" align="top">
           <FormText
             control={form.control}
             name="name"
-            label="Name"
+            label={t`Name`}
             autoFocus={isNew}
             autoCapitalize="words"
             style={styles.name}
@@ -87,7 +89,7 @@ export function TeamEditor({
           <FormText
             control={form.control}
             name="shortName"
-            label="Short name"
+            label={t`Short name`}
             autoCapitalize="characters"
             style={styles.shortName}
           />

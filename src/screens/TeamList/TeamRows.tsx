@@ -1,7 +1,6 @@
+import { t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
 import { StyleSheet, View } from 'react-native';
-import { useTeamNavigation } from '../../components/teams/teamNavigation';
-import { squadLine } from '../../components/teams/teamWords';
 import {
   Crest,
   Icon,
@@ -11,7 +10,9 @@ import {
   space,
 } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
-import { identityOf } from '../../engine/teams/identity';
+import { useTeamNavigation } from '../../flows/teams/teamNavigation';
+import { identityOf } from '../../presenters/teamIdentity';
+import { squadLine } from '../../presenters/teams';
 
 type Props = { teams: TeamRecord[]; selected?: TeamRecord };
 
@@ -40,7 +41,7 @@ export function TeamRows({ teams, selected }: Props) {
     <>
       {active.length > 0 && <ListCard>{active.map(row)}</ListCard>}
       {archived.length > 0 && (
-        <Section title="Archived" style={styles.archive}>
+        <Section title={t`Archived`} style={styles.archive}>
           <ListCard>{archived.map(row)}</ListCard>
         </Section>
       )}

@@ -1,9 +1,12 @@
+import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useTeamChoice } from '../../components/teams/teamNavigation';
-import { EditTeamButton, TeamSheet } from '../../components/teams/TeamSheet';
+import {
+  EditTeamButton,
+  TeamProfile,
+} from '../../components/teams/TeamProfile';
 import {
   Header,
   IconButton,
@@ -19,12 +22,13 @@ import {
   useLayout,
 } from '../../design-system';
 import { foldText } from '../../engine/text';
+import { useTeamChoice } from '../../flows/teams/teamNavigation';
+import { wordsFor } from '../../i18n/phrases';
 import { useAllTeams } from '../../store/teams';
 import { NoTeams } from './NoTeams';
 import { TeamRows } from './TeamRows';
 
-const SEGMENTS = optionsFrom({ own: 'Own', opponent: 'Opponents' });
-const THREE_COLUMN_WIDTH = 1100;
+const segmentName = wordsFor({ own: msg`Own`, opponent: msg`Opponents` });
 
 function Scroller({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -38,7 +42,7 @@ function Scroller({ children }: { children: ReactNode }) {
 export function TeamList() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { isWide, isTablet, width } = useLayout();
+  const { isWide, isVeryWide, isTablet } = useLayout();
   const { kind, teamId } = useTeamChoice();
   const allTeams = useAllTeams();
   // On first launch a tablet has no list to show; a phone on its side needs the height.
@@ -50,7 +54,7 @@ export function TeamList() {
   const selected = isSplit
     ? (teams.find(({ team }) => team.id === teamId) ?? teams[0])
     : undefined;
-  const noun = kind === 'own' ? 'team' : 'opponent';
+  const isOwn = kind === 'own';
   const add = () => navigation.navigate('TeamEditor', { kind });
   const empty = teams.length === 0 && <NoTeams kind={kind} onAdd={add} />;
 
@@ -62,15 +66,19 @@ export function TeamList() {
           style={isSplit && [styles.listWide, styles.divided]}
         >
           <Header
-            title="Teams"
+            title={t`Teams`}
             actions={
-              <IconButton icon="add" label={`Add ${noun}`} onPress={add} />
+              <IconButton
+                icon="add"
+                label={isOwn ? t`Add team` : t`Add opponent`}
+                onPress={add}
+              />
             }
           />
           <View style={[styles.segments, isWide && styles.listWide]}>
             <Segments
-              label="Kind of team"
-              options={SEGMENTS}
+              label={t`Kind of team`}
+              options={optionsFrom(['own', 'opponent'], segmentName)}
               value={kind}
               onChange={next => useTeamChoice.setState({ kind: next })}
             />
@@ -84,17 +92,12 @@ export function TeamList() {
           <Stack fill>
             {selected && (
               <Row style={styles.heading}>
-                <Text variant="title">{noun}</Text>
+                <Text variant="title">{isOwn ? t`Team` : t`Opponent`}</Text>
                 <EditTeamButton teamId={selected.team.id} />
               </Row>
             )}
             <Scroller key={selected?.team.id}>
-              {selected && (
-                <TeamSheet
-                  record={selected}
-                  roomy={width >= THREE_COLUMN_WIDTH}
-                />
-              )}
+              {selected && <TeamProfile record={selected} roomy={isVeryWide} />}
               {empty}
             </Scroller>
           </Stack>

@@ -5,7 +5,7 @@ import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
 import { OPPONENTS, OWN_TEAMS, randomSeason } from '../../../test/randomSeason';
 import { backupWith, dataOn, deviceWith } from '../../../test/storeData';
 import { DEFAULT_SETTINGS } from '../../domain/settings';
-import { startClock, withClockPaused } from '../../engine/match/clock';
+import { startClock, withClockPaused } from '../../engine/match/commands/clock';
 
 const NOW = KICK_OFF + ms('12:00');
 beforeEach(() => {

@@ -2,9 +2,9 @@ import { buildTeam, liveMatch } from '../../../test/builders';
 import { buildClub } from '../../../test/club';
 import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
 import { backupWith, dataOn, deviceWith } from '../../../test/storeData';
-import { digestOf } from '../../engine/stats/digest';
-import { eventsLost, playersLost } from '../../engine/transfer/plan';
-import { teamFileOf } from '../../engine/transfer/writeFile';
+import { digestOf } from '../../engine/history/digest';
+import { eventsLost, playersLost } from '../../engine/files/plan';
+import { teamFileOf } from '../../engine/files/fileContents';
 
 /** Imports with this choice, and returns what the coach was shown beside the result. */
 async function importInto(device, file, choice) {
@@ -74,7 +74,9 @@ describe('a team file for a team that is already here', () => {
     const turned = { ...own, team: { ...own.team, kind: 'opponent' } };
     await expect(
       importInto(await deviceWith(club), teamFileOf(turned, 0), 'replace'),
-    ).rejects.toThrow('whether Atlético Norte is an own team or an opponent');
+    ).rejects.toMatchObject({
+      fault: { code: 'kindDiffers', name: 'Atlético Norte' },
+    });
   });
 });
 

@@ -2,6 +2,7 @@ import range from 'lodash/range';
 import { buildTeam, liveMatch } from '../../../test/builders';
 import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
 import { dataOn, deviceWith } from '../../../test/storeData';
+import { SCHEMA_VERSION } from '../../domain/settings';
 import { DamagedError } from '../errors';
 
 const team = buildTeam();
@@ -79,7 +80,9 @@ describe('writing', () => {
     await repository.open();
     await repository.save(TEAM, team);
     expect(device.beforeWrite.mock.calls).toEqual([[['settings', TEAM]]]);
-    expect(JSON.parse(device.values.get('settings')).schemaVersion).toBe(1);
+    expect(JSON.parse(device.values.get('settings')).schemaVersion).toBe(
+      SCHEMA_VERSION,
+    );
   });
 });
 

@@ -6,19 +6,23 @@ import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
 import { backupWith, dataOn, deviceWith } from '../../../test/storeData';
 import { useToast } from '../../design-system/overlays/toast';
 import { addGuest } from '../../engine/guests/roster';
-import { pauseClock, startClock } from '../../engine/match/clock';
-import { endMatch, endPeriod, startPeriod } from '../../engine/match/periods';
-import { recordEvent } from '../../engine/match/recording';
-import { movePlayer } from '../../engine/match/substitutions';
-import { undo } from '../../engine/match/undo';
-import { digestOf } from '../../engine/stats/digest';
+import { digestOf } from '../../engine/history/digest';
+import { pauseClock, startClock } from '../../engine/match/commands/clock';
+import {
+  endMatch,
+  endPeriod,
+  startPeriod,
+} from '../../engine/match/commands/periods';
+import { recordEvent } from '../../engine/match/commands/recording';
+import { movePlayer } from '../../engine/match/commands/substitutions';
+import { undo } from '../../engine/match/commands/undo';
 import { loadHistory } from '../history';
+import { showImported } from '../imported';
 import { matchRecord, runOnMatch } from '../matches';
-import { retryUnsaved, usePersistence } from '../persistence';
+import { repository, retryUnsaved, usePersistence } from '../persistence';
 import { useSettings } from '../settings';
 import { loadStores } from '../startup';
 import { useTeams } from '../teams';
-import { importData } from '../transfer';
 
 const settle = () => new Promise(setImmediate);
 
@@ -118,7 +122,14 @@ describe.each(Object.keys(FAULTS))('when each write in turn %s', fault => {
         matches: recordsOf([...changed, liveMatch(club.live)]),
       });
       const before = await dataOn(original);
-      const restore = () => importData(file, { choose: async () => choice });
+      const restore = async () => {
+        await loadHistory();
+        const imported = await repository().importAll(file, {
+          choose: async () => choice,
+        });
+        await showImported(imported);
+        return imported;
+      };
 
       const { device: faultless } = await startWith(original);
       const writes = (faultless.beforeWrite = jest.fn());

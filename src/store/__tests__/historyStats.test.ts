@@ -8,12 +8,15 @@ import {
   randomSeason,
 } from '../../../test/randomSeason';
 import { deviceWith } from '../../../test/storeData';
-import { addEvent, deleteEvents } from '../../engine/match/corrections';
-import { timeOnCourtMs } from '../../engine/match/figures';
-import { endMatch, reopenMatch } from '../../engine/match/periods';
-import { timePlayedMs } from '../../engine/match/reading';
+import {
+  addEvent,
+  deleteEvents,
+} from '../../engine/match/commands/corrections';
+import { timeOnCourtMs } from '../../engine/match/replay/figures';
+import { endMatch, reopenMatch } from '../../engine/match/commands/periods';
+import { timePlayedMs } from '../../engine/match/queries/reading';
 import { replay } from '../../engine/match/replay';
-import { editDetails } from '../../engine/match/setup';
+import { editDetails } from '../../engine/match/commands/setup';
 import { statsOverview } from '../../engine/stats/overview';
 import { loadHistory } from '../history';
 import { deleteMatch, loadMatch, matchRecord, runOnMatch } from '../matches';

@@ -4,14 +4,15 @@ import { buildClub } from '../../../test/club';
 import { memoryRepository } from '../../../test/memoryRepository';
 import { backupWith, dataOn, deviceWith } from '../../../test/storeData';
 import { useToast } from '../../design-system/overlays/toast';
-import { recordEvent } from '../../engine/match/recording';
+import { recordEvent } from '../../engine/match/commands/recording';
+import { warnOfStorageProblems } from '../../flows/storageWarnings';
 import { loadHistory } from '../history';
+import { showImported } from '../imported';
 import { deleteMatch, loadMatch, matchRecord, runOnMatch } from '../matches';
 import { usePersistence } from '../persistence';
 import { updateSettings, useSettings } from '../settings';
 import { loadStores, useStartup } from '../startup';
 import { removeTeam, useTeams } from '../teams';
-import { importData } from '../transfer';
 
 const club = buildClub();
 const [resultId, liveId] = club.matches.map(({ match }) => match.id);
@@ -29,6 +30,7 @@ async function concede() {
 }
 
 let device, toasts;
+warnOfStorageProblems();
 useToast.subscribe(({ toast }) => toasts.push(toast.message));
 beforeEach(async () => {
   device = await deviceWith(club);
@@ -127,7 +129,11 @@ test('a restore shows at once in the teams, the history, the settings and opened
   removeTeam(club.teams[1].team.id);
   updateSettings({ periodMin: 10 });
 
-  await importData(file, { choose: async () => 'replace' });
+  await showImported(
+    await usePersistence
+      .getState()
+      .repository.importAll(file, { choose: async () => 'replace' }),
+  );
   expect([...useTeams.getState().teams.values()]).toEqual(club.teams);
   expect(new Set(await loadHistory())).toEqual(new Set(history));
   expect(useSettings.getState().periodMin).toBe(25);

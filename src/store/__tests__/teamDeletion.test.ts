@@ -6,7 +6,8 @@ import {
 } from '../../../test/builders';
 import { memoryRepository } from '../../../test/memoryRepository';
 import { deviceWith } from '../../../test/storeData';
-import { peopleOf } from '../../engine/match/people';
+import { said } from '../../../test/words';
+import { peopleOf } from '../../engine/match/queries/people';
 import { playerTotals } from '../../engine/stats/totals';
 import { putPlayer } from '../../engine/teams/players';
 import { loadHistory } from '../history';
@@ -64,7 +65,7 @@ test('a player who is renamed and then deleted stays in history under the last n
 test('a live match keeps even a substitute from being deleted, and a draft does not', async () => {
   const substitute = team.players.find(({ number }) => number === 13);
   await openWith(liveMatch(sides));
-  expect((await planPlayerDeletion(substitute)).message).toMatch(
+  expect(said(await planPlayerDeletion(substitute))).toMatch(
     'Raúl Gil is in a match that is being played',
   );
   await openWith(draftMatch(sides));
@@ -92,7 +93,7 @@ test('an opponent can be deleted only while no match, even a draft, names it', a
   await openWith();
   expect((await planTeamDeletion(opponent.team)).value.matches).toEqual([]);
   await openWith(draftMatch(sides));
-  expect((await planTeamDeletion(opponent.team)).message).toBe(
+  expect(said(await planTeamDeletion(opponent.team))).toBe(
     'Unión Sur cannot be deleted: it is the opponent in 1 match.',
   );
 });
@@ -105,7 +106,7 @@ test('nothing is deleted while a match cannot be read, and it counts once it can
     await planTeamDeletion(opponent.team),
     await planPlayerDeletion(dani),
   ]) {
-    expect(plan.message).toMatch('a match could not be read');
+    expect(said(plan)).toMatch('a match could not be read');
   }
 
   device.beforeRead = () => {};

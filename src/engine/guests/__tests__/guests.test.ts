@@ -7,19 +7,17 @@ import {
   SQUAD,
   TIAGO,
 } from '../../../../test/builders';
-import { startClock } from '../../match/clock';
-import { addEvent, deleteEvents } from '../../match/corrections';
-import { peopleOf } from '../../match/people';
-import { startPeriod } from '../../match/periods';
-import { copyLineup, kickOff, lineupProblem } from '../../match/setup';
-import { timelineOf } from '../../match/timeline';
-import { undo } from '../../match/undo';
-import { digestOf } from '../../stats/digest';
-import {
-  playerTotals,
-  teamTotals,
-  unrankedGoalsNote,
-} from '../../stats/totals';
+import { said } from '../../../../test/words';
+import { unrankedGoalsNote } from '../../../presenters/stats';
+import { timelineOf } from '../../../presenters/timeline';
+import { digestOf } from '../../history/digest';
+import { startClock } from '../../match/commands/clock';
+import { addEvent, deleteEvents } from '../../match/commands/corrections';
+import { startPeriod } from '../../match/commands/periods';
+import { copyLineup, kickOff, lineupProblem } from '../../match/commands/setup';
+import { undo } from '../../match/commands/undo';
+import { peopleOf } from '../../match/queries/people';
+import { playerTotals, teamTotals } from '../../stats/totals';
 import { earlierGuests } from '../earlierGuests';
 import {
   addGuest,
@@ -91,32 +89,35 @@ test('a late arrival and a guest can join at the interval', () => {
   const match = liveMatch({ team }).endPeriod().run(arrival).run(addGuest(LEO));
   match.sub(9, 14).sub(7, 20).run(startPeriod).at('4:00');
   expect([14, 20].map(match.minutes)).toEqual(['4:00', '4:00']);
-  expect(match.attempt(arrival).message).toBe('Jon is already in this match.');
+  expect(said(match.attempt(arrival))).toBe('Jon is already in this match.');
 });
 
 describe('numbers', () => {
   test('the free number is a lower one when none is left above', () => {
     const match = liveMatch({ guests: [{ name: 'Leo', number: 99 }] });
-    const { clash } = match.attempt(addGuest({ name: 'Gael', number: 99 }));
-    expect(clash.freeNumber).toBe(98);
+    const { reason } = match.attempt(addGuest({ name: 'Gael', number: 99 }));
+    expect(reason.freeNumber).toBe(98);
   });
 
   test('a clash names the holder and offers a free number', () => {
     expect(
       liveMatch().attempt(addGuest({ name: 'Gael', number: 7 })),
     ).toMatchObject({
-      message: 'Iker already wears 7 in this match.',
-      clash: { freeNumber: 12 },
+      reason: {
+        code: 'numberTakenInMatch',
+        holder: { shortName: 'Iker' },
+        number: 7,
+        freeNumber: 12,
+      },
     });
   });
 
   test('a guest may wear an absent player’s number, until that player is added', () => {
     const team = withInjuredJon();
     const match = liveMatch({ team, guests: [{ name: 'Leo', number: 14 }] });
-    expect(match.attempt(addSquadPlayer(team.players.at(-1)))).toMatchObject({
-      message: 'Leo (Guest) already wears 14 in this match.',
-      clash: { freeNumber: 15 },
-    });
+    const refusal = match.attempt(addSquadPlayer(team.players.at(-1)));
+    expect(said(refusal)).toBe('Leo (Guest) already wears 14 in this match.');
+    expect(refusal.reason.freeNumber).toBe(15);
   });
 
   test('kick-off checks a draft against the squad’s numbers of today', () => {
@@ -125,7 +126,7 @@ describe('numbers', () => {
       player.number === 7 ? { ...player, number: 20 } : player,
     );
     expect(lineupProblem(match.record)).toBeUndefined();
-    expect(match.attempt(kickOff(renumbered, match.rules)).message).toBe(
+    expect(said(match.attempt(kickOff(renumbered, match.rules)))).toBe(
       'Iker and Leo (Guest) both wear 20.',
     );
   });
@@ -148,7 +149,7 @@ test('an edit shows in the timeline, and a guest keeps their own number through 
 describe('removing a guest', () => {
   test('is refused for a starter, and says so', () => {
     const match = liveMatch({ guests: [LEO], starters: [1, 4, 7, 20, 9] });
-    expect(match.attempt(removeFromMatch(match.id(20))).message).toBe(
+    expect(said(match.attempt(removeFromMatch(match.id(20))))).toBe(
       'Leo (Guest) cannot be removed: they started this match.',
     );
   });
@@ -158,7 +159,7 @@ describe('removing a guest', () => {
       .at('6:03')
       .event('yellow', 20);
     const leo = match.id(20);
-    expect(match.attempt(removeFromMatch(leo)).message).toBe(
+    expect(said(match.attempt(removeFromMatch(leo)))).toBe(
       'Leo (Guest) cannot be removed: the yellow card at 7′ names them.',
     );
     match

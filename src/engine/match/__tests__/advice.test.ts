@@ -5,8 +5,8 @@ import {
   isClockForgotten,
   shortHandedLeftMs,
   timeoutLeftMs,
-} from '../advice';
-import { adjustClock, startClock } from '../clock';
+} from '../queries/advice';
+import { adjustClock, startClock } from '../commands/clock';
 
 test.each([
   ['for', 'foul'],

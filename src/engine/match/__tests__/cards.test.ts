@@ -1,5 +1,6 @@
 import { liveMatch, ms } from '../../../../test/builders';
-import { undo } from '../undo';
+import { said, timeline } from '../../../../test/words';
+import { undo } from '../commands/undo';
 
 const teamFouls = match => match.played.periods[0].fouls.for;
 
@@ -42,7 +43,7 @@ test('a red on the bench leaves five on court, and every route refuses the playe
     () => match.goal(9, 10),
     () => match.event('yellow', 10),
   ]) {
-    expect(route).toThrow('Mateo was sent off and cannot return.');
+    expect(route).toThrow('sentOff');
   }
 });
 
@@ -54,7 +55,7 @@ describe('the automatic red', () => {
       match.delete(match.eventsOf('yellow')[index]);
       expect(match.figures(7)).toMatchObject({ yellows: 1, reds: 0 });
       expect(match.eventsOf('yellow')[0].groupId).toBeUndefined();
-      expect(match.timeline.at(-1).title).toBe('Pablo for Iker');
+      expect(timeline(match).at(-1).title).toBe('Pablo for Iker');
       expect([7, 5].map(match.minutes)).toEqual(['7:00', '3:00']);
     },
   );
@@ -75,13 +76,13 @@ describe('the automatic red', () => {
     const match = liveMatch().at('5:00').event('yellow', 7).event('yellow', 8);
     match.at('9:00').sub(8, 6).add('yellow', [7], '1:00');
     expect(match.minutes(7)).toBe('5:00');
-    expect(match.add('yellow', [8], '1:00').message).toBe(
+    expect(said(match.add('yellow', [8], '1:00'))).toBe(
       'Adrián would already be sent off for the substitution at 10′.',
     );
   });
 
   test('rules out a third yellow', () => {
-    expect(twoYellows().add('yellow', [7], '1:00').message).toBe(
+    expect(said(twoYellows().add('yellow', [7], '1:00'))).toBe(
       'Iker would already be sent off for the yellow card at 6′.',
     );
   });
@@ -100,7 +101,7 @@ describe('a refilled slot', () => {
     const match = liveMatch().at('5:00').event('red', 7);
     match.lineUp([1, 4, 9, 8]).at('7:00').lineUp([1, 4, 9, 8, 10]);
     match.delete(...match.eventsOf('red'));
-    expect(match.timeline.map(({ title }) => title)).toEqual([
+    expect(timeline(match).map(({ title }) => title)).toEqual([
       'Dani, Iker',
       'Mateo for Iker',
     ]);
@@ -109,7 +110,7 @@ describe('a refilled slot', () => {
   test('cannot be moved to before the red', () => {
     const match = refilled();
     const [refill] = match.eventsOf('sub');
-    expect(match.edit(refill, { clockMs: ms('4:00') }).message).toBe(
+    expect(said(match.edit(refill, { clockMs: ms('4:00') }))).toBe(
       'There would be no empty slot for the substitution at 5′.',
     );
   });

@@ -1,9 +1,12 @@
 import { liveMatch, ms } from '../../../../test/builders';
-import { adjustClock, pauseClock, startClock } from '../clock';
-import { isTimeUp, momentAt } from '../reading';
-import { recordEvent } from '../recording';
-import { formatClock, formatDuration, matchMinute } from '../time';
-import { undo } from '../undo';
+import { said } from '../../../../test/words';
+import { matchMinute } from '../../../domain/periods';
+import { DEFAULT_SETTINGS } from '../../../domain/settings';
+import { formatClock, formatDuration } from '../../../presenters/figures';
+import { adjustClock, pauseClock, startClock } from '../commands/clock';
+import { recordEvent } from '../commands/recording';
+import { undo } from '../commands/undo';
+import { isTimeUp, momentAt } from '../queries/reading';
 
 const running = time => liveMatch().run(startClock).wait(ms(time));
 const isRunning = match => match.record.match.clockRunning;
@@ -24,7 +27,7 @@ test('a clock left running pauses at the period’s length, and nobody plays lon
   const match = running('19:00').wait(ms('30:00'));
   expect([match.clockMs, isRunning(match)]).toEqual([ms('20:00'), false]);
   expect(startersMinutes(match)).toEqual(new Set(['20:00']));
-  expect(match.attempt(startClock).message).toBe(
+  expect(said(match.attempt(startClock))).toBe(
     'Time is up. End the period, or adjust the clock.',
   );
 });
@@ -96,7 +99,8 @@ describe('adjusting', () => {
 });
 
 describe('times in words', () => {
-  const rules = { periodMin: 20 };
+  const format = { settingsSnapshot: DEFAULT_SETTINGS };
+  const at = clockMs => ({ period: 1, clockMs });
 
   test.each([
     [1, '0:00', 1],
@@ -105,13 +109,13 @@ describe('times in words', () => {
     [2, '0:00', 21],
     [2, '20:00', 40],
   ])('period %i at %s is minute %i', (period, time, minute) => {
-    expect(matchMinute({ period, clockMs: ms(time) }, rules)).toBe(minute);
+    expect(matchMinute({ period, clockMs: ms(time) }, format)).toBe(minute);
   });
 
   test('a clock that counts down shows zero only once time is up', () => {
-    expect(formatClock(ms('20:00') - 1, rules, 'down')).toBe('00:01');
-    expect(formatClock(ms('20:00') - 1, rules, 'up')).toBe('19:59');
-    expect(formatClock(ms('20:00'), rules, 'down')).toBe('00:00');
+    expect(formatClock(at(ms('20:00') - 1), format, 'down')).toBe('00:01');
+    expect(formatClock(at(ms('20:00') - 1), format, 'up')).toBe('19:59');
+    expect(formatClock(at(ms('20:00')), format, 'down')).toBe('00:00');
   });
 
   test('a total is rounded to the nearest second', () => {

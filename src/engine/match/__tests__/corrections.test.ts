@@ -1,5 +1,6 @@
 import { liveMatch, ms } from '../../../../test/builders';
-import { startPeriod } from '../periods';
+import { said, timeline } from '../../../../test/words';
+import { startPeriod } from '../commands/periods';
 
 const lastSub = match => match.eventsOf('sub').at(-1);
 
@@ -17,26 +18,26 @@ test('a goal by someone off court is kept, counted and flagged', () => {
   const match = liveMatch().at('5:00');
   match.add('goal', [10, 11], '1:00');
   expect(match.figures(10)).toMatchObject({ goals: 1, appeared: false });
-  expect(match.timeline[0].warning).toBe('Not on court: Mateo, Bruno');
+  expect(timeline(match)[0].warning).toBe('Not on court: Mateo, Bruno');
 });
 
 describe('a refusal names', () => {
   test('a time that has not been played', () => {
     const match = liveMatch().at('5:00');
-    expect(match.add('oppGoal', [], '5:01').message).toBe(
+    expect(said(match.add('oppGoal', [], '5:01'))).toBe(
       'That time has not been played: 1st half has run for 5:00.',
     );
-    expect(match.add('oppGoal', [], '0:00', 2).message).toBe(
+    expect(said(match.add('oppGoal', [], '0:00', 2))).toBe(
       'That time has not been played: 2nd half has not started.',
     );
   });
 
   test('the later substitution that would be impossible', () => {
     const match = liveMatch().at('3:00').sub(9, 10).at('6:03').sub(10, 11);
-    expect(match.delete(match.eventsOf('sub')[0]).message).toBe(
+    expect(said(match.delete(match.eventsOf('sub')[0]))).toBe(
       'Mateo would not be on court for the substitution at 7′.',
     );
-    expect(match.add('sub', [7, 11], '4:00').message).toBe(
+    expect(said(match.add('sub', [7, 11], '4:00'))).toBe(
       'Bruno would already be on court for the substitution at 7′.',
     );
   });
@@ -45,38 +46,40 @@ describe('a refusal names', () => {
     const match = liveMatch().at('3:00').lineUp([1, 4, 7, 8]);
     const exit = lastSub(match);
     match.at('6:03').lineUp([1, 4, 7, 8, 10]);
-    expect(match.add('sub', [undefined, 11], '1:00').message).toBe(
+    expect(said(match.add('sub', [undefined, 11], '1:00'))).toBe(
       'There would be no empty slot for the substitution at 2′.',
     );
-    expect(match.edit(exit, { secondPlayerId: match.id(11) }).message).toBe(
+    expect(said(match.edit(exit, { secondPlayerId: match.id(11) }))).toBe(
       'There would be no empty slot for the substitution at 7′.',
     );
   });
 
   test('a substitution of nobody, or of a player for themselves', () => {
     const match = liveMatch().sub(9, 10);
-    expect(match.add('sub', [], '0:00').message).toBe('Choose a player.');
-    expect(match.edit(lastSub(match), { playerId: match.id(10) }).message).toBe(
+    expect(said(match.add('sub', [], '0:00'))).toBe('Choose a player.');
+    expect(said(match.edit(lastSub(match), { playerId: match.id(10) }))).toBe(
       'Choose two different players.',
     );
   });
 
   test('a timeout moved into a period that has had its own', () => {
     const match = liveMatch().event('timeout').nextPeriod().event('timeout');
-    expect(
-      match.edit(match.eventsOf('timeout')[1], { period: 1 }).message,
-    ).toBe('No timeouts left this period');
+    expect(said(match.edit(match.eventsOf('timeout')[1], { period: 1 }))).toBe(
+      'No timeouts left this period',
+    );
   });
 
   test('a period marker', () => {
     const match = liveMatch().at('1:00');
     const [start] = match.record.events;
-    for (const { message } of [
+    for (const outcome of [
       match.delete(start),
       match.edit(start, { clockMs: 1000 }),
       match.add('periodEnd', [], '0:30'),
     ]) {
-      expect(message).toBe('The start and end of a period cannot be changed.');
+      expect(said(outcome)).toBe(
+        'The start and end of a period cannot be changed.',
+      );
     }
   });
 
@@ -84,8 +87,8 @@ describe('a refusal names', () => {
     const match = liveMatch().goal(9);
     const [goal] = match.eventsOf('goal');
     match.delete(goal);
-    for (const { message } of [match.delete(goal), match.edit(goal, {})]) {
-      expect(message).toBe('That event has already been deleted.');
+    for (const outcome of [match.delete(goal), match.edit(goal, {})]) {
+      expect(said(outcome)).toBe('That event has already been deleted.');
     }
   });
 });
@@ -99,7 +102,7 @@ describe('a time typed on the second of a substitution', () => {
       const match = changedAt12();
       match.add('goal', [scorer], '12:00');
       expect(match.figures(scorer).plusMinus).toBe(1);
-      expect(match.timeline.some(({ warning }) => warning)).toBe(false);
+      expect(timeline(match).some(({ warning }) => warning)).toBe(false);
     },
   );
 

@@ -1,9 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import { liveMatch, ms } from '../../../../test/builders';
-import { pauseClock, startClock } from '../clock';
-import { isPeriodMarker } from '../events';
-import { currentStintMs, restMs, timeOnCourtMs } from '../figures';
-import { startPeriod } from '../periods';
+import { isPeriodMarker } from '../../../domain/eventKinds';
+import { pauseClock, startClock } from '../commands/clock';
+import { startPeriod } from '../commands/periods';
+import { currentStintMs, restMs, timeOnCourtMs } from '../replay/figures';
 
 test('forty changes at odd milliseconds still add up to exactly 100:00', () => {
   const match = liveMatch().run(startClock);

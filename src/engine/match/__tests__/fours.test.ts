@@ -1,6 +1,6 @@
 import { buildTeam, LEO, liveMatch, ms } from '../../../../test/builders';
 import { removeFromMatch } from '../../guests/roster';
-import { offeredFours } from '../fours';
+import { offeredFours } from '../queries/fours';
 import { onCourt } from '../lineup';
 
 /** With shirt numbers for defender, left wing, right wing and pivot. */

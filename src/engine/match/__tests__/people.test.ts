@@ -1,5 +1,5 @@
 import { buildTeam, draftMatch, liveMatch } from '../../../../test/builders';
-import { peopleOf } from '../people';
+import { peopleOf } from '../queries/people';
 
 const shortNames = (...guests) => {
   const team = buildTeam({ players: [] });

@@ -1,10 +1,16 @@
 import { liveMatch, ms } from '../../../../test/builders';
-import { hasTimeoutLeft, shortHandedLeftMs } from '../advice';
-import { startClock } from '../clock';
-import { endMatch, endPeriod, reopenMatch, startPeriod } from '../periods';
-import { phaseOf } from '../reading';
-import { recordEvent } from '../recording';
-import { undo } from '../undo';
+import { said, timeline } from '../../../../test/words';
+import { startClock } from '../commands/clock';
+import {
+  endMatch,
+  endPeriod,
+  reopenMatch,
+  startPeriod,
+} from '../commands/periods';
+import { recordEvent } from '../commands/recording';
+import { undo } from '../commands/undo';
+import { hasTimeoutLeft, shortHandedLeftMs } from '../queries/advice';
+import { phaseOf } from '../queries/reading';
 
 const fouls = match => match.played.periods.map(period => period.fouls.for);
 
@@ -34,9 +40,7 @@ test('the end of the last period is the end of the match', () => {
   const match = liveMatch().endPeriod();
   expect(phaseOf(match.record)).toBe('interval');
   expect(phaseOf(match.run(startPeriod).endPeriod().record)).toBe('finished');
-  expect(match.attempt(startPeriod).message).toBe(
-    'There is no period to start.',
-  );
+  expect(said(match.attempt(startPeriod))).toBe('There is no period to start.');
 });
 
 test('the line-up and yellows carry over, while fouls and timeouts start again', () => {
@@ -73,7 +77,7 @@ describe('a change at the interval', () => {
 describe('a card at the interval', () => {
   test('is the only event that can be entered there', () => {
     const match = liveMatch().endPeriod();
-    expect(match.attempt(recordEvent({ type: 'oppGoal' })).message).toBe(
+    expect(said(match.attempt(recordEvent({ type: 'oppGoal' })))).toBe(
       'No period is being played.',
     );
   });
@@ -82,7 +86,7 @@ describe('a card at the interval', () => {
     const match = liveMatch().endPeriod().event('yellow', 7);
     const [card] = match.eventsOf('yellow');
     expect([card.period, fouls(match)]).toEqual([1, [0]]);
-    expect(match.edit(card, { countsAsFoul: true }).message).toBe(
+    expect(said(match.edit(card, { countsAsFoul: true }))).toBe(
       'A card shown at the interval adds no foul.',
     );
     match.edit(card, { countsAsFoul: true, clockMs: ms('19:00') });
@@ -102,7 +106,7 @@ describe('a card at the interval', () => {
     const match = liveMatch().endPeriod().sub(9, 10).event('red', 9);
     expect(match.onCourt).toEqual([1, 4, 7, 8, 10]);
     match.delete(...match.eventsOf('red'));
-    expect(match.timeline.at(-1).title).toBe('Mateo for Dani');
+    expect(timeline(match).at(-1).title).toBe('Mateo for Dani');
   });
 
   test('keeps on whoever a sent-off substitute was to replace', () => {
@@ -116,7 +120,7 @@ describe('a card at the interval', () => {
   test('cannot be edited into making a planned change impossible', () => {
     const match = liveMatch().endPeriod().sub(9, 10).event('red', 2);
     const [red] = match.eventsOf('red');
-    expect(match.edit(red, { playerId: match.id(10) }).message).toBe(
+    expect(said(match.edit(red, { playerId: match.id(10) }))).toBe(
       'Mateo would already be sent off for the substitution at 21′.',
     );
   });

@@ -1,8 +1,9 @@
 import { LEO, liveMatch } from '../../../../test/builders';
+import { said } from '../../../../test/words';
 import { addGuest } from '../../guests/roster';
-import { startClock } from '../clock';
-import { recordAssist, recordEvent } from '../recording';
-import { undo } from '../undo';
+import { startClock } from '../commands/clock';
+import { recordAssist, recordEvent } from '../commands/recording';
+import { undo } from '../commands/undo';
 
 describe('an assist', () => {
   test('is undone together with its goal', () => {
@@ -17,17 +18,17 @@ describe('an assist', () => {
     const match = liveMatch().goal(9);
     const unassisted = match.record;
     match.run(addGuest(LEO)).run(recordAssist(match.id(20)));
-    expect(match.record.journal.at(-1).label).toBe('assist');
+    expect(match.record.journal.at(-1).action.code).toBe('assist');
     expect(match.run(undo).run(undo).record).toEqual(unassisted);
   });
 
   test('needs a goal, by someone else', () => {
     const match = liveMatch().goal(9);
     const assist = number => match.attempt(recordAssist(match.id(number)));
-    expect(assist(9).message).toBe('The scorer cannot also assist.');
+    expect(said(assist(9))).toBe('The scorer cannot also assist.');
     expect(() => match.goal(9, 9)).toThrow('The scorer cannot also assist.');
     match.event('oppFoul');
-    expect(assist(7).message).toBe('There is no goal to assist.');
+    expect(said(assist(7))).toBe('There is no goal to assist.');
   });
 });
 
@@ -39,7 +40,7 @@ test('a timeout pauses the clock, while goals and fouls do not', () => {
 
 test('each side has its own timeouts', () => {
   const match = liveMatch().event('timeout');
-  expect(() => match.event('timeout')).toThrow('No timeouts left this period');
+  expect(() => match.event('timeout')).toThrow('noTimeoutsLeft');
   expect(match.event('oppTimeout').played.periods[0].timeouts).toEqual({
     for: 1,
     against: 1,
@@ -54,7 +55,7 @@ test('a foul by an unknown player counts for the team', () => {
 
 test('a save or a card needs a player of this match', () => {
   const match = liveMatch();
-  const refusal = happening => match.attempt(recordEvent(happening)).message;
+  const refusal = happening => said(match.attempt(recordEvent(happening)));
   expect(refusal({ type: 'save' })).toBe('Choose a player.');
   expect(refusal({ type: 'red', playerId: 'gone' })).toBe(
     'That player is no longer in this match.',

@@ -5,14 +5,15 @@ import {
   liveMatch,
   SQUAD,
 } from '../../../../test/builders';
-import { digestOf } from '../../stats/digest';
+import { said } from '../../../../test/words';
+import { digestOf } from '../../history/digest';
 import {
   changeTeam,
   copyLineup,
   editDetails,
   kickOff,
   lineupProblem,
-} from '../setup';
+} from '../commands/setup';
 
 const withInjured = (team, number) => ({
   ...team,
@@ -33,7 +34,7 @@ test.each([
   [[1, 4, 7, 8], 'Pick 1 more player.'],
   [[9, 4, 7, 8, 1], undefined],
 ])('starters %j: %s', (starters, problem) => {
-  expect(lineupProblem(draftMatch({ starters }).record)).toBe(problem);
+  expect(said(lineupProblem(draftMatch({ starters }).record))).toBe(problem);
 });
 
 describe('kick-off', () => {
@@ -44,15 +45,13 @@ describe('kick-off', () => {
       periodMin: 25,
     });
     expect(match.run(start).record.match.settingsSnapshot.periodMin).toBe(25);
-    expect(match.attempt(start).message).toBe(
-      'This match has already started.',
-    );
+    expect(said(match.attempt(start))).toBe('This match has already started.');
   });
 
   test('notices a starter who has been deleted since', () => {
     const match = draftMatch();
     const squad = match.team.players.filter(({ number }) => number !== 1);
-    expect(match.attempt(kickOff(squad, match.rules)).message).toBe(
+    expect(said(match.attempt(kickOff(squad, match.rules)))).toBe(
       'Pick a goalkeeper.',
     );
   });
@@ -84,7 +83,7 @@ describe('choosing a team', () => {
     });
     const match = draftMatch({ guests: [LEO] }).run(changeTeam(other));
     match.lineUp([1, 4, 7, 8, 9]);
-    expect(match.attempt(kickOff(other.players, match.rules)).message).toBe(
+    expect(said(match.attempt(kickOff(other.players, match.rules)))).toBe(
       'Jon and Leo (Guest) both wear 20.',
     );
   });

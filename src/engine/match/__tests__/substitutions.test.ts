@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { liveMatch } from '../../../../test/builders';
-import { changeLineup, movePlayer, planChanges } from '../substitutions';
-import { undo } from '../undo';
+import { said } from '../../../../test/words';
+import {
+  changeLineup,
+  movePlayer,
+  planChanges,
+} from '../commands/substitutions';
+import { undo } from '../commands/undo';
 
 const seats = ({ played, record }) =>
   played.bench.map(id => record.players.find(each => each.id === id).number);
@@ -78,7 +83,7 @@ describe('changes planned in the Sub sheet', () => {
   });
 
   test('never make six', () => {
-    expect(plan(liveMatch(), [9], [2, 3, 5]).message).toBe(
+    expect(said(plan(liveMatch(), [9], [2, 3, 5]))).toBe(
       'Pick 2 more players to come off.',
     );
   });

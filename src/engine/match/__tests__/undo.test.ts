@@ -1,7 +1,9 @@
 import times from 'lodash/times';
 import { liveMatch, ms, newId } from '../../../../test/builders';
-import { adjustClock, startClock } from '../clock';
-import { undo } from '../undo';
+import { said } from '../../../../test/words';
+import { actionNoun } from '../../../presenters/events';
+import { adjustClock, startClock } from '../commands/clock';
+import { undo } from '../commands/undo';
 
 test('each action is taken back whole and by name, also after a restart', () => {
   const match = liveMatch().at('1:00');
@@ -24,10 +26,12 @@ test('each action is taken back whole and by name, also after a restart', () => 
   });
 
   for (const { label, before } of steps.reverse()) {
-    expect(match.restart().record.journal.at(-1).label).toBe(label);
+    expect(actionNoun(match.restart().record.journal.at(-1).action)).toBe(
+      label,
+    );
     expect(match.run(undo).record).toEqual(before);
   }
-  expect(match.attempt(undo).message).toBe('There is nothing to undo.');
+  expect(said(match.attempt(undo))).toBe('There is nothing to undo.');
 });
 
 test('the last action entered goes first, not the latest in the match', () => {
@@ -65,7 +69,7 @@ describe('a match of 2,000 events', () => {
 
   test('takes no more, and can still be played to its end', () => {
     const match = fullMatch(() => 0);
-    expect(() => match.goal(9)).toThrow('A match holds at most 2,000 events.');
+    expect(() => match.goal(9)).toThrow('tooManyEvents');
     expect(match.nextPeriod().finish().record.events).toHaveLength(2000);
   });
 
@@ -78,7 +82,7 @@ describe('a match of 2,000 events', () => {
 
   test('refuses an action that is too large to be stored with its undoing', () => {
     const match = fullMatch(() => ms('20:00'));
-    expect(match.attempt(adjustClock(-1000)).message).toBe(
+    expect(said(match.attempt(adjustClock(-1000)))).toBe(
       'That would change more events than Undo could put back.',
     );
   });

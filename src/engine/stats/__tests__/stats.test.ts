@@ -4,12 +4,14 @@ import {
   draftMatch,
   liveMatch,
 } from '../../../../test/builders';
-import { newestFirst, valuesUsed } from '../../match/history';
-import { digestOf } from '../digest';
-import { isReversed } from '../filter';
-import { groupTitle, listMatches } from '../listing';
+import { groupTitle } from '../../../presenters/matchFacts';
+import { scorersInWords } from '../../../presenters/stats';
+import { digestOf } from '../../history/digest';
+import { isReversed } from '../../history/filter';
+import { newestFirst, valuesUsed } from '../../history/history';
+import { listMatches } from '../../history/listing';
 import { statsOverview } from '../overview';
-import { figureOf, rankPlayers, scorersInWords, topScorers } from '../rankings';
+import { figureOf, rankPlayers, topScorers } from '../rankings';
 import { recentForm } from '../totals';
 
 const team = buildTeam();

@@ -1,16 +1,16 @@
-import * as v from 'valibot';
+import { parsed } from '../../../../test/words';
 import { ageOn, typedBirthDate } from '../birthDate';
 
 const JUST_AFTER_MIDNIGHT = new Date(2027, 0, 9, 0, 1).getTime();
 
 function read(text) {
   const [day, month, year] = text.split('/');
-  const { output, issues } = v.safeParse(typedBirthDate(JUST_AFTER_MIDNIGHT), {
+  const { output, problem } = parsed(typedBirthDate(JUST_AFTER_MIDNIGHT), {
     day,
     month,
     year,
   });
-  return issues ? issues[0].message : output;
+  return problem ?? output;
 }
 
 test.each([

@@ -2,7 +2,10 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import * as v from 'valibot';
 import { buildTeam, KICK_OFF, newId } from '../../../../test/builders';
+import { said } from '../../../../test/words';
+import { problemOf } from '../../../domain/fieldProblems';
 import { teamRecordSchema } from '../../../domain/team';
+import { fieldProblemText } from '../../../presenters/fieldProblems';
 import {
   playerAsTyped,
   playerFormSchema,
@@ -55,7 +58,7 @@ test.each([
   [{ number: '7.5' }, 'Enter a whole number from 1 to 99'],
 ])('bad input %# is explained at its field', (typed, message) => {
   const [issue] = submit(typed).issues;
-  expect([v.getDotPath(issue), issue.message]).toEqual([
+  expect([v.getDotPath(issue), fieldProblemText(problemOf(issue))]).toEqual([
     Object.keys(typed)[0],
     message,
   ]);
@@ -64,10 +67,9 @@ test.each([
 test.each(['7', '07', ' #7 ', '７'])(
   'the number "%s" clashes with 7, naming the holder and a free number',
   number => {
-    expect(put(buildTeam(), { number })).toMatchObject({
-      message: 'Iker Muñoz already wears 7 in this squad.',
-      clash: { freeNumber: 12 },
-    });
+    const refusal = put(buildTeam(), { number });
+    expect(said(refusal)).toBe('Iker Muñoz already wears 7 in this squad.');
+    expect(refusal.reason.freeNumber).toBe(12);
   },
 );
 
@@ -80,7 +82,7 @@ test('a new captain takes the flag, and anyone else leaves it alone', () => {
 test('a squad takes 99 players, who can still be edited', () => {
   const players = range(98).map(index => ({ name: `Player ${index}` }));
   const full = put(buildTeam({ players }), { id: 'last' }).value;
-  expect(put(full, {}).message).toMatch('at most 99 players');
+  expect(said(put(full, {}))).toMatch('at most 99 players');
   expect(put(full, { id: 'last', number: '5' }).value.players).toHaveLength(99);
 });
 

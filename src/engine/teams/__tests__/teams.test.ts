@@ -5,8 +5,10 @@ import {
   KICK_OFF,
   newId,
 } from '../../../../test/builders';
+import { asMessage } from '../../../domain/fieldProblems';
+import { colourChoices, identityOf } from '../../../presenters/teamIdentity';
+import { leastUsedColour } from '../colours';
 import { editTeam, setArchived, teamFormSchema } from '../editing';
-import { colourChoices, identityOf, leastUsedColour } from '../identity';
 import { opponentNamed } from '../opponents';
 
 describe('editing', () => {
@@ -41,7 +43,7 @@ describe('editing', () => {
     const staff = [{ id: 'a', name: '', role: 'Delegate' }];
     const { issues } = v.safeParse(teamFormSchema, { ...typed, staff });
     expect(v.flatten(issues).nested).toEqual({
-      'staff.0.name': ['Enter a name'],
+      'staff.0.name': [asMessage({ code: 'noName' })],
     });
   });
 });

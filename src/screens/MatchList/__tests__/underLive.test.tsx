@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { LEO, liveMatch } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
 import { addGuest } from '../../../engine/guests/roster';
-import { adjustClock } from '../../../engine/match/clock';
+import { adjustClock } from '../../../engine/match/commands/clock';
 import { runOnMatch, tick } from '../../../store/matches';
 
 const mockRedrawn = jest.fn();

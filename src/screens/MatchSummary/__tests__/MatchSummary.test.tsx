@@ -53,7 +53,7 @@ test('a match lost with no clock says so, and still has its plus-minus', async (
   expect(screen.getByText('Loss')).toBeOnTheScreen();
   expect(await screen.findByText(/The clock never ran/)).toBeOnTheScreen();
   await press('Players', 'tab');
-  expect(figures(line(9))).toBe('0:00 1 0 0 0 0 0 -1');
+  expect(figures(line(9))).toBe('0:00 1 0 0 0 0 0 −1');
 });
 
 test('editing the venue changes nothing else', async () => {

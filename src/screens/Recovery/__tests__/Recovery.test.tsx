@@ -5,6 +5,7 @@ import { memoryRepository } from '../../../../test/memoryRepository';
 import { phone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { deviceWith } from '../../../../test/storeData';
+import { SCHEMA_VERSION } from '../../../domain/settings';
 
 jest.mock('../../LiveMatch', () => ({
   LiveMatch() {
@@ -29,7 +30,7 @@ test('after a crash the data can be exported, and trying again leaves the failin
 
 test('a store from a newer version gets a message, and is neither read further nor written', async () => {
   const { data } = liveMatch();
-  const settings = { ...data.settings, schemaVersion: 2 };
+  const settings = { ...data.settings, schemaVersion: SCHEMA_VERSION + 1 };
   const device = await deviceWith({ ...data, settings });
   Object.assign(device, { beforeRead: jest.fn(), beforeWrite: jest.fn() });
   await render(<App repository={memoryRepository(device)} />);

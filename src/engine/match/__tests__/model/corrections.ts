@@ -1,5 +1,7 @@
-import { addEvent, deleteEvents, editEvents } from '../../corrections';
-import { fillsEmptySlot, isCard, isChange } from '../../events';
+import { timeline } from '../../../../../test/words';
+import { isCard, isChange } from '../../../../domain/eventKinds';
+import { addEvent, deleteEvents, editEvents } from '../../commands/corrections';
+import { fillsEmptySlot } from '../../events';
 
 const PLAYERS_NAMED = {
   goal: 2,
@@ -35,7 +37,7 @@ function someCast(bench, dice, type) {
 
 /** The events of one row of the log. Cards and changes come up most, since most hangs on them. */
 function someAction({ match }, dice) {
-  const actions = match.timeline.map(({ events }) => events);
+  const actions = timeline(match).map(({ events }) => events);
   const isWanted = dice.pick([isCard, isCard, isChange, Boolean]);
   return dice.pick(actions.filter(([lead]) => lead && isWanted(lead)));
 }

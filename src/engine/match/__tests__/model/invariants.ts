@@ -1,9 +1,9 @@
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
-import { digestOf } from '../../../stats/digest';
-import { spanMs, timeOnCourtMs } from '../../figures';
+import { digestOf } from '../../../history/digest';
+import { spanMs, timeOnCourtMs } from '../../replay/figures';
 import { onCourt } from '../../lineup';
-import { timePlayedMs } from '../../reading';
+import { timePlayedMs } from '../../queries/reading';
 import { naiveCount } from './naiveCount';
 
 function checkFigures({ record, played, now }, naive) {

@@ -6,14 +6,19 @@ import {
   editGuest,
   removeFromMatch,
 } from '../../../guests/roster';
-import { hasTimeoutLeft } from '../../advice';
-import { adjustClock, pauseClock, startClock } from '../../clock';
-import { offeredFours } from '../../fours';
+import { hasTimeoutLeft } from '../../queries/advice';
+import { adjustClock, pauseClock, startClock } from '../../commands/clock';
+import { offeredFours } from '../../queries/fours';
 import { exchange, onCourt } from '../../lineup';
-import { endMatch, endPeriod, reopenMatch, startPeriod } from '../../periods';
-import { momentAt } from '../../reading';
-import { recordAssist, recordEvent } from '../../recording';
-import { changeLineup } from '../../substitutions';
+import {
+  endMatch,
+  endPeriod,
+  reopenMatch,
+  startPeriod,
+} from '../../commands/periods';
+import { momentAt } from '../../queries/reading';
+import { recordAssist, recordEvent } from '../../commands/recording';
+import { changeLineup } from '../../commands/substitutions';
 
 // Each move says for itself whether the engine must accept it.
 

@@ -1,10 +1,10 @@
-import { readFile } from '../../../transfer/readFile';
-import { backupOf } from '../../../transfer/writeFile';
-import { readClock } from '../../reading';
+import { checkFile } from '../../../files/checkFile';
+import { backupOf } from '../../../files/fileContents';
+import { readClock } from '../../queries/reading';
 import { replay } from '../../replay';
 
 function imported(file) {
-  const reading = readFile(JSON.parse(JSON.stringify(file)));
+  const reading = checkFile(JSON.parse(JSON.stringify(file)));
   let step = reading.next();
   while (!step.done) {
     step = reading.next();

@@ -1,0 +1,54 @@
+export type Side = 'for' | 'against';
+
+type Naming = 'required' | 'optional';
+
+type EventKind = {
+  family: 'goal' | 'foul' | 'card' | 'save' | 'timeout' | 'change' | 'marker';
+  /** Whose event it is. */
+  side: Side;
+  /** Which of our people it names: `playerId`, then `secondPlayerId`. */
+  people: readonly [Naming?, Naming?];
+  /** Whether it adds to its side's fouls. `ifCounted` follows the event's `countsAsFoul`. */
+  foul: 'always' | 'ifCounted' | 'never';
+};
+
+// prettier-ignore
+const EVENT_KINDS = {
+  goal:        { family: 'goal',    side: 'for',     foul: 'never',     people: ['optional', 'optional'] },
+  oppGoal:     { family: 'goal',    side: 'against', foul: 'never',     people: [] },
+  foul:        { family: 'foul',    side: 'for',     foul: 'always',    people: ['optional'] },
+  oppFoul:     { family: 'foul',    side: 'against', foul: 'always',    people: [] },
+  yellow:      { family: 'card',    side: 'for',     foul: 'ifCounted', people: ['required'] },
+  red:         { family: 'card',    side: 'for',     foul: 'ifCounted', people: ['required'] },
+  save:        { family: 'save',    side: 'for',     foul: 'never',     people: ['required'] },
+  timeout:     { family: 'timeout', side: 'for',     foul: 'never',     people: [] },
+  oppTimeout:  { family: 'timeout', side: 'against', foul: 'never',     people: [] },
+  sub:         { family: 'change',  side: 'for',     foul: 'never',     people: ['optional', 'optional'] },
+  swap:        { family: 'change',  side: 'for',     foul: 'never',     people: ['required', 'optional'] },
+  periodStart: { family: 'marker',  side: 'for',     foul: 'never',     people: [] },
+  periodEnd:   { family: 'marker',  side: 'for',     foul: 'never',     people: [] },
+} as const satisfies Record<string, EventKind>;
+
+export type EventType = keyof typeof EVENT_KINDS;
+
+export const EVENT_TYPES = Object.keys(EVENT_KINDS) as EventType[];
+
+type Typed = { type: EventType };
+
+export const kindOf = ({ type }: Typed): EventKind => EVENT_KINDS[type];
+
+export const sideOf = (event: Typed) => kindOf(event).side;
+
+const isIn = (family: EventKind['family']) => (event: Typed) =>
+  kindOf(event).family === family;
+
+export const isGoal = isIn('goal');
+export const isCard = isIn('card');
+export const isTimeout = isIn('timeout');
+export const isChange = isIn('change');
+export const isPeriodMarker = isIn('marker');
+
+export function addsFoul(event: Typed & { countsAsFoul: boolean }) {
+  const { foul } = kindOf(event);
+  return foul === 'always' || (foul === 'ifCounted' && event.countsAsFoul);
+}

@@ -1,0 +1,50 @@
+import clamp from 'lodash/clamp';
+import sum from 'lodash/sum';
+import times from 'lodash/times';
+import type { Match } from './match';
+import { MINUTE, type Moment } from './time';
+
+/** What decides a match's periods. */
+export type Format = Pick<Match, 'settingsSnapshot'>;
+
+export type Period = {
+  /** From 1. */
+  number: number;
+  lengthMs: number;
+  /** Where the match's minutes stand as it starts: 20:00 for a second half. */
+  startMs: number;
+};
+
+/** The match's periods, played or not. Nothing else may assume that they are equal. */
+export function periodsOf({ settingsSnapshot: rules }: Format): Period[] {
+  const lengthsMs = times(rules.periods, () => rules.periodMin * MINUTE);
+  return lengthsMs.map((lengthMs, index) => ({
+    number: index + 1,
+    lengthMs,
+    startMs: sum(lengthsMs.slice(0, index)),
+  }));
+}
+
+/** A number outside the match gives the nearest period. */
+export function periodOf(format: Format, number: number) {
+  const periods = periodsOf(format);
+  return periods[clamp(number, 1, periods.length) - 1]!;
+}
+
+export const currentPeriodOf = (match: Match) =>
+  periodOf(match, match.currentPeriod);
+
+/** What follows a period: the next one, or nothing when it ends the match. */
+export const periodAfter = (
+  format: Format,
+  number: number,
+): Period | undefined => periodsOf(format)[number];
+
+export const isLastPeriod = (match: Match) =>
+  !periodAfter(match, match.currentPeriod);
+
+/** 6:03 is the 7th minute; a period's last instant stays in its last minute. */
+export function matchMinute({ period, clockMs }: Moment, format: Format) {
+  const { startMs, lengthMs } = periodOf(format, period);
+  return Math.floor((startMs + Math.min(clockMs, lengthMs - 1)) / MINUTE) + 1;
+}

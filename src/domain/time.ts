@@ -1,0 +1,15 @@
+import { parseISO } from 'date-fns/parseISO';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+
+/** A point in the match: a period and the time elapsed in it. */
+export type Moment = { period: number; clockMs: number };
+
+export const isSameMoment = (a: Moment, b: Moment) =>
+  a.period === b.period && a.clockMs === b.clockMs;
+
+export const wholeSecondsMs = (ms: number) => ms - (ms % SECOND);
+
+/** A stored time in milliseconds, read by the library that checked it. */
+export const instantMs = (isoTime: string) => parseISO(isoTime).getTime();

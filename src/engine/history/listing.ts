@@ -1,0 +1,26 @@
+import groupBy from 'lodash/groupBy';
+import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
+import { monthAsWritten } from '../dates';
+import { matching, type MatchFilter } from './filter';
+import { withStatus } from './history';
+
+export type MatchGroup = { key: string; data: Match[] };
+
+const matchesIn = (digests: MatchDigest[], status: Match['status']) =>
+  withStatus(digests, status).map(({ match }) => match);
+
+/** Live matches whatever the filter; then the drafts, and the results month by month. */
+export function listMatches(history: MatchDigest[], filter: MatchFilter) {
+  const shown = matching(history, filter);
+  const results = matchesIn(shown, 'finished');
+  const groups: MatchGroup[] = Object.entries({
+    drafts: matchesIn(shown, 'setup'),
+    ...groupBy(results, ({ dateTime }) => monthAsWritten(dateTime)),
+  })
+    .map(([key, data]) => ({ key, data }))
+    .filter(({ data }) => data.length > 0);
+  return { live: matchesIn(history, 'live'), groups, results };
+}
+
+export type MatchListing = ReturnType<typeof listMatches>;

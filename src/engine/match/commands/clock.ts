@@ -1,0 +1,117 @@
+import clamp from 'lodash/clamp';
+import partition from 'lodash/partition';
+import { isPeriodMarker } from '../../../domain/eventKinds';
+import type { Match, MatchEvent, MatchRecord } from '../../../domain/match';
+import { currentPeriodOf } from '../../../domain/periods';
+import type { Moment } from '../../../domain/time';
+import { accept, refuse } from '../../outcome';
+import { inMatchOrder } from '../events';
+import {
+  isTimeUp,
+  phaseOf,
+  readClock,
+  unclampedClock,
+} from '../queries/reading';
+import { commit, type Command } from './command';
+import { restorableEvents } from './journal';
+
+export const NOT_IN_PLAY = refuse({ code: 'notInPlay' });
+
+export const pausedAt = (match: Match, clockMs: number): Match => ({
+  ...match,
+  clockMs,
+  clockRunning: false,
+  clockStartedAt: undefined,
+});
+
+const runningFrom = (match: Match, clockMs: number, now: number): Match => ({
+  ...match,
+  clockMs,
+  clockRunning: true,
+  clockStartedAt: new Date(now).toISOString(),
+});
+
+/** Moves the clock within the period, leaving it running or paused as it was. */
+export function shiftedClock(
+  record: MatchRecord,
+  deltaMs: number,
+  now: number,
+): Match {
+  const { match } = record;
+  const { lengthMs } = currentPeriodOf(match);
+  const clockMs = clamp(readClock(record, now) + deltaMs, 0, lengthMs);
+  return match.clockRunning && clockMs < lengthMs
+    ? runningFrom(match, clockMs, now)
+    : pausedAt(match, clockMs);
+}
+
+/**
+ * Pauses a clock that has reached the period's length, and stores the reading of
+ * one whose device time has moved back. Otherwise it returns the same record.
+ */
+export function settleClock(record: MatchRecord, now: number): MatchRecord {
+  const needsSettling =
+    phaseOf(record) === 'playing' &&
+    ((record.match.clockRunning && isTimeUp(record, now)) ||
+      unclampedClock(record, now) < readClock(record, now));
+  return needsSettling
+    ? { ...record, match: shiftedClock(record, 0, now) }
+    : record;
+}
+
+export const withClockPaused = (record: MatchRecord, now: number) =>
+  record.match.clockRunning
+    ? { ...record, match: pausedAt(record.match, readClock(record, now)) }
+    : record;
+
+export const startClock: Command = (record, { now }) => {
+  if (phaseOf(record) !== 'playing') {
+    return NOT_IN_PLAY;
+  }
+  if (isTimeUp(record, now)) {
+    return refuse({ code: 'timeUp' });
+  }
+  const match = runningFrom(record.match, readClock(record, now), now);
+  return accept({ ...record, match });
+};
+
+export const pauseClock: Command = (record, { now }) =>
+  accept(withClockPaused(record, now));
+
+const isLaterInPeriod = (at: Moment) => (event: MatchEvent) =>
+  event.period === at.period &&
+  event.clockMs > at.clockMs &&
+  !isPeriodMarker(event);
+
+/** Moves the period's later events back to this moment, keeping their order. */
+export function pulledBackTo(at: Moment, events: MatchEvent[]) {
+  const [later, others] = partition(events, isLaterInPeriod(at));
+  const pulled = inMatchOrder(later).map(event => ({ ...event, ...at }));
+  return [...others, ...pulled];
+}
+
+/** Adds to the elapsed time. Going back past events pulls them back too, in order. */
+export const adjustClock =
+  (deltaMs: number): Command =>
+  (record, { now }) => {
+    if (phaseOf(record) !== 'playing') {
+      return NOT_IN_PLAY;
+    }
+    const match = shiftedClock(record, deltaMs, now);
+    const at = { period: match.currentPeriod, clockMs: match.clockMs };
+    // Deleted events count too: Undo must not bring one back into time not yet played.
+    const passesEvents = [...record.events, ...restorableEvents(record)].some(
+      isLaterInPeriod(at),
+    );
+    const clockShiftMs = readClock(record, now) - at.clockMs;
+    if (clockShiftMs <= 0 || !passesEvents) {
+      return accept({ ...record, match });
+    }
+    const events = pulledBackTo(at, record.events);
+    return commit(
+      record,
+      { match, events },
+      { code: 'clockChange' },
+      { clockShiftMs },
+    );
+  };

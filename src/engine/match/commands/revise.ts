@@ -1,0 +1,48 @@
+import type { Action } from '../../../domain/actions';
+import { isPeriodMarker } from '../../../domain/eventKinds';
+import { LIMITS } from '../../../domain/limits';
+import type { MatchEvent, MatchRecord } from '../../../domain/match';
+import { periodsOf } from '../../../domain/periods';
+import { refuse, type Context, type Outcome } from '../../outcome';
+import { replay } from '../replay';
+import { withAutomaticReds } from './automaticReds';
+import { commit } from './command';
+import { withRefillsMended } from './refills';
+
+export const NO_TIMEOUTS_LEFT = refuse({ code: 'noTimeoutsLeft' });
+
+function addsTimeoutOverLimit(before: MatchRecord, after: MatchRecord) {
+  const allowed = after.match.settingsSnapshot.timeouts;
+  const earlier = replay(before).periods;
+  return replay(after).periods.some(({ timeouts }, index) =>
+    (['for', 'against'] as const).some(
+      side =>
+        timeouts[side] > Math.max(allowed, earlier[index]?.timeouts[side] ?? 0),
+    ),
+  );
+}
+
+/** Room is kept for every period marker, so that a full match can still be ended. */
+const isOverfull = ({ events, match }: MatchRecord) =>
+  events.filter(event => !isPeriodMarker(event)).length >
+  LIMITS.events - 2 * periodsOf(match).length;
+
+/** Commits a changed event list, with all that follows from the change. */
+export function reviseEvents(
+  before: MatchRecord,
+  events: MatchEvent[],
+  action: Action,
+  context: Context,
+): Outcome<MatchRecord> {
+  const after = withRefillsMended(before, {
+    ...before,
+    events: withAutomaticReds(before, events, context),
+  });
+  if (addsTimeoutOverLimit(before, after)) {
+    return NO_TIMEOUTS_LEFT;
+  }
+  if (after.events.length > before.events.length && isOverfull(after)) {
+    return refuse({ code: 'tooManyEvents', limit: LIMITS.events });
+  }
+  return commit(before, { events: after.events }, action);
+}

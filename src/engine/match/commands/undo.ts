@@ -1,0 +1,27 @@
+import { accept, refuse } from '../../outcome';
+import { pausedAt, shiftedClock } from './clock';
+import { withCaches, type Command } from './command';
+import { applyPatch } from './journal';
+
+/** Takes back the last action, whole. */
+export const undo: Command = (record, { now }) => {
+  const entry = record.journal.at(-1);
+  if (!entry) {
+    return refuse({ code: 'nothingToUndo' });
+  }
+  let { match } = record;
+  if (entry.progress) {
+    match = pausedAt({ ...match, ...entry.progress }, entry.progress.clockMs);
+  } else if (entry.clockShiftMs) {
+    match = shiftedClock(record, entry.clockShiftMs, now);
+  }
+  return accept(
+    withCaches({
+      ...record,
+      match,
+      events: applyPatch(record.events, entry.events),
+      players: applyPatch(record.players, entry.players),
+      journal: record.journal.slice(0, -1),
+    }),
+  );
+};

@@ -1,0 +1,71 @@
+import findLast from 'lodash/findLast';
+import { isTimeout, type Side } from '../../../domain/eventKinds';
+import type { MatchRecord, Slot } from '../../../domain/match';
+import { instantMs, MINUTE } from '../../../domain/time';
+import { onCourt } from '../lineup';
+import { latestPeriod, replay } from '../replay';
+import { shortUntilMs } from '../replay/gaps';
+import { isTimeUp, readClock, timePlayedMs } from './reading';
+
+const TIMEOUT_MS = MINUTE;
+const FEWEST_PLAYERS = 3;
+
+export type FoulLevel = 'below' | 'at' | 'above';
+
+export function foulLevel(record: MatchRecord, side: Side): FoulLevel {
+  const count = latestPeriod(replay(record)).fouls[side];
+  const { foulThreshold } = record.match.settingsSnapshot;
+  if (count === foulThreshold) {
+    return 'at';
+  }
+  return count > foulThreshold ? 'above' : 'below';
+}
+
+export const hasTimeoutLeft = (record: MatchRecord, side: Side) =>
+  latestPeriod(replay(record)).timeouts[side] <
+  record.match.settingsSnapshot.timeouts;
+
+/** What is left of a timeout's minute, until the clock starts again. */
+export function timeoutLeftMs(record: MatchRecord, now: number) {
+  const { match } = record;
+  const { entries } = replay(record);
+  const timeout = findLast(entries, ({ event }) => isTimeout(event))?.event;
+  if (
+    match.clockRunning ||
+    timeout?.period !== match.currentPeriod ||
+    // One that was added afterwards, for an earlier time, is long over.
+    readClock(record, now) - timeout.clockMs > TIMEOUT_MS / 2
+  ) {
+    return undefined;
+  }
+  const leftMs = instantMs(timeout.createdAt) + TIMEOUT_MS - now;
+  return leftMs > 0 && leftMs <= TIMEOUT_MS ? leftMs : undefined;
+}
+
+/** Playing time until a sent-off player's slot may be filled; zero once it may. */
+export function shortHandedLeftMs(
+  record: MatchRecord,
+  slot: Slot,
+  now: number,
+) {
+  const untilMs = shortUntilMs(replay(record).gaps, slot);
+  return untilMs === undefined
+    ? undefined
+    : Math.max(untilMs - timePlayedMs(record, now), 0);
+}
+
+/** A save means that the ball is in play, so a stopped clock was probably forgotten. */
+export function isClockForgotten(record: MatchRecord, now: number) {
+  const { match, events } = record;
+  const last = events.at(-1);
+  return (
+    last?.type === 'save' &&
+    !match.clockRunning &&
+    last.period === match.currentPeriod &&
+    last.clockMs === readClock(record, now) &&
+    !isTimeUp(record, now)
+  );
+}
+
+export const hasTooFewPlayers = (record: MatchRecord) =>
+  onCourt(replay(record).lineup).length < FEWEST_PLAYERS;

@@ -1,0 +1,35 @@
+import type { EventType } from '../../domain/eventKinds';
+import type { Format } from '../../domain/periods';
+import type { Person } from './queries/people';
+import type { Obstacle } from './replay/obstacle';
+
+/** Why something cannot be entered or corrected in a match. */
+export type MatchReason =
+  | { code: 'matchGone' }
+  | { code: 'notInPlay' }
+  | { code: 'notFinished' }
+  | { code: 'noPeriodToStart' }
+  | { code: 'timeUp' }
+  | { code: 'noTimeoutsLeft' }
+  | { code: 'tooManyEvents'; limit: number }
+  | { code: 'nothingToUndo' }
+  | { code: 'tooLargeToUndo' }
+  | { code: 'nobodyNamed' }
+  | { code: 'namedTwice' }
+  | { code: 'scorerAssists' }
+  | { code: 'noGoalToAssist' }
+  | { code: 'personGone' }
+  | { code: 'sentOff'; who?: Person }
+  | { code: 'tooFewComeOff'; missing: number }
+  | { code: 'eventGone' }
+  | { code: 'markerIsFixed' }
+  | { code: 'intervalCardIsNoFoul' }
+  | { code: 'periodNotStarted'; format: Format; period: number }
+  | { code: 'timeNotPlayed'; format: Format; period: number; playedMs: number }
+  | {
+      code: 'impossibleEvent';
+      obstacle: Obstacle['reason'];
+      who?: Person;
+      type: EventType;
+      minute: number;
+    };

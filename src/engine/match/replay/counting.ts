@@ -1,0 +1,120 @@
+import { addsFoul, isCard, isChange, sideOf } from '../../../domain/eventKinds';
+import type { MatchEvent } from '../../../domain/match';
+import { peopleIn } from '../events';
+import { onCourt, slotOf } from '../lineup';
+import { endShortHanded } from './gaps';
+import type { Obstacle } from './obstacle';
+import { sendOff, substitute, swap } from './placement';
+import { figuresOf, type PeriodFigures, type Replay } from './state';
+
+function countGoal(state: Replay, period: PeriodFigures, event: MatchEvent) {
+  const side = sideOf(event);
+  state.score = { ...state.score, [side]: state.score[side] + 1 };
+  period.goals[side] += 1;
+  const present = onCourt(state.lineup).map(id => figuresOf(state, id));
+  for (const holder of [...present, ...state.spells.slice(-1)]) {
+    holder.plusMinus += side === 'for' ? 1 : -1;
+  }
+}
+
+function creditGoal(state: Replay, event: MatchEvent) {
+  figuresOf(state, event.secondPlayerId).assists += 1;
+  if (event.playerId) {
+    figuresOf(state, event.playerId).goals += 1;
+  } else {
+    state[event.ownGoal ? 'ownGoals' : 'unknownGoals'] += 1;
+  }
+}
+
+function showCard(
+  state: Replay,
+  { type, playerId }: MatchEvent,
+  playedMs: number,
+): Obstacle | undefined {
+  if (!playerId || state.sentOff.includes(playerId)) {
+    return { reason: playerId ? 'sentOff' : 'nobody', personId: playerId };
+  }
+  figuresOf(state, playerId)[type === 'red' ? 'reds' : 'yellows'] += 1;
+  if (type === 'red') {
+    sendOff(state, playerId, playedMs);
+  }
+  return undefined;
+}
+
+function applyEvent(
+  state: Replay,
+  period: PeriodFigures,
+  event: MatchEvent,
+  playedMs: number,
+): Obstacle | undefined {
+  switch (event.type) {
+    case 'sub':
+      return substitute(state, event, playedMs);
+    case 'swap':
+      return swap(state, event);
+    case 'yellow':
+    case 'red':
+      return showCard(state, event, playedMs);
+    case 'goal':
+      countGoal(state, period, event);
+      creditGoal(state, event);
+      break;
+    case 'oppGoal':
+      countGoal(state, period, event);
+      endShortHanded(state.gaps, playedMs);
+      break;
+    case 'save':
+      figuresOf(state, event.playerId).saves += 1;
+      break;
+    case 'timeout':
+    case 'oppTimeout':
+      period.timeouts[sideOf(event)] += 1;
+      break;
+    case 'foul':
+    case 'oppFoul':
+    case 'periodStart':
+    case 'periodEnd':
+      break;
+    default:
+      event.type satisfies never;
+  }
+  return undefined;
+}
+
+/** Returns the side's count in the period. */
+function countFoul(state: Replay, period: PeriodFigures, event: MatchEvent) {
+  const side = sideOf(event);
+  if (side === 'for') {
+    figuresOf(state, event.playerId).fouls += 1;
+  }
+  period.fouls[side] += 1;
+  return period.fouls[side];
+}
+
+/** Moves the players and the counts on by one event, and notes its entry. */
+export function countEvent(
+  state: Replay,
+  period: PeriodFigures,
+  event: MatchEvent,
+  playedMs: number,
+) {
+  const { lineup } = state;
+  const obstacle = applyEvent(state, period, event, playedMs);
+  const isFoul = !obstacle && addsFoul(event);
+  state.entries.push({
+    event,
+    playedMs,
+    lineup,
+    score: state.score,
+    teamFouls: isFoul ? countFoul(state, period, event) : undefined,
+    offCourt:
+      isChange(event) || isCard(event)
+        ? []
+        : peopleIn(event).filter(id => !slotOf(lineup, id)),
+    secondYellow:
+      !obstacle &&
+      isCard(event) &&
+      figuresOf(state, event.playerId).yellows > 1,
+    obstacle,
+  });
+}

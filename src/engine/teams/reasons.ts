@@ -1,0 +1,11 @@
+import type { Player } from '../../domain/team';
+import type { NumberClash } from '../shirtNumbers';
+
+/** Why a team or its squad cannot be changed. */
+export type TeamReason =
+  | ({ code: 'numberTakenInSquad' } & NumberClash<Player>)
+  | { code: 'teamGone' }
+  | { code: 'squadFull'; limit: number }
+  | { code: 'opponentInUse'; name: string; matches: number }
+  | { code: 'playerInLiveMatch'; name: string }
+  | { code: 'unreadMatchMayDepend'; name: string };

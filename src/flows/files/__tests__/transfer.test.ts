@@ -1,0 +1,217 @@
+import { Platform } from 'react-native';
+import { buildTeam } from '../../../../test/builders';
+import { buildClub } from '../../../../test/club';
+import { memoryRepository } from '../../../../test/memoryRepository';
+import { phone } from '../../../../test/phone';
+import { backupWith, dataOn, deviceWith } from '../../../../test/storeData';
+import { useOpenQuestion } from '../../../design-system/overlays/confirmation';
+import { useToast } from '../../../design-system/overlays/toast';
+import { LIMITS } from '../../../domain/limits';
+import { teamFileOf } from '../../../engine/files/fileContents';
+import { useSettings } from '../../../store/settings';
+import { loadStores } from '../../../store/startup';
+import { exportAllData, exportTeam } from '../exportFiles';
+import { importFile } from '../importFile';
+import { useProgress } from '../progress';
+
+const club = buildClub();
+const [own] = club.teams;
+const teamText = JSON.stringify(teamFileOf(own, 0));
+
+/** Every question and toast so far, and the buttons that will be pressed. */
+let said, buttons;
+useToast.subscribe(({ toast }) => said.push(toast.message));
+useOpenQuestion.subscribe(({ question }) => {
+  if (question) {
+    said.push(`${question.title}: ${question.message}`);
+    const button = buttons.shift() ?? 'Cancel';
+    question.answer(
+      ['confirm', 'alternative'].find(key => question[key] === button),
+    );
+  }
+});
+
+async function start(data) {
+  const device = await deviceWith(data);
+  await loadStores(memoryRepository(device));
+  return device;
+}
+
+async function answering(flow, ...pressed) {
+  [said, buttons] = [[], pressed];
+  await flow();
+  expect(buttons).toEqual([]);
+  expect(useProgress.getState().progress).toBeUndefined();
+  return said;
+}
+
+function importing(picked, ...pressed) {
+  phone.picked = picked && { name: 'Atlético Norte (1).json', ...picked };
+  return answering(importFile, ...pressed);
+}
+
+const saying = (...parts) => parts.map(part => expect.stringMatching(part));
+
+beforeEach(() => {
+  said = [];
+});
+afterEach(() => jest.restoreAllMocks());
+
+describe.each(['ios', 'android'])('on %s', system => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, 'OS', system);
+  });
+
+  test('a team goes from one phone to another, and a second import asks what to do', async () => {
+    await start(club);
+    expect(
+      await answering(() => exportTeam(own.team.id), 'Share file'),
+    ).toEqual(saying('holds birth dates and notes', 'Team exported'));
+    const [{ text, ...shared }] = phone.shared;
+    expect(shared).toEqual({
+      name: 'atletico-norte.json',
+      type: 'application/json',
+    });
+    expect(text).not.toContain('Leo');
+
+    phone.files.clear();
+    const device = await start();
+    expect(await importing({ text })).toEqual(['Atlético Norte imported']);
+    expect((await dataOn(device)).teams).toEqual([own]);
+    expect(await importing({ text }, 'Keep both')).toEqual(
+      saying('You already have Atlético Norte', /Norte \(2\) imported/),
+    );
+    expect(phone.files.size).toBe(0);
+  });
+
+  test('a backup of several megabytes keeps every character', async () => {
+    const players = Array(99).fill({ name: 'Ñ', notes: '界🦁'.repeat(1000) });
+    const teams = [1, 2, 3, 4].map(() => buildTeam({ players }));
+    await start({ teams });
+    await answering(exportAllData);
+    const device = await start();
+    await importing({ text: `\uFEFF${phone.shared[0].text}` }, 'Restore');
+    expect((await dataOn(device)).teams).toEqual(teams);
+  });
+});
+
+describe('importing', () => {
+  test.each([
+    ['a cancelled picker', undefined, []],
+    [
+      'a failed copy',
+      { text: teamText, copyError: 'offline' },
+      ['This file could not be read'],
+    ],
+    [
+      'text that is not JSON',
+      { text: 'Dear coach' },
+      ['^This file is not a team file:'],
+    ],
+    [
+      'another encoding',
+      { text: Buffer.from(teamText, 'latin1') },
+      ['not a team file.*UTF-8'],
+    ],
+    [
+      'a file over 100 MB',
+      { text: '', size: LIMITS.fileBytes + 1, copyError: 'not reached' },
+      ['up to 100 MB'],
+    ],
+    [
+      'a bad last row',
+      { text: teamText.replace('"number":13', '"number":0') },
+      [/Row 12 of players \(Raúl Gil\), number/],
+    ],
+  ])('%s writes nothing', async (_name, picked, messages) => {
+    const device = await start();
+    expect(await importing(picked)).toEqual(saying(...messages));
+    expect([device.values.size, phone.files.size]).toEqual([0, 0]);
+  });
+
+  test('a large file is refused even when the picker cannot tell its size', async () => {
+    jest.replaceProperty(LIMITS, 'fileBytes', 100);
+    await start();
+    expect(await importing({ text: teamText, size: null })).toEqual(
+      saying('too large'),
+    );
+  });
+
+  test('a restore asks with counts, and says what Replace would lose', async () => {
+    const changing = buildClub();
+    const file = await backupWith(changing);
+    file.players.splice(1, 2);
+    await start(changing.live.goal(20).data);
+    expect(
+      await importing({ text: JSON.stringify(file) }, 'Restore', 'Replace'),
+    ).toEqual(
+      saying(
+        /2 teams, 10 players and 3 matches.*2 matches will be added/s,
+        /2 players: Hugo Peña and Nico Ibáñez.*1 event against Unión Sur/s,
+        'Backup restored: 1 team and 3 matches',
+      ),
+    );
+  });
+
+  test('a restore that is declined, or that fails, does not claim success', async () => {
+    const text = JSON.stringify(await backupWith(club));
+    const device = await start();
+    expect(await importing({ text })).toEqual(saying('Restore this backup'));
+    expect(device.values.size).toBe(0);
+    device.beforeWrite = () => Promise.reject(new Error('disk full'));
+    expect(await importing({ text }, 'Restore', 'OK')).toEqual(
+      saying('Restore this backup', 'stopped part-way'),
+    );
+    expect(await importing({ text: teamText }, 'Replace', 'OK')).toEqual(
+      saying('Already on this device', 'not saved yet'),
+    );
+  });
+});
+
+describe('exporting', () => {
+  const exportedAt = () => useSettings.getState().lastExportAt;
+
+  test('a team with no personal details is shared without a question, and one with them only if agreed', async () => {
+    await start(club);
+    await answering(() => exportTeam(own.team.id), 'Cancel');
+    expect(await answering(() => exportTeam(club.teams[1].team.id))).toEqual([
+      'Team exported',
+    ]);
+    expect(phone.shared).toMatchObject([{ name: 'union-sur.json' }]);
+  });
+
+  test('the date of the last export is set once a backup has been shared', async () => {
+    await start(club);
+    expect(await answering(exportAllData)).toEqual(['Backup exported']);
+    expect(phone.shared[0].name).toMatch(
+      /^rombo-backup-\d{4}-\d\d-\d\d\.json$/,
+    );
+    expect(exportedAt()).toBeDefined();
+  });
+
+  test.each([
+    ['a cancelled share sheet', { shareSheet: 'cancels' }, []],
+    ['a failed share sheet', { shareSheet: 'fails' }, ['Could not export']],
+    ['a full disk', { isDiskFull: true }, ['Could not export']],
+  ])('%s is no export', async (_name, state, messages) => {
+    await start(club);
+    Object.assign(phone, state);
+    expect(await answering(exportAllData)).toEqual(saying(...messages));
+    expect(exportedAt()).toBeUndefined();
+  });
+
+  test('it says what it had to leave out, and when it could not be restored', async () => {
+    jest.replaceProperty(LIMITS, 'fileBytes', 100);
+    const device = await start(club);
+    device.values.set(`match:${club.matches[0].match.id}`, '{');
+    expect(
+      await answering(exportAllData, 'Export the rest', 'Export anyway'),
+    ).toEqual(
+      saying(
+        '1 match could not be read',
+        'too large to restore',
+        'Backup exported',
+      ),
+    );
+  });
+});

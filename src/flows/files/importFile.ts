@@ -1,0 +1,97 @@
+import { msg, t } from '@lingui/core/macro';
+import { ask, showError, showToast, tell } from '../../design-system';
+import { LIMITS } from '../../domain/limits';
+import { parseJson } from '../../engine/files/checkFile';
+import type { Choice, Preview } from '../../engine/files/plan';
+import { FileProblem } from '../../engine/files/problems';
+import { paragraphs, wordsFor } from '../../i18n/phrases';
+import { pickFile, type PickedFile } from '../../platform/picker';
+import { fileFaultNotice } from '../../presenters/files/problems';
+import {
+  clashQuestion,
+  restoreQuestion,
+  shortfallNotice,
+  successMessage,
+} from '../../presenters/files/questions';
+import type { Stage } from '../../storage/transfer';
+import { loadHistory } from '../../store/history';
+import { showImported } from '../../store/imported';
+import { repository } from '../../store/persistence';
+import { useTeams } from '../../store/teams';
+import { hideProgress, showProgress } from './progress';
+
+/** Each stage's stretch of the bar. */
+const STAGES: Record<Stage, [from: number, to: number]> = {
+  checking: [0, 0.45],
+  reading: [0.45, 0.6],
+  saving: [0.6, 1],
+};
+
+const stageName = wordsFor<Stage>({
+  checking: msg`Checking the file`,
+  reading: msg`Comparing with this device`,
+  saving: msg`Saving to this device`,
+});
+
+function onProgress(stage: Stage, done: number) {
+  const [from, to] = STAGES[stage];
+  const share = from + (to - from) * done;
+  return showProgress({ title: t`Importing`, step: stageName(stage), share });
+}
+
+async function readJson(picked: PickedFile) {
+  const reading = await picked
+    .readUpTo(LIMITS.fileBytes)
+    .catch(() => 'unreadable' as const);
+  if (typeof reading === 'string') {
+    throw new FileProblem({
+      code: reading,
+      limitMb: LIMITS.fileBytes / 2 ** 20,
+    });
+  }
+  return parseJson(reading.text);
+}
+
+async function choose(preview: Preview): Promise<Choice | undefined> {
+  hideProgress();
+  if (preview.contents.isBackup && !(await ask(restoreQuestion(preview)))) {
+    return undefined;
+  }
+  const clash = clashQuestion(preview, useTeams.getState().teams);
+  const answer = clash ? await ask(clash) : 'alternative';
+  return answer && (answer === 'confirm' ? 'replace' : 'keepBoth');
+}
+
+/** Call it straight from a tap: a browser opens its picker for nothing else. */
+export async function importFile() {
+  try {
+    const picked = await pickFile();
+    if (!picked) {
+      return;
+    }
+    await onProgress('checking', 0);
+    const file = await readJson(picked);
+    // A read of the history may store a match again, which must not land on top of the import.
+    await loadHistory();
+    const imported = await repository().importAll(file, { choose, onProgress });
+    await showImported(imported);
+    hideProgress();
+    const shortfall = shortfallNotice(imported);
+    if (shortfall) {
+      await tell(shortfall);
+    } else if (imported.outcome === 'done') {
+      showToast(successMessage(imported));
+    }
+  } catch (error) {
+    hideProgress();
+    if (error instanceof FileProblem) {
+      const { title, message } = fileFaultNotice(error.fault);
+      await tell({
+        title,
+        message: paragraphs(message, t`Nothing has been changed.`),
+      });
+    } else {
+      showError(t`Could not import. Restart Rombo and try again.`);
+    }
+  }
+}

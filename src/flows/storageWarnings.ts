@@ -1,0 +1,15 @@
+import { showError } from '../design-system';
+import { saveFailedText, unreadableText } from '../presenters/storage';
+import { usePersistence } from '../store/persistence';
+
+/** Shows a toast for each problem with the device's storage, until the returned function is called. */
+export const warnOfStorageProblems = () =>
+  usePersistence.subscribe(({ problem }, before) => {
+    if (problem && problem !== before.problem) {
+      showError(
+        problem.code === 'saveFailed'
+          ? saveFailedText()
+          : unreadableText(problem.what),
+      );
+    }
+  });

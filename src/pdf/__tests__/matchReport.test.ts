@@ -1,0 +1,64 @@
+import { buildOpponent, buildTeam, SQUAD } from '../../../test/builders';
+import {
+  highScoring,
+  withoutClock,
+  wonMatch,
+} from '../../../test/finishedMatches';
+import { peopleOf } from '../../engine/match/queries/people';
+import { PAPER } from '../../platform/pdf';
+import { identityOf } from '../../presenters/teamIdentity';
+import { matchReport } from '../matchReport';
+
+const reportOf = ({ record, team, opponent }) =>
+  matchReport(
+    {
+      record,
+      people: peopleOf(record.players, team.players),
+      team: identityOf(team.team),
+      opponent: identityOf(opponent.team),
+    },
+    PAPER,
+  );
+
+const withEveryText = text =>
+  wonMatch({
+    team: buildTeam({
+      name: text,
+      players: SQUAD.map(player => ({ ...player, name: text })),
+    }),
+    opponent: buildOpponent(text),
+    guests: [{ name: text, number: 20 }],
+    details: {
+      season: text,
+      competition: text,
+      venue: text,
+      dateTime: '2027-01-09T00:15:00+13:00',
+    },
+  });
+
+test('whatever is typed into a name or a detail adds no markup', () => {
+  const tagsWith = text => reportOf(withEveryText(text)).html.match(/<[^>]*>/g);
+  expect(tagsWith('</title><b class="x">Tom & \'Co\'</b>')).toEqual(
+    tagsWith('Tom'),
+  );
+});
+
+test.each([
+  ['Unión Sur A/B', '2027-01-09-union-sur-a-b-v-union-sur-a-b'],
+  ['Спартак', '2027-01-09-team-v-team'],
+])(
+  'the file for %s is named in ASCII, by the day as it was written',
+  (text, name) => {
+    expect(reportOf(withEveryText(text)).name).toBe(name);
+  },
+);
+
+test.each([
+  ['a full match', () => wonMatch()],
+  ['four periods', () => highScoring(15, 12, { periods: 4 })],
+  ['a clock that never ran', () => withoutClock()],
+])('the report of %s has no blank left unfilled', (_, play) => {
+  expect(reportOf(play()).html).not.toMatch(
+    /undefined|NaN|Infinity|false|\[object/,
+  );
+});

@@ -1,0 +1,58 @@
+import { t } from '@lingui/core/macro';
+import type { Match, MatchRecord } from '../domain/match';
+import { asWritten } from '../engine/dates';
+import type { MatchGroup } from '../engine/history/listing';
+import { goalsOf } from '../engine/match/queries/actions';
+import { replay } from '../engine/match/replay';
+import { formatDate, type DateStyle } from '../i18n/dates';
+import { dotted } from '../i18n/phrases';
+import { formatScore } from './figures';
+import { homeAwayName } from './names';
+import { periodName } from './periods';
+import { actionRow, type Cast } from './timeline';
+
+/** Each period's own score. A lone period has none: it would repeat the match's. */
+export function periodScores(record: MatchRecord) {
+  const { periods } = replay(record);
+  return (periods.length > 1 ? periods : []).map(({ period, goals }) => ({
+    name: periodName(period, record.match),
+    score: formatScore(goals),
+  }));
+}
+
+/** Both sides' goals, in order. */
+export const goalRows = (record: MatchRecord, cast: Cast) =>
+  goalsOf(record).map(entry => actionRow(record, [entry], cast));
+
+/** A match's day and hour as they were written, whatever zone the device is in now. */
+export const formatAsWritten = (dateTime: string, style: DateStyle) =>
+  formatDate(asWritten(dateTime), style);
+
+/** "League · Home · 9 Jan 2027". */
+export const fixtureLine = ({ competition, homeAway, dateTime }: Match) =>
+  dotted(
+    competition,
+    homeAwayName(homeAway),
+    formatAsWritten(dateTime, 'date'),
+  );
+
+/** The details that have been entered. */
+export function matchFacts(match: Match) {
+  const { periods, periodMin } = match.settingsSnapshot;
+  return [
+    {
+      label: t`Kick-off`,
+      value: formatAsWritten(match.dateTime, 'dateAndTime'),
+    },
+    { label: t`Competition`, value: match.competition },
+    { label: t`Season`, value: match.season },
+    { label: t`Venue`, value: match.venue },
+    { label: t`Periods`, value: t`${periods} × ${periodMin} min` },
+  ].filter(({ value }) => value);
+}
+
+/** The heading of the drafts, or of a month's results. */
+export const groupTitle = ({ data: [first] }: MatchGroup) =>
+  first?.status === 'finished'
+    ? formatAsWritten(first.dateTime, 'month')
+    : t`Drafts`;

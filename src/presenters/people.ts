@@ -1,0 +1,43 @@
+import { t } from '@lingui/core/macro';
+import type { CardColour } from '../design-system';
+import type { Person } from '../engine/match/queries/people';
+import { figuresOf, type Replay } from '../engine/match/replay';
+import { spokenList } from '../i18n/phrases';
+
+/** A name for running text, where there is no room for the Guest tag. */
+export function nameInText(person: Person | undefined) {
+  if (!person) {
+    return t`Unknown`;
+  }
+  return person.isGuest ? t`${person.shortName} (Guest)` : person.shortName;
+}
+
+/** "7 Iker", or the name alone. */
+export const numbered = (number: number | undefined, name: string) =>
+  [number, name].join(' ').trim();
+
+/** The worst card that someone has been shown. */
+export function cardOf(
+  played: Replay,
+  personId?: string,
+): CardColour | undefined {
+  const { yellows, reds } = figuresOf(played, personId);
+  if (reds > 0) {
+    return 'red';
+  }
+  return yellows > 0 ? 'yellow' : undefined;
+}
+
+/** All that a token shows, for a screen reader. */
+export const spokenPerson = (
+  { number, shortName, isGuest, captain }: Person,
+  card: CardColour | undefined,
+  ...more: (string | false | undefined)[]
+) =>
+  spokenList(
+    numbered(number, shortName),
+    isGuest && t`Guest`,
+    captain && t`captain`,
+    card && (card === 'red' ? t`sent off` : t`booked`),
+    ...more,
+  );

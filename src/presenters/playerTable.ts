@@ -1,0 +1,72 @@
+import { t } from '@lingui/core/macro';
+import type { Counts, PlayerLine } from '../engine/match/queries/playerLines';
+import { formatDuration, signed } from './figures';
+
+export type Column = {
+  key: keyof Counts;
+  testID: string;
+  name: string;
+  /** Its heading: a few letters, or a referee's card. */
+  letters?: string;
+  card?: 'yellow' | 'red';
+};
+
+/** The player table's columns, on screen and on paper. */
+export const playerColumns = (): Column[] => [
+  {
+    key: 'playedMs',
+    testID: 'minutes',
+    name: t`Minutes`,
+    letters: t({ message: 'MIN', context: 'minutes' }),
+  },
+  {
+    key: 'goals',
+    testID: 'goals',
+    name: t`Goals`,
+    letters: t({ message: 'G', context: 'goals' }),
+  },
+  {
+    key: 'assists',
+    testID: 'assists',
+    name: t`Assists`,
+    letters: t({ message: 'A', context: 'assists' }),
+  },
+  {
+    key: 'saves',
+    testID: 'saves',
+    name: t`Saves`,
+    letters: t({ message: 'SV', context: 'saves' }),
+  },
+  {
+    key: 'fouls',
+    testID: 'fouls',
+    name: t`Fouls`,
+    letters: t({ message: 'F', context: 'fouls' }),
+  },
+  { key: 'yellows', testID: 'yellows', name: t`Yellows`, card: 'yellow' },
+  { key: 'reds', testID: 'reds', name: t`Reds`, card: 'red' },
+  {
+    key: 'plusMinus',
+    testID: 'plus-minus',
+    name: t`Plus-minus`,
+    letters: '+/-',
+  },
+];
+
+export const columnsKey = () =>
+  t`G goals · A assists · SV saves · F fouls · +/- goals for less goals against while on court`;
+
+export function cellText(counts: Counts, { key }: Column) {
+  const value = counts[key];
+  if (key === 'playedMs') {
+    return formatDuration(value);
+  }
+  return key === 'plusMinus' ? signed(value) : String(value);
+}
+
+export function partPlayed({ startSlot, appeared }: PlayerLine) {
+  if (startSlot) {
+    return t`Started`;
+  }
+  return appeared ? t`Came on` : t`Unused`;
+}

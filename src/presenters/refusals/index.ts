@@ -1,0 +1,13 @@
+import type { Reason, Refusal } from '../../engine/outcome';
+import { sentenceFor } from '../../i18n/phrases';
+import { MATCH_REFUSALS } from './match';
+import { ROSTER_REFUSALS } from './roster';
+import { TEAM_REFUSALS } from './teams';
+
+const reasonText = sentenceFor<Reason>({
+  ...MATCH_REFUSALS,
+  ...ROSTER_REFUSALS,
+  ...TEAM_REFUSALS,
+});
+
+export const refusalText = ({ reason }: Refusal) => reasonText(reason);

@@ -1,0 +1,50 @@
+import { plural, t } from '@lingui/core/macro';
+import type { MatchReason } from '../../engine/match/reasons';
+import type { Sentences } from '../../i18n/phrases';
+import { eventNoun } from '../events';
+import { formatElapsed } from '../figures';
+import { nameInText } from '../people';
+import { periodName } from '../periods';
+
+export const MATCH_REFUSALS: Sentences<MatchReason> = {
+  matchGone: () => t`That match no longer exists.`,
+  notInPlay: () => t`No period is being played.`,
+  notFinished: () => t`This match is not finished.`,
+  noPeriodToStart: () => t`There is no period to start.`,
+  timeUp: () => t`Time is up. End the period, or adjust the clock.`,
+  noTimeoutsLeft: () => t`No timeouts left this period`,
+  tooManyEvents: ({ limit }) =>
+    plural(limit, { other: 'A match holds at most # events.' }),
+  nothingToUndo: () => t`There is nothing to undo.`,
+  tooLargeToUndo: () =>
+    t`That would change more events than Undo could put back.`,
+  nobodyNamed: () => t`Choose a player.`,
+  namedTwice: () => t`Choose two different players.`,
+  scorerAssists: () => t`The scorer cannot also assist.`,
+  noGoalToAssist: () => t`There is no goal to assist.`,
+  personGone: () => t`That player is no longer in this match.`,
+  sentOff: ({ who }) => t`${nameInText(who)} was sent off and cannot return.`,
+  tooFewComeOff: ({ missing }) =>
+    plural(missing, {
+      one: 'Pick # more player to come off.',
+      other: 'Pick # more players to come off.',
+    }),
+  eventGone: () => t`That event has already been deleted.`,
+  markerIsFixed: () => t`The start and end of a period cannot be changed.`,
+  intervalCardIsNoFoul: () => t`A card shown at the interval adds no foul.`,
+  periodNotStarted: ({ period, format }) =>
+    t`That time has not been played: ${periodName(period, format)} has not started.`,
+  timeNotPlayed: ({ period, format, playedMs }) =>
+    t`That time has not been played: ${periodName(period, format)} has run for ${formatElapsed(playedMs)}.`,
+  impossibleEvent({ obstacle, who, type, minute }) {
+    const name = nameInText(who);
+    const event = eventNoun(type);
+    return {
+      notOnCourt: t`${name} would not be on court for the ${event} at ${minute}′.`,
+      alreadyOnCourt: t`${name} would already be on court for the ${event} at ${minute}′.`,
+      sentOff: t`${name} would already be sent off for the ${event} at ${minute}′.`,
+      slotTaken: t`There would be no empty slot for the ${event} at ${minute}′.`,
+      nobody: t`Choose a player for the ${event} at ${minute}′.`,
+    }[obstacle];
+  },
+};
