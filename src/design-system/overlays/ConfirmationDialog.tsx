@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { LinkButton } from '../components/LinkButton';
 import { Stack } from '../primitives/Stack';
@@ -11,18 +12,35 @@ import { radius, space } from '../tokens/measures';
 import type { OpenQuestion } from './confirmation';
 import { useOverlay } from './useOverlay';
 
+const WIDTH = { upright: 400, low: 620 };
+
+/** In points: on iOS Paper shares a style out between two views, where percentages and limits disagree. */
+function useDialogSize() {
+  const { width, height, isLow } = useLayout();
+  const { top, left, right, bottom } = useSafeAreaInsets();
+  return {
+    width: Math.min(
+      width - 2 * Math.max(left, right, space.xl),
+      isLow ? WIDTH.low : WIDTH.upright,
+    ),
+    maxHeight: height - top - bottom - 2 * space.sm,
+  };
+}
+
 export function ConfirmationDialog({
   title,
   message,
   confirm,
   destructive,
   alternative,
+  destructiveAlternative,
+  third,
   cancel = t`Cancel`,
   answer,
 }: OpenQuestion) {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useLayout();
-  const isLow = isLandscape && !isTablet;
+  const { isLow } = useLayout();
+  const { width, maxHeight } = useDialogSize();
   const dismiss = () => answer();
   useOverlay(dismiss);
   return (
@@ -33,14 +51,14 @@ export function ConfirmationDialog({
         dismissable={false}
         dismissableBackButton
         onDismiss={dismiss}
-        style={[styles.dialog, isLow && styles.wide]}
+        style={[styles.dialog, { width }]}
       >
         <Stack
           role="alertdialog"
           aria-modal
           aria-label={title}
           gap="lg"
-          style={styles.content}
+          style={[styles.content, { maxHeight }]}
         >
           <ScrollView
             tabIndex={0}
@@ -62,8 +80,13 @@ export function ConfirmationDialog({
             {alternative ? (
               <Button
                 label={alternative}
+                tone={destructiveAlternative ? 'danger' : 'plain'}
+                icon={destructiveAlternative ? 'warning' : undefined}
                 onPress={() => answer('alternative')}
               />
+            ) : null}
+            {third ? (
+              <Button label={third} onPress={() => answer('third')} />
             ) : null}
             {cancel ? (
               <LinkButton
@@ -83,16 +106,13 @@ export function ConfirmationDialog({
 const useStyles = makeStyles(colors => ({
   dialog: {
     ...inkFrame(colors),
-    width: '88%',
-    maxWidth: 400,
-    maxHeight: '96%',
     alignSelf: 'center',
+    marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: radius.sheet,
     backgroundColor: colors.page,
   },
-  wide: { maxWidth: 560 },
-  content: { flexShrink: 1, marginTop: 0, padding: space.lg + space.xs },
+  content: { marginTop: 0, padding: space.lg + space.xs },
   scroller: { flexGrow: 0 },
   words: { gap: space.sm },
   buttonRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },

@@ -10,12 +10,16 @@ export type Question = {
   destructive?: boolean;
   /** A second way ahead. */
   alternative?: string;
+  /** The second way loses something. */
+  destructiveAlternative?: boolean;
+  /** A third way ahead. */
+  third?: string;
   /** Null for a notice that can only be acknowledged. */
   cancel?: string | null;
 };
 
 /** Undefined when the question is cancelled. */
-export type Answer = 'confirm' | 'alternative' | undefined;
+export type Answer = 'confirm' | 'alternative' | 'third' | undefined;
 
 export type OpenQuestion = Question & { answer: (answer?: Answer) => void };
 

@@ -7,11 +7,15 @@ const THREE_COLUMN_WIDTH = 1100;
 /** The named breakpoints. */
 export function useLayout() {
   const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isTablet = Math.min(width, height) >= TABLET_SIDE;
   return {
     width,
     height,
-    isLandscape: width > height,
-    isTablet: Math.min(width, height) >= TABLET_SIDE,
+    isLandscape,
+    isTablet,
+    /** A phone on its side. */
+    isLow: isLandscape && !isTablet,
     /** Room for two panes side by side: any tablet, or a phone on its side. */
     isWide: width >= TWO_PANE_WIDTH,
     /** Room for a list, and two columns beside it. */
