@@ -1,10 +1,12 @@
 import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../themes/theme';
+import { space } from '../tokens/measures';
 import { ChipFace } from './Chip';
 import { Field, FieldFace, type FieldProps } from './Field';
 
@@ -32,16 +34,31 @@ type NativeProps = {
 const NativePicker = memo(({ label, items, value, onChange }: NativeProps) => {
   const { isDark } = useTheme();
   const spoken = `${label}, ${items.find(item => item.value === value)?.label}`;
+  // iOS reports each row that its wheel rests on. Only the one that it closes on is a choice.
+  const [onWheel, setOnWheel] = useState<string>();
+  // The library also reports the value that it has just been given.
+  const choose = (next = value) => next !== value && onChange(next);
+  const doneBar = {
+    justifyContent: 'flex-end',
+    paddingRight: useSafeAreaInsets().right + space.sm,
+  } as const;
   return (
     <View style={StyleSheet.absoluteFill}>
       <PickerSelect
         items={items.map(item => ({ ...item, key: `:${item.value}` }))}
-        value={value}
+        value={onWheel ?? value}
         placeholder={NO_PLACEHOLDER}
         darkTheme={isDark}
         fixAndroidTouchableBug
-        // It also reports the value that it has just been given.
-        onValueChange={next => next !== value && onChange(next)}
+        doneText={t`Done`}
+        onOpen={() => setOnWheel(value)}
+        onValueChange={next =>
+          onWheel === undefined ? choose(next) : setOnWheel(next)
+        }
+        onClose={() => {
+          setOnWheel(undefined);
+          choose(onWheel);
+        }}
         pickerProps={{
           accessibilityLabel: Platform.OS === 'android' ? spoken : label,
           prompt: label,
@@ -52,7 +69,7 @@ const NativePicker = memo(({ label, items, value, onChange }: NativeProps) => {
           importantForAccessibility: 'no',
           style: styles.viewContainer,
         }}
-        style={styles}
+        style={{ ...styles, modalViewMiddle: doneBar, modalViewMiddleDark: doneBar }}
       >
         <View />
       </PickerSelect>
@@ -142,7 +159,5 @@ const styles = StyleSheet.create({
   // TalkBack skips a view that is wholly transparent.
   headlessAndroidPicker: { opacity: 0.02 },
   chevronContainer: { display: 'none' },
-  modalViewMiddle: { justifyContent: 'flex-end' },
-  modalViewMiddleDark: { justifyContent: 'flex-end' },
   inputWeb: { flex: 1, opacity: 0 },
 });
