@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { EmptyState, Header, Screen } from '../design-system';
 import { phaseOf } from '../engine/match/queries/reading';
 import { useLeaveMatch } from '../flows/useLeaveMatch';
@@ -10,7 +10,7 @@ import { Interval } from '../screens/Interval';
 import { LiveMatch } from '../screens/LiveMatch';
 import { MatchSummary } from '../screens/MatchSummary';
 import { useMatch } from '../store/matchHooks';
-import { updateSettings } from '../store/settings';
+import { useReopenInto } from './useReopenInto';
 
 function MissingMatch() {
   return (
@@ -29,12 +29,7 @@ export function MatchRoute({ route }: RootScreenProps<'Match'>) {
   const record = useMatch(matchId);
   const isLive = record?.match.status === 'live';
 
-  useEffect(() => {
-    if (isLive) {
-      updateSettings({ openMatchId: matchId });
-      return () => updateSettings({ openMatchId: undefined });
-    }
-  }, [isLive, matchId]);
+  useReopenInto(isLive ? matchId : undefined);
   useFocusEffect(
     useCallback(() => (isLive ? keepAwake() : undefined), [isLive]),
   );

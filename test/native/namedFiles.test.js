@@ -7,9 +7,9 @@ const missing = files => files.filter(file => !fs.existsSync(inProject(file)));
 describe('the Xcode project', () => {
   const project = read('ios/Rombo.xcodeproj/project.pbxproj');
   const objects = new Map(
-    [
-      ...project.matchAll(/^\t\t(\w{24}) .*?= \{(.*\};$|[^]*?^\t\t\};)/gm),
-    ].map(([, id, body]) => [id, body]),
+    [...project.matchAll(/^\t\t(\w{24}) .*?= \{(.*\};$|[^]*?^\t\t\};)/gm)].map(
+      ([, id, body]) => [id, body],
+    ),
   );
 
   /** The files under a group, less those that the build or `pod install` writes. */

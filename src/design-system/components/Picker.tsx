@@ -69,7 +69,11 @@ const NativePicker = memo(({ label, items, value, onChange }: NativeProps) => {
           importantForAccessibility: 'no',
           style: styles.viewContainer,
         }}
-        style={{ ...styles, modalViewMiddle: doneBar, modalViewMiddleDark: doneBar }}
+        style={{
+          ...styles,
+          modalViewMiddle: doneBar,
+          modalViewMiddleDark: doneBar,
+        }}
       >
         <View />
       </PickerSelect>
