@@ -9,18 +9,23 @@ import type { TypedPlayer } from '../../engine/teams/players';
 import { positionName } from '../../presenters/names';
 import { FormPicker } from './FormPicker';
 import { FormText } from './FormText';
-import { NumberProblem, type NumberRefusal } from './NumberProblem';
+import {
+  NumberProblem,
+  type NumberRefusal,
+  type NumberSwap,
+} from './NumberProblem';
 
 type Props = {
   /** Asked as the number is typed. */
   clashOf: (number: number | undefined) => NumberRefusal | undefined;
+  swap?: NumberSwap;
   autoFocus?: boolean;
   /** Called by the keyboard's Done key in the number. */
   onSubmit?: () => void;
 };
 
 /** The name, number and position of the form in the nearest FormProvider. */
-export function ShirtFields({ clashOf, autoFocus, onSubmit }: Props) {
+export function ShirtFields({ clashOf, swap, autoFocus, onSubmit }: Props) {
   const { control, setFocus, setValue } =
     useFormContext<Pick<TypedPlayer, 'name' | 'number' | 'position'>>();
   const { errors } = useFormState({ control });
@@ -57,6 +62,7 @@ export function ShirtFields({ clashOf, autoFocus, onSubmit }: Props) {
       <NumberProblem
         error={errors.number?.message}
         clash={clash}
+        swap={swap}
         onUse={free => setValue('number', free, { shouldDirty: true })}
       />
       <FormPicker

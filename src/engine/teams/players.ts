@@ -69,6 +69,18 @@ export const putPlayer =
     );
   };
 
+/** As `putPlayer`, and whoever wears the player's new number takes their old one. */
+export const putPlayerSwapping =
+  (player: Omit<Player, 'teamId'>): TeamCommand =>
+  record => {
+    const number = record.players.find(({ id }) => id === player.id)?.number;
+    const clash = clashInSquad(record.players, player.number, player.id);
+    const players = record.players.map(each =>
+      each === clash?.reason.holder ? { ...each, number } : each,
+    );
+    return putPlayer(player)({ ...record, players });
+  };
+
 export const removePlayer =
   (playerId: string): TeamCommand =>
   record =>

@@ -18,7 +18,7 @@ export function PlayerEditor({
   const squad = useSquad(teamId);
   const player = squad.find(({ id }) => id === playerId);
   const startsBlank = !playerId && !guest;
-  const { form, save, saveAndAddAnother, leave } = usePlayerForm(
+  const { form, swap, save, saveAndAddAnother, leave } = usePlayerForm(
     teamId,
     player ?? guest,
   );
@@ -53,6 +53,7 @@ export function PlayerEditor({
       <FormProvider {...form}>
         <ShirtFields
           autoFocus={startsBlank}
+          swap={swap}
           clashOf={number => clashInSquad(squad, number, form.getValues('id'))}
         />
         <ProfileFields squad={squad} />

@@ -10,6 +10,7 @@ import {
   playerAsTyped,
   playerFormSchema,
   putPlayer,
+  putPlayerSwapping,
 } from '../../engine/teams/players';
 import { showRefusal } from '../../flows/acceptedOrTold';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
@@ -27,6 +28,11 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
   const { isDirty } = form.formState;
   const release = useLeaveGuard(isDirty);
   const [hasAdded, setHasAdded] = useState(false);
+  const [agreedFor, onAgree] = useState<number>();
+  const swap =
+    player.id && player.number
+      ? { givenUp: player.number, agreedFor, onAgree }
+      : undefined;
 
   function leave() {
     release();
@@ -39,7 +45,8 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
   async function submit() {
     let squad: Player[] | undefined;
     await form.handleSubmit(typed => {
-      const outcome = runOnTeam(teamId, putPlayer(typed));
+      const put = typed.number === agreedFor ? putPlayerSwapping : putPlayer;
+      const outcome = runOnTeam(teamId, put(typed));
       if (!outcome.ok) {
         // A clash is already written under the number.
         return outcome.reason.code === 'numberTakenInSquad'
@@ -72,5 +79,5 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
     }
   }
 
-  return { form, save, saveAndAddAnother, leave };
+  return { form, swap, save, saveAndAddAnother, leave };
 }
