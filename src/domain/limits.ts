@@ -3,6 +3,7 @@ export const LIMITS = {
   fileBytes: 100 * 1024 * 1024,
   /** One team or match. Some Android phones cannot read back a value over 1 MB. */
   storedBytes: 900 * 1024,
+  listBytes: 1024 * 1024,
   squad: 99,
   events: 2000,
   name: 80,

@@ -53,16 +53,22 @@ export async function moveToCache(path: string, name: string) {
   return destination;
 }
 
-/** Rejects with a URIError if the file is not UTF-8. */
-export async function readText(path: string) {
+/** One byte in each character. */
+async function readWhole(path: string) {
   // Under the New Architecture iOS cannot read a part, and Android's heap cannot hold a large whole.
   if (Platform.OS === 'ios') {
-    return toText(atob(await readFile(path, 'base64')));
+    return atob(await readFile(path, 'base64'));
   }
   const size = await fileSize(path);
   const parts: string[] = [];
   for (let start = 0; start < size; start += BYTES_PER_CALL) {
     parts.push(atob(await read(path, BYTES_PER_CALL, start, 'base64')));
   }
-  return toText(parts.join(''));
+  return parts.join('');
 }
+
+/** Rejects with a URIError if the file is not UTF-8. */
+export const readText = async (path: string) => toText(await readWhole(path));
+
+export const readBytes = async (path: string) =>
+  Uint8Array.from(await readWhole(path), byte => byte.charCodeAt(0));

@@ -4,15 +4,38 @@ import {
   keepLocalCopy,
   pick,
   types,
+  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import noop from 'lodash/noop';
-import { deleteFile, fileSize, readText } from './files';
+import { deleteFile, fileSize, readBytes, readText } from './files';
 
 type Reading = { text: string } | 'tooLarge' | 'notUtf8';
 
-export type PickedFile = { readUpTo(bytes: number): Promise<Reading> };
+export type PickedFile = {
+  name: string;
+  readUpTo(bytes: number): Promise<Reading>;
+  readBytesUpTo(bytes: number): Promise<Uint8Array | 'tooLarge'>;
+};
 
-async function readCopy(uri: string, bytes: number): Promise<Reading> {
+async function textIn(path: string): Promise<Reading> {
+  try {
+    return { text: await readText(path) };
+  } catch (error) {
+    if (error instanceof URIError) {
+      return 'notUtf8';
+    }
+    throw error;
+  }
+}
+
+async function readCopy<Content>(
+  { uri, size }: DocumentPickerResponse,
+  bytes: number,
+  read: (path: string) => Promise<Content>,
+): Promise<Content | 'tooLarge'> {
+  if ((size ?? 0) > bytes) {
+    return 'tooLarge';
+  }
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import.json' }],
     destination: 'cachesDirectory',
@@ -23,14 +46,7 @@ async function readCopy(uri: string, bytes: number): Promise<Reading> {
   const path = decodeURIComponent(copy.localUri);
   try {
     // Some providers do not tell the picker a file's size.
-    return (await fileSize(path)) > bytes
-      ? 'tooLarge'
-      : { text: await readText(path) };
-  } catch (error) {
-    if (error instanceof URIError) {
-      return 'notUtf8';
-    }
-    throw error;
+    return (await fileSize(path)) > bytes ? 'tooLarge' : await read(path);
   } finally {
     await deleteFile(path).catch(noop);
   }
@@ -40,10 +56,11 @@ async function readCopy(uri: string, bytes: number): Promise<Reading> {
 export async function pickFile(): Promise<PickedFile | undefined> {
   try {
     // A JSON filter would grey out files that a messenger has marked as binary.
-    const [{ uri, size }] = await pick({ type: [types.allFiles] });
+    const [file] = await pick({ type: [types.allFiles] });
     return {
-      readUpTo: async bytes =>
-        (size ?? 0) > bytes ? 'tooLarge' : readCopy(uri, bytes),
+      name: file.name ?? '',
+      readUpTo: bytes => readCopy(file, bytes, textIn),
+      readBytesUpTo: bytes => readCopy(file, bytes, readBytes),
     };
   } catch (error) {
     if (

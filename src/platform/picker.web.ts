@@ -1,6 +1,9 @@
 import type * as native from './picker';
 
 const asPicked = (file: File): native.PickedFile => ({
+  name: file.name,
+  readBytesUpTo: async bytes =>
+    file.size > bytes ? 'tooLarge' : new Uint8Array(await file.arrayBuffer()),
   async readUpTo(bytes) {
     if (file.size > bytes) {
       return 'tooLarge';

@@ -16,11 +16,13 @@ import Clock from 'lucide-react-native/icons/clock';
 import Cross from 'lucide-react-native/icons/cross';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import List from 'lucide-react-native/icons/list';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import Minus from 'lucide-react-native/icons/minus';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -32,6 +34,7 @@ import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
+import Table from 'lucide-react-native/icons/table';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -44,6 +47,7 @@ import X from 'lucide-react-native/icons/x';
 /** Every icon in the app, by what it means. */
 export const icons = {
   add: Plus,
+  addList: ListPlus,
   addPerson: UserPlus,
   archive: Archive,
   back: ChevronLeft,
@@ -67,6 +71,7 @@ export const icons = {
   log: List,
   more: EllipsisVertical,
   pause: Pause,
+  pickFile: FileUp,
   play: Play,
   privacy: ShieldCheck,
   removePerson: UserMinus,
@@ -80,6 +85,7 @@ export const icons = {
   sub: ArrowUpDown,
   subtract: Minus,
   swap: ArrowLeftRight,
+  table: Table,
   teams: Users,
   timeout: Timer,
   undo: Undo2,

@@ -7,7 +7,7 @@ import { clashInSquad } from '../../engine/teams/players';
 import type { RootScreenProps } from '../../routes';
 import { useSquad } from '../../store/teams';
 import { DeletePlayer } from './DeletePlayer';
-import { ProfileFields } from './ProfileFields';
+import { ProfileFields } from '../../components/teams/ProfileFields';
 import { usePlayerForm } from './usePlayerForm';
 
 export function PlayerEditor({

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { useController, useFormContext } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { FormPicker } from '../../components/forms/FormPicker';
-import { NotesField } from '../../components/forms/NotesField';
+import { FormPicker } from '../forms/FormPicker';
+import { NotesField } from '../forms/NotesField';
 import { ListCard, optionsFrom, Row, space, Toggle } from '../../design-system';
 import { AVAILABILITIES, FEET, type Player } from '../../domain/team';
 import { captainOf, type TypedPlayer } from '../../engine/teams/players';
