@@ -2,8 +2,12 @@ import { liveMatch } from '../test/builders';
 import { expect, test } from './support/app';
 import { openMatch, secondHalf } from './support/matches';
 
-const onto = (app, number, button) =>
-  app.drag(app.id(`player-${number}`), app.button(button));
+/** A testID, or the name of a button. */
+const find = (app, name) =>
+  /^[a-z]/.test(name) ? app.id(name).first() : app.button(name);
+const tap = name => app => app.tap(find(app, name));
+const drag = (from, to) => app => app.drag(find(app, from), find(app, to));
+
 const PLAYER_EVENTS = {
   Foul: 'Dani4th team foul',
   Save: 'DaniSave',
@@ -11,88 +15,58 @@ const PLAYER_EVENTS = {
   Red: 'Dani+1 team foul',
 };
 
-/** The job, the gestures it may take, what Live then says, and how it is done. */
+/** What Live says once a job is done, and the only gestures that it may take. */
 const JOBS = [
-  [
-    'goal and assist by drag',
-    2,
-    'DaniGoal · assist Iker',
-    app => onto(app, 9, 'Goal').then(() => app.tap(app.id('pick-7'))),
-  ],
-  [
-    'goal and assist by taps',
-    3,
-    'DaniGoal · assist Iker',
-    app => app.tap('Goal', app.id('pick-9'), app.id('pick-7')),
-  ],
+  ['DaniGoal · assist Iker', drag('player-9', 'Goal'), tap('pick-7')],
+  ['DaniGoal · assist Iker', tap('Goal'), tap('pick-9'), tap('pick-7')],
   ...Object.entries(PLAYER_EVENTS).flatMap(([button, result]) => [
-    [`${button} by drag`, 1, result, app => onto(app, 9, button)],
-    [`${button} by taps`, 2, result, app => app.tap(button, app.id('pick-9'))],
+    [result, drag('player-9', button)],
+    [result, tap(button), tap('pick-9')],
   ]),
-  ['the opponent’s goal', 1, 'Unión SurGoal', app => app.tap('Opp. goal')],
-  [
-    'the opponent’s foul',
-    1,
-    'Unión Sur6th team foul',
-    app => app.tap('Opp. foul'),
-  ],
-  [
-    'the opponent’s timeout',
-    1,
-    'Unión SurTimeout',
-    app => app.tap('Opp. timeout'),
-  ],
-  [
-    'a substitution by drag',
-    1,
-    'Mateo for Dani',
-    app => app.drag(app.id('player-10'), app.id('slot-PIV')),
-  ],
-  [
-    'the same, dragged off',
-    1,
-    'Mateo for Dani',
-    app => app.drag(app.id('player-9'), app.id('player-10')),
-  ],
-  [
-    'a substitution by taps',
-    2,
-    'Mateo for Dani',
-    app => app.tap(app.id('player-10'), app.id('player-9')),
-  ],
-  [
-    'a swap by drag',
-    1,
-    'Swap',
-    app => app.drag(app.id('player-9'), app.id('player-4')),
-  ],
-  [
-    'a known four',
-    2,
-    'Hugo, Pablo, Adrián, Mateo on',
-    app => app.tap('Sub', app.id('four').first()),
-  ],
+  ['Unión SurGoal', tap('Opp. goal')],
+  ['Unión Sur6th team foul', tap('Opp. foul')],
+  ['Unión SurTimeout', tap('Opp. timeout')],
+  ['Mateo for Dani', drag('player-10', 'slot-PIV')],
+  ['Mateo for Dani', drag('player-9', 'player-10')],
+  ['Mateo for Dani', tap('player-10'), tap('player-9')],
+  ['Swap', drag('player-9', 'player-4')],
+  ['Hugo, Pablo, Adrián, Mateo on', tap('Sub'), tap('four')],
 ];
 
-test('each job takes its few gestures, and one Undo', async ({ app }) => {
+/** The match has been saved, and nothing waits for a further gesture. */
+async function expectDone(app) {
+  await expect(app.page.locator('[aria-modal]')).toHaveCount(0);
+  expect(await app.takeWrites()).toContainEqual(
+    expect.objectContaining({
+      key: expect.stringMatching(/^match:/),
+      state: 'complete',
+    }),
+  );
+}
+
+test('each job is saved after its few gestures, and one Undo takes it back', async ({
+  app,
+}) => {
   await openMatch(app, secondHalf({ rules: { timeouts: 2 } }));
   const figures = () =>
     app.id(/^(score|fouls-|slot-|bench|latest)/).allTextContents();
   const before = await figures();
 
-  for (const [job, gestures, result, perform] of JOBS) {
-    await test.step(job, async () => {
-      app.gestures = 0;
-      await perform(app);
+  for (const [result, ...gestures] of JOBS) {
+    await test.step(`${result}, in ${gestures.length}`, async () => {
+      for (const gesture of gestures) {
+        await gesture(app);
+      }
       await expect(app.id('latest')).toContainText(result);
-      expect(app.gestures).toBe(gestures);
+      await expectDone(app);
       await app.tap(app.button(/^Undo/));
       await expect.poll(figures).toEqual(before);
+      await expectDone(app);
     });
   }
 });
 
-test('an earlier guest reaches the bench in two taps, and last match’s four the court in two', async ({
+test('straight after a start, an earlier guest reaches the bench in two taps, and last match’s four the court in two', async ({
   app,
 }) => {
   const match = liveMatch();
@@ -104,8 +78,8 @@ test('an earlier guest reaches the bench in two taps, and last match’s four th
   await openMatch(app, match, [last.finish().record]);
   await app.tap('Add guest', 'Samu · 17');
   await expect(app.id('bench')).toContainText('Samu');
-  expect(app.gestures).toBe(2);
+  await expectDone(app);
   await app.tap('Sub', app.id('four'));
   await expect(app.id('slot-LW')).toContainText('Samu');
-  expect(app.gestures).toBe(4);
+  await expectDone(app);
 });

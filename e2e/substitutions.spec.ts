@@ -40,8 +40,15 @@ test('a drop anywhere else springs back', async ({ app }) => {
     app.id('player-11'),
     app.button('Opp. goal'),
   ]) {
-    await app.drag(app.id('player-10'), target);
-    await expect(app.page.getByTestId('dragged')).toBeEmpty();
+    const token = app.page.getByTestId('dragged');
+    await app.drag(app.id('player-10'), target, () =>
+      expect(token).toContainText('Mateo'),
+    );
+    await expect(token.getByText('Mateo')).toBeHidden();
+    await expect(app.id('bench').getByTestId('player-10')).toHaveCSS(
+      'opacity',
+      '1',
+    );
     await expect(app.button('Undo')).toBeDisabled();
   }
 });
@@ -95,7 +102,7 @@ test('a long bench scrolls without starting a drag, and its last player can be d
   await expect(app.id('player-27')).not.toBeInViewport();
   const { y } = await centreOf(app.id('player-10'));
   await app.drag(app.id('player-10'), { x: 10, y }, () =>
-    expect(app.page.getByTestId('dragged')).toBeEmpty(),
+    expect(app.id('dragged').getByText('Mateo')).toBeHidden(),
   );
   await expect(app.id('player-27')).toBeInViewport({ ratio: 0.9 });
 

@@ -23,7 +23,7 @@ for (const [size, viewport] of Object.entries(SIZES)) {
             insets: INSETS[size],
           });
           await tour(app, async stop => {
-            await page.waitForTimeout(250);
+            await app.settle();
             if (look === 'large-text') {
               await page.evaluate(enlargeText, 1.3);
             }

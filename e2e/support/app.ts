@@ -1,6 +1,13 @@
 import { test as base, expect } from '@playwright/test';
 import { KICK_OFF } from '../../test/builders';
 import { deviceWith } from '../../test/storeData';
+import {
+  comeToRest,
+  controlDate,
+  controlTouchTime,
+  putInStore,
+  watchWrites,
+} from './inPage';
 
 export { expect };
 
@@ -12,8 +19,7 @@ export const SIZES = {
   'tablet-landscape': { width: 1180, height: 820 },
 };
 
-const DOUBLE_TAP_MS = 360;
-const sleep = duration => new Promise(resolve => setTimeout(resolve, duration));
+const DRAG_STEPS = 10;
 
 export async function centreOf(locator) {
   await expect(locator).toBeVisible();
@@ -29,6 +35,9 @@ export class App {
 
   constructor(page) {
     this.page = page;
+    this.prepared = Promise.all(
+      [controlTouchTime, watchWrites].map(script => page.addInitScript(script)),
+    );
     page.on('pageerror', error => this.errors.push(error.stack));
     page.on(
       'console',
@@ -52,40 +61,15 @@ export class App {
     await this.page.goto('closed');
     await this.page.unroute('**/closed');
     while (entries.length > 0) {
-      await this.page.evaluate(
-        batch =>
-          new Promise(resolve => {
-            const opening = indexedDB.open('rombo', 1);
-            opening.onupgradeneeded = () =>
-              opening.result.createObjectStore('entries');
-            opening.onsuccess = () => {
-              const transaction = opening.result.transaction(
-                'entries',
-                'readwrite',
-              );
-              batch.forEach(([key, text]) =>
-                transaction.objectStore('entries').put(text, key),
-              );
-              transaction.oncomplete = () => resolve(opening.result.close());
-            };
-          }),
-        entries.splice(0, 200),
-      );
+      await this.page.evaluate(putInStore, entries.splice(0, 200));
     }
   }
 
   /** Opens the app. The device's time stands still at `now` until `advance`; null leaves it real. */
   async open(data, { now = KICK_OFF + 3_600_000 } = {}) {
+    await this.prepared;
     if (now !== null) {
-      await this.page.addInitScript(start => {
-        const time = () => start + Number(localStorage.getItem('advanced'));
-        window.Date = class extends Date {
-          static now = time;
-          constructor(...parts) {
-            super(...(parts.length > 0 ? parts : [time()]));
-          }
-        };
-      }, now);
+      await this.page.addInitScript(controlDate, now);
     }
     if (data) {
       await this.seed(data);
@@ -103,9 +87,22 @@ export class App {
     }, duration);
   }
 
+  /** Waits until the screen has stopped moving. */
+  settle() {
+    return this.page.evaluate(comeToRest);
+  }
+
+  /** Waits for the app's writes, and returns those made since the last call. */
+  async takeWrites() {
+    await this.page.waitForFunction(() =>
+      window.writes.every(({ state }) => state !== 'pending'),
+    );
+    return this.page.evaluate(() => window.writes.splice(0));
+  }
+
   /** Kills the app, and opens it again after `duration`. */
   async restart(duration = 0) {
-    await sleep(100);
+    await this.takeWrites();
     await this.write([]);
     await this.advance(duration);
     await this.page.goto('./');
@@ -118,22 +115,16 @@ export class App {
   id = testID => this.page.getByTestId(testID).filter({ visible: true });
   text = words => this.page.getByText(words).filter({ visible: true });
 
-  /** Taps a locator, or the button of that name. Two taps on one spot are kept apart. */
+  /** Lets a second pass for the finger, so that the next tap is not half of a double tap. */
+  pause() {
+    return this.page.evaluate(() => (window.skippedMs += 1000));
+  }
+
+  /** Taps a locator, or the button of that name. */
   async tap(...targets) {
     for (const target of targets) {
-      const locator = target.tap ? target : this.button(target);
-      await expect(() => locator.scrollIntoViewIfNeeded()).toPass({
-        timeout: 15_000,
-      });
-      const { x, y } = await centreOf(locator);
-      if (
-        this.lastTap &&
-        Math.hypot(x - this.lastTap.x, y - this.lastTap.y) < 30
-      ) {
-        await sleep(this.lastTap.at + DOUBLE_TAP_MS - Date.now());
-      }
-      await locator.tap();
-      this.lastTap = { x, y, at: Date.now() };
+      await this.pause();
+      await (target.tap ? target : this.button(target)).tap();
       this.gestures += 1;
     }
   }
@@ -149,38 +140,32 @@ export class App {
 
   /** Two taps stamped 120 ms apart, however busy the machine is. */
   async doubleTap(first, second = first) {
+    await this.settle();
     const points = [await centreOf(first), await centreOf(second)];
-    await sleep(DOUBLE_TAP_MS);
+    await this.pause();
     const start = Date.now() / 1000;
     for (const [index, point] of points.entries()) {
       const timestamp = start + index * 0.12;
       await this.touch('touchStart', point, { timestamp });
       await this.touch('touchEnd', undefined, { timestamp: timestamp + 0.03 });
-      await sleep(120);
+      await this.settle();
     }
-    await sleep(DOUBLE_TAP_MS);
   }
 
   /** Drags with a real touch, to a locator or a point. `whileHeld` runs before the finger lifts. */
   async drag(from, to, whileHeld) {
+    await expect(from).toBeVisible();
+    await this.settle();
     const start = await centreOf(from);
     const end = to.boundingBox ? await centreOf(to) : to;
-    // A screen takes drags a moment after it first shows.
-    await this.page.evaluate(
-      () =>
-        new Promise(resolve =>
-          requestIdleCallback(() => resolve(), { timeout: 2000 }),
-        ),
-    );
-    await this.touch('touchStart', start);
-    for (let step = 1; step <= 10; step += 1) {
-      await this.touch('touchMove', {
-        x: start.x + ((end.x - start.x) * step) / 10,
-        y: start.y + ((end.y - start.y) * step) / 10,
-      });
+    // Stamped as if the finger then rested. Otherwise Chromium sees a fling, and drops the next tap.
+    const earlier = () => ({ timestamp: Date.now() / 1000 - 0.2 });
+    await this.touch('touchStart', start, earlier());
+    for (let step = 1; step <= DRAG_STEPS; step += 1) {
+      const x = start.x + ((end.x - start.x) * step) / DRAG_STEPS;
+      const y = start.y + ((end.y - start.y) * step) / DRAG_STEPS;
+      await this.touch('touchMove', { x, y }, earlier());
     }
-    // Without this pause Chromium sees a fling, and drops the next tap.
-    await sleep(200);
     await whileHeld?.();
     await this.touch('touchEnd');
     this.gestures += 1;
