@@ -7,8 +7,12 @@ const blankPhone = () => ({
   files: new Map(),
   /** The files that were shared, as `{ name, type, text }`. */
   shared: [],
-  /** What happens in the share sheet: 'shares', 'cancels' or 'fails'. */
+  /** What happens in the share sheet: 'shares', 'cancels', 'fails', or 'backsOut' of the chosen app. */
   shareSheet: 'shares',
+  /** The files that were saved to a folder, like `shared`. */
+  saved: [],
+  /** What happens in "save as": 'saves', 'cancels', 'fails' or 'writesNothing'. */
+  saveDialog: 'saves',
   /** The file chosen in the picker, as `{ name, text, size?, copyError? }`. None cancels it. */
   picked: undefined,
   isDiskFull: false,
@@ -68,13 +72,17 @@ export const fileSystem = {
   },
 };
 
-/** Stands in for react-native-share on Android. */
+/** Stands in for react-native-share, with Android's rules for paths. */
 export const shareSheet = {
   async open({ url, type, failOnCancel = true }) {
     if (phone.shareSheet === 'fails') {
       throw new Error('not_available');
     }
-    if (phone.shareSheet === 'cancels') {
+    // Android answers when an app is chosen, and iOS when that app has finished.
+    if (phone.shareSheet === 'backsOut' && Platform.OS === 'android') {
+      return { success: true, message: 'org.example.chat/.ShareActivity' };
+    }
+    if (phone.shareSheet !== 'shares') {
       if (failOnCancel) {
         throw new Error('User did not share');
       }
@@ -103,6 +111,35 @@ export const documentPicker = {
     }
     const { name, text, size = Buffer.byteLength(text) } = phone.picked;
     return [{ name, size, uri: `content://files/${encodeURI(name)}` }];
+  },
+  async saveDocuments({ sourceUris: [uri], fileName: name, mimeType: type }) {
+    if (!type) {
+      throw failure(
+        'OTHER_PRESENTING_ERROR',
+        'MIME type could not be determined',
+      );
+    }
+    const target = { uri: `content://downloads/${name}`, name, error: null };
+    switch (phone.saveDialog) {
+      case 'cancels':
+        throw failure(
+          'OPERATION_CANCELED',
+          'user canceled the document picker',
+        );
+      case 'fails':
+        throw failure('EUNSPECIFIED', 'write failed: ENOSPC');
+      case 'writesNothing':
+        return [
+          { ...target, error: 'No data was copied to the destination file' },
+        ];
+      default:
+        phone.saved.push({
+          name,
+          type,
+          text: bytesOf(decodeURI(uri)).toString(),
+        });
+        return [target];
+    }
   },
   async keepLocalCopy({ files: [{ uri: sourceUri, fileName }] }) {
     const { text, copyError } = phone.picked;

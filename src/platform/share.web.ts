@@ -15,3 +15,7 @@ export const shareFile: typeof native.shareFile = async ({ path, type }) => {
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
   return true;
 };
+
+export const saveToFolder: typeof native.saveToFolder = file => shareFile(file);
+
+export const isSharingConfirmed: typeof native.isSharingConfirmed = () => true;

@@ -1,10 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { ask, showError, showToast } from '../../design-system';
+import { ask, showToast } from '../../design-system';
 import { LIMITS } from '../../domain/limits';
 import { toDateTime, toDay } from '../../engine/dates';
 import { privateDetailsIn, teamFileOf } from '../../engine/files/fileContents';
-import { writeCacheFile } from '../../platform/files';
-import { shareFile } from '../../platform/share';
 import { fileSlug } from '../../presenters/fileName';
 import {
   leftOutQuestion,
@@ -16,13 +14,11 @@ import { repository } from '../../store/persistence';
 import { updateSettings } from '../../store/settings';
 import { useTeams } from '../../store/teams';
 import { hideProgress, showProgress } from './progress';
+import { sendFile, showExportFailure } from './sendFile';
 
 const READING_SHARE = 0.8;
 
-const shareJson = (path: string) =>
-  shareFile({ path, type: 'application/json' });
-
-async function shareTeam(teamId: string) {
+export async function exportTeam(teamId: string) {
   const record = useTeams.getState().teams.get(teamId);
   if (!record) {
     return;
@@ -30,15 +26,20 @@ async function shareTeam(teamId: string) {
   const question = privacyQuestion(privateDetailsIn(record));
   const isAgreed = !question || (await ask(question));
   if (isAgreed) {
-    const name = `${fileSlug(record.team.name)}.json`;
-    const text = JSON.stringify(teamFileOf(record, Date.now()), null, 2);
-    if (await shareJson(await writeCacheFile(name, text))) {
+    const isSent = await sendFile({
+      title: t`Export team`,
+      name: `${fileSlug(record.team.name)}.json`,
+      type: 'application/json',
+      text: JSON.stringify(teamFileOf(record, Date.now()), null, 2),
+      purpose: 'send',
+    });
+    if (isSent) {
       showToast(t`Team exported`);
     }
   }
 }
 
-/** The backup's path, unless the coach thinks better of it. */
+/** The backup's text, unless the coach thinks better of it. */
 async function writeBackup() {
   const report = (step: string, share: number) =>
     showProgress({ title: t`Exporting`, step, share });
@@ -57,25 +58,24 @@ async function writeBackup() {
       return undefined;
     }
   }
-  await report(t`Writing the file`, READING_SHARE);
-  const name = `rombo-backup-${toDay(new Date())}.json`;
-  return writeCacheFile(name, text);
+  return text;
 }
 
-async function shareBackup() {
-  const path = await writeBackup().finally(hideProgress);
-  if (path && (await shareJson(path))) {
+async function sendBackup() {
+  const text = await writeBackup().finally(hideProgress);
+  const isSent =
+    text &&
+    (await sendFile({
+      title: t`Export all data`,
+      name: `rombo-backup-${toDay(new Date())}.json`,
+      type: 'application/json',
+      text,
+      purpose: 'keep',
+    }));
+  if (isSent) {
     updateSettings({ lastExportAt: toDateTime(new Date()) });
     showToast(t`Backup exported`);
   }
 }
 
-const showFailure = () =>
-  showError(
-    t`Could not export. Check that the device has free space, and try again.`,
-  );
-
-export const exportTeam = (teamId: string) =>
-  shareTeam(teamId).catch(showFailure);
-
-export const exportAllData = () => shareBackup().catch(showFailure);
+export const exportAllData = () => sendBackup().catch(showExportFailure);

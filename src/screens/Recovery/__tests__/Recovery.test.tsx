@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import App from '../../../../App';
 import { liveMatch } from '../../../../test/builders';
 import { memoryRepository } from '../../../../test/memoryRepository';
@@ -16,13 +17,20 @@ jest.mock('../../LiveMatch', () => ({
 const press = async name =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
+async function exported() {
+  await press('Export all data');
+  if (Platform.OS === 'android') {
+    await press('Save to a folder');
+  }
+  await screen.findByText('Backup exported');
+  return JSON.parse([...phone.shared, ...phone.saved][0].text);
+}
+
 test('after a crash the data can be exported, and trying again leaves the failing match', async () => {
   jest.spyOn(console, 'error').mockImplementationOnce(() => {});
   const match = liveMatch().goal(9);
   await renderApp(match.data);
-  await press('Export all data');
-  await screen.findByText('Backup exported');
-  expect(JSON.parse(phone.shared[0].text).events).toEqual(match.record.events);
+  expect((await exported()).events).toEqual(match.record.events);
 
   await press('Try again');
   expect(await screen.findByRole('tab', { name: 'Teams' })).toBeOnTheScreen();

@@ -1,0 +1,32 @@
+import { useOpenQuestion } from '../src/design-system/overlays/confirmation';
+import { useToast } from '../src/design-system/overlays/toast';
+import { useProgress } from '../src/flows/files/progress';
+
+/**
+ * Runs a flow with no screen, pressing these buttons in turn and then Cancel.
+ * Returns every question and toast.
+ */
+export async function answering(flow, ...buttons) {
+  const said = [];
+  const stops = [
+    useToast.subscribe(({ toast }) => toast && said.push(toast.message)),
+    useOpenQuestion.subscribe(({ question }) => {
+      if (question) {
+        said.push(`${question.title}: ${question.message}`);
+        const button = buttons.shift() ?? 'Cancel';
+        question.answer(
+          ['confirm', 'alternative', 'third'].find(
+            key => question[key] === button,
+          ),
+        );
+      }
+    }),
+  ];
+  await flow().finally(() => stops.forEach(stop => stop()));
+  expect(buttons).toEqual([]);
+  expect(useProgress.getState().progress).toBeUndefined();
+  return said;
+}
+
+export const saying = (...parts) =>
+  parts.map(part => expect.stringMatching(part));
