@@ -26,10 +26,10 @@ export type RootParams = {
     teamId: string;
     playerId?: string;
     /** Starts a new player from a guest's details. */
-    guest?: Pick<Player, 'name' | 'number' | 'position'>;
+    guest?: Pick<Player, 'name' | 'number' | 'position' | 'guestIdentity'>;
   };
-  /** A new match for a team, or a saved draft. */
-  MatchSetup: { teamId?: string; draftId?: string };
+  /** A new match for a team, a saved draft, or the match that follows another. */
+  MatchSetup: { teamId?: string; draftId?: string; afterId?: string };
   /** Live, the interval or the summary, as the match stands. */
   Match: { matchId: string };
 };

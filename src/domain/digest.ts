@@ -3,9 +3,10 @@ import * as field from './fields';
 import { matchPlayerSchema, matchSchema } from './match';
 
 /** Raise this when the replay counts differently: older digests are then rebuilt. */
-export const DIGEST_VERSION = 1;
+export const DIGEST_VERSION = 2;
 
-const { number, position, startSlot } = matchPlayerSchema.entries;
+const { guestIdentity, number, position, startSlot } =
+  matchPlayerSchema.entries;
 
 /** What lists and Stats need from one match's replay, so that they read no events. */
 export const matchDigestSchema = v.object({
@@ -22,6 +23,7 @@ export const matchDigestSchema = v.object({
   squad: v.array(
     v.object({
       playerId: field.id,
+      guestIdentity,
       name: v.string(),
       number,
       startSlot,
@@ -35,7 +37,9 @@ export const matchDigestSchema = v.object({
       reds: v.number(),
     }),
   ),
-  guests: v.array(v.object({ name: v.string(), number, position })),
+  guests: v.array(
+    v.object({ guestIdentity, name: v.string(), number, position, startSlot }),
+  ),
 });
 
 export type MatchDigest = v.InferOutput<typeof matchDigestSchema>;

@@ -28,6 +28,16 @@ export const matchSchema = v.object({
   scoreFor: count,
   scoreAgainst: count,
   settingsSnapshot: matchRulesSchema,
+  /** The snapshot's format is this match's own, so kick-off does not take it from Settings. */
+  ownFormat: field.optional(v.boolean()),
+  /** A draft for which no date has been chosen. It takes the time of kick-off. */
+  undated: field.optional(v.boolean()),
+  /** Entered from memory: its people are those who played, and its events have no times. */
+  untimed: field.optional(v.boolean()),
+  /** Typing the opponent's name in this match created that team. */
+  createdOpponent: field.optional(v.boolean()),
+  /** The squad players who were left out in setup, as against those who have joined since. */
+  leftOut: field.optional(v.array(field.id)),
 });
 
 export const matchPlayerSchema = v.object({
@@ -36,7 +46,11 @@ export const matchPlayerSchema = v.object({
   playerId: field.optional(field.id),
   nameSnapshot: field.optional(field.shortText),
   guestName: field.optional(field.shortText),
+  /** Who a guest is from match to match. It stays with one who joins the squad. */
+  guestIdentity: field.optional(field.id),
   number: field.optional(field.shirtNumber),
+  /** A squad player's number is for this match only, so a draft does not follow the squad's. */
+  ownNumber: field.optional(v.boolean()),
   position: field.optional(positionSchema),
   isGuest: v.boolean(),
   role: v.picklist(['starter', 'bench']),

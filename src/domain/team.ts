@@ -48,6 +48,8 @@ export const playerSchema = v.object({
   captain: v.boolean(),
   birthDate: field.optional(field.calendarDate),
   notes: field.optional(field.notes),
+  /** The guest that this player was before joining. */
+  guestIdentity: field.optional(field.id),
 });
 
 /** One team as it is stored: with its staff and players. */

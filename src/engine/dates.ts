@@ -19,6 +19,15 @@ export const toDay = (date: Date) =>
 /** The day and hour as they were written, whatever zone the device is in now. */
 export const asWritten = (dateTime: string) => parseISO(dateTime.slice(0, 19));
 
+/** A season follows its match's date, unless another one was typed. */
+export const seasonAfterMove = (
+  { season, dateTime }: { season: string; dateTime: string },
+  movedTo: string,
+) =>
+  season === seasonOf(asWritten(dateTime))
+    ? seasonOf(asWritten(movedTo))
+    : season;
+
 /** "2027-01-09", which sorts and compares as text. */
 export const dayAsWritten = (dateTime: string) => dateTime.slice(0, 10);
 

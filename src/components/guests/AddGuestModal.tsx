@@ -9,13 +9,13 @@ import {
   Text,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { earlierGuests } from '../../engine/guests/earlierGuests';
-import { addGuest, type Guest } from '../../engine/guests/roster';
+import { guestOffers } from '../../engine/guests/offers';
+import { addGuest, isInMatch, type Guest } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { foldText } from '../../engine/text';
 import { useHistory } from '../../store/history';
 import { usePeople } from '../../store/matchHooks';
-import { useSquad } from '../../store/teams';
+import { useAllTeams } from '../../store/teams';
 import { PromptClock } from '../prompts/ClockToggle';
 import { Absentees } from './Absentees';
 import { guestAsTyped, useGuestForm } from './useGuestForm';
@@ -36,11 +36,11 @@ type Props = {
 export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
   const { form, fields } = useGuestForm(record);
   const typed = foldText(useWatch({ control: form.control, name: 'name' }));
-  const earlier = earlierGuests(
+  const earlier = guestOffers(
+    record.match,
     useHistory() ?? [],
-    record,
-    useSquad(record.match.teamId),
-  );
+    useAllTeams(),
+  ).earlier.filter(guest => !isInMatch(record, guest));
   const offered = [
     ...new Set([
       ...earlier.filter(({ name }) => foldText(name).includes(typed)),

@@ -56,6 +56,7 @@ function matchCopy(
       id: matchId,
       teamId: inCopyOf(match.teamId, match.teamId),
       opponentId: inCopyOf(match.opponentId, match.opponentId),
+      leftOut: match.leftOut?.map(id => inCopyOf(match.teamId, id)),
     },
     players: players.map(player => ({
       ...player,

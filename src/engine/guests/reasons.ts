@@ -7,6 +7,7 @@ export type RosterReason =
   | ({ code: 'numberTakenInMatch' } & NumberClash<Person>)
   | { code: 'alreadyInMatch'; name: string }
   | { code: 'guestGone' }
+  | { code: 'bothTookPart'; name: string }
   | { code: 'startedMatch'; who?: Person }
   | { code: 'namedInEvent'; who?: Person; type: EventType; minute: number }
   | { code: 'alreadyStarted' }

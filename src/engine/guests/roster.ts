@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import * as v from 'valibot';
 import * as field from '../../domain/fields';
 import type { MatchPlayer, MatchRecord } from '../../domain/match';
@@ -5,9 +6,17 @@ import { matchMinute } from '../../domain/periods';
 import { playerSchema, type Player } from '../../domain/team';
 import { commit, type Command } from '../match/commands/command';
 import { inMatchOrder, peopleIn } from '../match/events';
-import { peopleOf, personIn } from '../match/queries/people';
+import { peopleOf, personIn, storedName } from '../match/queries/people';
 import { refuse } from '../outcome';
 import { numberClash } from '../shirtNumbers';
+import { byShirtNumber } from '../teams/squad';
+import {
+  identified,
+  identityOfPlayer,
+  isSamePerson,
+  unusedIdentity,
+  type Identity,
+} from './identity';
 
 export const guestFormSchema = v.object({
   name: field.name,
@@ -15,7 +24,10 @@ export const guestFormSchema = v.object({
   position: playerSchema.entries.position,
 });
 
-export type Guest = Pick<Player, 'name' | 'number' | 'position'>;
+export type Guest = Pick<
+  Player,
+  'name' | 'number' | 'position' | 'guestIdentity'
+>;
 
 /** Numbers are unique among those in the match; the rest of the squad has no claim. */
 export function clashInMatch(
@@ -30,21 +42,41 @@ export function clashInMatch(
   return clash && refuse({ code: 'numberTakenInMatch', ...clash });
 }
 
-const guestFields = ({ name, number, position }: Guest) => ({
+const guestFields = ({ name, number, position, guestIdentity }: Guest) => ({
   guestName: name,
+  guestIdentity,
   number,
   position,
   isGuest: true,
 });
 
-export const squadFields = (player: Player) => ({
+/** A squad player as a match lists them, in their own shirt or another. */
+export const squadFields = (
+  player: Player,
+  { number }: Pick<Player, 'number'> = player,
+) => ({
   playerId: player.id,
   nameSnapshot: player.name,
-  number: player.number,
+  guestName: undefined,
+  guestIdentity: player.guestIdentity,
+  number,
+  ownNumber: number !== player.number || undefined,
   position: player.position,
   captain: player.captain || undefined,
   isGuest: false,
 });
+
+/** The match's guests, with the id that each has in it. */
+const guestsIn = ({ players }: MatchRecord): (Guest & { id: string })[] =>
+  identified(players)
+    .filter(({ isGuest }) => isGuest)
+    .map(guest => ({
+      ...pick(guest, 'id', 'number', 'position', 'guestIdentity'),
+      name: storedName(guest),
+    }));
+
+const guestIn = (record: MatchRecord, guestId: string | undefined) =>
+  guestsIn(record).find(({ id }) => id === guestId);
 
 const addToBench =
   (fields: Omit<MatchPlayer, 'id' | 'matchId' | 'role'>): Command =>
@@ -65,28 +97,54 @@ const addToBench =
     );
   };
 
-export const addGuest = (guest: Guest) => addToBench(guestFields(guest));
+/** Whether someone is on the match's list already, as a squad player or as a guest. */
+export const isInMatch = ({ players }: MatchRecord, who: Identity) =>
+  identified(players).some(listed => isSamePerson(listed, who));
 
-/** Brings in a squad player who was left out, or who arrives late. */
-export const addSquadPlayer =
-  (player: Player): Command =>
+export const addGuest =
+  (guest: Guest): Command =>
   (record, context) => {
-    const { players } = record;
-    if (players.some(({ playerId }) => playerId === player.id)) {
-      return refuse({ code: 'alreadyInMatch', name: player.name });
-    }
-    const captain = player.captain && !players.some(each => each.captain);
-    return addToBench(squadFields({ ...player, captain }))(record, context);
+    const guestIdentity =
+      guest.guestIdentity ?? unusedIdentity(guest, identified(record.players));
+    return isInMatch(record, { guestIdentity })
+      ? refuse({ code: 'alreadyInMatch', name: guest.name })
+      : addToBench(guestFields({ ...guest, guestIdentity }))(record, context);
   };
 
+/** The squad players who are not in the match, by shirt number. */
+export const absentees = (record: MatchRecord, squad: Player[]) =>
+  byShirtNumber(
+    squad.filter(player => !isInMatch(record, identityOfPlayer(player))),
+  );
+
+/** Brings in a squad player who was left out, or who arrives late, in their own shirt or another. */
+export const addSquadPlayer =
+  (player: Player, shirt?: Pick<Player, 'number'>): Command =>
+  (record, context) => {
+    if (isInMatch(record, identityOfPlayer(player))) {
+      return refuse({ code: 'alreadyInMatch', name: player.name });
+    }
+    const captain =
+      player.captain && !record.players.some(each => each.captain);
+    return addToBench(squadFields({ ...player, captain }, shirt))(
+      record,
+      context,
+    );
+  };
+
+/** The guest stays the same person, unless `guest` says who else they are. */
 export const editGuest =
   (guestId: string, guest: Guest): Command =>
   record => {
-    if (!record.players.some(({ id, isGuest }) => id === guestId && isGuest)) {
+    const old = guestIn(record, guestId);
+    if (!old) {
       return refuse({ code: 'guestGone' });
     }
+    const guestIdentity = guest.guestIdentity ?? old.guestIdentity;
     const players = record.players.map(player =>
-      player.id === guestId ? { ...player, ...guestFields(guest) } : player,
+      player.id === guestId
+        ? { ...player, ...guestFields({ ...guest, guestIdentity }) }
+        : player,
     );
     return (
       clashInMatch(record, guest.number, guestId) ??

@@ -2,17 +2,20 @@ import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import { DIGEST_VERSION, type MatchDigest } from '../../domain/digest';
 import type { MatchRecord } from '../../domain/match';
+import { identified } from '../guests/identity';
 import { withCaches } from '../match/commands/command';
 import { storedName } from '../match/queries/people';
 import { teamLine } from '../match/queries/playerLines';
 import { figuresOf, replay } from '../match/replay';
 import { timeOnCourtMs } from '../match/replay/figures';
 
+const LISTING = ['guestIdentity', 'name', 'number', 'startSlot'] as const;
+
 /** Guests count in the totals, and have no line of their own. */
 export function digestOf(record: MatchRecord): MatchDigest {
   const played = replay(record);
   const team = teamLine(record);
-  const everyone = record.players.map(player => ({
+  const everyone = identified(record.players).map(player => ({
     ...player,
     name: storedName(player),
     figures: figuresOf(played, player.id),
@@ -27,11 +30,9 @@ export function digestOf(record: MatchRecord): MatchDigest {
     },
     squad: everyone
       .filter(({ isGuest }) => !isGuest)
-      .map(({ id, playerId = id, name, number, startSlot, figures }) => ({
+      .map(({ id, playerId = id, figures, ...player }) => ({
         playerId,
-        name,
-        number,
-        startSlot,
+        ...pick(player, LISTING),
         appeared: figures.appeared,
         playedMs: timeOnCourtMs(figures, team.playedMs),
         goals: figures.goals,
@@ -41,10 +42,6 @@ export function digestOf(record: MatchRecord): MatchDigest {
         yellows: figures.yellows,
         reds: figures.reds,
       })),
-    guests: guests.map(({ name, number, position }) => ({
-      name,
-      number,
-      position,
-    })),
+    guests: guests.map(guest => pick(guest, ...LISTING, 'position')),
   };
 }

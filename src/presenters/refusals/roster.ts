@@ -9,6 +9,8 @@ export const ROSTER_REFUSALS: Sentences<RosterReason> = {
     t`${nameInText(holder)} already wears ${number} in this match.`,
   alreadyInMatch: ({ name }) => t`${name} is already in this match.`,
   guestGone: () => t`That guest is no longer in this match.`,
+  bothTookPart: ({ name }) =>
+    t`${name} also took part in this match, so this guest is someone else.`,
   startedMatch: ({ who }) =>
     t`${nameInText(who)} cannot be removed: they started this match.`,
   namedInEvent: ({ who, type, minute }) =>

@@ -18,7 +18,8 @@ import {
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
-import { changeTeam, lineupProblem } from '../../engine/match/commands/setup';
+import { changeTeam } from '../../engine/match/commands/draftSquad';
+import { lineupProblem } from '../../engine/match/commands/setup';
 import { replay } from '../../engine/match/replay';
 import { refusalText } from '../../presenters/refusals';
 import { deleteMatch } from '../../store/matches';

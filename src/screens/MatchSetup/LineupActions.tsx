@@ -2,9 +2,9 @@ import { t } from '@lingui/core/macro';
 import { useBoardState } from '../../components/LineupBoard/boardContext';
 import { LinkButton, Row, Section } from '../../design-system';
 import { SLOTS, type MatchRecord } from '../../domain/match';
-import { removeFromMatch } from '../../engine/guests/roster';
 import { earlierMatches } from '../../engine/history/history';
 import type { RunCommand } from '../../engine/match/commands/command';
+import { leaveOut } from '../../engine/match/commands/draftSquad';
 import { copyLineup } from '../../engine/match/commands/setup';
 import { movePlayer } from '../../engine/match/commands/substitutions';
 import { onCourt } from '../../engine/match/lineup';
@@ -43,7 +43,7 @@ export function LineupActions({ record, run, onEditGuest }: Props) {
       />
     );
   }
-  const remove = () => acceptedOrTold(run(removeFromMatch(person.id)));
+  const remove = () => acceptedOrTold(run(leaveOut([person.id])));
   return (
     <Section
       title={person.shortName}

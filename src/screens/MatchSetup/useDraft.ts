@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 import type { MatchRecord } from '../../domain/match';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { withTodaysSquad } from '../../engine/match/commands/setup';
+import { withTodaysSquad } from '../../engine/match/commands/draftSquad';
 import { engineContext } from '../../store/context';
 import { useSquad } from '../../store/teams';
 
@@ -14,7 +14,9 @@ export function useDraft(initial: MatchRecord) {
   const { record, isChanged } = useStore(draft);
   const squad = useSquad(record.match.teamId);
   useEffect(() => {
-    draft.setState(state => ({ record: withTodaysSquad(state.record, squad) }));
+    draft.setState(state => ({
+      record: withTodaysSquad(state.record, squad, engineContext()),
+    }));
   }, [draft, squad]);
 
   const run: RunCommand = useCallback(

@@ -137,6 +137,7 @@ describe('restoring an older backup', () => {
     expect(copy.match.teamId).toBe(team.team.id);
     expect(idsIn(copy).filter(id => idsIn(before).includes(id))).toEqual([
       copy.match.opponentId,
+      copy.players.find(({ isGuest }) => isGuest).guestIdentity,
     ]);
     expect(digestOf(copy).squad).toEqual(
       digestOf(club.matches[1]).squad.map(line => ({

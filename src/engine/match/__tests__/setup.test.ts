@@ -7,8 +7,8 @@ import {
 } from '../../../../test/builders';
 import { said } from '../../../../test/words';
 import { digestOf } from '../../history/digest';
+import { changeTeam } from '../commands/draftSquad';
 import {
-  changeTeam,
   copyLineup,
   editDetails,
   kickOff,

@@ -5,119 +5,106 @@ import type { MatchDigest } from '../../../domain/digest';
 import type { Match, MatchPlayer, MatchRecord } from '../../../domain/match';
 import { matchRulesSchema, type MatchRules } from '../../../domain/settings';
 import type { Player, TeamRecord } from '../../../domain/team';
-import { seasonOf, toDateTime } from '../../dates';
-import { squadFields } from '../../guests/roster';
+import { seasonAfterMove, seasonOf, toDateTime } from '../../dates';
+import { identified, isSamePerson } from '../../guests/identity';
 import { accept, refuse, type Context } from '../../outcome';
 import { numberClash } from '../../shirtNumbers';
 import { byShirtNumber } from '../../teams/squad';
 import { createEvents } from '../events';
 import { emptySlots, slotOf, startingLineup, type Lineup } from '../lineup';
 import { peopleOf, storedName } from '../queries/people';
-import { withCaches, type Command } from './command';
+import type { Command } from './command';
+import { isAvailable, withTodaysSquad } from './draftSquad';
 import { changeLineup } from './substitutions';
 
 export type MatchDetails = Pick<
   Match,
-  'opponentId' | 'season' | 'competition' | 'dateTime' | 'homeAway' | 'venue'
+  | 'opponentId'
+  | 'createdOpponent'
+  | 'season'
+  | 'competition'
+  | 'dateTime'
+  | 'undated'
+  | 'homeAway'
+  | 'venue'
 >;
-
-const isAvailable = (player: Player) => player.availability === 'available';
-
-const availableBench = (
-  squad: Player[],
-  matchId: string,
-  newId: Context['newId'],
-): MatchPlayer[] =>
-  byShirtNumber(squad.filter(isAvailable)).map(player => ({
-    id: newId(),
-    matchId,
-    role: 'bench',
-    ...squadFields(player),
-  }));
 
 /** A match with the available players on the bench. It needs an opponent before it is stored. */
 export function createDraft(
   { team, players }: TeamRecord,
   rules: MatchRules,
-  { now, newId }: Context,
+  context: Context,
 ): MatchRecord {
-  const id = newId();
-  return withCaches({
-    match: {
-      id,
-      teamId: team.id,
-      opponentId: '',
-      season: seasonOf(new Date(now)),
-      dateTime: toDateTime(new Date(now)),
-      homeAway: 'home',
-      status: 'setup',
-      currentPeriod: 1,
-      clockMs: 0,
-      clockRunning: false,
-      scoreFor: 0,
-      scoreAgainst: 0,
-      settingsSnapshot: v.parse(matchRulesSchema, rules),
-    },
-    players: availableBench(players, id, newId),
-    slots: [],
-    events: [],
-    journal: [],
-  });
+  const today = new Date(context.now);
+  const match: Match = {
+    id: context.newId(),
+    teamId: team.id,
+    opponentId: '',
+    season: seasonOf(today),
+    dateTime: toDateTime(today),
+    undated: true,
+    homeAway: 'home',
+    status: 'setup',
+    currentPeriod: 1,
+    clockMs: 0,
+    clockRunning: false,
+    scoreFor: 0,
+    scoreAgainst: 0,
+    settingsSnapshot: v.parse(matchRulesSchema, rules),
+    leftOut: [],
+  };
+  return withTodaysSquad(
+    { match, players: [], slots: [], events: [], journal: [] },
+    players,
+    context,
+  );
 }
 
-/** Gives a draft to another of the coach's teams. Its guests stay. */
-export const changeTeam =
-  ({ team, players: squad }: TeamRecord): Command =>
-  (record, { newId }) => {
-    const { match, players } = record;
-    if (team.id === match.teamId) {
-      return accept(record);
-    }
-    return accept(
-      withCaches({
-        ...record,
-        match: { ...match, teamId: team.id },
-        players: [
-          ...availableBench(squad, match.id, newId),
-          ...players.filter(({ isGuest }) => isGuest),
-        ],
-      }),
-    );
-  };
-
-/** Touches nothing but the details, in a draft or after the match. */
+/** Touches nothing but the details, in a draft or after the match. A date that is given has been chosen. */
 export const editDetails =
   (details: Partial<MatchDetails>): Command =>
-  record =>
-    accept({ ...record, match: { ...record.match, ...details } });
+  ({ match, ...record }) =>
+    accept({
+      ...record,
+      match: {
+        ...match,
+        undated: details.dateTime ? undefined : match.undated,
+        ...details,
+      },
+    });
 
-/** A draft follows the squad: today's names and numbers, and no deleted players. */
-export const withTodaysSquad = (record: MatchRecord, squad: Player[]) =>
-  withCaches({
-    ...record,
-    players: record.players.flatMap(listed => {
-      const player = squad.find(({ id }) => id === listed.playerId);
-      if (player) {
-        return { ...listed, ...squadFields(player) };
-      }
-      return listed.isGuest ? listed : [];
-    }),
-  });
+/** Until a date is chosen for it, a draft is for now. */
+function withTodaysDate(match: Match, now: number): Match {
+  const dateTime = toDateTime(new Date(now));
+  return match.undated
+    ? { ...match, dateTime, season: seasonAfterMove(match, dateTime) }
+    : match;
+}
+
+/** The rules that a draft would kick off with. Whether cards count as fouls is no part of a format. */
+const rulesAtKickOff = (match: Match, settings: MatchRules): MatchRules =>
+  match.ownFormat
+    ? { ...match.settingsSnapshot, cardsAsFouls: settings.cardsAsFouls }
+    : v.parse(matchRulesSchema, settings);
 
 /**
- * Fills the slots as in an earlier match, with available squad players only.
+ * Fills the slots as in an earlier match, with those who are in this one and available.
  * A slot that it cannot fill keeps whoever has been picked for it.
  */
 export const copyLineup =
   (earlier: MatchDigest, squad: Player[]): Command =>
   (record, context) => {
+    const ready = identified(record.players).filter(
+      ({ isGuest, playerId }) =>
+        isGuest ||
+        squad.some(player => player.id === playerId && isAvailable(player)),
+    );
     const copied: Lineup = Object.fromEntries(
-      earlier.squad.flatMap(({ playerId, startSlot }) => {
-        const player = squad.find(({ id }) => id === playerId);
-        const listed = record.players.find(each => each.playerId === playerId);
-        return startSlot && listed && player && isAvailable(player)
-          ? [[startSlot, listed.id]]
-          : [];
+      ready.flatMap(listed => {
+        const slot = [...earlier.squad, ...earlier.guests].find(then =>
+          isSamePerson(then, listed),
+        )?.startSlot;
+        return slot ? [[slot, listed.id]] : [];
       }),
     );
     const kept = pickBy(
@@ -166,7 +153,7 @@ export const kickOff =
     if (draft.match.status !== 'setup') {
       return refuse({ code: 'alreadyStarted' });
     }
-    const record = withTodaysSquad(draft, squad);
+    const record = withTodaysSquad(draft, squad, context);
     const problem = lineupProblem(record);
     if (problem) {
       return problem;
@@ -183,11 +170,12 @@ export const kickOff =
     return accept({
       ...record,
       match: {
-        ...match,
+        ...withTodaysDate(match, context.now),
+        undated: undefined,
         status: 'live',
         currentPeriod: at.period,
         clockMs: at.clockMs,
-        settingsSnapshot: v.parse(matchRulesSchema, rules),
+        settingsSnapshot: rulesAtKickOff(match, rules),
       },
       players: seats.map(({ player }) => player),
       events: createEvents(match.id, at, [{ type: 'periodStart' }], context),

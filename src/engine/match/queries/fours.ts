@@ -4,7 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { isChange } from '../../../domain/eventKinds';
 import { SLOTS, type MatchRecord } from '../../../domain/match';
 import { SECOND } from '../../../domain/time';
-import { personKey } from '../../guests/identity';
+import { identified, isSamePerson } from '../../guests/identity';
 import type { Lineup } from '../lineup';
 import { replay, type Spell } from '../replay';
 import { spanMs } from '../replay/figures';
@@ -65,9 +65,12 @@ function foursIn(record: MatchRecord, now: number, fromLastMatch: boolean) {
 }
 
 function foursCarriedOver(from: MatchRecord, to: MatchRecord, now: number) {
-  const todays = new Map(to.players.map(each => [personKey(each), each.id]));
+  const todays = identified(to.players);
   const ids = new Map<string | undefined, string | undefined>(
-    from.players.map(each => [each.id, todays.get(personKey(each))]),
+    identified(from.players).map(then => [
+      then.id,
+      todays.find(today => isSamePerson(then, today))?.id,
+    ]),
   );
   return foursIn(from, now, true).map(four => ({
     ...four,

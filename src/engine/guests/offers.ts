@@ -1,0 +1,92 @@
+import omit from 'lodash/omit';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
+import type { Player, Team, TeamRecord } from '../../domain/team';
+import { earlierMatches } from '../history/history';
+import { byShirtNumber } from '../teams/squad';
+import { foldText } from '../text';
+import {
+  haveSameName,
+  identityOfPlayer,
+  isSamePerson,
+  recognised,
+} from './identity';
+import type { Guest } from './roster';
+
+/** A borrowed player comes with their availability in their own team. */
+type Offer = Guest & Partial<Pick<Player, 'availability'>>;
+
+/** Who can be a guest in one tap. Nobody is offered twice, and nobody from the squad. */
+export type GuestOffers = {
+  /** From the team's other matches, latest first. */
+  earlier: Offer[];
+  /** The coach's other teams, those that have lent before first. */
+  lenders: { team: Team; guests: Offer[] }[];
+};
+
+const asGuest = ({
+  id,
+  name,
+  number,
+  position,
+  availability,
+  guestIdentity = id,
+}: Player): Offer => ({ name, number, position, availability, guestIdentity });
+
+const isAmong = (players: Player[], guest: Guest) =>
+  players.some(player => isSamePerson(identityOfPlayer(player), guest));
+
+/** The guests who were since added to the squad by hand. One who played beside a player is someone else. */
+const joinedByHand = (
+  guests: Guest[],
+  squad: Player[],
+  matches: MatchDigest[],
+) =>
+  squad.flatMap(player => {
+    const guest = player.guestIdentity ? undefined : recognised(player, guests);
+    const playedBeside = (match: MatchDigest) =>
+      match.guests.some(each => each.guestIdentity === guest?.guestIdentity) &&
+      match.squad.some(({ playerId }) => playerId === player.id);
+    return guest && !matches.some(playedBeside) ? guest : [];
+  });
+
+export function guestOffers(
+  match: Pick<Match, 'id' | 'teamId'>,
+  history: MatchDigest[],
+  teams: TeamRecord[],
+): GuestOffers {
+  const squad =
+    teams.find(({ team }) => team.id === match.teamId)?.players ?? [];
+  const others = teams.filter(
+    ({ team }) =>
+      team.kind === 'own' && !team.archived && team.id !== match.teamId,
+  );
+  const club = [...squad, ...others.flatMap(({ players }) => players)];
+  const matches = earlierMatches(history, match);
+  const known = uniqBy(
+    matches.flatMap(({ guests }) => guests),
+    'guestIdentity',
+  ).map(guest => omit(guest, 'startSlot'));
+  const outsiders = known.filter(guest => !isAmong(club, guest));
+  const joined = joinedByHand(outsiders, squad, matches);
+  const playsForBoth = (guest: Guest) =>
+    isAmong(squad, guest) ||
+    squad.some(own => haveSameName(own, guest) && own.number === guest.number);
+
+  return {
+    earlier: outsiders.filter(guest => !joined.includes(guest)),
+    lenders: sortBy(others, [
+      ({ players }) => !known.some(guest => isAmong(players, guest)),
+      ({ team }) => foldText(team.name),
+    ])
+      .map(({ team, players }) => ({
+        team,
+        guests: byShirtNumber(players)
+          .map(asGuest)
+          .filter(guest => !playsForBoth(guest)),
+      }))
+      .filter(({ guests }) => guests.length > 0),
+  };
+}

@@ -1,0 +1,121 @@
+import partition from 'lodash/partition';
+import remove from 'lodash/remove';
+import union from 'lodash/union';
+import type { MatchPlayer, MatchRecord } from '../../../domain/match';
+import type { Player, TeamRecord } from '../../../domain/team';
+import {
+  identified,
+  identityOfPlayer,
+  isSamePerson,
+} from '../../guests/identity';
+import { absentees, squadFields } from '../../guests/roster';
+import { accept, refuse, type Context } from '../../outcome';
+import { byShirtNumber } from '../../teams/squad';
+import { startingLineup } from '../lineup';
+import { withCaches, type Command } from './command';
+import { changeLineup } from './substitutions';
+
+export const isAvailable = (player: Player) =>
+  player.availability === 'available';
+
+/** A match that was stored without the list has left out everyone who is not in it. */
+const leftOutOf = (record: MatchRecord, squad: Player[]) =>
+  absentees(record, squad)
+    .map(({ id }) => id)
+    .filter(id => record.match.leftOut?.includes(id) ?? true);
+
+/**
+ * A draft follows the squad: today's names and numbers, no deleted players, and newcomers
+ * on the bench. A guest who has joined is that player from now on, in the same slot.
+ */
+export function withTodaysSquad(
+  record: MatchRecord,
+  squad: Player[],
+  { newId }: Context,
+) {
+  const leftOut = leftOutOf(record, squad);
+  const [guests, members] = partition(identified(record.players), 'isGuest');
+  const players = byShirtNumber(squad).flatMap((player): MatchPlayer | [] => {
+    const listed =
+      members.find(({ playerId }) => playerId === player.id) ??
+      remove(guests, guest => isSamePerson(guest, identityOfPlayer(player)))[0];
+    if (listed) {
+      const keepsShirt = listed.ownNumber || (listed.isGuest && !player.number);
+      return {
+        ...listed,
+        ...squadFields(player, keepsShirt ? listed : player),
+      };
+    }
+    return isAvailable(player) && !leftOut.includes(player.id)
+      ? {
+          id: newId(),
+          matchId: record.match.id,
+          role: 'bench',
+          ...squadFields(player),
+        }
+      : [];
+  });
+  return withCaches({
+    ...record,
+    match: { ...record.match, leftOut },
+    players: [...players, ...guests],
+  });
+}
+
+/** Takes people off a draft's list, and remembers the squad players among them. */
+export const leaveOut =
+  (personIds: string[]): Command =>
+  record => {
+    const { match } = record;
+    if (match.status !== 'setup') {
+      return refuse({ code: 'alreadyStarted' });
+    }
+    const [gone, players] = partition(record.players, ({ id }) =>
+      personIds.includes(id),
+    );
+    const leftOut =
+      match.leftOut &&
+      union(
+        match.leftOut,
+        gone.flatMap(({ playerId }) => playerId ?? []),
+      );
+    return accept(
+      withCaches({ ...record, match: { ...match, leftOut }, players }),
+    );
+  };
+
+/** Gives a draft to another of the coach's teams. Its guests stay, and `before` is how that team last had it. */
+export const changeTeam =
+  ({ team, players: squad }: TeamRecord, before?: MatchRecord): Command =>
+  (record, context) => {
+    if (team.id === record.match.teamId) {
+      return accept(record);
+    }
+    const restored = (before?.players ?? []).flatMap(old => {
+      const current = record.players.find(({ id }) => id === old.id);
+      if (old.isGuest && current?.isGuest) {
+        return { ...current, role: old.role, startSlot: old.startSlot };
+      }
+      return old.isGuest && !current ? [] : old;
+    });
+    const added = record.players.filter(
+      ({ id, isGuest }) => isGuest && !restored.some(old => old.id === id),
+    );
+    const changed = withTodaysSquad(
+      {
+        ...record,
+        match: {
+          ...record.match,
+          teamId: team.id,
+          leftOut: before?.match.leftOut ?? [],
+        },
+        players: [...restored, ...added],
+      },
+      squad,
+      context,
+    );
+    return changeLineup({
+      ...startingLineup(added),
+      ...startingLineup(restored),
+    })(changed, context);
+  };
