@@ -13,24 +13,42 @@ const UNCOMPILED = [
   'color',
 ];
 
-module.exports = {
-  preset: '@react-native/jest-preset',
+/** Tests that load no React Native, and so need not wait for its stand-ins. */
+const PURE = '<rootDir>/src/{engine,domain,i18n}/**';
+
+const shared = {
   roots: ['src', 'test'],
-  testMatch: ['**/*.test.{js,ts,tsx}'],
-  // On a new machine the first test to render the app also compiles it.
-  testTimeout: 300_000,
-  resolver: 'react-native-reanimated/jest/resolver',
   transform: {
-    ...preset.transform,
-    '\\.mjs$': 'babel-jest',
+    '\\.(m?js|tsx?)$': './test/babelTransform.js',
     '\\.po$': './test/catalogueTransform.js',
   },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  setupFilesAfterEnv: ['./test/setupLanguage.ts'],
+};
+
+const phone = (system, testMatch) => ({
+  ...shared,
+  displayName: system,
+  testMatch,
+  preset: '@react-native/jest-preset',
+  haste: { ...preset.haste, defaultPlatform: system },
+  resolver: 'react-native-reanimated/jest/resolver',
   moduleNameMapper: {
     ...aliases,
     // The source, as Metro takes it: the CommonJS build's worklets capture whole modules.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['./test/setup.ts'],
+  setupFilesAfterEnv: [...shared.setupFilesAfterEnv, './test/setup.ts'],
+});
+
+module.exports = {
+  // On a new machine the first test to render the app also compiles it.
+  testTimeout: 300_000,
+  projects: [
+    { ...shared, displayName: 'pure', testMatch: [`${PURE}/*.test.ts`] },
+    phone('ios', ['**/*.test.{js,ts,tsx}', '!**/*.android.*', `!${PURE}`]),
+    // Whatever draws a screen runs as both systems.
+    phone('android', ['**/*.test.tsx']),
+  ],
 };

@@ -20,8 +20,6 @@ jest.mock('react-native-html-to-pdf', () => require('./htmlToPdf'));
 beforeEach(require('./phone').resetPhone);
 beforeEach(require('./htmlToPdf').resetPrinter);
 
-require('../src/i18n/language').activateLanguage();
-
 // The bottom sheet passes Reanimated web-only arguments, and finds no native scroll view here.
 const SHEET_WARNINGS =
   /Dependencies should only be used on the web|scrollable node handle/;

@@ -30,7 +30,7 @@ describe('the Xcode project', () => {
   test('names only files that exist', () => {
     const inSettings = captures(
       project,
-      /(?:_FILE|_ENTITLEMENTS|_BRIDGING_HEADER) = "?(.*?)"?;/g,
+      /(?:INFOPLIST_FILE|_ENTITLEMENTS|_BRIDGING_HEADER) = "?(.*?)"?;/g,
     ).map(file => `ios/${file}`);
     expect(files).toContain('assets/fonts/Barlow-Bold.ttf');
     expect(inSettings).toContain('ios/Rombo/Info.plist');

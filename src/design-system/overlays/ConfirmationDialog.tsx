@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -43,6 +44,8 @@ export function ConfirmationDialog({
   const { width, maxHeight } = useDialogSize();
   const dismiss = () => answer();
   useOverlay(dismiss);
+  // When Android destroys the activity, the screen that asked is gone.
+  useEffect(() => () => answer(), [answer]);
   return (
     <Portal>
       {/* Not dismissable by its backdrop, where a double tap's second half would land. */}

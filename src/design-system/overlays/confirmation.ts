@@ -29,7 +29,9 @@ export function ask(question: Question) {
   useOpenQuestion.getState().question?.answer();
   return new Promise<Answer>(resolve => {
     const answer = (given?: Answer) => {
-      useOpenQuestion.setState({ question: undefined });
+      if (useOpenQuestion.getState().question?.answer === answer) {
+        useOpenQuestion.setState({ question: undefined });
+      }
       resolve(given);
     };
     useOpenQuestion.setState({ question: { ...question, answer } });

@@ -1,0 +1,3 @@
+import { activateLanguage } from '../src/i18n/language';
+
+activateLanguage();
