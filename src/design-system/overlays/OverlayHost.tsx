@@ -4,7 +4,6 @@ import { Portal } from 'react-native-paper';
 import { makeStyles } from '../themes/theme';
 import { useOpenQuestion } from './confirmation';
 import { ConfirmationDialog } from './ConfirmationDialog';
-import { SheetHost } from './SheetHost';
 import { useToast } from './toast';
 import { ToastView } from './ToastView';
 import { useIsOverlayOpen } from './useOverlay';
@@ -22,14 +21,13 @@ function Underlay({ children }: { children: ReactNode }) {
   );
 }
 
-/** Draws the sheet, confirmations and toasts over the app. */
+/** Draws sheets, forms, confirmations and toasts over the app. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const question = useOpenQuestion(state => state.question);
   const toast = useToast(state => state.toast);
   return (
     <Portal.Host>
       <Underlay>{children}</Underlay>
-      <SheetHost />
       {question && <ConfirmationDialog {...question} />}
       {toast && <ToastView key={toast.id} {...toast} />}
     </Portal.Host>

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../components/IconButton';
@@ -9,6 +9,8 @@ import { Touchable } from '../primitives/Touchable';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { lightColors } from '../tokens/colors';
 import { radius, size, space } from '../tokens/measures';
+
+export const PANEL_WIDTH = size.readable + 120;
 
 export type PanelProps = {
   title: string;
@@ -22,7 +24,8 @@ export type PanelProps = {
   children: ReactNode;
 };
 
-const Outside = memo(({ onPress }: { onPress: () => void }) => (
+/** Closes on a tap, unless that is the second half of the double tap that opened the panel. */
+export const Outside = ({ onPress }: { onPress: () => void }) => (
   <Touchable
     role="none"
     aria-hidden
@@ -30,36 +33,27 @@ const Outside = memo(({ onPress }: { onPress: () => void }) => (
     onPress={onPress}
     style={StyleSheet.absoluteFill}
   />
-));
+);
 
-/** The framed panel that sheets and forms share. A tap outside closes it. */
-export function Panel({
+/** The heading, content and footer that sheets and forms share. */
+export function PanelBody({
   title,
   note,
   action,
   footer,
   onClose,
-  handle,
   children,
-}: PanelProps & { handle?: ReactNode }) {
-  const styles = useStyles();
-  const { top, left, right, bottom } = useSafeAreaInsets();
-  const insets = {
-    paddingTop: top + space.sm,
-    paddingLeft: left,
-    paddingRight: right,
-  };
+}: PanelProps) {
+  const styles = usePanelStyles();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.stage, insets]}>
-      <Outside onPress={onClose} />
       <View
         role="dialog"
         aria-modal
         aria-label={title}
         onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: bottom }]}
+        style={[styles.body, { paddingBottom: bottom }]}
       >
-        <View style={styles.grip} />
         <Row gap="sm" style={styles.heading}>
           <Row fill wrap style={styles.words}>
             <Text variant="title" role="heading" numberOfLines={1}>
@@ -68,7 +62,6 @@ export function Panel({
             <Text variant="label" color="textSecond" numberOfLines={1}>
               {note}
             </Text>
-            {handle}
           </Row>
           {action}
           <IconButton icon="close" label={t`Close`} onPress={onClose} />
@@ -83,6 +76,24 @@ export function Panel({
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
+  );
+}
+
+/** A form's frame, at the foot of the space that it is given. */
+export function Panel(panel: PanelProps) {
+  const styles = usePanelStyles();
+  const { top, left, right } = useSafeAreaInsets();
+  const insets = {
+    paddingTop: top + space.sm,
+    paddingLeft: left,
+    paddingRight: right,
+  };
+  return (
+    <View style={[styles.stage, insets]}>
+      <Outside onPress={panel.onClose} />
+      <View style={[styles.frame, styles.panel]}>
+        <PanelBody {...panel} />
+      </View>
     </View>
   );
 }
@@ -91,27 +102,23 @@ export const { scrim } = StyleSheet.create({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: lightColors.scrim },
 });
 
-const useStyles = makeStyles(colors => ({
+export const usePanelStyles = makeStyles(colors => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
-  panel: {
+  frame: {
     ...inkFrame(colors),
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: size.readable + 120,
-    alignSelf: 'center',
     borderBottomWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,
   },
-  grip: {
-    width: 40,
-    height: 4,
-    marginTop: space.xs + 2,
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: PANEL_WIDTH,
     alignSelf: 'center',
-    borderRadius: 2,
-    backgroundColor: colors.hairline,
+    paddingTop: space.xs,
   },
+  body: { flexShrink: 1 },
   heading: { minHeight: 52, paddingLeft: space.lg, paddingRight: space.xs },
   words: {
     columnGap: space.sm,

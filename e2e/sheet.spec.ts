@@ -1,0 +1,26 @@
+import { liveMatch } from '../test/builders';
+import { centreOf, expect, SIZES, test } from './support/app';
+import { openMatch } from './support/matches';
+
+test('a sheet closes by a long pull or a tap outside, and stays for a short pull, a double tap or a turn', async ({ app, page }) => {
+  await openMatch(app, liveMatch());
+  const title = page.getByRole('heading', { name: 'Who scored?' });
+  await app.tap('Goal');
+  await expect(title).toBeInViewport();
+  const { x, y } = await centreOf(title);
+  await app.drag(title, { x, y: y + 90 }, () =>
+    expect.poll(async () => (await centreOf(title)).y).toBeGreaterThan(y),
+  );
+  await expect.poll(() => centreOf(title)).toEqual({ x, y });
+  await app.drag(title, { x, y: y + 380 });
+  await expect(title).toBeHidden();
+
+  await app.doubleTap(app.button('More'));
+  await expect(app.button('End match')).toBeInViewport();
+  await page.setViewportSize(SIZES['phone-landscape']);
+  await expect(app.button('End match')).toBeInViewport({ ratio: 1 });
+  await app.pause();
+  await page.touchscreen.tap(20, 20);
+  await expect(app.button('End match')).toBeHidden();
+  await expect(app.button('Undo')).toBeDisabled();
+});
