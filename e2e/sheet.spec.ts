@@ -2,7 +2,10 @@ import { liveMatch } from '../test/builders';
 import { centreOf, expect, SIZES, test } from './support/app';
 import { openMatch } from './support/matches';
 
-test('a sheet closes by a long pull or a tap outside, and stays for a short pull, a double tap or a turn', async ({ app, page }) => {
+test('a sheet closes by a long pull or a tap outside, and stays for a short pull, a double tap or a turn', async ({
+  app,
+  page,
+}) => {
   await openMatch(app, liveMatch());
   const title = page.getByRole('heading', { name: 'Who scored?' });
   await app.tap('Goal');

@@ -47,35 +47,35 @@ export function PanelBody({
   const styles = usePanelStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-      <View
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={[styles.body, { paddingBottom: bottom }]}
-      >
-        <Row gap="sm" style={styles.heading}>
-          <Row fill wrap style={styles.words}>
-            <Text variant="title" role="heading" numberOfLines={1}>
-              {title}
-            </Text>
-            <Text variant="label" color="textSecond" numberOfLines={1}>
-              {note}
-            </Text>
-          </Row>
-          {action}
-          <IconButton icon="close" label={t`Close`} onPress={onClose} />
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.body, { paddingBottom: bottom }]}
+    >
+      <Row gap="sm" style={styles.heading}>
+        <Row fill wrap style={styles.words}>
+          <Text variant="title" role="heading" numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="label" color="textSecond" numberOfLines={1}>
+            {note}
+          </Text>
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </View>
+        {action}
+        <IconButton icon="close" label={t`Close`} onPress={onClose} />
+      </Row>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
   );
 }
 

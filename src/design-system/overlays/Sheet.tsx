@@ -12,7 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../themes/theme';
 import { useLayout } from '../themes/useLayout';
 import { size, space } from '../tokens/measures';
-import { Outside, PANEL_WIDTH, PanelBody, scrim, usePanelStyles, type PanelProps } from './Panel';
+import {
+  Outside,
+  PANEL_WIDTH,
+  PanelBody,
+  scrim,
+  usePanelStyles,
+  type PanelProps,
+} from './Panel';
 import { useOverlay } from './useOverlay';
 
 const HANDLE_HEIGHT = 10;
@@ -45,7 +52,14 @@ function Backdrop(props: BottomSheetBackdropProps) {
 
 function Handle(props: BottomSheetHandleProps) {
   const styles = useStyles();
-  return <BottomSheetHandle {...props} {...UNSPOKEN} style={styles.handle} indicatorStyle={styles.grip} />;
+  return (
+    <BottomSheetHandle
+      {...props}
+      {...UNSPOKEN}
+      style={styles.handle}
+      indicatorStyle={styles.grip}
+    />
+  );
 }
 
 /**
@@ -64,7 +78,11 @@ export function Sheet(panel: PanelProps) {
   const maxHeight = height - top - space.sm - HANDLE_HEIGHT;
   return (
     <Portal>
-      <View collapsable={false} aria-hidden={isCovered} style={StyleSheet.absoluteFill}>
+      <View
+        collapsable={false}
+        aria-hidden={isCovered}
+        style={StyleSheet.absoluteFill}
+      >
         <CloseContext value={onClose}>
           <BottomSheet
             {...UNSPOKEN}
