@@ -3,9 +3,9 @@ export { Card, ListCard, ListCardSlice } from './components/Card';
 export { Chip } from './components/Chip';
 export { ComboField } from './components/ComboField';
 export type { Suggestions } from './components/ComboField';
-export { DateField } from './components/DateField';
 export { EmptyState } from './components/EmptyState';
 export { Field, FieldError } from './components/Field';
+export { FormPane } from './components/FormPane';
 export { Header } from './components/Header';
 export { IconButton } from './components/IconButton';
 export { Key } from './components/Key';
@@ -32,8 +32,11 @@ export { Menu } from './overlays/Menu';
 export { OverlayHost } from './overlays/OverlayHost';
 export { Sheet } from './overlays/Sheet';
 
-export { showError, showToast, useToastOffset } from './overlays/toast';
+export { showError, showToast, showToastsOn } from './overlays/toast';
+export { ToastSpot } from './overlays/ToastView';
 export { useIsOverlayOpen, useOverlay } from './overlays/useOverlay';
+
+export { DateField } from './pickers/DateField';
 
 export { forgetTap } from './primitives/doubleTap';
 export { Icon } from './primitives/Icon';

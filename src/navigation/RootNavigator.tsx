@@ -2,13 +2,14 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ProgressDialog } from '../components/ProgressDialog';
 import { UnsavedMark } from '../components/UnsavedMark';
-import { OverlayHost, useTheme } from '../design-system';
+import { OverlayHost, showToastsOn, useTheme } from '../design-system';
 import type { RootParams } from '../routes';
 import { MatchSetup } from '../screens/MatchSetup';
 import { PlayerEditor } from '../screens/PlayerEditor';
@@ -39,9 +40,14 @@ export function RootNavigator() {
     const base = isDark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [isDark, colors]);
+  const container = useNavigationContainerRef();
+  const bringToasts = () => showToastsOn(container.getCurrentRoute()?.key);
 
   return (
     <NavigationContainer
+      ref={container}
+      onReady={bringToasts}
+      onStateChange={bringToasts}
       theme={theme}
       initialState={initialState}
       documentTitle={{ enabled: false }}

@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
-import { Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
+import type { ViewRef } from '../primitives/Touchable';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
 
@@ -27,10 +27,12 @@ export function Field({
   label,
   error,
   style,
+  ref,
   children,
-}: FieldProps & { children: ReactNode }) {
+}: FieldProps & { ref?: Ref<ViewRef>; children: ReactNode }) {
+  const styles = useStyles();
   return (
-    <Stack gap="xs" style={style}>
+    <View ref={ref} style={[styles.field, style]}>
       {label ? (
         <Text
           variant="eyebrow"
@@ -43,7 +45,7 @@ export function Field({
       ) : null}
       {children}
       {typeof error === 'string' && <FieldError message={error} />}
-    </Stack>
+    </View>
   );
 }
 
@@ -63,6 +65,7 @@ export function FieldFace({ text, isBlank, icon }: FaceProps) {
 }
 
 const useStyles = makeStyles(colors => ({
+  field: { gap: space.xs },
   face: {
     ...inkFrame(colors),
     minHeight: size.control,

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastSpot } from '../overlays/ToastView';
 import { useIsOverlayOpen } from '../overlays/useOverlay';
 import { makeStyles } from '../themes/theme';
 import { size, space } from '../tokens/measures';
+import { FormPane } from './FormPane';
 
 type Props = {
   header?: ReactNode;
@@ -37,6 +39,12 @@ export function Screen({
   };
   const isCovered = useIsOverlayOpen();
   const width = narrow && styles.narrow;
+  const toasts = <ToastSpot edge="bottom" />;
+  const buttons = footer ? (
+    <View style={styles.footer}>
+      <View style={[styles.buttons, width]}>{footer}</View>
+    </View>
+  ) : null;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -45,23 +53,25 @@ export function Screen({
       style={styles.page}
     >
       <View style={[styles.fill, insets]}>
-        {header}
         {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, width]}
+          <FormPane
+            header={header}
+            footer={buttons}
+            atFoot={toasts}
+            contentStyle={[styles.content, width]}
           >
             {children}
-          </ScrollView>
+          </FormPane>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <>
+            {header}
+            <View style={styles.fill}>
+              {children}
+              {toasts}
+            </View>
+            {buttons}
+          </>
         )}
-        {footer ? (
-          <View style={styles.footer}>
-            <View style={[styles.buttons, width]}>{footer}</View>
-          </View>
-        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
@@ -71,7 +81,6 @@ const useStyles = makeStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: {
-    flexGrow: 1,
     gap: space.md,
     padding: space.lg,
     paddingTop: space.md,

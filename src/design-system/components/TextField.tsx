@@ -1,11 +1,13 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { use, useRef, type ComponentProps, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { forgetTap } from '../primitives/doubleTap';
+import type { ViewRef } from '../primitives/Touchable';
 import { makeStyles, useTheme } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
 import { fonts } from '../tokens/typography';
 import { Field, type FieldProps } from './Field';
+import { FieldInUse } from './fieldInUse';
 
 export type TextFieldProps = FieldProps &
   Omit<ComponentProps<typeof TextInput>, keyof FieldProps> & {
@@ -22,17 +24,27 @@ export function TextField({
   accessory,
   frameless,
   onChangeText,
+  onFocus,
+  onBlur,
   ...input
 }: TextFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const field = useRef<ViewRef>(null);
+  const inUse = use(FieldInUse);
   return (
-    <Field label={frameless ? '' : label} error={error} style={style}>
+    <Field
+      ref={field}
+      label={frameless ? '' : label}
+      error={error}
+      style={style}
+    >
       <View>
         <TextInput
           mode="outlined"
           aria-label={label}
           autoCorrect={false}
+          disableFullscreenUI
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecond}
           {...input}
@@ -40,6 +52,14 @@ export function TextField({
           onChangeText={text => {
             forgetTap();
             onChangeText?.(text);
+          }}
+          onFocus={event => {
+            inUse?.enter(field);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            inUse?.leave(field);
+            onBlur?.(event);
           }}
           style={[
             styles.input,

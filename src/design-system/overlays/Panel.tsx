@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormPane } from '../components/FormPane';
 import { IconButton } from '../components/IconButton';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
@@ -46,6 +47,20 @@ export function PanelBody({
 }: PanelProps) {
   const styles = usePanelStyles();
   const { bottom } = useSafeAreaInsets();
+  const heading = (
+    <Row gap="sm" style={styles.heading}>
+      <Row fill wrap style={styles.words}>
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        <Text variant="label" color="textSecond" numberOfLines={1}>
+          {note}
+        </Text>
+      </Row>
+      {action}
+      <IconButton icon="close" label={t`Close`} onPress={onClose} />
+    </Row>
+  );
   return (
     <View
       role="dialog"
@@ -54,27 +69,14 @@ export function PanelBody({
       onAccessibilityEscape={onClose}
       style={[styles.body, { paddingBottom: bottom }]}
     >
-      <Row gap="sm" style={styles.heading}>
-        <Row fill wrap style={styles.words}>
-          <Text variant="title" role="heading" numberOfLines={1}>
-            {title}
-          </Text>
-          <Text variant="label" color="textSecond" numberOfLines={1}>
-            {note}
-          </Text>
-        </Row>
-        {action}
-        <IconButton icon="close" label={t`Close`} onPress={onClose} />
-      </Row>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
+      <FormPane
+        header={heading}
+        footer={footer ? <View style={styles.footer}>{footer}</View> : null}
         style={styles.scroller}
-        contentContainerStyle={styles.content}
+        contentStyle={styles.content}
       >
         {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </FormPane>
     </View>
   );
 }

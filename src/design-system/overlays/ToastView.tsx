@@ -1,64 +1,99 @@
-import { useEffect } from 'react';
-import { View } from 'react-native';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { makeStyles, solidShadow } from '../themes/theme';
+import { useLayout } from '../themes/useLayout';
 import { radius, size, space } from '../tokens/measures';
-import { useToast, type Toast } from './toast';
+import { hideToast, useToast, type Toast } from './toast';
+import { useIsOverlayOpen } from './useOverlay';
+
+const SETTLE_MS = 400;
+/** Below a header, the scoreboard, and the title of a sheet that fills the screen. */
+const OVERLAY_DROP = 112;
 
 const readingTimeMs = (message: string) => 2500 + message.length * 45;
 
-/** It never takes a touch. */
-export function ToastView({ message, isError }: Toast) {
+function Lane({ message, isError, place }: Toast & { place: ViewStyle }) {
   const styles = useStyles();
-  const top = useSafeAreaInsets().top + useToast(state => state.offset);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => useToast.setState({ toast: undefined }),
-      readingTimeMs(message),
-    );
-    return () => clearTimeout(timer);
-  }, [message]);
   return (
-    <Portal>
-      <View style={[styles.lane, { top }]}>
-        <Row
-          role="alert"
-          gap="sm"
-          style={[styles.toast, isError && styles.error]}
-        >
-          <Icon name={isError ? 'warning' : 'check'} color="ink" />
-          <Text variant="name" color="ink" style={styles.message}>
-            {message}
-          </Text>
-        </Row>
-      </View>
-    </Portal>
+    <View style={[styles.lane, place]}>
+      <Row
+        role="alert"
+        gap="sm"
+        style={[styles.toast, isError && styles.error]}
+      >
+        <Icon name={isError ? 'warning' : 'check'} color="ink" />
+        <Text variant="name" color="ink" style={styles.message}>
+          {message}
+        </Text>
+      </Row>
+    </View>
   );
+}
+
+/** Times a toast, and draws it while a sheet or dialog covers the screen's own spot. */
+export function ToastView(toast: Toast) {
+  const top = useSafeAreaInsets().top + OVERLAY_DROP;
+  useEffect(() => {
+    const timers = [
+      setTimeout(() => useToast.setState({ isSettled: true }), SETTLE_MS),
+      setTimeout(hideToast, readingTimeMs(toast.message)),
+    ];
+    return () => timers.forEach(clearTimeout);
+  }, [toast.message]);
+  return (
+    useIsOverlayOpen() && (
+      <Portal>
+        <Lane {...toast} place={{ top }} />
+      </Portal>
+    )
+  );
+}
+
+type SpotProps = { edge: 'top' | 'bottom' };
+
+function ToastAtEdge({ edge, ...toast }: Toast & SpotProps) {
+  // On its side, a screen keeps its buttons on the right.
+  const alignItems = useLayout().isLandscape ? 'flex-start' : 'center';
+  return (
+    !useIsOverlayOpen() && <Lane {...toast} place={{ [edge]: 0, alignItems }} />
+  );
+}
+
+/** Where a screen shows toasts: over one edge of the view that holds this. They take no touch. */
+export function ToastSpot({ edge }: SpotProps) {
+  const route = use(NavigationRouteContext);
+  const toast = useToast(
+    state => (!route || route.key === state.screenKey) && state.toast,
+  );
+  return toast && <ToastAtEdge key={toast.id} {...toast} edge={edge} />;
 }
 
 const useStyles = makeStyles(colors => ({
   lane: {
     position: 'absolute',
-    left: space.md,
-    right: space.md,
+    left: 0,
+    right: 0,
     alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
     pointerEvents: 'none',
   },
   toast: {
     ...solidShadow(colors.ink),
-    width: '100%',
-    maxWidth: 420,
-    marginTop: space.sm,
+    maxWidth: '100%',
+    width: 360,
     paddingHorizontal: space.md,
     paddingVertical: space.sm + 2,
     borderWidth: size.frame,
     borderColor: colors.ink,
     borderRadius: radius.control,
-    backgroundColor: colors.paper,
+    backgroundColor: colors.signal,
   },
   error: { backgroundColor: colors.alarm },
   message: { flexShrink: 1 },

@@ -1,28 +1,46 @@
-import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 export type Toast = { id: number; message: string; isError: boolean };
 
-export const useToast = create<{ toast?: Toast; offset: number }>(() => ({
-  offset: 0,
-}));
+type Toasts = {
+  toast?: Toast;
+  /** The action that raised it is over, with any screen or sheet that it leads to. */
+  isSettled?: boolean;
+  /** The route key of the screen in front. */
+  screenKey?: string;
+};
+
+export const useToast = create<Toasts>(() => ({}));
 
 let shown = 0;
 
 function show(message: string, isError: boolean) {
   shown += 1;
-  useToast.setState({ toast: { id: shown, message, isError } });
+  useToast.setState({
+    toast: { id: shown, message, isError },
+    isSettled: false,
+  });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
 export const showToast = (message: string) => show(message, false);
 export const showError = (message: string) => show(message, true);
 
-/** Moves toasts down, clear of something that must stay in view. */
-export function useToastOffset(offset: number) {
-  useEffect(() => {
-    useToast.setState({ offset });
-    return () => useToast.setState({ offset: 0 });
-  }, [offset]);
+export const hideToast = () =>
+  useToast.setState({ toast: undefined, isSettled: false });
+
+/** The coach has moved on. Only a toast from the same action comes along. */
+export function leaveToastBehind() {
+  if (useToast.getState().isSettled) {
+    hideToast();
+  }
+}
+
+/** Toasts show on this screen from now on. */
+export function showToastsOn(screenKey: string | undefined) {
+  if (screenKey !== useToast.getState().screenKey) {
+    leaveToastBehind();
+    useToast.setState({ screenKey });
+  }
 }

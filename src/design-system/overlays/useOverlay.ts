@@ -1,6 +1,7 @@
 import { useEffectEvent, useId, useLayoutEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 import { create } from 'zustand';
+import { leaveToastBehind } from './toast';
 
 /** The open sheets, forms and dialogs, lowest first. */
 const useOverlays = create<{ open: string[] }>(() => ({ open: [] }));
@@ -9,7 +10,7 @@ export const useIsOverlayOpen = () =>
   useOverlays(({ open }) => open.length > 0);
 
 /**
- * For anything drawn over the screen: the keyboard makes way, Android's back button closes it,
+ * For anything drawn over the screen: the keyboard and a toast make way, Android's back button closes it,
  * and what lies under it is hidden from screen readers. Returns whether it is itself covered.
  */
 export function useOverlay(onClose: () => void) {
@@ -17,6 +18,7 @@ export function useOverlay(onClose: () => void) {
   const close = useEffectEvent(onClose);
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    leaveToastBehind();
     useOverlays.setState(({ open }) => ({ open: [...open, id] }));
     const back = BackHandler.addEventListener('hardwareBackPress', () => {
       close();

@@ -6,12 +6,11 @@ import {
   makeStyles,
   size,
   space,
+  ToastSpot,
   useLayout,
-  useToastOffset,
 } from '../../design-system';
 
 const ROOMY_HEIGHT = 720;
-const SCOREBOARD_HEIGHT = 112;
 
 /** How large the seats and buttons can be while everything stays in view. */
 export function useLiveMeasures() {
@@ -59,7 +58,6 @@ export function LiveLayout({
   const { top, left, right, bottom } = useSafeAreaInsets();
   const { gap, margin } = useLiveMeasures();
   const isFocused = useIsFocused();
-  useToastOffset(isFocused ? SCOREBOARD_HEIGHT : 0);
   const edges = {
     paddingLeft: Math.max(left, margin),
     paddingRight: Math.max(right, margin),
@@ -87,6 +85,7 @@ export function LiveLayout({
         <View style={[isTablet ? styles.wider : styles.fill, { gap }]}>
           {court}
           {bench}
+          <ToastSpot edge="top" />
         </View>
         <View style={[styles.fill, styles.spread]}>
           {scoreboard()}
@@ -105,6 +104,7 @@ export function LiveLayout({
         <View style={[styles.fill, { gap, paddingTop: gap }]}>
           {court}
           {bench}
+          <ToastSpot edge="top" />
         </View>
         <View style={isTablet && [styles.columns, styles.besideLog]}>
           {logPane}

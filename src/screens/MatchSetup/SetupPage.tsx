@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import {
+  FormPane,
   makeStyles,
   Row,
   Screen,
@@ -63,16 +63,17 @@ export function SetupPage({
           {court}
         </Stack>
         <Stack fill>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.sidePane}
+          <FormPane
+            contentStyle={styles.sidePane}
+            footer={
+              <Stack gap="xs" style={styles.buttons}>
+                {buttons}
+              </Stack>
+            }
           >
             {above}
             {children}
-          </ScrollView>
-          <Stack gap="xs" style={styles.buttons}>
-            {buttons}
-          </Stack>
+          </FormPane>
         </Stack>
       </Row>
     </Screen>

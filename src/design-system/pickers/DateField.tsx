@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { formatDate } from '../../i18n/dates';
 import { Touchable } from '../primitives/Touchable';
 import { DateDialog, type DateDialogProps } from './DateDialog';
-import { Field, FieldFace, type FieldProps } from './Field';
+import { Field, FieldFace, type FieldProps } from '../components/Field';
 
 type Props = FieldProps &
   Omit<DateDialogProps, 'onClose'> & {
