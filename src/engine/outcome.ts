@@ -1,8 +1,9 @@
 import type { RosterReason } from './guests/reasons';
+import type { ListReason } from './lists/reasons';
 import type { MatchReason } from './match/reasons';
 import type { TeamReason } from './teams/reasons';
 
-export type Reason = MatchReason | RosterReason | TeamReason;
+export type Reason = ListReason | MatchReason | RosterReason | TeamReason;
 
 /** Why a command was not carried out. */
 export type Refusal<Why extends Reason = Reason> = { ok: false; reason: Why };

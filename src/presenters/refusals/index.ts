@@ -1,10 +1,12 @@
 import type { Reason, Refusal } from '../../engine/outcome';
 import { sentenceFor } from '../../i18n/phrases';
+import { LIST_REFUSALS } from './lists';
 import { MATCH_REFUSALS } from './match';
 import { ROSTER_REFUSALS } from './roster';
 import { TEAM_REFUSALS } from './teams';
 
 const reasonText = sentenceFor<Reason>({
+  ...LIST_REFUSALS,
   ...MATCH_REFUSALS,
   ...ROSTER_REFUSALS,
   ...TEAM_REFUSALS,

@@ -1,0 +1,125 @@
+import { wordsOf } from './cleanText';
+import { isNameHeading } from './columns';
+import { nobody, type Finding } from './finding';
+import { COMMA, joinMentions, readMention, undecorated } from './mention';
+import { looksLikeName } from './names';
+import { traitsOf, type Traits } from './traits';
+
+export type Line = {
+  text: string;
+  /** Set on a heading: what it says of those under it. */
+  heading?: Traits;
+  /** Its place in a numbered list, which a line without a name holds too. */
+  place?: number;
+  people: Finding[];
+  /** Two names round one comma, which may be a surname and a first name. */
+  isPair?: boolean;
+  namesCaptain?: boolean;
+};
+
+const AND = / (?:and|&) /;
+/** These also stand inside surnames, so they part only the end of a run of names. */
+const LAST_AND = / [ye] /;
+/** In "14 años" the number is no shirt, and the word no name. */
+const MEASURE =
+  /^\d+ (years?|yrs|anos|kg|cm|min|mins|euros?|goals|goles|golos)\b/;
+
+const opensInLowerCase = ({ name }: Finding) =>
+  name.charAt(0) !== name.charAt(0).toUpperCase();
+
+/** Words after a name that are no name themselves are about that person. */
+function addChunk(people: Finding[], chunk: string): Finding[] {
+  const mention = readMention(chunk);
+  const last = people.at(-1);
+  if (!last) {
+    return [mention];
+  }
+  const isRemark =
+    mention.name &&
+    last.name &&
+    (!looksLikeName(mention.name) ||
+      MEASURE.test(wordsOf(chunk).join(' ')) ||
+      (mention.name.includes(' ') &&
+        last.leadingNumber !== undefined &&
+        mention.leadingNumber === undefined &&
+        opensInLowerCase(mention) &&
+        !opensInLowerCase(last)));
+  if (mention.name && last.name && !isRemark) {
+    return [...people, mention];
+  }
+  const more = isRemark
+    ? { ...nobody(mention.source), ignored: [mention.source] }
+    : mention;
+  return [...people.slice(0, -1), joinMentions(last, more)];
+}
+
+/** "1. Rui 2. Leo 3. Gil" and "Rui / Leo / Gil" are lists that have lost their line breaks. */
+const RUNS = [
+  { between: / (?=#?\d{1,2}\b[-.) ]+[^\d\s])/, least: 3 },
+  { between: /[/|•·]/, least: 3 },
+  // Dashes also part one player's facts.
+  { between: / - /, least: 4 },
+];
+
+function withCommas(text: string) {
+  for (const { between, least } of RUNS) {
+    const parts = text.split(between);
+    const isRun =
+      parts.length >= least &&
+      parts.every(part => looksLikeName(readMention(part).name));
+    if (isRun) {
+      return parts.join(',');
+    }
+  }
+  return text;
+}
+
+function peopleIn(text: string, isRun = false) {
+  const chunks = withCommas(text).split(COMMA).filter(undecorated);
+  const last = chunks.splice(chunks.length > 1 || isRun ? -1 : chunks.length);
+  return [...chunks, ...last.flatMap(chunk => chunk.split(LAST_AND))]
+    .flatMap(chunk => (chunk.includes('(') ? chunk : chunk.split(AND)))
+    .reduce(addChunk, []);
+}
+
+/** "Domingo 10:30" is a time of day, though Domingo is a name. */
+const isAppointment = ({ name, leadingNumber, source }: Finding) =>
+  leadingNumber === undefined &&
+  /^domingo( |$)/i.test(name) &&
+  /\d([:./]\d| ?h| de )/i.test(source);
+
+const areNames = (people: Finding[]) =>
+  people.length > 0 &&
+  people.every(each => looksLikeName(each.name) && !isAppointment(each));
+
+/** Reads one line of a message by itself. */
+export function readLine(written: string): Line {
+  const text = undecorated(written).replace(/^"([^"]*)"$/, '$1');
+  const heading = traitsOf(text.replace(/\(\d+\)/, ''));
+  if (heading || /\D:$/.test(text) || isNameHeading(text)) {
+    return { text, heading: heading ?? {}, people: [] };
+  }
+  const [, label = '', rest = ''] = /^(.*?):(?!\d\d)(.*)$/.exec(text) ?? [];
+  const shared = traitsOf(label);
+  const labelled = peopleIn(rest, true);
+  if (areNames(labelled) && (shared || labelled.length > 2)) {
+    return {
+      text,
+      namesCaptain: shared?.captain,
+      people: labelled.map(each => ({ ...each, ...shared })),
+    };
+  }
+  const people = peopleIn(text);
+  const [first, second] = people;
+  if (!areNames(people)) {
+    const isListed = !first?.name || /^\d+ ?[-.)]/.test(text);
+    const place = isListed ? first?.leadingNumber : undefined;
+    return { text, place, people: [] };
+  }
+  const isPair =
+    people.length === 2 &&
+    text.includes(',') &&
+    second?.leadingNumber === undefined &&
+    !(first?.number && second?.number);
+  return { text, place: first?.leadingNumber, people, isPair };
+}

@@ -1,0 +1,129 @@
+import omit from 'lodash/omit';
+import truncate from 'lodash/truncate';
+import { LIMITS } from '../../domain/limits';
+import { accept, refuse, type Outcome } from '../outcome';
+import { cleanText, wordsOf } from './cleanText';
+import { dateReadings, orderShownBy, type DateOrder } from './dates';
+import { holdsForMost, isPlayer, type Finding } from './finding';
+import { takeShirt } from './mention';
+import { readMessage, withoutSenders, type CommaReading } from './message';
+import { tidyName } from './names';
+import { readTable } from './table';
+
+type NumberReading = 'shirts' | 'order';
+
+/** The ways in which one list can be read. */
+export type Readings = {
+  numbers?: NumberReading;
+  dates?: DateOrder;
+  commas?: CommaReading;
+};
+
+export type Entry = Omit<Finding, 'leadingNumber' | 'born'>;
+
+export type List = {
+  entries: Entry[];
+  /** Where the list reads two ways, the way that it has been read. */
+  open: Readings;
+  ignoredColumns: string[];
+};
+
+/** Far more than a full squad with its headings and chatter takes. */
+const MOST_LINES = 1000;
+
+export const listTooLarge = () =>
+  refuse({ code: 'listTooLarge', limitMb: LIMITS.listBytes / 2 ** 20 });
+
+const listTooLong = () => refuse({ code: 'listTooLong', limit: LIMITS.squad });
+
+/** What the numbers before the names are likely to be, and whether the list leaves any doubt. */
+function judgeNumbers(
+  places: number[],
+  findings: Finding[],
+  hasHeadings?: boolean,
+): { likely: NumberReading; isOpen?: boolean } {
+  const numbered = findings.filter(each => each.leadingNumber !== undefined);
+  const counts = (place: number, at: number) =>
+    place === 1 || place - 1 === places[at - 1];
+  if (numbered.length === 0 || !holdsForMost(places, counts)) {
+    return { likely: 'shirts' };
+  }
+  if (!places.every(counts)) {
+    return { likely: 'shirts', isOpen: true };
+  }
+  const restarts = places.lastIndexOf(1) > 0;
+  if (restarts || holdsForMost(numbered, ({ number }) => number)) {
+    return { likely: 'order' };
+  }
+  return { likely: hasHeadings ? 'shirts' : 'order', isOpen: true };
+}
+
+function settle(
+  finding: Finding,
+  numbers: NumberReading,
+  birthDate: string | undefined,
+): Entry {
+  const { kind, name, leadingNumber, born } = finding;
+  const entry = {
+    ...finding,
+    name: truncate(kind === 'other' ? name : tidyName(name), {
+      length: LIMITS.name,
+      omission: '…',
+    }),
+    birthDate,
+    ignored: [...finding.ignored, (!birthDate && born) || ''].filter(
+      words => wordsOf(words).length > 0,
+    ),
+  };
+  if (numbers === 'shirts' && leadingNumber !== undefined) {
+    takeShirt(entry, String(leadingNumber));
+  }
+  return omit(entry, 'leadingNumber', 'born');
+}
+
+/** Reads a squad from a message or a table. `chosen` settles what the list itself leaves open. */
+export function readList(
+  written: string,
+  chosen: Readings,
+  now: number,
+): Outcome<List> {
+  if (written.length > LIMITS.listBytes) {
+    return listTooLarge();
+  }
+  const text = withoutSenders(cleanText(written));
+  if (text.split('\n').filter(line => /\w/.test(line)).length > MOST_LINES) {
+    return listTooLong();
+  }
+  const table = readTable(text);
+  const message = table ? undefined : readMessage(text, chosen.commas);
+  const { findings = [], places = [] } = table ?? message ?? {};
+  if (findings.filter(isPlayer).length > LIMITS.squad) {
+    return listTooLong();
+  }
+
+  const { likely, isOpen } = judgeNumbers(places, findings, table?.hasHeadings);
+  const numbers = (isOpen && chosen.numbers) || likely;
+  const dates = findings.map(({ born }) =>
+    born ? dateReadings(born, now) : {},
+  );
+  const shownOrder = orderShownBy(dates);
+  const order = shownOrder ?? chosen.dates ?? 'dayFirst';
+  return accept({
+    entries: findings.map((finding, at) => {
+      const date = dates[at] ?? {};
+      const birthDate = date[order] ?? date.dayFirst ?? date.monthFirst;
+      return settle(finding, numbers, birthDate);
+    }),
+    open: {
+      numbers: isOpen ? numbers : undefined,
+      dates: shownOrder ? undefined : order,
+      commas: message?.commas,
+    },
+    ignoredColumns: table?.ignoredColumns ?? [],
+  });
+}
+
+export function hasPlayers(text: string, now: number) {
+  const list = readList(text, {}, now);
+  return list.ok && list.value.entries.some(isPlayer);
+}

@@ -1,0 +1,129 @@
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
+import maxBy from 'lodash/maxBy';
+import Papa from 'papaparse';
+import { onOneLine } from './cleanText';
+import { columnsByContent, columnsHeaded, type Columns } from './columns';
+import { holdsForMost, nobody, type Finding } from './finding';
+import { under } from './message';
+import { LETTER, looksLikeName } from './names';
+import { readRow } from './tableRow';
+import { traitsOf, type Traits } from './traits';
+
+const DELIMITERS = ['\t', ';', ',', '|'];
+/** How far down a title and its notes may push the headings. */
+const HEADINGS_WITHIN = 15;
+
+type Table = { rows: string[][]; columns: Columns; headingsAt: number };
+
+function rowsOf(text: string, delimiter: string): string[][] {
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter,
+    skipEmptyLines: 'greedy',
+    // A cell may keep the marks that made a spreadsheet treat it as text.
+    transform: cell => onOneLine(cell).replace(/^=?"(.*)"$|^'(?=\d)/, '$1'),
+  });
+  // A quote that is never closed would swallow the rows after it.
+  return errors.some(({ type }) => type === 'Quotes')
+    ? rowsOf(text.replaceAll('"', ''), delimiter)
+    : data;
+}
+
+const filled = (row: unknown[]) => compact(row).length;
+
+const isWide = (row: string[]) => row.length > 1;
+
+function headedTable(rows: string[][]): Table | undefined {
+  const candidates = rows
+    .slice(0, HEADINGS_WITHIN)
+    .flatMap((row, headingsAt) => {
+      const below = rows.slice(headingsAt + 1);
+      const columns = filled(row) > 1 && columnsHeaded(row, below);
+      // "Name, number please" above a chat's lines heads no table.
+      const isTable =
+        below.length === 0 ||
+        (columns && filled(columns) > 1
+          ? below.some(isWide)
+          : holdsForMost(below, isWide));
+      return columns && isTable ? { rows, columns, headingsAt } : [];
+    });
+  return maxBy(candidates, ({ columns }) => filled(columns));
+}
+
+function bareTable(text: string, delimiter: string): Table | undefined {
+  const rows = rowsOf(text, delimiter);
+  // A program puts no space after its commas, and a person does.
+  const isTyped = delimiter === ',' && !/,\S/.test(text);
+  if (isTyped || !holdsForMost(rows, row => filled(row) > 1)) {
+    return undefined;
+  }
+  const wide = rows.filter(row => filled(row) > 1);
+  const columns = columnsByContent(wide);
+  const isRunOfNames = wide.some(
+    row =>
+      row.filter(cell => looksLikeName(cell) && !traitsOf(cell)).length ===
+        row.length && !(row.length === 2 && columns.includes('lastName')),
+  );
+  const hasNumberedNames = holdsForMost(wide, ([first = '']) =>
+    /^\d+\W* [^\d\s]/.test(first),
+  );
+  return columns.includes('name') && !isRunOfNames && !hasNumberedNames
+    ? { rows, columns, headingsAt: -1 }
+    : undefined;
+}
+
+function tableIn(text: string) {
+  const delimiters = DELIMITERS.filter(each => text.includes(each));
+  const headed = delimiters.map(each => headedTable(rowsOf(text, each)));
+  return (
+    maxBy(compact(headed), ({ columns }) => filled(columns)) ??
+    delimiters.map(each => bareTable(text, each)).find(Boolean)
+  );
+}
+
+/** Reads a CSV file, or cells copied from a spreadsheet. Undefined if the text is neither. */
+export function readTable(text: string) {
+  const table = tableIn(text.replace(/^sep=.\n/, ''));
+  if (!table) {
+    return undefined;
+  }
+  const { rows, columns, headingsAt } = table;
+  const headings = rows[headingsAt] ?? [];
+  const findings: Finding[] = [];
+  let section: Traits = {};
+  for (const [at, row] of rows.entries()) {
+    const source = compact(row).join(' ');
+    if (isEqual(row, headings) || !LETTER.test(source)) {
+      continue;
+    }
+    const isAlone = filled(row) === 1;
+    const heading = isAlone && at > headingsAt && traitsOf(source);
+    section = heading || section;
+    const person = !heading && at > headingsAt && readRow(row, columns);
+    // A footnote stands in the first column too.
+    const isNote =
+      person &&
+      isAlone &&
+      (!looksLikeName(person.name) || /[:#\d]/.test(source));
+    findings.push(
+      person && !isNote
+        ? under(section, { ...person, source })
+        : nobody(source),
+    );
+  }
+  return {
+    findings,
+    places: findings.flatMap(({ leadingNumber }) => leadingNumber ?? []),
+    hasHeadings: headingsAt >= 0,
+    ignoredColumns: compact(
+      columns.map(
+        (role, at) =>
+          !role &&
+          // A column without a heading goes by its first cell.
+          rows
+            .slice(Math.max(headingsAt, 0))
+            .find(row => filled(row) > 1 && row[at])?.[at],
+      ),
+    ),
+  };
+}
