@@ -2,6 +2,8 @@ const reactNative = require('@react-native/eslint-config/flat');
 const lingui = require('eslint-plugin-lingui');
 const globals = require('globals');
 
+const MILLISECONDS = /^now$|Ms$/;
+
 module.exports = [
   {
     ignores: ['android', 'ios', 'build', 'dist', 'vendor'],
@@ -57,6 +59,25 @@ module.exports = [
         },
       ],
       'react/jsx-no-literals': ['error', { allowedStrings: ['·', '′', '%'] }],
+    },
+  },
+  {
+    // Date reads text differently on each JavaScript engine, and not as the schemas check it.
+    files: ['App.tsx', '{src,web,dev}/**/*.{js,ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'MemberExpression[object.name=Date][property.name=parse]',
+          message: 'Read a time with instantMs or parseISO.',
+        },
+        {
+          selector: `NewExpression[callee.name=Date][arguments.length=1] > .arguments:not([name=${MILLISECONDS}], [property.name=${MILLISECONDS}], [value=type(number)])`,
+          message:
+            'Read text with parseISO. Date takes only milliseconds, named now or …Ms.',
+        },
+      ],
     },
   },
   {
