@@ -28,7 +28,7 @@ test('a new coach gets from an empty install to a PDF, with three players and tw
   await app.field('Opponent').fill('Unión Sur');
   await app.tap(app.button(/^Edit details/));
   await pickDate(app, 'Date', '16/01/2027');
-  await app.tap(app.button(/^Time,/), app.button(/^ok$/i), 'Done');
+  await app.tap(app.button(/^Time,/), 'Done', 'Done');
   for (const [number, name] of [
     [4, 'Eva'],
     [5, 'Lúa'],

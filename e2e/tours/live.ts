@@ -110,9 +110,12 @@ export async function setup(app, stop) {
   }
   await stop('setup-details');
   await app.tap(app.button(/^Time,/));
-  await expect(app.button(/^ok$/i)).toBeVisible();
+  await expect(app.button('Cancel')).toBeVisible();
   await stop('setup-time');
-  await app.tap(app.button(/^ok$/i), app.button(/^Date,/));
-  await expect(app.button('Type in date')).toBeVisible();
+  await app.tap('Cancel', app.button(/^Date,/));
+  await expect(app.button('Next month')).toBeVisible();
   await stop('setup-date');
+  await app.page.getByRole('textbox', { name: 'Date' }).fill('12/25/2026');
+  await app.tap('Done');
+  await stop('setup-date-refused');
 }

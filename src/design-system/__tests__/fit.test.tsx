@@ -11,7 +11,8 @@ import { OverlayHost } from '../overlays/OverlayHost';
 import { press } from '../../../test/hands';
 
 const around = view => (view ? [view, ...around(view.parent)] : []);
-const scrolls = view => around(view).some(({ type }) => /ScrollView/.test(type));
+const scrolls = view =>
+  around(view).some(({ type }) => /ScrollView/.test(type));
 
 async function show(width, height, content) {
   const window = { width, height, scale: 3, fontScale: 1 };
@@ -61,38 +62,50 @@ test.each([
   ['above', 60, 70, [52]],
   ['inside', 120, 70, []],
   ['taller than', 300, 200, [300]],
-])('a field %s the 150 points that the keyboard leaves is shown with the least scrolling', (_, top, height, offsets) => {
-  const { fields, scrollerProps } = followFieldInUse();
-  const scrollTo = jest.fn();
-  scrollerProps.ref.current = { scrollTo, getInnerViewRef: () => ({}) };
-  const resize = to => scrollerProps.onLayout({ nativeEvent: { layout: { height: to } } });
-  const field = {
-    current: { measureLayout: (__, answer) => answer(0, top, 300, height) },
-  };
-  resize(600);
-  fields.enter(field);
-  scrollerProps.onScroll({ nativeEvent: { contentOffset: { y: 100 } } });
+])(
+  'a field %s the 150 points that the keyboard leaves is shown with the least scrolling',
+  (_, top, height, offsets) => {
+    const { fields, scrollerProps } = followFieldInUse();
+    const scrollTo = jest.fn();
+    scrollerProps.ref.current = { scrollTo, getInnerViewRef: () => ({}) };
+    const resize = to =>
+      scrollerProps.onLayout({ nativeEvent: { layout: { height: to } } });
+    const field = {
+      current: { measureLayout: (__, answer) => answer(0, top, 300, height) },
+    };
+    resize(600);
+    fields.enter(field);
+    scrollerProps.onScroll({ nativeEvent: { contentOffset: { y: 100 } } });
 
-  resize(150);
-  fields.leave(field);
-  resize(50);
-  expect(scrollTo.mock.calls.map(([{ y }]) => y)).toEqual(offsets);
-});
+    resize(150);
+    fields.leave(field);
+    resize(50);
+    expect(scrollTo.mock.calls.map(([{ y }]) => y)).toEqual(offsets);
+  },
+);
 
 test.each([
   [360, 640, 312],
   [1180, 820, 400],
-])('at %i×%i every layer of a confirmation is %i wide, and its third way answers', async (width, height, points) => {
-  await show(width, height);
-  let answer;
-  await act(async () => {
-    answer = ask({ title: 'Restore?', confirm: 'Keep mine', alternative: 'Replace', third: 'Keep both' });
-  });
-  const widths = around(await screen.findByLabelText('Restore?'))
-    .map(({ props }) => StyleSheet.flatten(props.style))
-    .flatMap(style => [style?.width ?? [], style?.maxWidth ?? []].flat());
-  expect(new Set(widths)).toEqual(new Set([points]));
+])(
+  'at %i×%i every layer of a confirmation is %i wide, and its third way answers',
+  async (width, height, points) => {
+    await show(width, height);
+    let answer;
+    await act(async () => {
+      answer = ask({
+        title: 'Restore?',
+        confirm: 'Keep mine',
+        alternative: 'Replace',
+        third: 'Keep both',
+      });
+    });
+    const widths = around(await screen.findByLabelText('Restore?'))
+      .map(({ props }) => StyleSheet.flatten(props.style))
+      .flatMap(style => [style?.width ?? [], style?.maxWidth ?? []].flat());
+    expect(new Set(widths)).toEqual(new Set([points]));
 
-  await press('Keep both');
-  expect(await answer).toBe('third');
-});
+    await press('Keep both');
+    expect(await answer).toBe('third');
+  },
+);

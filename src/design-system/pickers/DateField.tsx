@@ -1,24 +1,29 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { formatDate } from '../../i18n/dates';
-import { Touchable } from '../primitives/Touchable';
-import { DateDialog, type DateDialogProps } from './DateDialog';
 import { Field, FieldFace, type FieldProps } from '../components/Field';
+import { Touchable } from '../primitives/Touchable';
+import { DateDialog } from './DateDialog';
+import { TimeDialog } from './TimeDialog';
+import type { PickerProps } from './useEntry';
 
 type Props = FieldProps &
-  Omit<DateDialogProps, 'onClose'> & {
+  Omit<PickerProps, 'onClose'> & {
+    mode: 'date' | 'time';
     /** The words for no date. */
     blank?: string;
   };
 
 export function DateField({
+  mode,
   error,
   style,
   blank = t`Not set`,
   ...dialog
 }: Props) {
   const [isOpen, setOpen] = useState(false);
-  const { label, mode, value } = dialog;
+  const { label, value } = dialog;
+  const Dialog = mode === 'date' ? DateDialog : TimeDialog;
   const text = value ? formatDate(value, mode) : blank;
   return (
     <Field label={label} error={error} style={style}>
@@ -29,7 +34,7 @@ export function DateField({
           icon={mode === 'date' ? 'calendar' : 'clock'}
         />
       </Touchable>
-      {isOpen && <DateDialog {...dialog} onClose={() => setOpen(false)} />}
+      {isOpen && <Dialog {...dialog} onClose={() => setOpen(false)} />}
     </Field>
   );
 }
