@@ -13,6 +13,8 @@ export const actionSchema = v.variant('code', [
       'lineChange',
       'edit',
       'deletion',
+      'stint',
+      'periodLength',
       'clockChange',
       'periodStart',
       'periodEnd',

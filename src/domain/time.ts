@@ -6,10 +6,20 @@ export const MINUTE = 60 * SECOND;
 /** A point in the match: a period and the time elapsed in it. */
 export type Moment = { period: number; clockMs: number };
 
+export const KICK_OFF_MOMENT: Moment = { period: 1, clockMs: 0 };
+
 export const isSameMoment = (a: Moment, b: Moment) =>
   a.period === b.period && a.clockMs === b.clockMs;
 
+/** Below zero if `a` comes first. */
+export const compareMoments = (a: Moment, b: Moment) =>
+  a.period - b.period || a.clockMs - b.clockMs;
+
 export const wholeSecondsMs = (ms: number) => ms - (ms % SECOND);
+
+/** Whether a moment falls in the second that a typed time names. */
+export const isInSecond = ({ period, clockMs }: Moment, typed: Moment) =>
+  isSameMoment({ period, clockMs: wholeSecondsMs(clockMs) }, typed);
 
 /** A stored time in milliseconds, read by the library that checked it. */
 export const instantMs = (isoTime: string) => parseISO(isoTime).getTime();

@@ -16,10 +16,8 @@ import {
 import { EVENT_TYPES, isPeriodMarker } from '../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../domain/match';
 import type { Command } from '../../engine/match/commands/command';
-import {
-  deleteEvents,
-  refusalIfUnplayed,
-} from '../../engine/match/commands/corrections';
+import { deleteEvents } from '../../engine/match/commands/corrections';
+import { refusalIfUnplayed } from '../../engine/match/commands/unplayed';
 import { isIntervalCard } from '../../engine/match/events';
 import { momentAt } from '../../engine/match/queries/reading';
 import { eventName } from '../../presenters/events';

@@ -1,6 +1,6 @@
 import { isCard, kindOf } from '../../domain/eventKinds';
 import type { MatchEvent } from '../../domain/match';
-import { isSameMoment, type Moment } from '../../domain/time';
+import { compareMoments, isSameMoment, type Moment } from '../../domain/time';
 import type { Context } from '../outcome';
 
 /** What happened, without when. */
@@ -28,7 +28,7 @@ export const peopleIn = ({ playerId, secondPlayerId }: Happening) =>
 
 /** By period, then clock; the sort is stable, so order of entry settles ties. */
 export const inMatchOrder = (events: MatchEvent[]) =>
-  [...events].sort((a, b) => a.period - b.period || a.clockMs - b.clockMs);
+  [...events].sort(compareMoments);
 
 /** Clears the fields that the event's type and players leave no meaning to. */
 export const tidyEvent = (event: MatchEvent): MatchEvent => ({

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import zip from 'lodash/zip';
 import { SLOTS, type MatchPlayer, type Slot } from '../../domain/match';
 import type { Happening } from './events';
 
@@ -25,6 +26,19 @@ export const startingLineup = (players: MatchPlayer[]): Lineup =>
       startSlot ? [[startSlot, id]] : [],
     ),
   );
+
+/** The match's list with these five starting. It is the same list if they already do. */
+export function withStarters(players: MatchPlayer[], lineup: Lineup) {
+  const listed = players.map((player): MatchPlayer => {
+    const startSlot = slotOf(lineup, player.id);
+    return startSlot === player.startSlot
+      ? player
+      : { ...player, startSlot, role: startSlot ? 'starter' : 'bench' };
+  });
+  return listed.every((player, index) => player === players[index])
+    ? players
+    : listed;
+}
 
 /** Exchanges two places. Every drag and every pair of taps ends here. */
 export function exchange(lineup: Lineup, first: Place, second: Place): Lineup {
@@ -71,4 +85,18 @@ export function changesBetween(from: Lineup, to: Lineup): Happening[] {
   );
   // Whoever goes off alone does so first, to get the seat of one who comes on alone.
   return [...swaps, ...sortBy(subs, sub => sub.secondPlayerId !== undefined)];
+}
+
+/** One player on court in place of another. Without either, the slot is empty. */
+export type Replacement = { onId?: string; offId?: string };
+
+/** Who is on court in place of whom. Those in the same slot pair up first. */
+export function replacementsBetween(was: Lineup, is: Lineup): Replacement[] {
+  const gainer = (slot: Slot) => (slotOf(was, is[slot]) ? undefined : is[slot]);
+  const loser = (slot: Slot) => (slotOf(is, was[slot]) ? undefined : was[slot]);
+  const slots = sortBy(SLOTS, slot => !(gainer(slot) && loser(slot)));
+  return zip(
+    slots.flatMap(slot => gainer(slot) ?? []),
+    slots.flatMap(slot => loser(slot) ?? []),
+  ).map(([onId, offId]) => ({ onId, offId }));
 }

@@ -26,6 +26,21 @@ export type MatchReason =
   | { code: 'intervalCardIsNoFoul' }
   | { code: 'periodNotStarted'; format: Format; period: number }
   | { code: 'timeNotPlayed'; format: Format; period: number; playedMs: number }
+  | { code: 'periodNotOver' }
+  | { code: 'periodTooLong'; lengthMs: number }
+  | { code: 'periodTooShort'; type: EventType; clockMs: number }
+  | { code: 'stintBackwards' }
+  | { code: 'restUnplayed' }
+  | {
+      code: 'onCourtThen';
+      who?: Person;
+      format: Format;
+      period: number;
+      clockMs: number;
+    }
+  | { code: 'offCourtThen'; who?: Person }
+  | { code: 'courtFullThen' }
+  | { code: 'sentOffByThen'; who?: Person; minute: number }
   | {
       code: 'impossibleEvent';
       obstacle: Obstacle['reason'];

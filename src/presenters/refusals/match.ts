@@ -36,14 +36,28 @@ export const MATCH_REFUSALS: Sentences<MatchReason> = {
     t`That time has not been played: ${periodName(period, format)} has not started.`,
   timeNotPlayed: ({ period, format, playedMs }) =>
     t`That time has not been played: ${periodName(period, format)} has run for ${formatElapsed(playedMs)}.`,
+  periodNotOver: () => t`That period is not over. Adjust the clock instead.`,
+  periodTooLong: ({ lengthMs }) =>
+    t`Enter ${formatElapsed(lengthMs)} or less, the period’s full length.`,
+  periodTooShort: ({ type, clockMs }) =>
+    t`The ${eventNoun(type)} at ${formatElapsed(clockMs)} would come after the end. Enter a later time, or move that event first.`,
+  stintBackwards: () => t`Enter an end that comes after the start.`,
+  restUnplayed: () => t`Choose who played the rest of the stint.`,
+  onCourtThen: ({ who, format, period, clockMs }) =>
+    t`${nameInText(who)} was already on court at ${formatElapsed(clockMs)} (${periodName(period, format)}). Choose another player or time, or correct that stint first.`,
+  offCourtThen: ({ who }) =>
+    t`${nameInText(who)} was not on court then. Choose another player or time.`,
+  courtFullThen: () => t`Five were on court then. Choose who made way.`,
+  sentOffByThen: ({ who, minute }) =>
+    t`${nameInText(who)} was sent off at ${minute}′. Choose another player, or move or delete that card first.`,
   impossibleEvent({ obstacle, who, type, minute }) {
     const name = nameInText(who);
     const event = eventNoun(type);
     return {
-      notOnCourt: t`${name} would not be on court for the ${event} at ${minute}′.`,
-      alreadyOnCourt: t`${name} would already be on court for the ${event} at ${minute}′.`,
-      sentOff: t`${name} would already be sent off for the ${event} at ${minute}′.`,
-      slotTaken: t`There would be no empty slot for the ${event} at ${minute}′.`,
+      notOnCourt: t`${name} would not be on court for the ${event} at ${minute}′. Choose another player or time.`,
+      alreadyOnCourt: t`${name} would already be on court for the ${event} at ${minute}′. Choose another player or time.`,
+      sentOff: t`${name} would already be sent off for the ${event} at ${minute}′. Correct or delete one of that player’s cards first.`,
+      slotTaken: t`There would be no empty slot for the ${event} at ${minute}′. Choose who made way.`,
       nobody: t`Choose a player for the ${event} at ${minute}′.`,
     }[obstacle];
   },

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { Bench } from './model/Bench';
 import { corrections } from './model/corrections';
+import { diceFrom } from './model/dice';
 import { checkInvariants } from './model/invariants';
 import { liveMoves } from './model/liveMoves';
 import { roundTrips } from './model/roundTrips';
@@ -14,6 +15,7 @@ const WEIGHTS = {
   wait: 10,
   changeLine: 14,
   edit: 12,
+  correctStint: 8,
   card: 7,
   add: 6,
   remove: 6,
@@ -39,6 +41,10 @@ const RARE_STATES = [
   'a line change with swaps edited',
   'an event added at the very end of a period',
   'a correction refused',
+  'a stint given to another',
+  'a stint’s ends moved',
+  'a starter corrected',
+  'a change followed a red',
   'a known four sent on',
   'device time moved back under a running clock',
   'reopened to playing',
@@ -56,9 +62,11 @@ const RARE_STATES = [
     'end of period',
     'guest edit',
     'line change',
+    'period length',
     'removal',
     'reopening',
     'start of period',
+    'stint',
   ].map(action => `undo ${action}`),
 ];
 
@@ -78,16 +86,6 @@ const anyMove = fc.tuple(
   ),
   fc.noShrink(fc.array(fc.nat(), { minLength: 12, maxLength: 12 })),
 );
-
-function diceFrom(rolls) {
-  let thrown = 0;
-  const upTo = most => rolls[thrown++ % rolls.length] % (most + 1);
-  return {
-    upTo,
-    oneIn: odds => upTo(odds - 1) === 0,
-    pick: list => list[upTo(list.length - 1)],
-  };
-}
 
 test('every figure stays right through random actions, corrections, undos, clock jumps and restarts', () => {
   const reached = new Set();

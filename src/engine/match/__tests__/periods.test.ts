@@ -102,11 +102,14 @@ describe('a card at the interval', () => {
     expect(shortHandedLeftMs(match.record, 'LW', match.now)).toBe(ms('1:30'));
   });
 
-  test('keeps the replacement of a player who was due off, also once it is deleted', () => {
-    const match = liveMatch().endPeriod().sub(9, 10).event('red', 9);
-    expect(match.onCourt).toEqual([1, 4, 7, 8, 10]);
-    match.delete(...match.eventsOf('red'));
-    expect(timeline(match).at(-1).title).toBe('Mateo for Dani');
+  test('leaves the team short for two minutes if the player was due off', () => {
+    const match = liveMatch()
+      .event('yellow', 9)
+      .endPeriod()
+      .lineUp([1, 4, 5, 8, 10]);
+    match.event('yellow', 9).run(startPeriod);
+    expect(match.onCourt).toEqual([1, 4, 5, 8, undefined]);
+    expect(shortHandedLeftMs(match.record, 'PIV', match.now)).toBe(ms('2:00'));
   });
 
   test('keeps on whoever a sent-off substitute was to replace', () => {
@@ -117,12 +120,10 @@ describe('a card at the interval', () => {
     expect(match.run(undo).record).toEqual(planned);
   });
 
-  test('cannot be edited into making a planned change impossible', () => {
+  test('given to someone who was due on leaves that slot to be filled', () => {
     const match = liveMatch().endPeriod().sub(9, 10).event('red', 2);
-    const [red] = match.eventsOf('red');
-    expect(said(match.edit(red, { playerId: match.id(10) }))).toBe(
-      'Mateo would already be sent off for the substitution at 21′.',
-    );
+    match.edit(match.eventsOf('red')[0], { playerId: match.id(10) });
+    expect(match.onCourt).toEqual([1, 4, 7, 8, undefined]);
   });
 });
 
@@ -138,16 +139,23 @@ describe('a reopened match', () => {
     expect(phaseOf(match.run(undo).record)).toBe('finished');
   });
 
+  test('is back in a first half that ending the match cut short', () => {
+    const match = liveMatch()
+      .at('8:00')
+      .run(endMatch(ms('8:00')));
+    expect(phaseOf(match.restart().run(reopenMatch).record)).toBe('playing');
+  });
+
   test('is back at the interval if its period had run out', () => {
     const match = liveMatch().endPeriod().finish().run(reopenMatch);
     expect(phaseOf(match.record)).toBe('interval');
   });
 
-  test('is back at the interval if a card was shown there', () => {
+  test('is back at the interval if it was ended there after a short period', () => {
     const match = liveMatch()
       .at('18:40')
       .run(endPeriod(ms('18:40')));
-    match.event('red', 7).finish().run(reopenMatch);
+    match.finish().restart().run(reopenMatch);
     expect(phaseOf(match.record)).toBe('interval');
   });
 });

@@ -2,12 +2,14 @@ import type { Action } from '../../../domain/actions';
 import {
   SLOTS,
   type JournalEntry,
+  type MatchEvent,
   type MatchRecord,
 } from '../../../domain/match';
 import { matchMinute } from '../../../domain/periods';
 import { accept, refuse, type Context, type Outcome } from '../../outcome';
 import { personIn } from '../queries/people';
 import { replay } from '../replay';
+import type { Obstacle } from '../replay/obstacle';
 import { journalEntry, trimJournal } from './journal';
 
 /** One thing that the coach does to a match. */
@@ -37,19 +39,26 @@ export function withCaches(record: MatchRecord): MatchRecord {
   };
 }
 
+export const refusalOfObstacle = (
+  { match, players }: MatchRecord,
+  event: MatchEvent,
+  { reason, personId }: Obstacle,
+) =>
+  refuse({
+    code: 'impossibleEvent',
+    obstacle: reason,
+    who: personIn(players, personId),
+    type: event.type,
+    minute: matchMinute(event, match),
+  });
+
 /** Names the first event that a change has made impossible. */
 function refusalIfImpossible(before: MatchRecord, after: MatchRecord) {
   const wasImpossible = (id: string) =>
     replay(before).entries.some(old => old.obstacle && old.event.id === id);
   for (const { obstacle, event } of replay(after).entries) {
     if (obstacle && !wasImpossible(event.id)) {
-      return refuse({
-        code: 'impossibleEvent',
-        obstacle: obstacle.reason,
-        who: personIn(after.players, obstacle.personId),
-        type: event.type,
-        minute: matchMinute(event, after.match),
-      });
+      return refusalOfObstacle(after, event, obstacle);
     }
   }
   return undefined;

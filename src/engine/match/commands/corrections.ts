@@ -1,4 +1,5 @@
-import { isPeriodMarker } from '../../../domain/eventKinds';
+import type { Action } from '../../../domain/actions';
+import { isChange, isPeriodMarker } from '../../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../../domain/match';
 import { isSameMoment, type Moment } from '../../../domain/time';
 import { refuse } from '../../outcome';
@@ -8,61 +9,43 @@ import {
   tidyEvent,
   type Happening,
 } from '../events';
-import { readClock } from '../queries/reading';
-import { replay } from '../replay';
+import type { Handover } from '../queries/effects';
 import type { Command } from './command';
 import { reviseWithTypedTimes } from './placing';
 import { refusalOfPeopleNamed } from './recording';
-import { reviseEvents } from './revise';
-
-/** How much of a period has been played, if it has started. */
-function playedInPeriodMs(record: MatchRecord, period: number, now: number) {
-  const span = replay(record).periods[period - 1];
-  if (!span) {
-    return undefined;
-  }
-  return span.toMs === undefined
-    ? readClock(record, now)
-    : span.toMs - span.fromMs;
-}
-
-export function refusalIfUnplayed(
-  record: MatchRecord,
-  { period, clockMs }: Moment,
-  now: number,
-) {
-  const format = record.match;
-  const playedMs = playedInPeriodMs(record, period, now);
-  if (playedMs === undefined) {
-    return refuse({ code: 'periodNotStarted', format, period });
-  }
-  return clockMs < 0 || clockMs > playedMs
-    ? refuse({ code: 'timeNotPlayed', format, period, playedMs })
-    : undefined;
-}
+import { correctStints } from './stints';
+import { changeAdded, changesRevised } from './stints/loggedChanges';
+import { refusalIfUnplayed } from './unplayed';
 
 const ALREADY_DELETED = refuse({ code: 'eventGone' });
 const MARKERS_ARE_FIXED = refuse({ code: 'markerIsFixed' });
 
+/** How far a corrected substitution reaches. */
+export type Reach = {
+  /** Past the end of its period. */
+  carriesOn?: boolean;
+  handovers?: Handover[];
+};
+
 /** Adds an event that was missed, during the match or after it. */
 export const addEvent =
-  (happening: Happening, at: Moment): Command =>
+  (happening: Happening, at: Moment, reach: Reach = {}): Command =>
   (record, context) => {
-    if (isPeriodMarker(happening)) {
-      return MARKERS_ARE_FIXED;
+    const refusal = isPeriodMarker(happening)
+      ? MARKERS_ARE_FIXED
+      : (refusalIfUnplayed(record, at, context.now) ??
+        refusalOfPeopleNamed(record, happening));
+    if (refusal) {
+      return refusal;
+    }
+    const action = { code: 'added', type: happening.type } as const;
+    if (isChange(happening)) {
+      const plan = changeAdded(happening, at, reach.carriesOn);
+      return correctStints(plan, reach.handovers, action)(record, context);
     }
     const created = createEvents(record.match.id, at, [happening], context);
-    return (
-      refusalIfUnplayed(record, at, context.now) ??
-      refusalOfPeopleNamed(record, happening) ??
-      reviseWithTypedTimes(
-        record,
-        [...record.events, ...created],
-        created,
-        { code: 'added', type: happening.type },
-        context,
-      )
-    );
+    const events = [...record.events, ...created];
+    return reviseWithTypedTimes(record, events, created, action, context);
   };
 
 function refusalOfEdit(
@@ -71,9 +54,6 @@ function refusalOfEdit(
   edit: MatchEvent,
   now: number,
 ) {
-  if (isPeriodMarker(event) || isPeriodMarker(edit)) {
-    return MARKERS_ARE_FIXED;
-  }
   if (!isSameMoment(event, edit)) {
     return (
       refusalIfUnplayed(record, edit, now) ?? refusalOfPeopleNamed(record, edit)
@@ -85,46 +65,48 @@ function refusalOfEdit(
     : refusalOfPeopleNamed(record, edit);
 }
 
-/** Replaces events by id, as one action. */
-export const editEvents =
-  (edited: MatchEvent[]): Command =>
+/** The events of one action with these ids become `revised`. Those left out are deleted. */
+export const reviseAction =
+  (ids: string[], revised: MatchEvent[], reach: Reach = {}): Command =>
   (record, context) => {
-    const events = [...record.events];
-    const moved = new Set<MatchEvent>();
-    for (const edit of edited.map(tidyEvent)) {
-      const index = events.findIndex(({ id }) => id === edit.id);
-      const event = record.events[index];
-      if (!event) {
-        return ALREADY_DELETED;
-      }
-      const refusal = refusalOfEdit(record, event, edit, context.now);
-      if (refusal) {
-        return refusal;
-      }
-      events[index] = edit;
-      if (!isSameMoment(event, edit)) {
-        moved.add(edit);
-      }
-    }
-    const timed = events.filter(event => moved.has(event));
-    return reviseWithTypedTimes(
-      record,
-      events,
-      timed,
-      { code: 'edit' },
-      context,
-    );
-  };
-
-export const deleteEvents =
-  (ids: string[]): Command =>
-  (record, context) => {
-    const doomed = record.events.filter(({ id }) => ids.includes(id));
-    if (doomed.length === 0) {
+    const originals = record.events.filter(({ id }) => ids.includes(id));
+    if (originals.length === 0 || originals.length < ids.length) {
       return ALREADY_DELETED;
     }
-    const kept = record.events.filter(event => !doomed.includes(event));
-    return doomed.some(isPeriodMarker)
-      ? MARKERS_ARE_FIXED
-      : reviseEvents(record, kept, { code: 'deletion' }, context);
+    if ([...originals, ...revised].some(isPeriodMarker)) {
+      return MARKERS_ARE_FIXED;
+    }
+    const edits = revised.map(tidyEvent);
+    const editsOf = ({ id }: MatchEvent) =>
+      edits.filter(edit => edit.id === id);
+    const [refusal] = originals.flatMap(event =>
+      editsOf(event).flatMap(
+        edit => refusalOfEdit(record, event, edit, context.now) ?? [],
+      ),
+    );
+    if (refusal) {
+      return refusal;
+    }
+    const action: Action = { code: edits.length > 0 ? 'edit' : 'deletion' };
+    if (originals.every(isChange)) {
+      const plan = changesRevised(ids, edits, reach.carriesOn);
+      return correctStints(plan, reach.handovers, action)(record, context);
+    }
+    const events = record.events.flatMap(event =>
+      originals.includes(event) ? editsOf(event) : event,
+    );
+    const timed = originals.flatMap(event =>
+      editsOf(event).filter(edit => !isSameMoment(event, edit)),
+    );
+    return reviseWithTypedTimes(record, events, timed, action, context);
   };
+
+/** Replaces events of one action by id. With only a new time, it moves the action there. */
+export const editEvents = (edited: MatchEvent[]) =>
+  reviseAction(
+    edited.map(({ id }) => id),
+    edited,
+  );
+
+export const deleteEvents = (ids: string[], reach?: Reach) =>
+  reviseAction(ids, [], reach);

@@ -1,9 +1,34 @@
-import findLast from 'lodash/findLast';
 import type { MatchEvent, MatchRecord } from '../../../domain/match';
 import type { Context } from '../../outcome';
 import { createEvents, peopleIn, type Happening } from '../events';
-import { changesBetween, exchange, onCourt, slotOf } from '../lineup';
+import {
+  changesBetween,
+  exchange,
+  replacementsBetween,
+  slotOf,
+  type Lineup,
+} from '../lineup';
 import { figuresOf, replay } from '../replay';
+
+/** Whoever finished the period leaves the team short, so the one due on for them waits. */
+function withoutFinisher(barredId: string, finishers: Lineup, planned: Lineup) {
+  const relief = replacementsBetween(finishers, planned).find(
+    ({ offId }) => offId === barredId,
+  );
+  return exchange(planned, { personId: relief ? relief.onId : barredId }, {});
+}
+
+/** A red for someone who was only due on is a red on the bench: the one due off stays. */
+function withoutSubstitute(
+  barredId: string,
+  finishers: Lineup,
+  planned: Lineup,
+) {
+  const relief = replacementsBetween(finishers, planned).find(
+    ({ onId }) => onId === barredId,
+  );
+  return exchange(planned, { personId: barredId }, { personId: relief?.offId });
+}
 
 /**
  * A card at the interval comes before the changes planned there. If it sends
@@ -25,21 +50,12 @@ export function eventsMakingWayFor(
   if (!finishers || !sendsOff || !isNamed) {
     return record.events;
   }
-  // A red for someone who was only due on is a red on the bench: the one due off stays.
-  const relievedId = findLast(
-    planned,
-    ({ event }) => event.type === 'sub' && event.secondPlayerId === barredId,
-  )?.event.playerId;
-  const stayerId =
-    relievedId && !slotOf(finishers, barredId)
-      ? [relievedId, ...onCourt(finishers)].find(
-          id => !slotOf(played.lineup, id),
-        )
-      : undefined;
-  const barred = { personId: barredId };
+  const without = slotOf(finishers, barredId)
+    ? withoutFinisher
+    : withoutSubstitute;
   const changes = changesBetween(
-    exchange(finishers, barred, {}),
-    exchange(played.lineup, barred, { personId: stayerId }),
+    exchange(finishers, { personId: barredId }, {}),
+    without(barredId, finishers, played.lineup),
   );
   return [
     ...record.events.filter(({ period }) => period < at.period),

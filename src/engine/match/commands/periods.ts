@@ -4,7 +4,7 @@ import type { Match, MatchEvent, MatchRecord } from '../../../domain/match';
 import { currentPeriodOf, isLastPeriod } from '../../../domain/periods';
 import { wholeSecondsMs } from '../../../domain/time';
 import { refuse, type Context } from '../../outcome';
-import { createEvents, isIntervalCard } from '../events';
+import { createEvents } from '../events';
 import { isTimeUp, phaseOf, readClock } from '../queries/reading';
 import { latestPeriod, replay } from '../replay';
 import { NOT_IN_PLAY, pausedAt, pulledBackTo } from './clock';
@@ -93,17 +93,21 @@ export const reopenMatch: Command = (record, context) => {
   if (match.status !== 'finished') {
     return refuse({ code: 'notFinished' });
   }
-  const endedAtInterval =
-    !isLastPeriod(match) &&
-    (isTimeUp(record, context.now) ||
-      events.some(
-        event =>
-          event.period === match.currentPeriod && isIntervalCard(events, event),
-      ));
-  const kept = events.filter(
+  const whistle = events.find(
     ({ type, period }) =>
-      endedAtInterval || type !== 'periodEnd' || period !== match.currentPeriod,
+      type === 'periodEnd' && period === match.currentPeriod,
   );
+  const wasCutShort =
+    !isTimeUp(record, context.now) &&
+    record.journal.some(
+      entry =>
+        entry.action.code === 'matchEnd' &&
+        entry.events.remove.some(id => id === whistle?.id),
+    );
+  const kept =
+    isLastPeriod(match) || wasCutShort
+      ? events.filter(event => event !== whistle)
+      : events;
   return moveOn(
     record,
     context,

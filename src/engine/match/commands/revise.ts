@@ -7,7 +7,7 @@ import { refuse, type Context, type Outcome } from '../../outcome';
 import { replay } from '../replay';
 import { withAutomaticReds } from './automaticReds';
 import { commit } from './command';
-import { withRefillsMended } from './refills';
+import { withChangesFollowingReds } from './followingReds';
 
 export const NO_TIMEOUTS_LEFT = refuse({ code: 'noTimeoutsLeft' });
 
@@ -33,9 +33,11 @@ export function reviseEvents(
   events: MatchEvent[],
   action: Action,
   context: Context,
+  players = before.players,
 ): Outcome<MatchRecord> {
-  const after = withRefillsMended(before, {
+  const after = withChangesFollowingReds(before, {
     ...before,
+    players,
     events: withAutomaticReds(before, events, context),
   });
   if (addsTimeoutOverLimit(before, after)) {
@@ -44,5 +46,5 @@ export function reviseEvents(
   if (after.events.length > before.events.length && isOverfull(after)) {
     return refuse({ code: 'tooManyEvents', limit: LIMITS.events });
   }
-  return commit(before, { events: after.events }, action);
+  return commit(before, { events: after.events, players }, action);
 }

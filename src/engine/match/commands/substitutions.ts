@@ -10,6 +10,7 @@ import {
   exchange,
   onCourt,
   slotOf,
+  withStarters,
   type Lineup,
   type Place,
 } from '../lineup';
@@ -27,22 +28,14 @@ function actionOf(changes: Happening[]): Action {
     : { code: 'entered', type: substitutions === 1 ? 'sub' : 'swap' };
 }
 
-const withStarters = (record: MatchRecord, lineup: Lineup) =>
-  withCaches({
-    ...record,
-    players: record.players.map(player => {
-      const startSlot = slotOf(lineup, player.id);
-      return { ...player, startSlot, role: startSlot ? 'starter' : 'bench' };
-    }),
-  });
-
 /** Puts a line-up on court as one action: in setup, during play or at the interval. */
 export const changeLineup =
   (lineup: Lineup, at?: Moment): Command =>
   (record, context) => {
     const phase = phaseOf(record);
     if (phase === 'setup') {
-      return accept(withStarters(record, lineup));
+      const players = withStarters(record.players, lineup);
+      return accept(withCaches({ ...record, players }));
     }
     if (phase === 'finished') {
       return NOT_IN_PLAY;

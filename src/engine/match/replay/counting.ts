@@ -101,16 +101,18 @@ export function countEvent(
   const { lineup } = state;
   const obstacle = applyEvent(state, period, event, playedMs);
   const isFoul = !obstacle && addsFoul(event);
+  // A card can be shown on the bench; anything else is done on court.
+  const doers = isChange(event) || isCard(event) ? [] : peopleIn(event);
+  for (const id of doers) {
+    figuresOf(state, id).appeared = true;
+  }
   state.entries.push({
     event,
     playedMs,
     lineup,
     score: state.score,
     teamFouls: isFoul ? countFoul(state, period, event) : undefined,
-    offCourt:
-      isChange(event) || isCard(event)
-        ? []
-        : peopleIn(event).filter(id => !slotOf(lineup, id)),
+    offCourt: doers.filter(id => !slotOf(lineup, id)),
     secondYellow:
       !obstacle &&
       isCard(event) &&

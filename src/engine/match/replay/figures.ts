@@ -11,7 +11,7 @@ export type PlayerFigures = {
   yellows: number;
   reds: number;
   plusMinus: number;
-  /** Started or came on. */
+  /** Started, came on, or has a goal, assist, save or foul. */
   appeared: boolean;
   stints: Span[];
 };

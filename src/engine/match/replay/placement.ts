@@ -18,12 +18,14 @@ export type Placement = {
   gaps: Gaps;
 };
 
-export function kickOffPlacement(players: MatchPlayer[]): Placement {
-  const lineup = startingLineup(players);
+export function placementOf(players: MatchPlayer[], lineup: Lineup): Placement {
   const bench = players.map(({ id }) => id).filter(id => !slotOf(lineup, id));
   const gaps = { slots: emptySlots(lineup), untilMs: [] };
   return { lineup, bench, sentOff: [], gaps };
 }
+
+export const kickOffPlacement = (players: MatchPlayer[]) =>
+  placementOf(players, startingLineup(players));
 
 /** The slot of the player named, or else the empty slot that the event fills. */
 function findSlot(

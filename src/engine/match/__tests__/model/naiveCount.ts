@@ -30,6 +30,9 @@ function note(sheet, period, event) {
   if (type === 'timeout' || type === 'oppTimeout') {
     period.timeouts[side] += 1;
   }
+  if (['goal', 'save', 'foul'].includes(type)) {
+    [first, second].filter(Boolean).forEach(id => (lines[id].appeared = true));
+  }
   if (type === 'save') {
     add(first, 'saves');
   }
