@@ -20,6 +20,9 @@ export type FieldProblem =
   | { code: 'shortYear' }
   | { code: 'yearTooEarly'; earliest: number }
   | { code: 'bornInFuture' }
+  | { code: 'noPlayer' }
+  | { code: 'noMinutes' }
+  | { code: 'clockShape' }
   | { code: 'countUpTo'; most: number };
 
 /** A schema's message has to be text, so a problem travels through it as JSON. */

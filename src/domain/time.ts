@@ -21,5 +21,9 @@ export const wholeSecondsMs = (ms: number) => ms - (ms % SECOND);
 export const isInSecond = ({ period, clockMs }: Moment, typed: Moment) =>
   isSameMoment({ period, clockMs: wholeSecondsMs(clockMs) }, typed);
 
+/** A time left on its second keeps its milliseconds, and so its place among the other events. */
+export const asTyped = (typed: Moment, was?: Moment): Moment =>
+  was && isInSecond(was, typed) ? { ...typed, clockMs: was.clockMs } : typed;
+
 /** A stored time in milliseconds, read by the library that checked it. */
 export const instantMs = (isoTime: string) => parseISO(isoTime).getTime();

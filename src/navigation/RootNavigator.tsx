@@ -7,6 +7,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { CorrectionHost } from '../components/corrections/CorrectionHost';
 import { ProgressDialog } from '../components/ProgressDialog';
 import { UnsavedMark } from '../components/UnsavedMark';
 import { OverlayHost, showToastsOn, useTheme } from '../design-system';
@@ -68,6 +69,7 @@ export function RootNavigator() {
             options={NO_SWIPE_BACK}
           />
         </Root.Navigator>
+        <CorrectionHost />
         <UnsavedMark />
         <ProgressDialog />
       </OverlayHost>

@@ -95,6 +95,7 @@ li { display: flex; align-items: center; padding: 4px 0; border-bottom: 1px soli
 .mark { display: flex; justify-content: center; width: 22px; }
 .words { flex: 1; padding: 0 6px; }
 .words .second::before { content: '· '; }
+.flag { display: block; color: ${colors.danger}; }
 [data-kind='sub'] .second { display: block; }
 [data-kind='sub'] .second::before { content: none; }
 .goal { width: 9px; height: 9px; border: 2px solid ${colors.textSecond}; transform: rotate(45deg); }

@@ -85,6 +85,7 @@ function eventLine({
   person,
   detail,
   score,
+  warning,
 }: TimelineRow) {
   const scoreText = score && formatScore(score);
   return kind === 'periodEnd'
@@ -94,7 +95,8 @@ function eventLine({
         <span class="mark">${eventMark(kind)}</span>
         <span class="words"
           ><b>${title}</b> ${guestTag(person)}
-          <span class="second">${detail}</span></span
+          <span class="second">${detail}</span>
+          ${warning && html`<span class="flag">${warning}</span>`}</span
         >
         <span class="figure">${scoreText}</span>
       </li>`;

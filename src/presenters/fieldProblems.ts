@@ -29,5 +29,8 @@ export const fieldProblemText = sentenceFor<FieldProblem>({
   shortYear: () => t`Write the year with four digits`,
   yearTooEarly: ({ earliest }) => t`Enter a year from ${earliest} on`,
   bornInFuture: () => t`A birth date cannot be in the future`,
+  noPlayer: () => t`Choose a player`,
+  noMinutes: () => t`Enter the minutes played`,
+  clockShape: () => t`Enter minutes and seconds, such as 7:42 or 742`,
   countUpTo: ({ most }) => t`Enter 0 to ${most}`,
 });

@@ -64,9 +64,14 @@ export function cellText(counts: Counts, { key }: Column) {
   return key === 'plusMinus' ? signed(value) : String(value);
 }
 
-export function partPlayed({ startSlot, appeared }: PlayerLine) {
+export function partPlayed({ startSlot, appeared, stints }: PlayerLine) {
   if (startSlot) {
     return t`Started`;
   }
-  return appeared ? t`Came on` : t`Unused`;
+  if (stints.length > 0) {
+    return t`Came on`;
+  }
+  return appeared
+    ? t({ message: 'Played', context: 'a player, in a match' })
+    : t`Unused`;
 }

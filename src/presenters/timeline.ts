@@ -7,6 +7,7 @@ import type { People, Person } from '../engine/match/queries/people';
 import { replay, type Entry, type Tally } from '../engine/match/replay';
 import { dotted, wordsFor } from '../i18n/phrases';
 import { eventName } from './events';
+import { formatElapsed } from './figures';
 import { nameInText } from './people';
 import { intervalName } from './periods';
 
@@ -14,6 +15,7 @@ import { intervalName } from './periods';
 export type TimelineRow = {
   key: string;
   kind: Exclude<EventType, 'periodStart'> | 'secondYellow';
+  period: number;
   minute: number;
   title: string;
   /** Set when the title is this one person's name. */
@@ -23,6 +25,8 @@ export type TimelineRow = {
   score?: Tally;
   /** Something that the coach may want to correct. */
   warning?: string;
+  /** The first player whom the warning flags as off court. */
+  offCourtId?: string;
   /** The events behind the row, less an automatic red. None for a period's end. */
   events: MatchEvent[];
 };
@@ -151,10 +155,12 @@ export function actionRow(
   return {
     key: event.id,
     kind: secondYellow ? 'secondYellow' : (type as TimelineRow['kind']),
+    period: event.period,
     minute: matchMinute(event, record.match),
     ...wordEvent(first, events, cast),
     score: isGoal(event) ? score : undefined,
     warning: warningFor(entries.find(each => each.obstacle) ?? first, cast),
+    offCourtId: first.offCourt[0],
     events,
   };
 }
@@ -163,8 +169,7 @@ export function actionRow(
 export function timelineOf(record: MatchRecord, cast: Cast): TimelineRow[] {
   const { match } = record;
   const rows = actionsOf(record).map(action => actionRow(record, action, cast));
-  const during = (period: number) =>
-    rows.filter(({ events }) => events[0]?.period === period);
+  const during = (period: number) => rows.filter(row => row.period === period);
   let score: Tally = { for: 0, against: 0 };
 
   const played = replay(record).periods.flatMap(
@@ -181,9 +186,10 @@ export function timelineOf(record: MatchRecord, cast: Cast): TimelineRow[] {
       const end: TimelineRow = {
         key: `end-${period}`,
         kind: 'periodEnd',
+        period,
         minute: matchMinute({ period, clockMs: toMs - fromMs }, match),
         title: isFinal ? t`Full time` : intervalName(period, match),
-        detail: '',
+        detail: t`${formatElapsed(toMs - fromMs)} played`,
         score,
         events: [],
       };

@@ -1,10 +1,18 @@
 import { t } from '@lingui/core/macro';
 import { useController, useWatch, type Control } from 'react-hook-form';
-import { ListCard, Row, Stack, Toggle } from '../../design-system';
+import { StyleSheet } from 'react-native';
+import {
+  IconButton,
+  ListCard,
+  Row,
+  space,
+  Stack,
+  Toggle,
+} from '../../design-system';
 import { isCard, type EventType } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import { byShirtNumber } from '../../engine/teams/squad';
-import { nameInText, numbered } from '../../presenters/people';
+import { personOption } from '../../presenters/corrections';
 import { usePeople } from '../../store/matchHooks';
 import { FormPicker } from '../forms/FormPicker';
 import {
@@ -22,6 +30,8 @@ type Props = {
   index: number;
   /** False for a card shown at the interval. */
   mayBeFoul: boolean;
+  /** For one pair of a line change. */
+  onTakeOut?: () => void;
 };
 
 /** Who one event names, and for a card whether it counts as a foul. */
@@ -31,11 +41,11 @@ export function PeopleFields({
   type,
   index,
   mayBeFoul,
+  onTakeOut,
 }: Props) {
-  const people = byShirtNumber([...usePeople(record).values()]).map(person => ({
-    value: person.id,
-    label: numbered(person.number, nameInText(person)),
-  }));
+  const people = byShirtNumber([...usePeople(record).values()]).map(
+    personOption,
+  );
   const isOwnGoal =
     useWatch({ control, name: `pairs.${index}.first` }) === OWN_GOAL;
   const { field: foul } = useController({ control, name: 'countsAsFoul' });
@@ -66,6 +76,14 @@ export function PeopleFields({
             />
           </Stack>
         )}
+        {onTakeOut && (
+          <IconButton
+            icon="delete"
+            label={t`Take out pair ${index + 1}`}
+            onPress={onTakeOut}
+            style={styles.takeOut}
+          />
+        )}
       </Row>
       {isCard({ type }) && mayBeFoul && (
         <ListCard>
@@ -79,3 +97,11 @@ export function PeopleFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  takeOut: {
+    alignSelf: 'flex-end',
+    marginBottom: 2,
+    marginHorizontal: -space.sm,
+  },
+});

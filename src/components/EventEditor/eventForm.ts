@@ -4,9 +4,13 @@ import { isCard, type EventType } from '../../domain/eventKinds';
 import { asMessage } from '../../domain/fieldProblems';
 import * as field from '../../domain/fields';
 import { matchEventSchema, type MatchEvent } from '../../domain/match';
-import { MINUTE, SECOND, wholeSecondsMs, type Moment } from '../../domain/time';
+import { asTyped, MINUTE, SECOND, type Moment } from '../../domain/time';
 import type { Command } from '../../engine/match/commands/command';
-import { addEvent, editEvents } from '../../engine/match/commands/corrections';
+import {
+  addEvent,
+  reviseAction,
+  type Reach,
+} from '../../engine/match/commands/corrections';
 import type { Happening } from '../../engine/match/events';
 
 /** Offered among the scorers. */
@@ -58,7 +62,12 @@ const typedCount = (most: number) =>
 export const eventFormSchema = v.object({
   type: matchEventSchema.entries.type,
   period: v.pipe(v.string(), v.transform(Number)),
-  minutes: typedCount(60),
+  minutes: v.pipe(
+    v.string(),
+    v.trim(),
+    v.nonEmpty(asMessage({ code: 'noMinutes' })),
+    typedCount(60),
+  ),
   seconds: typedCount(59),
   countsAsFoul: v.boolean(),
   /** One pair for each event of the action. */
@@ -66,6 +75,7 @@ export const eventFormSchema = v.object({
     v.object({
       first: field.optional(field.id),
       second: field.optional(field.id),
+      isTakenOut: v.boolean(),
     }),
   ),
 });
@@ -85,19 +95,9 @@ export const eventAsTyped = (
   pairs: [lead, ...rest].map(({ playerId, secondPlayerId, ownGoal }) => ({
     first: playerId ?? (ownGoal ? OWN_GOAL : null),
     second: secondPlayerId ?? null,
+    isTakenOut: false,
   })),
 });
-
-/** An event left on its second keeps its milliseconds, and so its place among the others. */
-export function momentOf(
-  { period, minutes, seconds }: ParsedEvent,
-  was: Moment,
-): Moment {
-  const clockMs = minutes * MINUTE + seconds * SECOND;
-  const isUnmoved =
-    period === was.period && clockMs === wholeSecondsMs(was.clockMs);
-  return { period, clockMs: isUnmoved ? was.clockMs : clockMs };
-}
 
 function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
   const { first, second } = parsed.pairs[index] ?? {};
@@ -113,17 +113,28 @@ function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
 }
 
 /** The command that a filled-in form stands for: an edit of `events`, or with none an addition. */
-export const commandFor = (
+export function commandFor(
   parsed: ParsedEvent,
-  at: Moment,
+  was: Moment,
   events: MatchEvent[],
-): Command =>
-  events.length === 0
-    ? addEvent(happeningOf(parsed, 0, parsed.type), at)
-    : editEvents(
-        events.map((event, index) => ({
-          ...event,
-          ...at,
-          ...happeningOf(parsed, index, event.type),
-        })),
-      );
+  reach: Reach,
+): Command {
+  const { period, minutes, seconds, pairs } = parsed;
+  const at = asTyped(
+    { period, clockMs: minutes * MINUTE + seconds * SECOND },
+    was,
+  );
+  if (events.length === 0) {
+    return addEvent(happeningOf(parsed, 0, parsed.type), at, reach);
+  }
+  const revised = events.flatMap((event, index) =>
+    pairs[index]?.isTakenOut
+      ? []
+      : { ...event, ...at, ...happeningOf(parsed, index, event.type) },
+  );
+  return reviseAction(
+    events.map(({ id }) => id),
+    revised,
+    reach,
+  );
+}

@@ -1,40 +1,41 @@
 import { t } from '@lingui/core/macro';
-import range from 'lodash/range';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import * as v from 'valibot';
 import {
   Button,
-  FieldError,
   FormModal,
-  LinkButton,
   optionsFrom,
   PickerField,
   Row,
-  Text,
 } from '../../design-system';
-import { EVENT_TYPES, isPeriodMarker } from '../../domain/eventKinds';
+import { EVENT_TYPES, isChange, isPeriodMarker } from '../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../domain/match';
-import type { Command } from '../../engine/match/commands/command';
-import { deleteEvents } from '../../engine/match/commands/corrections';
-import { refusalIfUnplayed } from '../../engine/match/commands/unplayed';
+import type { Reach } from '../../engine/match/commands/corrections';
 import { isIntervalCard } from '../../engine/match/events';
+import { handoversOffered } from '../../engine/match/queries/effects';
 import { momentAt } from '../../engine/match/queries/reading';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { periodOptions } from '../../presenters/corrections';
 import { eventName } from '../../presenters/events';
-import { periodName } from '../../presenters/periods';
-import { refusalText } from '../../presenters/refusals';
-import { useRun } from '../../store/matchHooks';
+import { usePeople, useRun } from '../../store/matchHooks';
 import { useSettings } from '../../store/settings';
+import { CarryOn } from '../corrections/CarryOn';
+import { CorrectionProblem } from '../corrections/CorrectionProblem';
+import { Effects } from '../corrections/Effects';
+import { playDifferently, rehearse } from '../corrections/rehearse';
+import { TimeHint } from '../corrections/TimeHint';
+import { useHandovers } from '../corrections/useHandovers';
 import { FormPicker } from '../forms/FormPicker';
 import { FormText } from '../forms/FormText';
 import { resolverFor } from '../forms/resolverFor';
-import { GuestModal } from '../guests/GuestModal';
 import { PromptClock } from '../prompts/ClockToggle';
+import { deleteAction } from './deletion';
 import {
   commandFor,
   eventAsTyped,
   eventFormSchema,
-  momentOf,
   rolesIn,
 } from './eventForm';
 import { PeopleFields } from './PeopleFields';
@@ -49,52 +50,58 @@ type Props = {
 };
 
 export function EventEditor({ record, events, onClose }: Props) {
-  const { id: matchId, currentPeriod } = record.match;
-  const run = useRun(matchId);
+  const { match } = record;
+  const run = useRun(match.id);
+  const people = usePeople(record);
   const countsAsFoul = useSettings(settings => settings.cardsAsFouls);
   const [lead, ...rest] = events;
   const [was] = useState(() => lead ?? momentAt(record, Date.now()));
-  const [isAddingGuest, setAddingGuest] = useState(false);
-  const { control, formState, handleSubmit, setError, setValue } = useForm({
+  const [carriesOn, setCarriesOn] = useState(false);
+  const { control, formState, handleSubmit, setValue } = useForm({
     resolver: resolverFor(eventFormSchema),
     defaultValues: eventAsTyped(
       [lead ?? { type: 'goal', countsAsFoul }, ...rest],
       was,
     ),
   });
-  const type = useWatch({ control, name: 'type' });
-  const { isDirty, errors } = formState;
-  const periods = range(1, Math.max(currentPeriod, was.period) + 1).map(
-    period => ({
-      value: String(period),
-      label: periodName(period, record.match),
-    }),
+  const { isDirty, isSubmitted, errors } = formState;
+  const typed = useWatch({ control });
+  const { type = 'goal', pairs = [] } = typed;
+  const parsed = v.safeParse(eventFormSchema, typed);
+  const isUntouched = lead && !isDirty;
+  const commandWith = (reach: Reach) =>
+    parsed.success && !isUntouched
+      ? commandFor(parsed.output, was, events, reach)
+      : undefined;
+  const short = rehearse(record, commandWith({}));
+  const long = isChange({ type })
+    ? rehearse(record, commandWith({ carriesOn: true }))
+    : short;
+  const { after, minutes, refusal } = carriesOn ? long : short;
+  const handovers = useHandovers(
+    isChange({ type }) ? handoversOffered(record, after) : [],
+    false,
   );
 
-  function carryOut(command: Command, isTimeAtFault?: boolean) {
-    const outcome = run(command);
-    return outcome.ok
-      ? onClose()
-      : setError(isTimeAtFault ? 'root.time' : 'root.replay', {
-          message: refusalText(outcome),
-        });
-  }
-  const save = handleSubmit(parsed => {
-    const at = momentOf(parsed, was);
-    return lead && !isDirty
-      ? onClose()
-      : carryOut(
-          commandFor(parsed, at, events),
-          Boolean(refusalIfUnplayed(record, at, Date.now())),
-        );
+  const save = handleSubmit(() => {
+    const command = commandWith({ carriesOn, handovers: handovers.chosen });
+    if (!command || (!refusal && acceptedOrTold(run(command)))) {
+      onClose();
+    }
   });
-  const remove = () => carryOut(deleteEvents(events.map(({ id }) => id)));
-  const digits = {
-    control,
-    inputMode: 'numeric',
-    selectTextOnFocus: true,
-    style: styles.digits,
-  } as const;
+  const remove = async () =>
+    (await deleteAction(record, events, people)) && onClose();
+  const hasSeveralPairs =
+    pairs.filter(({ isTakenOut }) => !isTakenOut).length > 1;
+  const digits = (name: 'minutes' | 'seconds') =>
+    ({
+      control,
+      name,
+      error: Boolean(errors[name]),
+      inputMode: 'numeric',
+      selectTextOnFocus: true,
+      style: styles.digits,
+    }) as const;
 
   return (
     <FormModal
@@ -104,7 +111,11 @@ export function EventEditor({ record, events, onClose }: Props) {
       action={<PromptClock record={record} />}
       footer={
         <>
-          <FieldError message={errors.root?.replay?.message} />
+          <CorrectionProblem
+            record={record}
+            message={(errors.minutes ?? errors.seconds)?.message}
+            refusal={isSubmitted ? refusal : undefined}
+          />
           <Row gap="md">
             {lead && (
               <Button
@@ -131,53 +142,52 @@ export function EventEditor({ record, events, onClose }: Props) {
           value={type}
           onChange={(chosen = type) => {
             setValue('type', chosen);
-            setValue('pairs', [{ first: null, second: null }]);
+            setValue('pairs', [
+              { first: null, second: null, isTakenOut: false },
+            ]);
           }}
         />
       )}
-      {(lead ? events : [{ type }]).map((event, index) => (
-        <PeopleFields
-          key={index}
-          record={record}
-          control={control}
-          type={event.type}
-          index={index}
-          mayBeFoul={!lead || !isIntervalCard(record.events, lead)}
-        />
-      ))}
+      {pairs.map(
+        ({ isTakenOut }, index) =>
+          !isTakenOut && (
+            <PeopleFields
+              key={index}
+              record={record}
+              control={control}
+              type={events[index]?.type ?? type}
+              index={index}
+              mayBeFoul={!lead || !isIntervalCard(record.events, lead)}
+              onTakeOut={
+                hasSeveralPairs
+                  ? () =>
+                      setValue(`pairs.${index}.isTakenOut`, true, {
+                        shouldDirty: true,
+                      })
+                  : undefined
+              }
+            />
+          ),
+      )}
       <Row gap="sm" align="top">
         <FormPicker
           control={control}
           name="period"
           label={t`Period`}
-          options={periods}
+          options={periodOptions(
+            match,
+            Math.max(match.currentPeriod, was.period),
+          )}
           style={styles.period}
         />
-        <FormText {...digits} name="minutes" label={t`Minutes`} />
-        <FormText {...digits} name="seconds" label={t`Seconds`} />
+        <FormText {...digits('minutes')} label={t`Minutes`} />
+        <FormText {...digits('seconds')} label={t`Seconds`} />
       </Row>
-      <FieldError message={errors.root?.time?.message} />
-      <Row gap="sm">
-        <Text
-          variant="caption"
-          color="textSecond"
-          style={styles.hint}
-        >{t`Time played since the period began.`}</Text>
-        {rolesIn(type).length > 0 && (
-          <LinkButton
-            label={t`Add guest`}
-            icon="addPerson"
-            onPress={() => setAddingGuest(true)}
-          />
-        )}
-      </Row>
-      {isAddingGuest && (
-        <GuestModal
-          record={record}
-          run={run}
-          onClose={() => setAddingGuest(false)}
-        />
+      <TimeHint record={record} offersGuest={rolesIn(type).length > 0} />
+      {playDifferently(short, long) && (
+        <CarryOn value={carriesOn} onChange={setCarriesOn} />
       )}
+      <Effects record={record} minutes={minutes} offers={handovers.offers} />
     </FormModal>
   );
 }
@@ -185,5 +195,4 @@ export function EventEditor({ record, events, onClose }: Props) {
 const styles = StyleSheet.create({
   period: { flex: 5 },
   digits: { flex: 3 },
-  hint: { flex: 1 },
 });

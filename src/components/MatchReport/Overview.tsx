@@ -20,6 +20,7 @@ import { goalRows, matchFacts } from '../../presenters/matchFacts';
 import { slotName } from '../../presenters/names';
 import type { Cast } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
+import { useFollowFlag } from '../corrections/useFollowFlag';
 import { EventRow } from '../Timeline/EventRow';
 import { GoalsChart } from './GoalsChart';
 import { RotationChart } from './RotationChart';
@@ -32,6 +33,7 @@ type PartProps = { record: MatchRecord; cast: Cast };
 function Goals({ record, cast }: PartProps) {
   const [limit, setLimit] = useState(FIRST_GOALS);
   const rows = goalRows(record, cast);
+  const followFlag = useFollowFlag(record);
   return (
     <Section title={t`Goals`}>
       <ListCard>
@@ -42,7 +44,7 @@ function Goals({ record, cast }: PartProps) {
           />
         )}
         {rows.slice(0, limit).map(row => (
-          <EventRow key={row.key} row={row} />
+          <EventRow key={row.key} row={row} onPressFlag={followFlag} />
         ))}
         {rows.length > limit && (
           <LinkButton

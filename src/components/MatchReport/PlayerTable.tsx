@@ -7,6 +7,7 @@ import { rotationChart } from '../../presenters/charts/rotationChart';
 import { columnsKey } from '../../presenters/playerTable';
 import { unrankedGoalsNote } from '../../presenters/stats';
 import { usePeople } from '../../store/matchHooks';
+import { openCorrection } from '../corrections/openCorrection';
 import { ChartDrawing } from './ChartDrawing';
 import { HeadingRow, PlayerRow, tableLayout, TeamRow } from './tableRows';
 import { useReportLayout } from './useReportLayout';
@@ -32,7 +33,17 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
           )}
         </HeadingRow>
         {lines.map(line => (
-          <PlayerRow key={line.person.id} line={line} layout={layout}>
+          <PlayerRow
+            key={line.person.id}
+            line={line}
+            layout={layout}
+            onPress={() =>
+              openCorrection(record.match.id, {
+                of: 'player',
+                personId: line.person.id,
+              })
+            }
+          >
             {hasChart && (
               <View style={styles.chart}>
                 {chart && <ChartDrawing {...chart.trackOf(line)} />}
@@ -44,6 +55,7 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
           {hasChart && <View style={styles.chart} />}
         </TeamRow>
       </ListCard>
+      <Text variant="caption">{t`Tap a player to see or correct their stints.`}</Text>
       {note ? <Text variant="caption">{note}</Text> : null}
       <Text variant="caption" color="textSecond">
         {columnsKey()}

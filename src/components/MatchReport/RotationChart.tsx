@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Card,
@@ -7,7 +8,9 @@ import {
   Section,
   space,
   Text,
+  Touchable,
   useSize,
+  useTheme,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { People } from '../../engine/match/queries/people';
@@ -24,10 +27,11 @@ import {
   rotationSummary,
 } from '../../presenters/charts/rotationChart';
 import { formatDuration } from '../../presenters/figures';
+import { openCorrection } from '../corrections/openCorrection';
 import { ChartCard } from './ChartCard';
 import { ChartDrawing } from './ChartDrawing';
 
-const ROW_HEIGHT = 26;
+const ROW_HEIGHT = 32;
 
 const inkOf = ({ appeared }: PlayerLine) => (appeared ? 'text' : 'textSecond');
 
@@ -55,6 +59,8 @@ function Tracks({
 type Props = { record: MatchRecord; people: People };
 
 export function RotationChart({ record, people }: Props) {
+  const { colors } = useTheme();
+  const [pressedId, setPressedId] = useState<string>();
   if (timePlayedMs(record) === 0) {
     return (
       <Section title={t`Rotation and minutes`}>
@@ -98,6 +104,30 @@ export function RotationChart({ record, people }: Props) {
             >
               {formatDuration(line.playedMs)}
             </Text>
+          ))}
+        </View>
+        <View style={[StyleSheet.absoluteFill, styles.underScale]}>
+          {lines.map(({ person }) => (
+            // A screen reader hears the chart as one picture, and reaches the stints from the table.
+            <Touchable
+              key={person.id}
+              testID={`track-${person.number ?? person.id}`}
+              role="none"
+              aria-hidden
+              tabIndex={-1}
+              onPress={() =>
+                openCorrection(record.match.id, {
+                  of: 'player',
+                  personId: person.id,
+                })
+              }
+              onPressIn={() => setPressedId(person.id)}
+              onPressOut={() => setPressedId(undefined)}
+              style={[
+                styles.row,
+                person.id === pressedId && { backgroundColor: colors.card },
+              ]}
+            />
           ))}
         </View>
       </Row>

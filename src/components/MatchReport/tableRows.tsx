@@ -12,6 +12,7 @@ import {
   space,
   Stack,
   Text,
+  Touchable,
 } from '../../design-system';
 import type {
   Counts,
@@ -106,18 +107,21 @@ export function HeadingRow({ layout, children }: RowProps) {
   );
 }
 
-export function PlayerRow(props: RowProps & { line: PlayerLine }) {
-  const { line, layout, children } = props;
+export function PlayerRow(
+  props: RowProps & { line: PlayerLine; onPress?: () => void },
+) {
+  const { line, layout, onPress, children } = props;
   const { person } = line;
   const styles = useStyles();
   const part = partPlayed(line);
   return (
-    <Row
-      accessible
+    <Touchable
       role="row"
-      aria-label={spokenPerson(person, undefined, part, spokenCounts(line))}
+      label={spokenPerson(person, undefined, part, spokenCounts(line))}
+      accessibilityHint={t`Lists the player’s stints`}
+      onPress={onPress}
       testID={`line-${person.number ?? person.id}`}
-      style={styles.row}
+      style={[styles.row, styles.across]}
     >
       <Row fill gap="xs" role="rowheader">
         <Text variant="figureSmall" color="textSecond" style={styles.number}>
@@ -138,7 +142,7 @@ export function PlayerRow(props: RowProps & { line: PlayerLine }) {
       </Row>
       <Cells counts={line} layout={layout} />
       {children}
-    </Row>
+    </Touchable>
   );
 }
 
@@ -168,6 +172,7 @@ const useStyles = makeStyles(colors => ({
     paddingRight: space.sm,
     paddingVertical: space.xs,
   },
+  across: { flexDirection: 'row', alignItems: 'center' },
   heading: { minHeight: 36, backgroundColor: colors.inset },
   total: { borderTopWidth: 1, borderColor: colors.frame },
   centred: { alignItems: 'center' },

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, useState, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import {
   Chip,
   LinkButton,
@@ -12,7 +13,8 @@ import {
 import type { MatchRecord } from '../../domain/match';
 import { timelineOf, type TimelineRow } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
-import { EventEditor } from '../EventEditor';
+import { openCorrection } from '../corrections/openCorrection';
+import { useFollowFlag } from '../corrections/useFollowFlag';
 import { EventRow } from './EventRow';
 
 const FIRST_ROWS = { log: 12, story: 60 };
@@ -35,7 +37,16 @@ export function Timeline({ record, as, action, scrolls }: Props) {
   const cast = useCast(record);
   const [showsChanges, setShowsChanges] = useState(as === 'log');
   const [limit, setLimit] = useState(FIRST_ROWS[as]);
-  const [edited, setEdited] = useState<Pick<TimelineRow, 'events'>>();
+  const matchId = record.match.id;
+  const edit = useLatestCallback(({ kind, period, events }: TimelineRow) =>
+    openCorrection(
+      matchId,
+      kind === 'periodEnd'
+        ? { of: 'periodLength', period }
+        : { of: 'event', events },
+    ),
+  );
+  const addStint = useFollowFlag(record);
   const all = useMemo(() => timelineOf(record, cast), [record, cast]);
   const rows = all.filter(row => showsChanges || !isChangeRow(row));
   if (as === 'log') {
@@ -62,7 +73,7 @@ export function Timeline({ record, as, action, scrolls }: Props) {
         <LinkButton
           label={t`Add event`}
           icon="add"
-          onPress={() => setEdited({ events: [] })}
+          onPress={() => openCorrection(matchId, { of: 'event', events: [] })}
         />
         {action}
       </Row>
@@ -74,7 +85,12 @@ export function Timeline({ record, as, action, scrolls }: Props) {
           />
         )}
         {rows.slice(0, limit).map(row => (
-          <EventRow key={row.key} row={row} onPress={setEdited} />
+          <EventRow
+            key={row.key}
+            row={row}
+            onPress={edit}
+            onPressFlag={addStint}
+          />
         ))}
         {rows.length > limit && (
           <LinkButton
@@ -84,13 +100,6 @@ export function Timeline({ record, as, action, scrolls }: Props) {
           />
         )}
       </ListCard>
-      {edited && (
-        <EventEditor
-          record={record}
-          events={edited.events}
-          onClose={() => setEdited(undefined)}
-        />
-      )}
     </Stack>
   );
 }

@@ -25,7 +25,13 @@ export type MatchReason =
   | { code: 'markerIsFixed' }
   | { code: 'intervalCardIsNoFoul' }
   | { code: 'periodNotStarted'; format: Format; period: number }
-  | { code: 'timeNotPlayed'; format: Format; period: number; playedMs: number }
+  | {
+      code: 'timeNotPlayed';
+      format: Format;
+      period: number;
+      clockMs: number;
+      playedMs: number;
+    }
   | { code: 'periodNotOver' }
   | { code: 'periodTooLong'; lengthMs: number }
   | { code: 'periodTooShort'; type: EventType; clockMs: number }

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import { SLOTS, type MatchRecord } from '../../domain/match';
+import type { Person } from '../../engine/match/queries/people';
 import type { PlayerLine } from '../../engine/match/queries/playerLines';
 import { replay } from '../../engine/match/replay';
 import type { Span } from '../../engine/match/replay/figures';
@@ -44,6 +45,19 @@ export const rotationLegend = (): Legend => [
   },
 ];
 
+/** The parts of `spans` that none of `others` covers. */
+const uncovered = (spans: Span[], others: Span[], endMs: number) =>
+  others.reduce(
+    (left, { fromMs: cutFromMs, toMs: cutToMs = endMs }) =>
+      left
+        .flatMap(({ fromMs, toMs = endMs }) => [
+          { fromMs, toMs: Math.min(toMs, cutFromMs) },
+          { fromMs: Math.max(fromMs, cutToMs), toMs },
+        ])
+        .filter(({ fromMs, toMs }) => fromMs < toMs),
+    spans,
+  );
+
 /** A scale of minutes, and under it a track of stints and goals for any player. */
 export function rotationChart(record: MatchRecord, width: number) {
   const { periods, entries } = replay(record);
@@ -56,20 +70,38 @@ export function rotationChart(record: MatchRecord, width: number) {
       Math.max(xOf(toMs), xOf(fromMs) + THINNEST_BAR),
       HEIGHT,
     );
+  const outlines = (spans: Span[], others: Span[]) =>
+    uncovered(spans, others, totalMs)
+      .map(({ fromMs, toMs = totalMs }) =>
+        box(xOf(fromMs), 1, xOf(toMs), HEIGHT - 1),
+      )
+      .join('');
   const intervals = periods
     .slice(1)
     .map(({ fromMs }) => path`M${xOf(fromMs)} 0V${HEIGHT}`);
+  const track = ({ isGuest }: Person, stints: Span[]): Shape[] => [
+    { d: bar({ fromMs: 0 }), fill: 'inset' },
+    { d: stints.map(bar).join(''), fill: isGuest ? 'guest' : 'blue' },
+    { d: intervals.join(''), stroke: 'card', strokeWidth: 1.5 },
+  ];
 
   return {
+    /** A track after a correction, with the time gained and lost marked. */
+    changeOf: (person: Person, was: Span[], is: Span[]) =>
+      drawing(width, HEIGHT, [
+        ...track(person, is),
+        {
+          d: outlines(was, is),
+          stroke: 'textSecond',
+          strokeWidth: 1.5,
+          dashes: '4 3',
+        },
+        { d: outlines(is, was), fill: 'signal', stroke: 'ink', strokeWidth: 2 },
+      ]),
     scale: drawing(width, HEIGHT, [], labels(HEIGHT - 4)),
     trackOf: ({ person, stints }: PlayerLine) =>
       drawing(width, HEIGHT, [
-        { d: bar({ fromMs: 0 }), fill: 'inset' },
-        {
-          d: stints.map(bar).join(''),
-          fill: person.isGuest ? 'guest' : 'blue',
-        },
-        { d: intervals.join(''), stroke: 'card', strokeWidth: 1.5 },
+        ...track(person, stints),
         goalMarks(
           goals
             .filter(({ event }) => event.playerId === person.id)

@@ -1,5 +1,5 @@
 import { liveMatch, ms } from '../../../../test/builders';
-import { said, timeline } from '../../../../test/words';
+import { said } from '../../../../test/words';
 import { startClock } from '../commands/clock';
 import {
   endMatch,

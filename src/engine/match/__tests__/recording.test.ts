@@ -26,7 +26,7 @@ describe('an assist', () => {
     const match = liveMatch().goal(9);
     const assist = number => match.attempt(recordAssist(match.id(number)));
     expect(said(assist(9))).toBe('The scorer cannot also assist.');
-    expect(() => match.goal(9, 9)).toThrow('The scorer cannot also assist.');
+    expect(() => match.goal(9, 9)).toThrow('scorerAssists');
     match.event('oppFoul');
     expect(said(assist(7))).toBe('There is no goal to assist.');
   });

@@ -26,6 +26,6 @@ export function refusalIfUnplayed(
     return refuse({ code: 'periodNotStarted', format, period });
   }
   return clockMs < 0 || clockMs > playedMs
-    ? refuse({ code: 'timeNotPlayed', format, period, playedMs })
+    ? refuse({ code: 'timeNotPlayed', format, period, clockMs, playedMs })
     : undefined;
 }

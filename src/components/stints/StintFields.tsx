@@ -1,0 +1,87 @@
+import { t } from '@lingui/core/macro';
+import { useFormState, type Control } from 'react-hook-form';
+import { Row, Stack } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { endOfPeriod } from '../../engine/match/queries/stints';
+import { byShirtNumber } from '../../engine/teams/squad';
+import { periodOptions, personOption } from '../../presenters/corrections';
+import { usePeople } from '../../store/matchHooks';
+import { TimeField } from '../corrections/TimeField';
+import { FormPicker } from '../forms/FormPicker';
+import { NOBODY, type ParsedStint, type TypedStint } from './stintForm';
+
+type Props = {
+  record: MatchRecord;
+  control: Control<TypedStint, unknown, ParsedStint>;
+  /** The stint stays with its player, and only its ends move. */
+  isKept: boolean;
+  isNew: boolean;
+  period: number;
+};
+
+export function StintFields({ record, control, isKept, isNew, period }: Props) {
+  const { errors } = useFormState({ control });
+  const options = [
+    ...byShirtNumber([...usePeople(record).values()]).map(personOption),
+    { value: NOBODY, label: t`Nobody` },
+  ];
+  const picker = { control, options };
+  return (
+    <>
+      <Row gap="sm" align="top">
+        <Stack fill>
+          <FormPicker {...picker} name="played" label={t`Who played`} />
+        </Stack>
+        <Stack fill>
+          {isKept ? (
+            <FormPicker
+              {...picker}
+              key="partner"
+              name="partner"
+              label={t`Changed with`}
+              blank={t`As in the log`}
+            />
+          ) : (
+            <FormPicker
+              {...picker}
+              key="replaced"
+              name="replaced"
+              label={t`In place of`}
+            />
+          )}
+        </Stack>
+      </Row>
+      <Row gap="sm" align="top">
+        {isNew && (
+          <Stack fill>
+            <FormPicker
+              control={control}
+              name="period"
+              label={t`Period`}
+              options={periodOptions(record.match, record.match.currentPeriod)}
+            />
+          </Stack>
+        )}
+        <Row fill gap="sm">
+          <TimeField
+            control={control}
+            name="from"
+            label={t({ message: 'From', context: 'a time in a match' })}
+            error={Boolean(errors.from)}
+          />
+          <TimeField
+            control={control}
+            name="to"
+            label={t({ message: 'To', context: 'a time in a match' })}
+            placeholder={
+              endOfPeriod(record, period)
+                ? t({ message: 'End', context: 'of a period' })
+                : t`Now`
+            }
+            error={Boolean(errors.to)}
+          />
+        </Row>
+      </Row>
+    </>
+  );
+}
