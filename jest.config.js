@@ -14,7 +14,7 @@ const UNCOMPILED = [
 ];
 
 /** Tests that load no React Native, and so need not wait for its stand-ins. */
-const PURE = '<rootDir>/src/{engine,domain,i18n}/**';
+const PURE = '**/src/{engine,domain,i18n}/**';
 
 const shared = {
   roots: ['src', 'test'],
@@ -22,7 +22,10 @@ const shared = {
     '\\.(m?js|tsx?)$': './test/babelTransform.js',
     '\\.po$': './test/catalogueTransform.js',
   },
-  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  transformIgnorePatterns: [
+    `node_modules/(?!${UNCOMPILED.join('|')})`,
+    '/lib/commonjs/.*\\.js$',
+  ],
   setupFilesAfterEnv: ['./test/setupLanguage.ts'],
 };
 
