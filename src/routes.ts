@@ -28,6 +28,7 @@ export type RootParams = {
     /** Starts a new player from a guest's details. */
     guest?: Pick<Player, 'name' | 'number' | 'position' | 'guestIdentity'>;
   };
+  AddList: { teamId: string };
   /** A new match for a team, a saved draft, or the match that follows another. */
   MatchSetup: { teamId?: string; draftId?: string; afterId?: string };
   /** Live, the interval or the summary, as the match stands. */

@@ -23,6 +23,7 @@ export { Segments } from './components/Segments';
 export { Tag } from './components/Tag';
 export { TextField } from './components/TextField';
 export type { TextFieldProps } from './components/TextField';
+export { TickBox } from './components/TickBox';
 export { Toggle } from './components/Toggle';
 export { useBlockStyles } from './components/tones';
 

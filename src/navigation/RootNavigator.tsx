@@ -12,6 +12,7 @@ import { ProgressDialog } from '../components/ProgressDialog';
 import { UnsavedMark } from '../components/UnsavedMark';
 import { OverlayHost, showToastsOn, useTheme } from '../design-system';
 import type { RootParams } from '../routes';
+import { AddList } from '../screens/AddList';
 import { MatchSetup } from '../screens/MatchSetup';
 import { PlayerEditor } from '../screens/PlayerEditor';
 import { TeamEditor } from '../screens/TeamEditor';
@@ -58,6 +59,7 @@ export function RootNavigator() {
           <Root.Screen name="Tabs" getComponent={() => Tabs} />
           <Root.Screen name="TeamEditor" getComponent={() => TeamEditor} />
           <Root.Screen name="PlayerEditor" getComponent={() => PlayerEditor} />
+          <Root.Screen name="AddList" getComponent={() => AddList} />
           <Root.Screen
             name="MatchSetup"
             getComponent={() => MatchSetup}

@@ -1,11 +1,12 @@
 import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
   LinkButton,
   ListCard,
+  Row,
   Section,
   space,
   Text,
@@ -26,10 +27,12 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
   const navigation = useNavigation();
   const edit = (playerId?: string) =>
     navigation.navigate('PlayerEditor', { teamId: team.id, playerId });
-  const add = () => {
+  const ifRoom = (open: () => void) => () => {
     const refusal = fullSquad(players);
-    return refusal ? showRefusal(refusal) : edit();
+    return refusal ? showRefusal(refusal) : open();
   };
+  const add = ifRoom(edit);
+  const addList = ifRoom(() => navigation.navigate('AddList', { teamId: team.id }));
   const isEmpty = players.length === 0;
   const isNextStep = team.kind === 'own' && !team.archived;
 
@@ -37,11 +40,12 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     <Section
       title={t`Squad`}
       action={
-        <View>
-          {!isEmpty && (
+        <Row gap="lg">
+          {!isEmpty && (<>
+            <LinkButton label={t`Add a list`} icon="addList" onPress={addList} />
             <LinkButton label={t`Add player`} icon="add" onPress={add} />
-          )}
-        </View>
+          </>)}
+        </Row>
       }
     >
       {isEmpty ? (
@@ -54,6 +58,7 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
             tone={isNextStep ? 'primary' : 'plain'}
             onPress={add}
           />
+          <Button label={t`Add a list`} icon="addList" onPress={addList} />
         </Card>
       ) : (
         <ListCard>

@@ -15,6 +15,8 @@ export type TextFieldProps = FieldProps &
     accessory?: ReactNode;
     /** For a card's row, whose own words and frame stand in for the field's. */
     frameless?: boolean;
+    /** A field of many lines scrolls at this height instead of growing. */
+    height?: number;
   };
 
 export function TextField({
@@ -23,6 +25,7 @@ export function TextField({
   style,
   accessory,
   frameless,
+  height,
   onChangeText,
   onFocus,
   onBlur,
@@ -70,6 +73,7 @@ export function TextField({
             styles.text,
             frameless && Boolean(input.value) && styles.boldText,
             input.multiline && styles.manyLines,
+            height !== undefined && { minHeight: height, maxHeight: height },
             Boolean(accessory) && styles.besideAccessory,
           ]}
           outlineStyle={frameless ? styles.noOutline : styles.outline}

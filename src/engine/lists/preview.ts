@@ -30,7 +30,7 @@ export const withRowChange = (
   ).set(rowId, { ...changes.get(rowId), ...change });
 
 /** Why a row does not start ticked. */
-type Doubt =
+export type Doubt =
   | { code: 'inSquad' }
   | { code: 'likeInSquad'; name: string }
   | { code: 'repeated' }

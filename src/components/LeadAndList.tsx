@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Row, size, space, useLayout } from '../design-system';
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  page: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: size.readable,
+    alignSelf: 'center',
+    padding: space.lg,
+    paddingTop: space.md,
+  },
+});
+
+const SCROLLING = {
+  tabIndex: 0,
+  keyboardShouldPersistTaps: 'handled',
+  style: styles.pane,
+  contentContainerStyle: styles.page,
+} as const;
+
+type Props = {
+  lead: ReactNode;
+  /** Draws the list with these props, under the lead if it is given one. */
+  children: (scrolling: typeof SCROLLING, lead: ReactNode) => ReactNode;
+};
+
+/** A long list with what leads into it: above it, or beside it on a screen on its side. */
+export function LeadAndList({ lead, children }: Props) {
+  const { isLandscape, isWide } = useLayout();
+  const isBeside = isLandscape && isWide;
+  return (
+    <Row fill align="stretch">
+      {isBeside && <ScrollView {...SCROLLING}>{lead}</ScrollView>}
+      {children(SCROLLING, !isBeside && lead)}
+    </Row>
+  );
+}
