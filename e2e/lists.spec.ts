@@ -2,7 +2,9 @@ import { buildTeam } from '../test/builders';
 import { expect, test } from './support/app';
 import { chatList } from './support/lists';
 
-test('a squad of 14 comes from a message in three gestures', async ({ app }) => {
+test('a squad of 14 comes from a message in three gestures', async ({
+  app,
+}) => {
   await app.open({ teams: [buildTeam({ players: [] })] });
   await app.tap(app.id('team-row'));
   app.gestures = 0;

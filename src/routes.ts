@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MatchRecord } from './domain/match';
 import type { Player, Team } from './domain/team';
 
 export type TeamsStackParams = {
@@ -31,6 +32,8 @@ export type RootParams = {
   AddList: { teamId: string };
   /** A new match for a team, a saved draft, or the match that follows another. */
   MatchSetup: { teamId?: string; draftId?: string; afterId?: string };
+  /** Setup's draft, which need not be stored, or a result that has been entered before. */
+  EnterResult: { record: MatchRecord };
   /** Live, the interval or the summary, as the match stands. */
   Match: { matchId: string };
 };

@@ -1,9 +1,11 @@
 import type { RosterReason } from './guests/reasons';
 import type { ListReason } from './lists/reasons';
 import type { MatchReason } from './match/reasons';
+import type { ResultReason } from './results/reasons';
 import type { TeamReason } from './teams/reasons';
 
-export type Reason = ListReason | MatchReason | RosterReason | TeamReason;
+export type Reason =
+  ListReason | MatchReason | ResultReason | RosterReason | TeamReason;
 
 /** Why a command was not carried out. */
 export type Refusal<Why extends Reason = Reason> = { ok: false; reason: Why };

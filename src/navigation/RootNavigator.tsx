@@ -13,6 +13,7 @@ import { UnsavedMark } from '../components/UnsavedMark';
 import { OverlayHost, showToastsOn, useTheme } from '../design-system';
 import type { RootParams } from '../routes';
 import { AddList } from '../screens/AddList';
+import { EnterResult } from '../screens/EnterResult';
 import { MatchSetup } from '../screens/MatchSetup';
 import { PlayerEditor } from '../screens/PlayerEditor';
 import { TeamEditor } from '../screens/TeamEditor';
@@ -65,6 +66,7 @@ export function RootNavigator() {
             getComponent={() => MatchSetup}
             options={NO_SWIPE_BACK}
           />
+          <Root.Screen name="EnterResult" getComponent={() => EnterResult} />
           <Root.Screen
             name="Match"
             component={MatchRoute}

@@ -18,6 +18,7 @@ import {
   periodScores,
 } from '../presenters/matchFacts';
 import { homeAwayName, resultName } from '../presenters/names';
+import { untimedNote } from '../presenters/results';
 import type { TeamIdentity } from '../presenters/teamIdentity';
 import { timelineOf } from '../presenters/timeline';
 import { goalsOverTime, rotation } from './charts';
@@ -79,7 +80,17 @@ export function matchReport(match: ReportedMatch, paper: Paper) {
     timelineOf(record, cast),
     ({ events }) => events.some(isChange),
   );
-  const { dateTime } = record.match;
+  const { dateTime, untimed } = record.match;
+  const sections = untimed
+    ? [playerTable(record, lines), html`<p class="note">${untimedNote()}</p>`]
+    : [
+        goalsOverTime(record, cast),
+        eventList(t`Goals`, goalRows(record, cast)),
+        rotation(record, lines),
+        playerTable(record, lines),
+        eventList(t`Timeline`, keyEvents),
+        eventList(t`Substitutions`, changes),
+      ];
   const title = `${team.name} ${formatScore(replay(record).score)} ${opponent.name}`;
   const page = html`<!doctype html>
     <html lang="${i18n.locale}">
@@ -101,16 +112,7 @@ export function matchReport(match: ReportedMatch, paper: Paper) {
             ${formatAsWritten(dateTime, 'longDate')}
           </p>
         </header>
-        ${[
-          slab(match),
-          details(record),
-          goalsOverTime(record, cast),
-          eventList(t`Goals`, goalRows(record, cast)),
-          rotation(record, lines),
-          playerTable(record, lines),
-          eventList(t`Timeline`, keyEvents),
-          eventList(t`Substitutions`, changes),
-        ]}
+        ${[slab(match), details(record), ...sections]}
       </body>
     </html>`;
   return {

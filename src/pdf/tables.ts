@@ -12,6 +12,7 @@ import {
   columnsKey,
   partPlayed,
   playerColumns,
+  type Column,
 } from '../presenters/playerTable';
 import { unrankedGoalsNote } from '../presenters/stats';
 import type { TimelineRow } from '../presenters/timeline';
@@ -29,8 +30,8 @@ function eventMark(kind: TimelineRow['kind']): Html[] {
   }
 }
 
-const cells = (counts: Counts) =>
-  playerColumns().map(
+const cells = (counts: Counts, columns: Column[]) =>
+  columns.map(
     column =>
       html`<td class="${counts[column.key] === 0 ? 'second' : 'figure'}">
         ${cellText(counts, column)}
@@ -39,7 +40,8 @@ const cells = (counts: Counts) =>
 
 export function playerTable(record: MatchRecord, lines: PlayerLine[]) {
   const team = teamLine(record);
-  const headings = playerColumns().map(
+  const columns = playerColumns(record.match);
+  const headings = columns.map(
     ({ letters, card }) =>
       html`<td class="count">${card ? cardMark(card) : letters}</td>`,
   );
@@ -52,7 +54,7 @@ export function playerTable(record: MatchRecord, lines: PlayerLine[]) {
           ${line.person.captain && html`<span class="tag">${t({ message: 'C', context: 'captain' })}</span>`}
         </th>
         <td class="part second">${partPlayed(line)}</td>
-        ${cells(line)}
+        ${cells(line, columns)}
       </tr>`,
   );
   return html`<section class="whole">
@@ -70,11 +72,11 @@ export function playerTable(record: MatchRecord, lines: PlayerLine[]) {
         <tr class="total">
           <td></td>
           <th colspan="2">${t`Team`}</th>
-          ${cells(team)}
+          ${cells(team, columns)}
         </tr>
       </table>
     </div>
-    <p class="note">${unrankedGoalsNote(team)} ${columnsKey()}</p>
+    <p class="note">${unrankedGoalsNote(team)} ${columnsKey(record.match)}</p>
   </section>`;
 }
 

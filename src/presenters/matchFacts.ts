@@ -40,14 +40,19 @@ export const fixtureLine = ({ competition, homeAway, dateTime }: Match) =>
 export function matchFacts(match: Match) {
   const { periods, periodMin } = match.settingsSnapshot;
   return [
-    {
-      label: t`Kick-off`,
-      value: formatAsWritten(match.dateTime, 'dateAndTime'),
-    },
+    match.untimed
+      ? { label: t`Date`, value: formatAsWritten(match.dateTime, 'longDate') }
+      : {
+          label: t`Kick-off`,
+          value: formatAsWritten(match.dateTime, 'dateAndTime'),
+        },
     { label: t`Competition`, value: match.competition },
     { label: t`Season`, value: match.season },
     { label: t`Venue`, value: match.venue },
-    { label: t`Periods`, value: t`${periods} × ${periodMin} min` },
+    {
+      label: t`Periods`,
+      value: match.untimed ? undefined : t`${periods} × ${periodMin} min`,
+    },
   ].filter(({ value }) => value);
 }
 

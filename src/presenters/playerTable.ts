@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import type { Match } from '../domain/match';
 import type { Counts, PlayerLine } from '../engine/match/queries/playerLines';
 import { formatDuration, signed } from './figures';
 
@@ -11,8 +12,7 @@ export type Column = {
   card?: 'yellow' | 'red';
 };
 
-/** The player table's columns, on screen and on paper. */
-export const playerColumns = (): Column[] => [
+const allColumns = (): Column[] => [
   {
     key: 'playedMs',
     testID: 'minutes',
@@ -53,8 +53,16 @@ export const playerColumns = (): Column[] => [
   },
 ];
 
-export const columnsKey = () =>
-  t`G goals · A assists · SV saves · F fouls · +/- goals for less goals against while on court`;
+const ENTERED: Column['key'][] = ['goals', 'assists', 'yellows', 'reds'];
+
+/** The player table's columns, on screen and on paper. A result from memory has only those that were entered. */
+export const playerColumns = ({ untimed }: Match) =>
+  allColumns().filter(({ key }) => !untimed || ENTERED.includes(key));
+
+export const columnsKey = ({ untimed }: Match) =>
+  untimed
+    ? t`G goals · A assists`
+    : t`G goals · A assists · SV saves · F fouls · +/- goals for less goals against while on court`;
 
 export function cellText(counts: Counts, { key }: Column) {
   const value = counts[key];

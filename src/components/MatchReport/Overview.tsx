@@ -9,19 +9,17 @@ import {
   PlayerToken,
   Row,
   Section,
-  size,
-  space,
   Stack,
-  Text,
 } from '../../design-system';
-import type { Match, MatchRecord } from '../../domain/match';
+import type { MatchRecord } from '../../domain/match';
 import { startingLineup } from '../../engine/match/lineup';
-import { goalRows, matchFacts } from '../../presenters/matchFacts';
+import { goalRows } from '../../presenters/matchFacts';
 import { slotName } from '../../presenters/names';
 import type { Cast } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
 import { useFollowFlag } from '../corrections/useFollowFlag';
 import { EventRow } from '../Timeline/EventRow';
+import { Details } from './Details';
 import { GoalsChart } from './GoalsChart';
 import { RotationChart } from './RotationChart';
 import { useReportLayout } from './useReportLayout';
@@ -83,25 +81,6 @@ function StartingFive({ record, cast }: PartProps) {
   );
 }
 
-function Details({ match }: { match: Match }) {
-  return (
-    <Section title={t`Details`}>
-      <ListCard>
-        {matchFacts(match).map(({ label, value }) => (
-          <Row key={label} gap="md" style={styles.fact}>
-            <Text variant="label" color="textSecond">
-              {label}
-            </Text>
-            <Text variant="name" align="right" style={styles.value}>
-              {value}
-            </Text>
-          </Row>
-        ))}
-      </ListCard>
-    </Section>
-  );
-}
-
 export function Overview({ record }: { record: MatchRecord }) {
   const cast = useCast(record);
 
@@ -137,10 +116,4 @@ export function Overview({ record }: { record: MatchRecord }) {
 
 const styles = StyleSheet.create({
   court: { height: 290 },
-  fact: {
-    minHeight: size.touch,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-  },
-  value: { flex: 1 },
 });

@@ -18,7 +18,17 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
   const team = teamLine(record);
   const note = unrankedGoalsNote(team);
   const { hasTwoColumns } = useReportLayout();
-  const layout = tableLayout([...lines, team], hasTwoColumns);
+  const { match } = record;
+  const isTimed = !match.untimed;
+  const layout = tableLayout(
+    match,
+    [...lines, team],
+    hasTwoColumns || !isTimed,
+  );
+  const stintsOpener = (personId: string) =>
+    isTimed
+      ? () => openCorrection(match.id, { of: 'player', personId })
+      : undefined;
   const hasChart = hasTwoColumns && team.playedMs > 0;
   const { size, measured } = useSize({ width: 0, height: 0 });
   const chart = size.width > 0 && rotationChart(record, size.width);
@@ -37,12 +47,7 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
             key={line.person.id}
             line={line}
             layout={layout}
-            onPress={() =>
-              openCorrection(record.match.id, {
-                of: 'player',
-                personId: line.person.id,
-              })
-            }
+            onPress={stintsOpener(line.person.id)}
           >
             {hasChart && (
               <View style={styles.chart}>
@@ -55,10 +60,12 @@ export function PlayerTable({ record }: { record: MatchRecord }) {
           {hasChart && <View style={styles.chart} />}
         </TeamRow>
       </ListCard>
-      <Text variant="caption">{t`Tap a player to see or correct their stints.`}</Text>
+      {isTimed && (
+        <Text variant="caption">{t`Tap a player to see or correct their stints.`}</Text>
+      )}
       {note ? <Text variant="caption">{note}</Text> : null}
       <Text variant="caption" color="textSecond">
-        {columnsKey()}
+        {columnsKey(match)}
       </Text>
     </Stack>
   );

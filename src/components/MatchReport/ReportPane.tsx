@@ -8,15 +8,19 @@ import { UndoButton } from '../UndoButton';
 import { GoalsChart } from './GoalsChart';
 import { Overview } from './Overview';
 import { PlayerTable } from './PlayerTable';
+import { ResultOverview } from './ResultOverview';
 import { RotationChart } from './RotationChart';
 import { useReportLayout } from './useReportLayout';
 
 export type ReportPaneName = 'overview' | 'players' | 'timeline';
 
-export const reportPanes = (): { value: ReportPaneName; label: string }[] => [
+/** A result from memory has no order of play to tell. */
+export const reportPanes = (
+  isUntimed?: boolean,
+): { value: ReportPaneName; label: string }[] => [
   { value: 'overview', label: t`Overview` },
   { value: 'players', label: t`Players` },
-  { value: 'timeline', label: t`Timeline` },
+  ...(isUntimed ? [] : [{ value: 'timeline' as const, label: t`Timeline` }]),
 ];
 
 /** On a tablet the charts stay beside the events, and follow each correction. */
@@ -47,10 +51,11 @@ function Story({ record }: { record: MatchRecord }) {
 }
 
 const PANES = { overview: Overview, players: PlayerTable, timeline: Story };
+const RESULT_PANES = { ...PANES, overview: ResultOverview };
 
 type Props = { record: MatchRecord; pane: ReportPaneName };
 
 export const ReportPane = memo(({ record, pane }: Props) => {
-  const Pane = PANES[pane];
+  const Pane = (record.match.untimed ? RESULT_PANES : PANES)[pane];
   return <Pane record={record} />;
 });

@@ -14,6 +14,7 @@ import {
   Text,
   Touchable,
 } from '../../design-system';
+import type { Match } from '../../domain/match';
 import type {
   Counts,
   PlayerLine,
@@ -32,8 +33,8 @@ const NARROWEST_COLUMN = 21;
 const LARGEST_TEXT = 1.1;
 
 /** The columns, each as wide as its longest figure. */
-export function tableLayout(rows: Counts[], isRoomy: boolean) {
-  const columns = playerColumns().map(column => {
+export function tableLayout(match: Match, rows: Counts[], isRoomy: boolean) {
+  const columns = playerColumns(match).map(column => {
     const longest = Math.max(...rows.map(row => cellText(row, column).length));
     const width = Math.max((longest + 1) * CHARACTER_WIDTH, NARROWEST_COLUMN);
     return { ...column, style: { width: width + (isRoomy ? space.md : 0) } };
@@ -43,8 +44,8 @@ export function tableLayout(rows: Counts[], isRoomy: boolean) {
 
 type Layout = ReturnType<typeof tableLayout>;
 
-const spokenCounts = (counts: Counts) =>
-  playerColumns()
+const spokenCounts = (counts: Counts, { columns }: Layout) =>
+  columns
     .map(column => `${column.name} ${cellText(counts, column)}`)
     .join(', ');
 
@@ -114,11 +115,18 @@ export function PlayerRow(
   const { person } = line;
   const styles = useStyles();
   const part = partPlayed(line);
+  const Frame = onPress ? Touchable : View;
   return (
-    <Touchable
+    <Frame
+      accessible
       role="row"
-      label={spokenPerson(person, undefined, part, spokenCounts(line))}
-      accessibilityHint={t`Lists the player’s stints`}
+      aria-label={spokenPerson(
+        person,
+        undefined,
+        part,
+        spokenCounts(line, layout),
+      )}
+      accessibilityHint={onPress && t`Lists the player’s stints`}
       onPress={onPress}
       testID={`line-${person.number ?? person.id}`}
       style={[styles.row, styles.across]}
@@ -142,7 +150,7 @@ export function PlayerRow(
       </Row>
       <Cells counts={line} layout={layout} />
       {children}
-    </Touchable>
+    </Frame>
   );
 }
 
@@ -153,7 +161,7 @@ export function TeamRow(props: RowProps & { counts: Counts }) {
     <Row
       accessible
       role="row"
-      aria-label={spokenList(t`Team`, spokenCounts(counts))}
+      aria-label={spokenList(t`Team`, spokenCounts(counts, layout))}
       style={[styles.row, styles.total]}
     >
       <Stack fill role="rowheader">

@@ -32,7 +32,9 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     return refusal ? showRefusal(refusal) : open();
   };
   const add = ifRoom(edit);
-  const addList = ifRoom(() => navigation.navigate('AddList', { teamId: team.id }));
+  const addList = ifRoom(() =>
+    navigation.navigate('AddList', { teamId: team.id }),
+  );
   const isEmpty = players.length === 0;
   const isNextStep = team.kind === 'own' && !team.archived;
 
@@ -41,10 +43,16 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
       title={t`Squad`}
       action={
         <Row gap="lg">
-          {!isEmpty && (<>
-            <LinkButton label={t`Add a list`} icon="addList" onPress={addList} />
-            <LinkButton label={t`Add player`} icon="add" onPress={add} />
-          </>)}
+          {!isEmpty && (
+            <>
+              <LinkButton
+                label={t`Add a list`}
+                icon="addList"
+                onPress={addList}
+              />
+              <LinkButton label={t`Add player`} icon="add" onPress={add} />
+            </>
+          )}
         </Row>
       }
     >

@@ -30,6 +30,12 @@ export const earlierMatches = (
       match.teamId === teamId && match.id !== id && match.status !== 'setup',
   );
 
+/** The last match that had a line-up, which a result from memory lacks. */
+export const lastTimedMatch = (
+  history: MatchDigest[],
+  coming: Pick<Match, 'id' | 'teamId'>,
+) => earlierMatches(history, coming).find(({ match }) => !match.untimed);
+
 /** The seasons or competitions entered so far, each once, most recently used first. */
 export const valuesUsed = (
   history: MatchDigest[],

@@ -15,6 +15,7 @@ export function teamTotals(digests: MatchDigest[]) {
     sumBy(counted, ({ totals }) => totals[key]);
   return {
     results,
+    timed: counted.filter(({ match }) => !match.untimed).length,
     wins: times('win'),
     draws: times('draw'),
     losses: times('loss'),

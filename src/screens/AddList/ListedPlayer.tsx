@@ -2,7 +2,15 @@ import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, ListRow, Row, space, Stack, Text, TickBox } from '../../design-system';
+import {
+  Icon,
+  ListRow,
+  Row,
+  space,
+  Stack,
+  Text,
+  TickBox,
+} from '../../design-system';
 import type { Player } from '../../domain/team';
 import type { PreviewRow, RowChange } from '../../engine/lists/preview';
 import { spokenList } from '../../i18n/phrases';

@@ -33,10 +33,10 @@ export function RowEditor({ player, squad, onChange, onClose }: Props) {
       return form.setFocus('number');
     }
     // What is left alone goes on following the answers about the whole list.
-      onChange(player.id, {
-        ...pick(typed, Object.keys(dirtyFields)),
-        isTicked: true,
-      });
+    onChange(player.id, {
+      ...pick(typed, Object.keys(dirtyFields)),
+      isTicked: true,
+    });
     onClose();
   });
   return (
@@ -44,7 +44,13 @@ export function RowEditor({ player, squad, onChange, onClose }: Props) {
       title={t`Edit player`}
       isDirty={isDirty}
       onClose={onClose}
-      footer={<Button label={t`Done`} tone="primary" onPress={isDirty ? keep : onClose} />}
+      footer={
+        <Button
+          label={t`Done`}
+          tone="primary"
+          onPress={isDirty ? keep : onClose}
+        />
+      }
     >
       <FormProvider {...form}>
         <ShirtFields clashOf={clashOf} />

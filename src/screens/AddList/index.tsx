@@ -131,36 +131,49 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
         />
       }
     >
-      <LeadAndList lead={sourceAndQuestions}>{(scrolling, lead) => (
-        <FlatList
-          {...scrolling}
-          data={rows}
-          keyExtractor={({ player }) => player.id}
-          initialNumToRender={Math.ceil((lead ? height / 2 : height) / size.row)}
-          // Android would take the field's focus along with its view.
-          removeClippedSubviews={false}
-          ListHeaderComponent={
-            <Stack gap="lg" style={styles.above}>
-              {lead}
-              {rows.length > 0 && <Section title={t`Tap a row to change it`} />}
-            </Stack>
-          }
-          ListEmptyComponent={lead ? null : <EmptyState title={t`The players show here`} message={t`Paste the list as it is. Greetings and headings are left out.`} />}
-          renderItem={({ item, index }) => (
-            <ListCardSlice
-              isFirst={index === 0}
-              isLast={index === rows.length - 1}
-            >
-              <ListedPlayer
-                row={item}
-                hasNumbers={hasNumbers}
-                captain={captainOf(squad)}
-                onChange={change}
-                onOpen={setEditedId}
-              />
-            </ListCardSlice>
-          )}
-        />)}
+      <LeadAndList lead={sourceAndQuestions}>
+        {(scrolling, lead) => (
+          <FlatList
+            {...scrolling}
+            data={rows}
+            keyExtractor={({ player }) => player.id}
+            initialNumToRender={Math.ceil(
+              (lead ? height / 2 : height) / size.row,
+            )}
+            // Android would take the field's focus along with its view.
+            removeClippedSubviews={false}
+            ListHeaderComponent={
+              <Stack gap="lg" style={styles.above}>
+                {lead}
+                {rows.length > 0 && (
+                  <Section title={t`Tap a row to change it`} />
+                )}
+              </Stack>
+            }
+            ListEmptyComponent={
+              lead ? undefined : (
+                <EmptyState
+                  title={t`The players show here`}
+                  message={t`Paste the list as it is. Greetings and headings are left out.`}
+                />
+              )
+            }
+            renderItem={({ item, index }) => (
+              <ListCardSlice
+                isFirst={index === 0}
+                isLast={index === rows.length - 1}
+              >
+                <ListedPlayer
+                  row={item}
+                  hasNumbers={hasNumbers}
+                  captain={captainOf(squad)}
+                  onChange={change}
+                  onOpen={setEditedId}
+                />
+              </ListCardSlice>
+            )}
+          />
+        )}
       </LeadAndList>
       {edited && (
         <RowEditor

@@ -18,7 +18,9 @@ export function useListSource() {
     if (picked?.ok) {
       const { sheets } = picked.value;
       setFile(picked.value);
-      chooseSheet(sheets.find(({ text }) => hasPlayers(text, Date.now()))?.name);
+      chooseSheet(
+        sheets.find(({ text }) => hasPlayers(text, Date.now()))?.name,
+      );
     } else if (picked) {
       await tell({
         title: t`The list was not read`,

@@ -1,6 +1,11 @@
 import { useCallback, useMemo, useState } from 'react';
 import type { Player } from '../../domain/team';
-import { previewOf, withRowChange, type RowChange, type RowChanges } from '../../engine/lists/preview';
+import {
+  previewOf,
+  withRowChange,
+  type RowChange,
+  type RowChanges,
+} from '../../engine/lists/preview';
 import {
   readList,
   type List,
@@ -29,9 +34,7 @@ export function usePreview(text: string, teamId: string, squad: Player[]) {
     choose: (reading: Readings) => setChosen({ ...chosen, ...reading }),
     change: useCallback(
       (rowId: string, change: RowChange) =>
-        setChanges(all =>
-          withRowChange(all, rowId, change),
-        ),
+        setChanges(all => withRowChange(all, rowId, change)),
       [],
     ),
   };

@@ -24,12 +24,14 @@ const HEAD_INDEX = [1];
 type Props = {
   players: PlayerTotals[];
   width: number;
+  /** What the table's figures leave out. */
+  note?: string;
   /** What scrolls with the table, above it. */
   children?: ReactNode;
 };
 
 /** The player table, on a page of its own so that its heading can stay in view. */
-export function Rankings({ players, width, children }: Props) {
+export function Rankings({ players, width, note, children }: Props) {
   const styles = useStyles();
   const [sortedBy, setSortedBy] = useState<Measure>('goals');
   const room = width - 2 * MARGIN_AND_FRAME;
@@ -46,9 +48,13 @@ export function Rankings({ players, width, children }: Props) {
       <View style={[styles.above, !hasTable && styles.alone]}>
         {children}
         {hasTable && (
-          <Section
-            title={t`Ranked by ${measureNoun(sortedBy)} · tap a column`}
-          />
+          <Section title={t`Ranked by ${measureNoun(sortedBy)} · tap a column`}>
+            {note && (
+              <Text variant="caption" color="textSecond">
+                {note}
+              </Text>
+            )}
+          </Section>
         )}
       </View>
       {hasTable && (

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Row, space, Stack, useLayout } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import { statsOverview } from '../../engine/stats/overview';
+import { coverageNote } from '../../presenters/results';
 import { useTeams } from '../../store/teams';
 import { Filters, type StatsFilter } from './Filters';
 import { NoMatches } from './NoMatches';
@@ -31,6 +32,7 @@ export const StatsPage = memo(({ history, filter, onFilter }: Props) => {
   const width = windowWidth - left - right;
 
   const { players } = overview;
+  const note = coverageNote(overview.record);
   const filters = (
     <Filters overview={overview} filter={filter} onChange={onFilter} />
   );
@@ -42,7 +44,7 @@ export const StatsPage = memo(({ history, filter, onFilter }: Props) => {
 
   if (!isTablet || width < TWO_PANES) {
     return (
-      <Rankings players={players} width={width}>
+      <Rankings players={players} note={note} width={width}>
         {filters}
         {nothing || record}
         {!nothing && chart}
@@ -66,7 +68,7 @@ export const StatsPage = memo(({ history, filter, onFilter }: Props) => {
             {isLandscape && record}
             {chart}
           </ScrollView>
-          <Rankings players={players} width={width - side} />
+          <Rankings players={players} note={note} width={width - side} />
         </Row>
       )}
     </Stack>

@@ -93,6 +93,9 @@ export const reopenMatch: Command = (record, context) => {
   if (match.status !== 'finished') {
     return refuse({ code: 'notFinished' });
   }
+  if (match.untimed) {
+    return refuse({ code: 'untimed' });
+  }
   const whistle = events.find(
     ({ type, period }) =>
       type === 'periodEnd' && period === match.currentPeriod,

@@ -68,8 +68,12 @@ function replayFromKickOff({ match, players, events }: MatchRecord): Replay {
   if (match.status === 'setup') {
     return state;
   }
-  for (const starterId of onCourt(state.lineup)) {
-    figuresOf(state, starterId).appeared = true;
+  // A result from memory has no line-up, and lists only those who played.
+  const playing = match.untimed
+    ? players.map(({ id }) => id)
+    : onCourt(state.lineup);
+  for (const personId of playing) {
+    figuresOf(state, personId).appeared = true;
   }
   const ordered = inMatchOrder(events);
   while (state.periods.length < match.currentPeriod) {

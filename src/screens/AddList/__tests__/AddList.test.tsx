@@ -39,7 +39,10 @@ test('a workbook opens on its first sheet with players, and offers the others', 
     'club',
     workbook({
       Cover: [['Season 2026/27']],
-      First: [['Dorsal', 'Nombre'], [20, 'Gael']],
+      First: [
+        ['Dorsal', 'Nombre'],
+        [20, 'Gael'],
+      ],
       Second: [['Unai'], ['Joel']],
     }),
   );
@@ -52,7 +55,11 @@ test.each([
   ['Windows text', Buffer.from('Nombre\nPeña', 'latin1'), /not UTF-8/],
   ['UTF-16', Buffer.from('Name\nGael', 'utf16le'), /not UTF-8/],
   ['a large file', 'a'.repeat(2 ** 20 + 1), /over 1 MB/],
-  ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /Save it as .xlsx/],
+  [
+    'an old workbook',
+    Buffer.from('d0cf11e0a1b11ae1', 'hex'),
+    /Save it as .xlsx/,
+  ],
   ['an empty file', '\n', /nothing in it/],
 ])('%s gets a message that names the cause', async (_, content, message) => {
   await openAddList();

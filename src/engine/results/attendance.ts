@@ -1,0 +1,55 @@
+import sortBy from 'lodash/sortBy';
+import xor from 'lodash/xor';
+import type { MatchPlayer } from '../../domain/match';
+import type { Player } from '../../domain/team';
+import { absentees, addSquadPlayer, squadFields } from '../guests/roster';
+import type { Command } from '../match/commands/command';
+import { peopleOf, type Person } from '../match/queries/people';
+import { accept, type Context } from '../outcome';
+import { byShirtNumber } from '../teams/squad';
+import { whoPlayed, type Scoresheet, type SheetChange } from './scoresheet';
+
+export type Attendee = Person & { hasPlayed: boolean };
+
+/**
+ * Everyone who might have played. The squad players who were not in the match when the
+ * sheet was opened come last, and stay there once they are ticked.
+ */
+export function attendeesOf(
+  sheet: Scoresheet,
+  squad: Player[],
+  atFirst: MatchPlayer[],
+): Attendee[] {
+  const { draft } = sheet;
+  const absent = absentees(draft, squad).map((player): MatchPlayer => ({
+    id: player.id,
+    matchId: draft.match.id,
+    role: 'bench',
+    ...squadFields(player),
+  }));
+  const played = new Set(whoPlayed(sheet).map(({ id }) => id));
+  return sortBy(
+    byShirtNumber([...peopleOf([...draft.players, ...absent], squad).values()]),
+    ({ isGuest, playerId }) =>
+      !isGuest && !atFirst.some(each => each.playerId === playerId),
+  ).map(person => ({ ...person, hasPlayed: played.has(person.id) }));
+}
+
+/** Carries out one of setup's commands on the sheet's people or details. */
+export const onDraft =
+  (command: Command, context: Context): SheetChange =>
+  sheet => {
+    const outcome = command(sheet.draft, context);
+    return outcome.ok ? accept({ ...sheet, draft: outcome.value }) : outcome;
+  };
+
+export const togglePlayed =
+  (personId: string, squad: Player[], context: Context): SheetChange =>
+  sheet => {
+    const absentee = absentees(sheet.draft, squad).find(
+      ({ id }) => id === personId,
+    );
+    return absentee
+      ? onDraft(addSquadPlayer(absentee), context)(sheet)
+      : accept({ ...sheet, unticked: xor(sheet.unticked, [personId]) });
+  };

@@ -1,0 +1,108 @@
+import { t } from '@lingui/core/macro';
+import { CommonActions } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { GuestModal } from '../../components/guests/GuestModal';
+import { LeadAndList } from '../../components/LeadAndList';
+import { EditDetailsModal } from '../../components/MatchDetails/EditDetailsModal';
+import {
+  Button,
+  Header,
+  IconButton,
+  Screen,
+  Segments,
+  Stack,
+} from '../../design-system';
+import { matchFrom } from '../../engine/results/asMatch';
+import { attendeesOf, togglePlayed } from '../../engine/results/attendance';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { useLeaveGuard } from '../../flows/useLeaveGuard';
+import { toMatchAlone } from '../../flows/useLeaveMatch';
+import type { RootScreenProps } from '../../routes';
+import { engineContext } from '../../store/context';
+import { saveMatch } from '../../store/matches';
+import { useSquad } from '../../store/teams';
+import { ResultSlab } from './ResultSlab';
+import { useScoresheet } from './useScoresheet';
+import { WhoPlayed, type Counted } from './WhoPlayed';
+
+export function EnterResult({
+  route,
+  navigation,
+}: RootScreenProps<'EnterResult'>) {
+  const { record } = route.params;
+  const isNew = record.match.status === 'setup';
+  const squad = useSquad(record.match.teamId);
+  const { sheet, isChanged, change, run } = useScoresheet(record);
+  const release = useLeaveGuard(isChanged);
+  const [counted, setCounted] = useState<Counted>('goals');
+  const [panel, setPanel] = useState<'details' | 'guests'>();
+  const close = () => setPanel(undefined);
+
+  function save() {
+    const outcome = matchFrom(sheet, engineContext());
+    if (!navigation.isFocused() || !acceptedOrTold(outcome)) {
+      return;
+    }
+    saveMatch(outcome.value);
+    release();
+    navigation.dispatch(
+      isNew ? toMatchAlone(record.match.id) : CommonActions.goBack(),
+    );
+  }
+
+  return (
+    <Screen
+      narrow
+      scrolls={false}
+      header={
+        <Header
+          title={isNew ? t`Enter a result` : t`Edit result`}
+          onBack={() => navigation.goBack()}
+          actions={
+            <IconButton
+              icon="edit"
+              label={t`Edit details`}
+              onPress={() => setPanel('details')}
+            />
+          }
+        />
+      }
+      footer={<Button label={t`Save result`} tone="primary" onPress={save} />}
+    >
+      <LeadAndList lead={<ResultSlab sheet={sheet} onChange={change} />}>
+        {(scrolling, lead) => (
+          <ScrollView {...scrolling}>
+            <Stack gap="md">
+              {lead}
+              <Segments
+                label={t`What to count`}
+                options={[
+                  { value: 'goals', label: t`Goals` },
+                  { value: 'assists', label: t`Assists` },
+                  { value: 'cards', label: t`Cards` },
+                ]}
+                value={counted}
+                onChange={setCounted}
+              />
+            </Stack>
+            <WhoPlayed
+              sheet={sheet}
+              counted={counted}
+              attendees={attendeesOf(sheet, squad, record.players)}
+              onChange={change}
+              onTick={id => change(togglePlayed(id, squad, engineContext()))}
+              onAddGuest={() => setPanel('guests')}
+            />
+          </ScrollView>
+        )}
+      </LeadAndList>
+      {panel === 'guests' && (
+        <GuestModal record={sheet.draft} run={run} onClose={close} />
+      )}
+      {panel === 'details' && (
+        <EditDetailsModal match={sheet.draft.match} onClose={close} />
+      )}
+    </Screen>
+  );
+}
