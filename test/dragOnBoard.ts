@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
@@ -27,9 +27,13 @@ export async function pickUp(place) {
   View.prototype.getBoundingClientRect = function () {
     return frameOf(this.props.testID);
   };
-  const finger = createGestureController(`drag-${place}`);
+  const [, seat] = place.split('-');
+  const { testID } = within(
+    screen.getByTestId(seat ? 'bench' : `slot-${place}`),
+  ).getAllByTestId(/^player-/)[seat ?? 0].props;
+  const finger = createGestureController(seat ? 'drag-bench' : 'drag-court');
   await settled(() => {
-    finger.begin();
+    finger.begin(over(testID.replace('player-', '')));
     finger.activate();
   });
   return number =>

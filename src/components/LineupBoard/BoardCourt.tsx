@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import { memo, type ComponentProps } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
   CardMark,
   Court,
@@ -16,15 +16,16 @@ import type { MatchRecord, Slot } from '../../domain/match';
 import { SECOND } from '../../domain/time';
 import { shortHandedLeftMs } from '../../engine/match/queries/advice';
 import type { Person } from '../../engine/match/queries/people';
-import { phaseOf, type Phase } from '../../engine/match/queries/reading';
-import { replay } from '../../engine/match/replay';
+import type { Phase } from '../../engine/match/queries/reading';
 import { spokenList } from '../../i18n/phrases';
 import { formatRemaining } from '../../presenters/figures';
 import { slotName } from '../../presenters/names';
-import { cardOf, spokenPerson } from '../../presenters/people';
-import { useMatchValue, usePeople } from '../../store/matchHooks';
+import { spokenPerson } from '../../presenters/people';
+import { useMatchValue } from '../../store/matchHooks';
 import { StintTime, useMinutesPlayed } from '../PlayerTimes';
+import { DragArea } from './DragArea';
 import { usePlace } from './usePlace';
+import { useSeating } from './useSeating';
 
 type SlotProps = {
   matchId: string;
@@ -74,7 +75,7 @@ const CourtSlot = memo(
   ({ matchId, phase, slot, height, person, card }: SlotProps) => {
     const styles = useStyles();
     const place = slotName(slot);
-    const { surface, touch, isSelected, isDragged } = usePlace({
+    const { touch, isSelected, isDragged } = usePlace({
       key: slot,
       place: { slot },
       person,
@@ -114,30 +115,32 @@ const CourtSlot = memo(
         ) : (
           <Vacancy text={advice || place} secondsShort={secondsShort} />
         )}
-        {surface}
       </Touchable>
     );
   },
 );
 
-type Props = Omit<ComponentProps<typeof Court>, 'renderSlot'> & {
-  record: MatchRecord;
-};
+const Slots = ({ children }: { children: ReactNode }) => (
+  <DragArea name="court" style={StyleSheet.absoluteFill}>
+    {children}
+  </DragArea>
+);
 
-export function BoardCourt({ record, ...court }: Props) {
-  const people = usePeople(record);
-  const played = replay(record);
+type Props = { record: MatchRecord; style?: StyleProp<ViewStyle> };
+
+export function BoardCourt({ record, style }: Props) {
+  const { matchId, phase, court } = useSeating(record);
   return (
     <Court
-      {...court}
+      style={style}
+      Slots={Slots}
       renderSlot={(slot, height) => (
         <CourtSlot
-          matchId={record.match.id}
-          phase={phaseOf(record)}
+          {...court[slot]}
+          matchId={matchId}
+          phase={phase}
           slot={slot}
           height={height}
-          person={people.get(played.lineup[slot] ?? '')}
-          card={cardOf(played, played.lineup[slot])}
         />
       )}
     />

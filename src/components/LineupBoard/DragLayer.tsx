@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
@@ -25,7 +24,7 @@ function DraggedToken() {
 }
 
 /** The token under the finger and the ring round its target, both moved on the UI thread. */
-export const DragLayer = memo(() => {
+export function DragLayer() {
   const styles = useStyles();
   const { state, spots, zones, fingerX, fingerY } = useBoard();
   const targetKey = useDerivedValue(
@@ -65,7 +64,7 @@ export const DragLayer = memo(() => {
       </Animated.View>
     </View>
   );
-});
+}
 
 const useStyles = makeStyles(colors => ({
   layer: { pointerEvents: 'none', overflow: 'hidden' },

@@ -35,14 +35,17 @@ export type BoardState = {
 export type Board = {
   state: StoreApi<BoardState>;
   spots: Map<string, Spot & { ref: RefObject<ViewRef | null> }>;
-  /** The key of the spot being dragged. Of two fingers, the newer one wins. */
-  heldKey: SharedValue<string>;
+  /** Where the drag began: the court or the bench. Of two fingers, the newer one wins. */
+  heldArea: SharedValue<string>;
   fingerX: SharedValue<number>;
   fingerY: SharedValue<number>;
   zones: SharedValue<Zone[]>;
   tap: (key: string) => void;
-  pickUp: (key: string) => void;
+  /** Picks up whoever is where the finger landed. */
+  pickUp: (x: number, y: number) => void;
   drop: (x: number, y: number, isCancelled: boolean) => void;
+  /** Ends a drag at once, with nothing recorded. */
+  putDown: () => void;
 };
 
 export const BoardContext = createContext<Board | undefined>(undefined);

@@ -19,13 +19,13 @@ type Rules = {
   maySelect: (personId: string) => boolean;
 };
 
-const isSeat = ({ place }: Spot) => place !== undefined && !place.slot;
+const isSeat = (spot?: Spot) => spot?.place !== undefined && !spot.place.slot;
 
 /** What taps and drags do on the board. Both end in `rules.move`. */
 export function createBoard(rules: Rules): Board {
   const state = createStore<BoardState>(() => ({}));
   const spots: Board['spots'] = new Map();
-  const heldKey = makeMutable('');
+  const heldArea = makeMutable('');
   const fingerX = makeMutable(0);
   const fingerY = makeMutable(0);
   const zones = makeMutable<Zone[]>([]);
@@ -51,27 +51,32 @@ export function createBoard(rules: Rules): Board {
     }
   }
 
-  function pickUp(key: string) {
-    const dragged = spots.get(key);
-    if (!dragged?.person) {
-      return;
-    }
-    measured = [...spots.values()].flatMap(spot => {
+  function pickUp(x: number, y: number) {
+    const inView = [...spots.values()].flatMap(spot => {
       const frame = spot.ref.current?.getBoundingClientRect();
       const visible =
         frame &&
         visiblePart(frame, spot.within?.current?.getBoundingClientRect());
-      const isTarget = spot === dragged || !(isSeat(spot) && isSeat(dragged));
       const reach = spot.place?.slot ? SLOT_REACH : SEAT_REACH;
-      return visible && isTarget ? { ...visible, key: spot.key, reach } : [];
+      return visible ? { ...visible, key: spot.key, reach } : [];
     });
+    const dragged = spots.get(zoneAt(inView, x, y)?.key ?? '');
+    if (!dragged?.person) {
+      return putDown();
+    }
+    measured = inView.filter(
+      ({ key }) =>
+        key === dragged.key || !(isSeat(dragged) && isSeat(spots.get(key))),
+    );
     zones.set(measured);
     forgetTap();
     state.setState({ dragged, selected: undefined, hovered: undefined });
   }
 
-  const putDown = () =>
+  function putDown() {
+    zones.set([]);
     state.setState({ dragged: undefined, hovered: undefined });
+  }
 
   function springBack(home: Zone) {
     fingerX.set(withSpring(home.x + home.width / 2, spring));
@@ -107,5 +112,16 @@ export function createBoard(rules: Rules): Board {
     }
   }
 
-  return { state, spots, heldKey, fingerX, fingerY, zones, tap, pickUp, drop };
+  return {
+    state,
+    spots,
+    heldArea,
+    fingerX,
+    fingerY,
+    zones,
+    tap,
+    pickUp,
+    drop,
+    putDown,
+  };
 }

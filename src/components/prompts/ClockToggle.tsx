@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Key } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
@@ -15,7 +14,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export const ClockToggle = memo(({ matchId, large, style }: Props) => {
+export function ClockToggle({ matchId, large, style }: Props) {
   const isRunning = useMatchValue(matchId, ({ match }) => match.clockRunning);
   const verb = isRunning ? t`Pause` : t`Start`;
   return (
@@ -37,7 +36,7 @@ export const ClockToggle = memo(({ matchId, large, style }: Props) => {
       style={style}
     />
   );
-});
+}
 
 /** For a prompt's heading, so that the clock is in reach wherever a period is being played. */
 export const PromptClock = ({ record }: { record: MatchRecord }) =>

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   BenchTile,
@@ -48,23 +48,6 @@ export const PickTile = memo(
       onPress: isTaken ? undefined : () => onPick(person.id),
     };
     const ink = chosen ? 'ink' : 'text';
-    const content = useMemo(
-      () =>
-        large ? (
-          <>
-            <Text variant="clock" color={ink}>
-              {person.number ?? '–'}
-            </Text>
-            <Text variant="name" color={ink} numberOfLines={1}>
-              {person.shortName}
-            </Text>
-            <ShirtMarks shirt={person} card={card} />
-          </>
-        ) : (
-          Time && <Time matchId={matchId} personId={person.id} />
-        ),
-      [matchId, person, card, large, ink, Time],
-    );
     return large ? (
       <Touchable
         {...touch}
@@ -75,7 +58,13 @@ export const PickTile = memo(
           cellIn(columns),
         ]}
       >
-        {content}
+        <Text variant="clock" color={ink}>
+          {person.number ?? '–'}
+        </Text>
+        <Text variant="name" color={ink} numberOfLines={1}>
+          {person.shortName}
+        </Text>
+        <ShirtMarks shirt={person} card={card} />
       </Touchable>
     ) : (
       <BenchTile
@@ -85,7 +74,7 @@ export const PickTile = memo(
         chosen={chosen}
         style={cellIn(columns)}
       >
-        {content}
+        {Time && <Time matchId={matchId} personId={person.id} />}
       </BenchTile>
     );
   },

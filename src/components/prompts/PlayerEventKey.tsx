@@ -31,7 +31,6 @@ export function PlayerEventKey({
   return (
     <Key
       ref={ref}
-
       label={label}
       tone={isGoal ? 'primary' : 'plain'}
       mark={

@@ -1,5 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { MatchRecord } from '../../domain/match';
 import type { Moment } from '../../domain/time';
 import {
@@ -41,31 +41,25 @@ export const clockNote = ({ match }: MatchRecord, at: Moment) =>
 export function usePlayerEntry(record: MatchRecord) {
   const matchId = record.match.id;
   const [step, setStep] = useState<Step>();
-  const close = useCallback(() => setStep(undefined), []);
+  const close = () => setStep(undefined);
 
-  const ask = useCallback(
-    (type: PlayerEventType) => {
-      const at = momentNow(matchId);
-      setStep(open => open ?? (at && { type, at }));
-    },
-    [matchId],
-  );
+  function ask(type: PlayerEventType) {
+    const at = momentNow(matchId);
+    setStep(open => open ?? (at && { type, at }));
+  }
 
-  const enter = useCallback(
-    (happening: Happening, at?: Moment) => {
-      const countsAsFoul = useSettings.getState().cardsAsFouls;
-      const outcome = runOnMatch(
-        matchId,
-        recordEvent({ ...happening, countsAsFoul }, at),
-      );
-      const scorerId = happening.type === 'goal' && happening.playerId;
-      if (outcome.ok) {
-        setStep(scorerId ? { scorerId } : undefined);
-      }
-      return acceptedOrTold(outcome);
-    },
-    [matchId],
-  );
+  function enter(happening: Happening, at?: Moment) {
+    const countsAsFoul = useSettings.getState().cardsAsFouls;
+    const outcome = runOnMatch(
+      matchId,
+      recordEvent({ ...happening, countsAsFoul }, at),
+    );
+    const scorerId = happening.type === 'goal' && happening.playerId;
+    if (outcome.ok) {
+      setStep(scorerId ? { scorerId } : undefined);
+    }
+    return acceptedOrTold(outcome);
+  }
 
   function questionFor(current: Step): PlayerQuestion {
     if ('scorerId' in current) {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
@@ -7,7 +7,7 @@ import { makeStyles } from '../themes/theme';
 import { radius, size } from '../tokens/measures';
 import { ShirtMarks, type CardColour, type Shirt } from './marks';
 
-type FaceProps = {
+type Props = TouchableProps & {
   shirt: Shirt;
   /** A red also greys the tile. */
   card?: CardColour;
@@ -18,12 +18,30 @@ type FaceProps = {
   children?: ReactNode;
 };
 
-const Face = memo(({ shirt, card, chosen, roomy, children }: FaceProps) => {
+/** A player on the bench or in a prompt's grid. It fills its cell. */
+export function BenchTile({
+  shirt,
+  card,
+  chosen,
+  roomy,
+  children,
+  style,
+  ...touch
+}: Props) {
   const styles = useStyles();
   const second = chosen ? 'ink' : 'textSecond';
   const ink = chosen || card === 'red' ? second : 'text';
   return (
-    <>
+    <Touchable
+      {...touch}
+      style={[
+        styles.tile,
+        roomy && styles.roomyTile,
+        card === 'red' && styles.out,
+        chosen && styles.chosen,
+        style,
+      ]}
+    >
       <Text
         variant="figure"
         color={ink}
@@ -51,35 +69,6 @@ const Face = memo(({ shirt, card, chosen, roomy, children }: FaceProps) => {
         {shirt.shortName}
       </Text>
       <ShirtMarks shirt={shirt} card={card} />
-    </>
-  );
-});
-
-/** A player on the bench or in a prompt's grid. It fills its cell. */
-export function BenchTile({
-  shirt,
-  card,
-  chosen,
-  roomy,
-  children,
-  cover,
-  style,
-  ...touch
-}: TouchableProps & FaceProps & { cover?: ReactNode }) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      {...touch}
-      style={[
-        styles.tile,
-        roomy && styles.roomyTile,
-        card === 'red' && styles.out,
-        chosen && styles.chosen,
-        style,
-      ]}
-    >
-      <Face {...{ shirt, card, chosen, roomy, children }} />
-      {cover}
     </Touchable>
   );
 }
@@ -87,7 +76,7 @@ export function BenchTile({
 type SeatProps = TouchableProps & { icon: IconName; text: string };
 
 /** An open seat, which adds someone. */
-export const OpenSeat = memo(({ icon, text, style, ...touch }: SeatProps) => {
+export function OpenSeat({ icon, text, style, ...touch }: SeatProps) {
   const styles = useStyles();
   return (
     <Touchable {...touch} style={[styles.tile, styles.open, style]}>
@@ -97,7 +86,7 @@ export const OpenSeat = memo(({ icon, text, style, ...touch }: SeatProps) => {
       </Text>
     </Touchable>
   );
-});
+}
 
 const useStyles = makeStyles(colors => ({
   tile: {

@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactNode } from 'react';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import type { Slot } from '../../domain/match';
@@ -10,7 +10,7 @@ import { courtLayout } from './courtLayout';
 /** From the far end, as a screen reader should meet them. */
 const READING_ORDER: Slot[] = ['PIV', 'LW', 'RW', 'DEF', 'GK'];
 
-const Lines = memo(({ width, height }: Size) => {
+function Lines({ width, height }: Size) {
   const { colors } = useTheme();
   const inset = Math.max(8, width * 0.025);
   const [middle, foot] = [width / 2, height - inset];
@@ -43,32 +43,36 @@ const Lines = memo(({ width, height }: Size) => {
       <Circle cx={middle} cy={height * 0.47} r={2.5} fill={colors.white} />
     </Svg>
   );
-});
+}
 
 type Props = {
   /** Draws a slot's token, to fill a box of this height. */
   renderSlot: (slot: Slot, height: number) => ReactNode;
+  /** Wraps the five slots. */
+  Slots?: ComponentType<{ children: ReactNode }>;
   style?: StyleProp<ViewStyle>;
 };
 
 /** Our half of the court, with the diamond's five slots. It takes the size that it is given. */
-export function Court({ renderSlot, style }: Props) {
+export function Court({ renderSlot, Slots = Fragment, style }: Props) {
   const styles = useStyles();
   const { size, measured } = useSize({ width: 340, height: 320 });
-  const boxes = useMemo(() => courtLayout(size), [size]);
+  const boxes = courtLayout(size);
   return (
     <View style={[styles.court, style]}>
       <View {...measured} style={StyleSheet.absoluteFill}>
         <Lines {...size} />
-        {READING_ORDER.map(slot => (
-          <View
-            key={slot}
-            testID={`slot-${slot}`}
-            style={[styles.slot, boxes[slot]]}
-          >
-            {renderSlot(slot, boxes[slot].height)}
-          </View>
-        ))}
+        <Slots>
+          {READING_ORDER.map(slot => (
+            <View
+              key={slot}
+              testID={`slot-${slot}`}
+              style={[styles.slot, boxes[slot]]}
+            >
+              {renderSlot(slot, boxes[slot].height)}
+            </View>
+          ))}
+        </Slots>
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, size, space, Text } from '../../design-system';
 import {
@@ -47,7 +47,7 @@ function TimeoutMinute({ matchId }: { matchId: string }) {
 const freeKickTo = (team: string) => t`Direct free kick to ${team}`;
 
 /** Warnings stand in the court's free corners, where they hide nothing and move nothing. */
-export const CourtNotices = memo(({ matchId, teamId, opponentId }: Fixture) => {
+export function CourtNotices({ matchId, teamId, opponentId }: Fixture) {
   const styles = useStyles();
   const team = useTeamIdentity(teamId).code;
   const opponent = useTeamIdentity(opponentId).code;
@@ -74,7 +74,7 @@ export const CourtNotices = memo(({ matchId, teamId, opponentId }: Fixture) => {
       </View>
     </>
   );
-});
+}
 
 const useStyles = makeStyles(colors => ({
   corner: {

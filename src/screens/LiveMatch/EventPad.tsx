@@ -1,5 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ClockToggle } from '../../components/prompts/ClockToggle';
 import {
@@ -18,6 +18,7 @@ import { wordsFor } from '../../i18n/phrases';
 import { eventName } from '../../presenters/events';
 import { matchRecord, runOnMatch } from '../../store/matches';
 import { useMatchValue } from '../../store/matchHooks';
+import { useLiveMeasures } from './LiveLayout';
 
 type TeamKeyProps = {
   matchId: string;
@@ -69,44 +70,38 @@ function ClockKey({ matchId }: { matchId: string }) {
 
 type Props = PlayerEntry & {
   matchId: string;
-  keyHeight: number;
-  gap: number;
   onSub: () => void;
 };
 
-/** The ten buttons and the clock's. It does not redraw when an event is entered. */
-export const EventPad = memo(
-  ({ matchId, keyHeight, gap, onSub, ...entry }: Props) => {
-    const cell = (key: ReactNode, width: `${number}%` = '25%') => (
-      <View style={{ width, height: keyHeight, paddingRight: gap }}>{key}</View>
-    );
-    return (
-      <View
-        style={[styles.pad, { rowGap: gap, marginRight: size.shadow - gap }]}
-      >
-        {cell(<PlayerEventKey {...entry} type="goal" />)}
-        {cell(<PlayerEventKey {...entry} type="foul" />)}
-        {cell(<PlayerEventKey {...entry} type="save" />)}
-        {cell(<TeamKey matchId={matchId} type="oppGoal" />)}
-        {cell(<PlayerEventKey {...entry} type="yellow" />)}
-        {cell(<PlayerEventKey {...entry} type="red" />)}
-        {cell(
-          <Key
-            label={t`Sub`}
-
-            mark={<Icon name="sub" size={18} />}
-            onPress={onSub}
-            style={styles.fill}
-          />,
-        )}
-        {cell(<TeamKey matchId={matchId} type="oppFoul" />)}
-        {cell(<TeamKey matchId={matchId} type="timeout" />)}
-        {cell(<ClockKey matchId={matchId} />, '50%')}
-        {cell(<TeamKey matchId={matchId} type="oppTimeout" />)}
-      </View>
-    );
-  },
-);
+/** The ten buttons and the clock's. */
+export function EventPad({ matchId, onSub, ...entry }: Props) {
+  const { keyHeight, gap } = useLiveMeasures();
+  const cell = (key: ReactNode, width: `${number}%` = '25%') => (
+    <View style={{ width, height: keyHeight, paddingRight: gap }}>{key}</View>
+  );
+  return (
+    <View style={[styles.pad, { rowGap: gap, marginRight: size.shadow - gap }]}>
+      {cell(<PlayerEventKey {...entry} type="goal" />)}
+      {cell(<PlayerEventKey {...entry} type="foul" />)}
+      {cell(<PlayerEventKey {...entry} type="save" />)}
+      {cell(<TeamKey matchId={matchId} type="oppGoal" />)}
+      {cell(<PlayerEventKey {...entry} type="yellow" />)}
+      {cell(<PlayerEventKey {...entry} type="red" />)}
+      {cell(
+        <Key
+          label={t`Sub`}
+          mark={<Icon name="sub" size={18} />}
+          onPress={onSub}
+          style={styles.fill}
+        />,
+      )}
+      {cell(<TeamKey matchId={matchId} type="oppFoul" />)}
+      {cell(<TeamKey matchId={matchId} type="timeout" />)}
+      {cell(<ClockKey matchId={matchId} />, '50%')}
+      {cell(<TeamKey matchId={matchId} type="oppTimeout" />)}
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: size.shadow },

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Icon,
@@ -22,7 +22,7 @@ import { nameInText } from '../../presenters/people';
 
 const FIRST_FOURS = 3;
 
-const FourWords = memo(({ four, people }: { four: Four; people: People }) => {
+function FourWords({ four, people }: { four: Four; people: People }) {
   const players = byShirtNumber(
     onCourt(four.lineup).flatMap(id => people.get(id) ?? []),
   );
@@ -48,25 +48,16 @@ const FourWords = memo(({ four, people }: { four: Four; people: People }) => {
       <Icon name="up" color="action" />
     </>
   );
-});
+}
 
 type Props = {
   fours: Four[];
   people: People;
   onPick: (outfield: Lineup) => void;
-
-  showsAll: boolean;
-  onShowAll: () => void;
 };
 
-export function FourList({
-  fours,
-  people,
-  onPick,
-
-  showsAll,
-  onShowAll,
-}: Props) {
+export function FourList({ fours, people, onPick }: Props) {
+  const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? fours : fours.slice(0, FIRST_FOURS);
   return (
     <Section title={t`Send a four on, in one tap`}>
@@ -76,14 +67,17 @@ export function FourList({
             key={position}
             testID="four"
             onPress={() => onPick(four.lineup)}
-
             style={styles.row}
           >
             <FourWords four={four} people={people} />
           </Touchable>
         ))}
         {fours.length > shown.length && (
-          <LinkButton label={t`More fours`} icon="expand" onPress={onShowAll} />
+          <LinkButton
+            label={t`More fours`}
+            icon="expand"
+            onPress={() => setShowsAll(true)}
+          />
         )}
       </ListCard>
     </Section>

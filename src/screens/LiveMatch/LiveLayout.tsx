@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
-import { StatusBar, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   makeStyles,
@@ -11,6 +11,7 @@ import {
 } from '../../design-system';
 
 const ROOMY_HEIGHT = 720;
+const EDGE = 6;
 
 /** How large the seats and buttons can be while everything stays in view. */
 export function useLiveMeasures() {
@@ -35,16 +36,21 @@ export function useLiveMeasures() {
 }
 
 type Props = {
-  scoreboard: (style?: ViewStyle) => ReactNode;
+  scoreboard: ReactNode;
+  /** The court, and whatever lies over it. */
   court: ReactNode;
   bench: ReactNode;
+  /** Goes in a row above the pad. */
   strip: ReactNode;
   pad: ReactNode;
   /** Shown on a tablet. */
   log: ReactNode;
 };
 
-/** One column upright and two on its side. Only the tablet's log scrolls. */
+/**
+ * One column upright and two on its side. Only the tablet's log scrolls.
+ * A turn changes styles alone, so that no part loses its state or a finger.
+ */
 export function LiveLayout({
   scoreboard,
   court,
@@ -54,64 +60,51 @@ export function LiveLayout({
   log,
 }: Props) {
   const styles = useStyles();
-  const { isLandscape, isTablet } = useLayout();
-  const { top, left, right, bottom } = useSafeAreaInsets();
+  const { width, isLandscape, isTablet } = useLayout();
+  const insets = useSafeAreaInsets();
   const { gap, margin } = useLiveMeasures();
   const isFocused = useIsFocused();
-  const edges = {
-    paddingLeft: Math.max(left, margin),
-    paddingRight: Math.max(right, margin),
-    paddingBottom: Math.max(bottom, isTablet ? margin : space.xs + 2),
-  };
-  const logPane = isTablet && (
-    <View testID="log" style={styles.fill}>
-      <View style={StyleSheet.absoluteFill}>{log}</View>
-    </View>
-  );
+  const left = Math.max(insets.left, margin);
+  const right = Math.max(insets.right, margin);
+  const bottom = Math.max(insets.bottom, isTablet ? margin : EDGE);
+  const top = Math.max(insets.top, bottom - insets.bottom, EDGE);
+  const boardWidth = (width - left - right - margin) * (isTablet ? 0.6 : 0.5);
+  const sides = { marginLeft: left, marginRight: right };
+  const placed = isLandscape
+    ? {
+        page: {
+          paddingTop: top,
+          paddingLeft: left + boardWidth + margin,
+          paddingRight: right,
+        },
+        board: [styles.aside, { top, bottom, left, width: boardWidth }],
+        controls: styles.fill,
+        keys: !isTablet && styles.fill,
+      }
+    : {
+        board: [styles.fill, sides, { marginTop: gap }],
+        controls: [sides, isTablet && styles.besideLog],
+        keys: isTablet && styles.fill,
+      };
 
-  if (isLandscape) {
-    return (
-      <View
-        style={[
-          styles.page,
-          styles.columns,
-          edges,
-          {
-            gap: margin,
-            paddingTop: Math.max(top, edges.paddingBottom - bottom, 6),
-          },
-        ]}
-      >
-        <View style={[isTablet ? styles.wider : styles.fill, { gap }]}>
-          {court}
-          {bench}
-          <ToastSpot edge="top" />
-        </View>
-        <View style={[styles.fill, styles.spread]}>
-          {scoreboard()}
-          {logPane}
-          {strip}
-          {pad}
-        </View>
-      </View>
-    );
-  }
   return (
-    <View style={styles.page}>
-      {isFocused && <StatusBar barStyle="light-content" />}
-      {scoreboard({ paddingTop: top, borderRadius: 0, borderWidth: 0 })}
-      <View style={[styles.fill, edges]}>
-        <View style={[styles.fill, { gap, paddingTop: gap }]}>
-          {court}
-          {bench}
-          <ToastSpot edge="top" />
-        </View>
-        <View style={isTablet && [styles.columns, styles.besideLog]}>
-          {logPane}
-          <View style={isTablet && styles.fill}>
-            {strip}
-            {pad}
+    <View style={[styles.page, placed.page, { paddingBottom: bottom }]}>
+      {isFocused && !isLandscape && <StatusBar barStyle="light-content" />}
+      {scoreboard}
+      <View style={[placed.board, { gap }]}>
+        <View style={styles.fill}>{court}</View>
+        {bench}
+        <ToastSpot edge="top" />
+      </View>
+      <View style={placed.controls}>
+        {isTablet && (
+          <View testID="log" style={styles.fill}>
+            <View style={StyleSheet.absoluteFill}>{log}</View>
           </View>
+        )}
+        <View style={placed.keys}>
+          <View style={styles.strip}>{strip}</View>
+          {pad}
         </View>
       </View>
     </View>
@@ -120,9 +113,13 @@ export function LiveLayout({
 
 const useStyles = makeStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.page },
-  columns: { flexDirection: 'row' },
   fill: { flex: 1 },
-  wider: { flex: 1.5 },
-  spread: { justifyContent: 'space-between' },
-  besideLog: { gap: space.lg, paddingTop: space.sm },
+  aside: { position: 'absolute' },
+  besideLog: { flexDirection: 'row', gap: space.lg, paddingTop: space.sm },
+  strip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
 }));

@@ -5,12 +5,15 @@ import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
 import { Menu, Sheet } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import type { Moment } from '../../domain/time';
 import { askToEnd } from '../../flows/askToEnd';
 import { useRun } from '../../store/matchHooks';
 import { AdjustClockSheet } from './AdjustClockSheet';
+import { SubSheet } from './SubSheet';
 import { useTimeUpQuestion } from './useTimeUpQuestion';
 
-export type LivePanel = 'menu' | 'clock' | 'log' | { guestId?: string };
+export type LivePanel =
+  'menu' | 'clock' | 'log' | { subAt: Moment } | { guestId?: string };
 
 type Props = {
   record: MatchRecord;
@@ -72,7 +75,9 @@ export function LivePanels({ record, panel, onChange }: Props) {
         />
       );
     default:
-      return (
+      return 'subAt' in panel ? (
+        <SubSheet record={record} at={panel.subAt} onClose={close} />
+      ) : (
         <GuestModal
           record={record}
           run={run}

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -6,25 +6,23 @@ import Animated, {
   withSequence,
   withSpring,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 import { space, spring, Text, useLayout } from '../../design-system';
 import { replay } from '../../engine/match/replay';
 import { formatScore } from '../../presenters/figures';
 import { useMatchValue } from '../../store/matchHooks';
 
-function Figures({
-  matchId,
-  scale,
-}: {
-  matchId: string;
-  scale: SharedValue<number>;
-}) {
+/** The score, which pulses on a goal. */
+export function Score({ matchId }: { matchId: string }) {
   const { isTablet } = useLayout();
   const ours = useMatchValue(matchId, record => replay(record).score.for) ?? 0;
   const theirs =
     useMatchValue(matchId, record => replay(record).score.against) ?? 0;
-  const goals = useDeferredValue(ours + theirs);
+  const goals = ours + theirs;
+  const scale = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
   const pulsedAt = useRef(goals);
   useEffect(() => {
     if (goals > pulsedAt.current) {
@@ -35,26 +33,15 @@ function Figures({
     pulsedAt.current = goals;
   }, [goals, scale]);
   return (
-    <Text
-      variant="score"
-      color="onSlab"
-      testID="score"
-      style={isTablet && styles.large}
-    >
-      {formatScore({ for: ours, against: theirs }, 'wide')}
-    </Text>
-  );
-}
-
-/** The score, which pulses once a goal has been painted. */
-export function Score({ matchId }: { matchId: string }) {
-  const scale = useSharedValue(1);
-  const pulse = useAnimatedStyle(() => ({
-    transform: [{ scale: scale.get() }],
-  }));
-  return (
     <Animated.View style={pulse}>
-      <Figures matchId={matchId} scale={scale} />
+      <Text
+        variant="score"
+        color="onSlab"
+        testID="score"
+        style={isTablet && styles.large}
+      >
+        {formatScore({ for: ours, against: theirs }, 'wide')}
+      </Text>
     </Animated.View>
   );
 }

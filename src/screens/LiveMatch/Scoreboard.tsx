@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MatchClock } from '../../components/MatchClock';
 import {
   Crest,
@@ -92,7 +92,6 @@ type Props = Fixture & {
   onBack: () => void;
   onMore: () => void;
   onAdjust: () => void;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function Scoreboard({
@@ -102,11 +101,17 @@ export function Scoreboard({
   onBack,
   onMore,
   onAdjust,
-  style,
 }: Props) {
   const styles = useStyles();
+  const { isLandscape } = useLayout();
+  const { top } = useSafeAreaInsets();
   return (
-    <Slab style={[styles.slab, style]}>
+    <Slab
+      style={[
+        styles.slab,
+        !isLandscape && [styles.toEdges, { paddingTop: top }],
+      ]}
+    >
       <Row>
         <IconButton
           icon="back"
@@ -137,6 +142,7 @@ export function Scoreboard({
 
 const useStyles = makeStyles(colors => ({
   slab: { padding: 0, paddingBottom: space.xs + 2 },
+  toEdges: { borderRadius: 0, borderWidth: 0 },
   badge: { justifyContent: 'flex-end' },
   mirrored: { flexDirection: 'row-reverse' },
   code: { fontSize: 20 },

@@ -1,8 +1,7 @@
 import { t } from '@lingui/core/macro';
 import xor from 'lodash/xor';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { GuestModal } from '../../components/guests/GuestModal';
 import { RestTime, StintTime } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
@@ -34,17 +33,12 @@ import { FourList } from './FourList';
 
 type Props = {
   record: MatchRecord;
-  /** When Sub was tapped.  */
+  /** When Sub was tapped. */
   at: Moment;
   onClose: () => void;
 };
 
 const COLUMNS = 5;
-const UNTOUCHED = {
-  picked: [] as string[],
-  showsAllFours: false,
-  isAddingGuest: false,
-};
 
 function confirmLabel(off: string[], on: string[]) {
   if (off.length <= on.length) {
@@ -62,15 +56,11 @@ export function SubSheet({ record, at, onClose }: Props) {
   const { isWide } = useLayout();
   const people = usePeople(record);
   const lastMatch = useLastMatch(record.match);
-  const fours = useMemo(
-    () => offeredFours(record, lastMatch, Date.now()),
-    [record, lastMatch],
-  );
-  const [state, setState] = useState(UNTOUCHED);
-  const update = (changes: Partial<typeof state>) =>
-    setState({ ...state, ...changes });
+  const [openedAt] = useState(Date.now);
+  const fours = offeredFours(record, lastMatch, openedAt);
+  const [picked, setPicked] = useState<string[]>([]);
+  const [isAddingGuest, setAddingGuest] = useState(false);
   const played = replay(record);
-  const { picked } = state;
   const on = picked.filter(id => played.bench.includes(id));
   const off = xor(picked, on);
   const isSplit = isWide && fours.length > 0;
@@ -79,13 +69,12 @@ export function SubSheet({ record, at, onClose }: Props) {
   const sendOn = (lineup: Lineup) =>
     acceptedOrTold(run(changeLineup({ ...played.lineup, ...lineup }, at))) &&
     onClose();
-  const addGuest = useLatestCallback(() => update({ isAddingGuest: true }));
-  const toggle = useLatestCallback((personId: string) => {
+  const toggle = (personId: string) => {
     const refusal = refusalIfSentOff(record, [personId]);
     return refusal
       ? acceptedOrTold(refusal)
-      : update({ picked: xor(picked, [personId]) });
-  });
+      : setPicked(ids => xor(ids, [personId]));
+  };
 
   const tiles = { record, chosenIds: picked, columns: COLUMNS, onPick: toggle };
   return (
@@ -106,14 +95,7 @@ export function SubSheet({ record, at, onClose }: Props) {
       <Stack gap="md" style={isSplit && styles.sideBySide}>
         {fours.length > 0 && (
           <Stack fill={isSplit}>
-            <FourList
-              fours={fours}
-              people={people}
-              onPick={sendOn}
-
-              showsAll={state.showsAllFours}
-              onShowAll={() => update({ showsAllFours: true })}
-            />
+            <FourList fours={fours} people={people} onPick={sendOn} />
           </Stack>
         )}
         <Stack gap="md" fill={isSplit}>
@@ -130,18 +112,18 @@ export function SubSheet({ record, at, onClose }: Props) {
                 label={t`Add guest`}
                 text={t`Guest`}
                 icon="addPerson"
-                onPress={addGuest}
+                onPress={() => setAddingGuest(true)}
                 style={cellIn(COLUMNS)}
               />
             </PickTiles>
           </Section>
         </Stack>
       </Stack>
-      {state.isAddingGuest && (
+      {isAddingGuest && (
         <GuestModal
           record={record}
           run={run}
-          onClose={() => update({ isAddingGuest: false })}
+          onClose={() => setAddingGuest(false)}
         />
       )}
     </Sheet>

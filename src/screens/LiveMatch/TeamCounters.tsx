@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, useTheme, type ColorRole } from '../../design-system';
 import type { Side } from '../../domain/eventKinds';
@@ -19,7 +18,7 @@ const PIPS_PER_ROW = 5;
 type Props = { matchId: string; side: Side };
 
 /** One team's fouls and timeouts in this period. */
-export const TeamCounters = memo(({ matchId, side }: Props) => {
+export function TeamCounters({ matchId, side }: Props) {
   const fouls =
     useMatchValue(
       matchId,
@@ -74,7 +73,7 @@ export const TeamCounters = memo(({ matchId, side }: Props) => {
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   counters: { flex: 1, alignItems: 'flex-start' },

@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import memoize from 'lodash/memoize';
 import type { MatchRecord } from '../../../domain/match';
 import { currentPeriodOf } from '../../../domain/periods';
 import { instantMs, type Moment } from '../../../domain/time';
@@ -15,10 +16,13 @@ export function phaseOf(record: MatchRecord): Phase {
     : 'interval';
 }
 
+/** Every time on screen asks for this at every tick. */
+const startedAtMs = memoize(instantMs);
+
 /** The clock by the device's time alone, which can jump either way. */
 export const unclampedClock = ({ match }: MatchRecord, now: number) =>
   match.clockRunning && match.clockStartedAt
-    ? match.clockMs + now - instantMs(match.clockStartedAt)
+    ? match.clockMs + now - startedAtMs(match.clockStartedAt)
     : match.clockMs;
 
 /** Time elapsed in the current period. */

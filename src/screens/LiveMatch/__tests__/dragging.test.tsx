@@ -23,9 +23,9 @@ test('a drag from the bench substitutes, and one across the court swaps', async 
 
 test('of two fingers, only the newer one drops a player', async () => {
   const dropHugo = await pickUp('seat-0');
-  const dropNico = await pickUp('seat-1');
+  const dropIker = await pickUp('LW');
   await dropHugo(9);
-  await dropNico(4);
+  await dropIker(4);
   expect(screen.getByTestId('slot-PIV')).toHaveTextContent(/Dani/);
-  expect(screen.getByTestId('slot-DEF')).toHaveTextContent(/Nico/);
+  expect(screen.getByTestId('slot-DEF')).toHaveTextContent(/Iker/);
 });

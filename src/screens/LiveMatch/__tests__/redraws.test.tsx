@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import mapValues from 'lodash/mapValues';
 import runtime from 'react/jsx-runtime';
 import { liveMatch } from '../../../../test/builders';
 import { renderApp } from '../../../../test/renderApp';
-import { BenchTile, Key, PlayerToken } from '../../../design-system';
+import { BenchTile, Court, Key, PlayerToken } from '../../../design-system';
 import { startClock } from '../../../engine/match/commands/clock';
 import { tick } from '../../../store/matches';
 
@@ -35,15 +36,42 @@ test('a clock tick redraws only the times', async () => {
   expect(drawn).toEqual([]);
 });
 
-test('a goal redraws no token and none of the pad', async () => {
+const press = testID => fireEvent.press(screen.getByTestId(testID));
+const partsIn = drawn =>
+  mapValues(
+    { Court, PlayerToken, BenchTile, Key },
+    part => drawn.filter(type => type === part).length,
+  );
+const NONE = { Court: 0, PlayerToken: 0, BenchTile: 0, Key: 0 };
+
+test('a goal redraws neither the board nor the pad', async () => {
   const drawn = await drawnDuring(() =>
     fireEvent.press(screen.getByRole('button', { name: 'Opp. goal' })),
   );
 
   expect(screen.getByTestId('score')).toHaveTextContent('0 – 1');
-  expect(drawn.length).toBeGreaterThan(0);
-  expect(
-    drawn.filter(type => type === PlayerToken || type === BenchTile),
-  ).toEqual([]);
-  expect(drawn.filter(type => type === Key)).toEqual([]);
+  expect(partsIn(drawn)).toEqual(NONE);
+});
+
+test('a substitution redraws only the two players', async () => {
+  await press('player-9');
+  const drawn = await drawnDuring(() => press('player-10'));
+
+  expect(screen.getByTestId('slot-PIV')).toHaveTextContent(/Dani/);
+  expect(partsIn(drawn)).toEqual({
+    Court: 1,
+    PlayerToken: 1,
+    BenchTile: 1,
+    Key: 0,
+  });
+});
+
+test('closing a prompt redraws nothing under it', async () => {
+  await fireEvent.press(screen.getByRole('button', { name: 'Goal' }));
+  const drawn = await drawnDuring(() =>
+    fireEvent.press(screen.getByRole('button', { name: 'Close' })),
+  );
+
+  expect(screen.queryByText('Who scored?')).toBeNull();
+  expect(partsIn(drawn)).toEqual(NONE);
 });
