@@ -58,7 +58,11 @@ export function EntrySlab({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           selectionColor={colors.action}
           cursorColor={colors.signal}
-          style={[styles.input, Boolean(entry.problem) && styles.wrong]}
+          style={[
+            styles.input,
+            isLow && styles.smallerInput,
+            Boolean(entry.problem) && styles.wrong,
+          ]}
         />
         <Button
           label={t`Done`}
@@ -106,6 +110,7 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.onSlabSecond,
     color: colors.signal,
   },
+  smallerInput: { fontSize: typography.display.fontSize },
   wrong: { borderColor: colors.alarm },
   reading: {
     flexGrow: 1,

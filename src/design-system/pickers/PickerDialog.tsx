@@ -79,7 +79,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.page,
     overflow: 'hidden',
   },
-  sideBySide: { flexDirection: 'row', maxWidth: 620 },
+  sideBySide: { flexDirection: 'row', maxWidth: 640 },
   scroller: { flexGrow: 0 },
   grid: { padding: space.sm },
   gridBeside: { width: 7 * size.touch + 2 * space.sm },

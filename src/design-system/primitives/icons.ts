@@ -20,7 +20,6 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import List from 'lucide-react-native/icons/list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Minus from 'lucide-react-native/icons/minus';
@@ -67,7 +66,6 @@ export const icons = {
   import: Download,
   info: Info,
   injury: Cross,
-  keyboard: Keyboard,
   log: List,
   more: EllipsisVertical,
   pause: Pause,
