@@ -5,7 +5,7 @@ import { ThemeProvider } from './src/design-system';
 import { warnOfStorageProblems } from './src/flows/storageWarnings';
 import { activateLanguage } from './src/i18n/language';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { ErrorBoundary, NewerStore } from './src/screens/Recovery';
+import { ErrorBoundary, NewerStore, Stalled } from './src/screens/Recovery';
 import { deviceRepository } from './src/storage/deviceRepository';
 import type { Repository } from './src/storage/repository';
 import { useSettings } from './src/store/settings';
@@ -17,14 +17,15 @@ type Props = { repository?: Repository };
 
 export default function App({ repository = deviceRepository }: Props) {
   useEffect(warnOfStorageProblems, []);
-  const startup = useStartup(repository);
+  const { stage, load } = useStartup(repository);
   const theme = useSettings(settings => settings.theme);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <ThemeProvider choice={theme}>
-          {startup === 'newerStore' && <NewerStore />}
-          {startup === 'ready' && (
+          {stage === 'newerStore' && <NewerStore />}
+          {stage === 'stalled' && <Stalled onLoad={load} />}
+          {stage === 'ready' && (
             <ErrorBoundary>
               <RootNavigator />
             </ErrorBoundary>

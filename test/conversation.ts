@@ -1,5 +1,7 @@
 import { useOpenQuestion } from '../src/design-system/overlays/confirmation';
 import { useToast } from '../src/design-system/overlays/toast';
+import { useOpenPreview } from '../src/flows/files/askHowToImport';
+import { choicesFor, previewHeading } from '../src/presenters/files/preview';
 import { useProgress } from '../src/flows/files/progress';
 
 /**
@@ -18,6 +20,16 @@ export async function answering(flow, ...buttons) {
           ['confirm', 'alternative', 'third'].find(
             key => question[key] === button,
           ),
+        );
+      }
+    }),
+    useOpenPreview.subscribe(({ open }) => {
+      if (open) {
+        said.push(previewHeading(open.preview).title);
+        const button = buttons.shift();
+        open.answer(
+          choicesFor(open.preview).find(({ label }) => label === button)
+            ?.choice,
         );
       }
     }),

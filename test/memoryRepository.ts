@@ -1,16 +1,26 @@
+import sumBy from 'lodash/sumBy';
 import { createRepository } from '../src/storage/repository';
 
 const LARGEST_READABLE_VALUE = 2 * 1024 * 1024;
 const MOST_KEYS_IN_A_BATCH = 500;
 
+const sizeOf = values => sumBy([...values.values()], 'length');
+
 /**
  * AsyncStorage in memory, with Android's limits. `beforeWrite` and `beforeRead`
  * get the keys of each call, and can throw to fail it or wait to delay it.
+ * Listing is a read of no keys.
  */
 export class MemoryDevice {
   values = new Map();
   beforeWrite = _keys => {};
   beforeRead = _keys => {};
+  /** In characters. A write that would pass it fails whole. */
+  capacity = Infinity;
+
+  get used() {
+    return sizeOf(this.values);
+  }
 
   async getMany(keys) {
     await this.#admit(keys, this.beforeRead);
@@ -30,6 +40,13 @@ export class MemoryDevice {
 
   async setMany(entries) {
     await this.#admit(Object.keys(entries), this.beforeWrite);
+    if (
+      this.capacity < Infinity &&
+      sizeOf(new Map([...this.values, ...Object.entries(entries)])) >
+        this.capacity
+    ) {
+      throw new Error('database or disk is full');
+    }
     Object.entries(entries).forEach(([key, text]) =>
       this.values.set(key, text),
     );
@@ -41,6 +58,7 @@ export class MemoryDevice {
   }
 
   async getAllKeys() {
+    await this.beforeRead([]);
     return [...this.values.keys()];
   }
 

@@ -28,6 +28,6 @@ export async function dataOn(device) {
 
 /** The backup that a device with these records exports, as another device parses it. */
 export async function backupWith(data) {
-  const { file } = await memoryRepository(await deviceWith(data)).exportAll();
-  return JSON.parse(JSON.stringify(file));
+  const { files } = await memoryRepository(await deviceWith(data)).exportAll();
+  return JSON.parse(JSON.stringify(files[0]));
 }

@@ -26,6 +26,8 @@ export const settingsSchema = v.object({
   schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
   openMatchId: field.optional(field.id),
   lastExportAt: field.optional(field.instant),
+  /** How many finished matches the device held at that export. */
+  resultsAtExport: field.optional(v.number()),
 });
 
 export type MatchRules = v.InferOutput<typeof matchRulesSchema>;

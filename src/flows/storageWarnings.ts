@@ -1,6 +1,6 @@
-import { showError } from '../design-system';
+import { showError, showToast } from '../design-system';
 import { saveFailedText, unreadableText } from '../presenters/storage';
-import { usePersistence } from '../store/persistence';
+import { areChangesSaved, usePersistence } from '../store/persistence';
 
 /** Shows a toast for each problem with the device's storage, until the returned function is called. */
 export const warnOfStorageProblems = () =>
@@ -13,3 +13,12 @@ export const warnOfStorageProblems = () =>
       );
     }
   });
+
+/** Claims success only once the changes made so far are on the device. */
+export async function tellOnceSaved(message: string) {
+  if (await areChangesSaved()) {
+    showToast(message);
+  } else {
+    showError(saveFailedText());
+  }
+}

@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ImportPreview } from '../components/ImportPreview';
 import type {
   SettingsStackParams,
   TabParams,
@@ -39,10 +40,13 @@ const SettingsStack = () => (
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export const Tabs = () => (
-  <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
-    <Tab.Screen name="Teams" component={TeamsStack} />
-    <Tab.Screen name="Matches" getComponent={() => MatchList} />
-    <Tab.Screen name="Stats" getComponent={() => Stats} />
-    <Tab.Screen name="Settings" component={SettingsStack} />
-  </Tab.Navigator>
+  <>
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+      <Tab.Screen name="Teams" component={TeamsStack} />
+      <Tab.Screen name="Matches" getComponent={() => MatchList} />
+      <Tab.Screen name="Stats" getComponent={() => Stats} />
+      <Tab.Screen name="Settings" component={SettingsStack} />
+    </Tab.Navigator>
+    <ImportPreview />
+  </>
 );

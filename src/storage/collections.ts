@@ -6,18 +6,21 @@ import {
   type Settings,
 } from '../domain/settings';
 import { teamRecordSchema, type TeamRecord } from '../domain/team';
+import { mendedMatch, mendedTeam } from '../engine/files/mendStored';
+import type { TeamOrMatch } from '../engine/files/onDevice';
 import { digestOf } from '../engine/history/digest';
+import { encodeDigest } from './digests';
 import { DamagedError } from './errors';
+import { idIn, isMatchKey, ownKey, type Collection } from './keys';
 import { migrate } from './migrations';
-
-/** The settings, one team or one match. Each is JSON under its own key. */
-export type Collection = 'settings' | `team:${string}` | `match:${string}`;
 
 export type RowsOf<Name extends Collection> = Name extends 'settings'
   ? Settings
   : Name extends `team:${string}`
     ? TeamRecord
-    : MatchRecord;
+    : Name extends `match:${string}`
+      ? MatchRecord
+      : TeamOrMatch;
 
 /** Reads include changes that are still unsaved. */
 export interface Collections {
@@ -34,40 +37,67 @@ export interface Collections {
     rows: RowsOf<Name>,
     layOver?: (stored: RowsOf<Name>) => RowsOf<Name>,
   ): Promise<void>;
+  /** Goes ahead of any save that is waiting, since it may make room for it. */
   remove(collection: Collection): Promise<void>;
-  /** The ids of the stored teams or matches. */
-  list(kind: 'team' | 'match'): Promise<string[]>;
+  /** What follows the kind in each key: for teams and matches, their ids. */
+  list(kind: 'team' | 'match' | 'deleted'): Promise<string[]>;
 }
 
-/** A collection as the device holds it. Only a match has a digest. */
-export type Stored = {
-  text: string;
+/** A collection as the device is to hold it. With no text it is removed. Only a match has a digest. */
+export type Change = {
+  text?: string;
   digest?: string;
   /** Makes what is written from the text that it would replace unread. */
-  layOver?: (storedText: string) => Stored;
+  layOver?: (storedText: string) => Change;
 };
-
-export const digestKey = (collection: string) => `digest:${collection}`;
 
 const versioned = (rows: object) =>
   JSON.stringify({ schemaVersion: SCHEMA_VERSION, ...rows });
 
-export function encode(rows: RowsOf<Collection>): Stored {
+export function encode(
+  collection: Collection,
+  rows: RowsOf<Collection>,
+): Change {
   if (!('match' in rows)) {
     return { text: versioned(rows) };
   }
   const isFinished = rows.match.status === 'finished';
   return {
     text: versioned(isFinished ? { ...rows, journal: [] } : rows),
-    digest: JSON.stringify(digestOf(rows)),
+    digest: isMatchKey(collection) ? encodeDigest(digestOf(rows)) : undefined,
   };
 }
 
+/** A record's rows belong to its key. One that is not sound is mended as an imported one would be. */
 function schemaOf(collection: Collection): v.GenericSchema {
-  if (collection === 'settings') {
+  const key = ownKey(collection);
+  if (key === 'settings') {
     return settingsSchema;
   }
-  return collection.startsWith('team:') ? teamRecordSchema : matchRecordSchema;
+  const id = idIn(key);
+  return isMatchKey(key)
+    ? v.union([
+        v.pipe(
+          matchRecordSchema,
+          v.check(
+            ({ match, players, events }) =>
+              match.id === id &&
+              [...players, ...events].every(row => row.matchId === id),
+          ),
+        ),
+        v.lazy(() => mendedMatch(id)),
+      ])
+    : v.union([
+        v.pipe(
+          teamRecordSchema,
+          v.check(
+            ({ team, staff, players }) =>
+              team.id === id &&
+              [...staff, ...players].every(row => row.teamId === id),
+          ),
+        ),
+        v.lazy(() => mendedTeam(id)),
+      ]);
 }
 
 export function decode<Name extends Collection>(

@@ -1,4 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import { NoAnswerError } from './errors';
 
 /** The part of AsyncStorage that the repository uses. `setMany` is atomic. */
 export type Device = Pick<
@@ -6,5 +7,11 @@ export type Device = Pick<
   'getItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
 >;
 
-/** Android's SQLite refuses much larger batches. */
-export const KEYS_PER_CALL = 500;
+const TIME_LIMIT_MS = 4000;
+
+/** Rejects with a NoAnswerError once the time limit has passed. */
+export const inTime = <Answer>(call: Promise<Answer>) =>
+  new Promise<Answer>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new NoAnswerError()), TIME_LIMIT_MS);
+    call.then(resolve, reject).then(() => clearTimeout(timer));
+  });

@@ -3,3 +3,6 @@ export class DamagedError extends Error {}
 
 /** The store was written by a newer version of the app, so nothing may be written to it. */
 export class NewerStoreError extends Error {}
+
+/** A read or a write has not answered in time. It may yet. */
+export class NoAnswerError extends Error {}

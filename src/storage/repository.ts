@@ -1,47 +1,36 @@
-import * as v from 'valibot';
-import { matchDigestSchema, type MatchDigest } from '../domain/digest';
+import type { MatchDigest } from '../domain/digest';
 import {
   DEFAULT_SETTINGS,
   SCHEMA_VERSION,
   type Settings,
 } from '../domain/settings';
-import {
-  decode,
-  digestKey,
-  encode,
-  type Collection,
-  type Collections,
-} from './collections';
-import type { Device } from './device';
+import { decode, encode, type Collections } from './collections';
+import { inTime, type Device } from './device';
+import { decodeDigest } from './digests';
 import { DamagedError, NewerStoreError } from './errors';
-import {
-  exportAll,
-  importAll,
-  type Exported,
-  type Imported,
-  type ImportOptions,
-  type OnProgress,
-} from './transfer';
+import { exportAll, type Exported } from './exportAll';
+import { importAll, type Imported, type ImportOptions } from './importAll';
+import { isDeletedKey, digestKey, type Collection } from './keys';
+import type { OnProgress } from './records';
 import { createWriteQueue } from './writeQueue';
 
-/** All of the app's data. */
+/** All of the app's data. No call waits for the device beyond its time limit. */
 export interface Repository extends Collections {
   /** Comes before any other call: refuses a store from a newer version, and reads the settings. */
   open(): Promise<Settings>;
-  /** The digests of up to 500 matches, where stored and current; the others need their match loaded. */
+  /** The digests of up to 500 matches, where stored and sound; the others need their match loaded. */
   loadDigests(matchIds: string[]): Promise<(MatchDigest | undefined)[]>;
   /** Tries again whatever is still unsaved. */
   retry(): Promise<void>;
+  /** The listener gets each write that the repository starts by itself, after one that answered late. */
+  followLateWrites(listener: (write: Promise<void>) => void): void;
   exportAll(onProgress?: OnProgress): Promise<Exported>;
-  /** Takes a team file or a backup. Rejects with a FileProblem, before any write, if it is not sound. */
+  /** Takes a team file or a backup. Rejects with a FileProblem, before any write, if it is of no use. */
   importAll(file: unknown, options?: ImportOptions): Promise<Imported>;
 }
 
-const storedDigest = v.pipe(v.string(), v.parseJson(), matchDigestSchema);
-
 export function createRepository(device: Device): Repository {
   const queue = createWriteQueue(device);
-  const { unsaved } = queue;
 
   /** Whatever a read fails on is kept from being overwritten. */
   async function guarded<Rows>(collection: Collection, read: Promise<Rows>) {
@@ -62,49 +51,56 @@ export function createRepository(device: Device): Repository {
   }
 
   async function readStored<Name extends Collection>(collection: Name) {
-    const text = await device.getItem(collection);
+    const text = await inTime(device.getItem(collection));
     return text === null ? undefined : decode(collection, text);
   }
 
   async function readSettings() {
-    const text = await device.getItem('settings');
+    const text = await inTime(device.getItem('settings'));
     const settings =
       text === null ? DEFAULT_SETTINGS : decode('settings', text);
-    const current = encode(settings);
     if (text === null || JSON.parse(text).schemaVersion !== SCHEMA_VERSION) {
       // They go out with the first change, so that an older app knows to leave the store alone.
-      unsaved.set('settings', current);
+      queue.put('settings', encode('settings', settings));
     }
     return settings;
   }
 
   const collections: Collections = {
     async load(collection) {
-      const queued = unsaved.get(collection);
-      if (queued === undefined) {
-        return guarded(collection, readStored(collection));
+      const change = queue.newest().get(collection);
+      if (change) {
+        return change.text ? decode(collection, change.text) : undefined;
       }
-      return queued ? decode(collection, queued.text) : undefined;
+      // Removing for good must leave no copy aside.
+      return isDeletedKey(collection)
+        ? readStored(collection)
+        : guarded(collection, readStored(collection));
     },
 
     async save(collection, rows, layOver) {
-      unsaved.set(collection, {
-        ...encode(rows),
-        layOver: layOver && (text => encode(layOver(decode(collection, text)))),
+      queue.put(collection, {
+        ...encode(collection, rows),
+        layOver:
+          layOver &&
+          (text => encode(collection, layOver(decode(collection, text)))),
       });
       await queue.flush();
     },
 
     async remove(collection) {
-      unsaved.set(collection, null);
+      queue.put(collection, {});
       await queue.flush();
     },
 
     async list(kind) {
-      const queued = new Map<string, unknown>(unsaved);
-      const keys = new Set([...(await device.getAllKeys()), ...queued.keys()]);
+      const changes = [...queue.newest()];
+      const keys = new Set(await inTime(device.getAllKeys()));
+      changes.forEach(([key, { text }]) =>
+        text ? keys.add(key) : keys.delete(key),
+      );
       return [...keys]
-        .filter(key => key.startsWith(`${kind}:`) && queued.get(key) !== null)
+        .filter(key => key.startsWith(`${kind}:`))
         .map(key => key.slice(kind.length + 1));
     },
   };
@@ -113,18 +109,19 @@ export function createRepository(device: Device): Repository {
     ...collections,
     open: () => guarded('settings', readSettings()),
     retry: queue.flush,
+    followLateWrites: queue.followLateWrites,
 
     async loadDigests(matchIds) {
-      const queued = new Map(unsaved);
+      const changes = queue.newest();
       const names = matchIds.map(id => `match:${id}` as const);
-      const texts = await device.getMany(names.map(digestKey));
-      return names.map(name => {
-        const digest = v.safeParse(
-          storedDigest,
-          queued.has(name) ? queued.get(name)?.digest : texts[digestKey(name)],
-        );
-        return digest.success ? digest.output : undefined;
-      });
+      const texts = await inTime(device.getMany(names.map(digestKey)));
+      return names.map(name =>
+        decodeDigest(
+          changes.has(name)
+            ? changes.get(name)?.digest
+            : texts[digestKey(name)],
+        ),
+      );
     },
 
     exportAll: onProgress => exportAll(collections, onProgress),

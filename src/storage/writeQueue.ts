@@ -2,19 +2,39 @@ import attempt from 'lodash/attempt';
 import chunk from 'lodash/chunk';
 import isError from 'lodash/isError';
 import noop from 'lodash/noop';
-import { digestKey, type Collection, type Stored } from './collections';
-import { KEYS_PER_CALL, type Device } from './device';
+import { inTime, type Device } from './device';
+import { NoAnswerError } from './errors';
+import { digestKey, isMatchKey, type Collection } from './keys';
+import { createPendingChanges, type Entry } from './pendingChanges';
 
-/** Null removes the collection. */
-type Change = [Collection, Stored | null];
+/** Few enough for a slow phone to write within the time limit. */
+const CHANGES_PER_WRITE = 25;
 
-/** Writes changes at once and in order, with one write in flight. What fails stays queued. */
+/** A match and its digest go in one atomic call, so they never disagree. */
+function send(device: Device, batch: Entry[]) {
+  const texts = batch
+    .flatMap(([key, { text, digest }]) => [
+      [key, text],
+      [digestKey(key), digest],
+    ])
+    .filter(([, text]) => text !== undefined);
+  return texts.length > 0
+    ? device.setMany(Object.fromEntries(texts))
+    : device.removeMany(batch.flatMap(([key]) => [key, digestKey(key)]));
+}
+
+/**
+ * Writes changes at once, with one write in flight. What fails stays queued.
+ * A write that does not answer in time counts as failed, and later ones go on.
+ */
 export function createWriteQueue(device: Device) {
-  const unsaved = new Map<Collection, Stored | null>();
+  const pending = createPendingChanges();
   const unreadable = new Set<Collection>();
   let lastJob = Promise.resolve();
   let nextDrain: Promise<void> | undefined;
   let closedBy: Error | undefined;
+  let onLateWrite: (rewrite: Promise<void>) => void = write =>
+    write.catch(noop);
 
   function inTurn(job: () => Promise<void>) {
     const start = () => (closedBy ? Promise.reject(closedBy) : job());
@@ -22,19 +42,21 @@ export function createWriteQueue(device: Device) {
     return lastJob;
   }
 
+  const flush = () => (nextDrain ??= inTurn(drain));
+
   /** Keeps each different text once, however often it is found. */
   async function keepCopy(collection: Collection, text: string, number = 1) {
     const key = `unreadable:${number}:${collection}`;
-    const kept = await device.getItem(key);
+    const kept = await inTime(device.getItem(key));
     if (kept === null) {
-      await device.setMany({ [key]: text });
+      await inTime(device.setMany({ [key]: text }));
     } else if (kept !== text) {
       await keepCopy(collection, text, number + 1);
     }
   }
 
   async function copyAside(collection: Collection) {
-    const text = await device.getItem(collection);
+    const text = await inTime(device.getItem(collection));
     if (text !== null) {
       await keepCopy(collection, text);
     }
@@ -43,40 +65,39 @@ export function createWriteQueue(device: Device) {
 
   /** Makes way for a change to a collection that could not be read. */
   async function makeWay(collection: Collection) {
-    const text = await device.getItem(collection);
-    const layOver = unsaved.get(collection)?.layOver;
+    const text = await inTime(device.getItem(collection));
+    const layOver = pending.unsaved.get(collection)?.layOver;
     const merged = text !== null && layOver && attempt(layOver, text);
     if (merged && !isError(merged)) {
-      unsaved.set(collection, merged);
+      pending.put(collection, merged);
       unreadable.delete(collection);
     } else {
       await copyAside(collection);
     }
   }
 
-  /** A match and its digest go in one atomic call, so they never disagree. */
-  async function writeBatch(batch: Change[]) {
-    const texts: Record<string, string> = {};
-    const removed: string[] = [];
-    for (const [collection, stored] of batch) {
-      if (!stored) {
-        removed.push(collection, digestKey(collection));
-        continue;
+  async function writeBatch(batch: Entry[]) {
+    const write = send(device, batch);
+    try {
+      await inTime(write);
+      pending.noteWritten(batch);
+    } catch (error) {
+      if (error instanceof NoAnswerError) {
+        pending
+          .awaitLateAnswer(batch, write)
+          .then(() => onLateWrite(flush()), noop);
       }
-      texts[collection] = stored.text;
-      if (stored.digest) {
-        texts[digestKey(collection)] = stored.digest;
-      }
+      throw error;
     }
-    if (Object.keys(texts).length > 0) {
-      await device.setMany(texts);
-    }
-    if (removed.length > 0) {
-      await device.removeMany(removed);
-    }
-    for (const [collection, stored] of batch) {
-      if (unsaved.get(collection) === stored) {
-        unsaved.delete(collection);
+  }
+
+  async function writeAll(kind: Parameters<typeof pending.ready>[0]) {
+    const ready = pending.ready(kind).filter(([key]) => !unreadable.has(key));
+    for (const batch of chunk(ready, CHANGES_PER_WRITE)) {
+      await writeBatch(batch);
+      if (kind === 'copy') {
+        // A large deletion then needs room for one batch only.
+        await writeAll('removal');
       }
     }
   }
@@ -84,27 +105,39 @@ export function createWriteQueue(device: Device) {
   async function drain() {
     nextDrain = undefined;
     const failures: unknown[] = [];
-    for (const each of [...unreadable].filter(key => unsaved.has(key))) {
+    const goOn = (error: unknown) =>
+      error instanceof NoAnswerError
+        ? Promise.reject(error)
+        : failures.push(error);
+    for (const each of [...unreadable].filter(key =>
+      pending.unsaved.has(key),
+    )) {
       await makeWay(each).catch(error => failures.push(error));
     }
-    const ready = [...unsaved].filter(([key]) => !unreadable.has(key));
-    for (const batch of chunk(ready, KEYS_PER_CALL / 2)) {
-      await writeBatch(batch);
-    }
+    // Removals make room, and a copy that does not fit must not hold up a goal that does.
+    await writeAll('removal').catch(goOn);
+    await writeAll('copy').catch(goOn);
+    await writeAll('save');
     if (failures.length > 0) {
       throw failures[0];
     }
   }
 
   return {
-    unsaved,
+    put: pending.put,
+    newest: pending.newest,
     /** Settles once all that is unsaved has been written, or has failed. */
-    flush: () => (nextDrain ??= inTurn(drain)),
+    flush,
+    followLateWrites(listener: typeof onLateWrite) {
+      onLateWrite = listener;
+    },
     /** From now on the collection is not replaced until its text has been read and copied aside. */
     protect(collection: Collection) {
       unreadable.add(collection);
-      if (collection.startsWith('match:')) {
-        inTurn(() => device.removeMany([digestKey(collection)])).catch(noop);
+      if (isMatchKey(collection)) {
+        inTurn(() => inTime(device.removeMany([digestKey(collection)]))).catch(
+          noop,
+        );
       }
     },
     /** If this fails, it is tried again before the collection is next written. */

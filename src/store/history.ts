@@ -2,14 +2,16 @@ import chunk from 'lodash/chunk';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import type { MatchDigest } from '../domain/digest';
-import type { Match } from '../domain/match';
+import type { Match, MatchRecord } from '../domain/match';
+import { isSame } from '../engine/files/onDevice';
+import { digestOf } from '../engine/history/digest';
 import {
   earlierMatches,
   withChanges,
   type HistoryChanges,
 } from '../engine/history/history';
-import { digestOf } from '../engine/history/digest';
-import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
+import { NoAnswerError } from '../storage/errors';
+import { loadOrWarn, persist, repository } from './persistence';
 
 /** Small reads leave room for taps in between. */
 const DIGESTS_PER_READ = 25;
@@ -19,6 +21,8 @@ type History = {
   digests?: MatchDigest[];
   /** The read that is under way, and what has changed since it began. */
   reading?: { done: Promise<void>; changes: HistoryChanges };
+  /** The last read failed. It is not tried again unasked. */
+  hasFailed?: boolean;
 };
 
 const useHistoryStore = create<History>(() => ({}));
@@ -38,10 +42,12 @@ async function rebuildDigest(matchId: string, changes: HistoryChanges) {
 
 async function readDigests(changes: HistoryChanges) {
   const read: MatchDigest[] = [];
-  for (const ids of chunk(await listOrWarn('match'), DIGESTS_PER_READ)) {
+  for (const ids of chunk(await repository().list('match'), DIGESTS_PER_READ)) {
     const stored = await repository()
       .loadDigests(ids)
-      .catch(() => []);
+      .catch(error =>
+        error instanceof NoAnswerError ? Promise.reject(error) : [],
+      );
     for (const [index, id] of ids.entries()) {
       const digest = stored[index] ?? (await rebuildDigest(id, changes));
       if (digest) {
@@ -56,15 +62,36 @@ async function readDigests(changes: HistoryChanges) {
 
 function startReading() {
   const changes: HistoryChanges = new Map();
-  const reading = { done: readDigests(changes), changes };
-  useHistoryStore.setState({ reading });
+  const done = readDigests(changes).catch(() => {
+    if (isCurrent(changes)) {
+      useHistoryStore.setState({ hasFailed: true }, true);
+    }
+  });
+  const reading = { done, changes };
+  useHistoryStore.setState({ reading }, true);
   return reading;
 }
 
-/** Every match's digest, newest first. The first call reads them. */
+/** Every match's digest, newest first, or none if they cannot be listed. The first call reads them. */
 export async function loadHistory(): Promise<MatchDigest[]> {
   const { digests, reading } = useHistoryStore.getState();
-  return digests ?? (reading ?? startReading()).done.then(loadHistory);
+  if (digests) {
+    return digests;
+  }
+  await (reading ?? startReading()).done;
+  return useHistoryStore.getState().hasFailed ? [] : loadHistory();
+}
+
+export const useHasHistoryFailed = () =>
+  useHistoryStore(state => state.hasFailed);
+
+/** Whether the history holds other figures for this result than its events give. */
+export function isMiscounted(record: MatchRecord) {
+  const { id, status } = record.match;
+  const digest =
+    status === 'finished' &&
+    useHistoryStore.getState().digests?.find(({ match }) => match.id === id);
+  return Boolean(digest) && !isSame(digest, digestOf(record));
 }
 
 /** Makes the next use read the history again, after the store has changed underneath. */
@@ -92,7 +119,8 @@ export function useHistory(isInView = true) {
     [isInView],
   );
   const isWanted = useHistoryStore(
-    ({ digests, reading }) => isInView && !digests && !reading,
+    ({ digests, reading, hasFailed }) =>
+      isInView && !digests && !reading && !hasFailed,
   );
   useEffect(() => {
     if (isWanted) {
@@ -102,9 +130,9 @@ export function useHistory(isInView = true) {
   return useHistoryStore(state => (held ?? state).digests);
 }
 
-/** The id of the team's last match. It does not start the history's read: play must not wait for that. */
+/** The id of the team's last match, once the history has been read. */
 export function useLastMatchId({ id, teamId }: Match) {
-  const digests = useHistoryStore(state => state.digests);
+  const digests = useHistory();
   return useMemo(
     () => earlierMatches(digests ?? [], { id, teamId })[0]?.match.id,
     [digests, id, teamId],

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 import type { MatchRecord } from '../domain/match';
+import { digestOf } from '../engine/history/digest';
 import { settleClock } from '../engine/match/commands/clock';
 import type { Command } from '../engine/match/commands/command';
 import { refuse, type Outcome } from '../engine/outcome';
-import { digestOf } from '../engine/history/digest';
 import { engineContext } from './context';
-import { noteInHistory } from './history';
+import { isMiscounted, noteInHistory } from './history';
 import { loadOrWarn, persist, repository } from './persistence';
 
 type Matches = {
@@ -38,6 +38,8 @@ export async function loadMatch(matchId: string) {
       keep(matchId, stored ?? null);
       if (!stored) {
         noteInHistory(matchId);
+      } else if (isMiscounted(stored)) {
+        saveMatch(stored);
       }
     }
   }
@@ -66,6 +68,7 @@ export function saveMatch(record: MatchRecord, now?: number) {
   }
 }
 
+/** Removes it for good, unless `deleteRecords` has kept a copy. */
 export function deleteMatch(matchId: string) {
   keep(matchId, null);
   persist(repository().remove(`match:${matchId}`));

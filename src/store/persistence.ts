@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import { deviceRepository } from '../storage/deviceRepository';
+import { NoAnswerError } from '../storage/errors';
 import type { Repository } from '../storage/repository';
 
 export type StorageProblem =
@@ -10,8 +11,8 @@ type Persistence = {
   repository: Repository;
   /** True from a failed write until one succeeds. */
   hasUnsaved: boolean;
-  /** The store was written by a newer version of the app, and is left alone. */
-  isFromNewerVersion?: boolean;
+  /** Set while the app starts, and kept if something stops it: a read that gives no answer, or a newer version's store. */
+  launch?: 'loading' | 'stalled' | 'newerStore';
   /** The latest thing that the coach should hear about. */
   problem?: StorageProblem;
 };
@@ -23,8 +24,7 @@ export const usePersistence = create<Persistence>(() => ({
 
 export const repository = () => usePersistence.getState().repository;
 
-/** Follows a write. The app keeps its state either way. */
-export async function persist(write: Promise<void>) {
+async function follow(write: Promise<unknown>) {
   const hasUnsaved = await write.then(
     () => false,
     () => true,
@@ -34,13 +34,33 @@ export async function persist(write: Promise<void>) {
     usePersistence.setState({ problem: { code: 'saveFailed' } });
   }
   usePersistence.setState({ hasUnsaved });
+  return !hasUnsaved;
 }
+
+let lastWrite = Promise.resolve(true);
+
+/** Follows a write, and says whether it succeeded. The app keeps its state either way. */
+export const persist = (write: Promise<unknown>) => (lastWrite = follow(write));
+
+/** Whether the changes made so far reach the device. */
+export const areChangesSaved = () => lastWrite;
 
 export const retryUnsaved = () => persist(repository().retry());
 
-export const noteUnreadable = (
+export function noteUnreadable(
   what: Extract<StorageProblem, { code: 'unreadable' }>['what'],
-) => usePersistence.setState({ problem: { code: 'unreadable', what } });
+  error: unknown,
+) {
+  // Opening without it would look like an empty app, or a lost match.
+  const stallsLaunch =
+    usePersistence.getState().launch &&
+    (what === 'list' || error instanceof NoAnswerError);
+  usePersistence.setState(
+    stallsLaunch
+      ? { launch: 'stalled' }
+      : { problem: { code: 'unreadable', what } },
+  );
+}
 
 /** What cannot be read shows as empty, and is noted as a problem. */
 export async function loadOrWarn<Kind extends 'team' | 'match'>(
@@ -49,8 +69,8 @@ export async function loadOrWarn<Kind extends 'team' | 'match'>(
 ) {
   try {
     return await repository().load(`${kind}:${id}` as const);
-  } catch {
-    noteUnreadable(kind);
+  } catch (error) {
+    noteUnreadable(kind, error);
     return undefined;
   }
 }
@@ -58,8 +78,8 @@ export async function loadOrWarn<Kind extends 'team' | 'match'>(
 export async function listOrWarn(kind: 'team' | 'match') {
   try {
     return await repository().list(kind);
-  } catch {
-    noteUnreadable('list');
+  } catch (error) {
+    noteUnreadable('list', error);
     return [];
   }
 }

@@ -1,7 +1,9 @@
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import { create } from 'zustand';
+import type { Match } from '../domain/match';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
+import { toDateTime } from '../engine/dates';
 import { DamagedError, NewerStoreError } from '../storage/errors';
 import {
   noteUnreadable,
@@ -22,12 +24,12 @@ export async function loadSettings() {
   } catch (error) {
     useSettings.setState(DEFAULT_SETTINGS, true);
     if (error instanceof NewerStoreError) {
-      usePersistence.setState({ isFromNewerVersion: true });
+      usePersistence.setState({ launch: 'newerStore' });
       return;
     }
     // Damaged settings have been copied aside, and start afresh.
     changedUnread = error instanceof DamagedError ? undefined : {};
-    noteUnreadable('settings');
+    noteUnreadable('settings', error);
   }
 }
 
@@ -43,5 +45,16 @@ export function updateSettings(changes: Partial<Settings>) {
   // Which match is open is not worth a "Not saved" over a match that is being saved.
   if (!changedUnread || !isEmpty(omit(changedUnread, 'openMatchId'))) {
     persist(repository().save('settings', useSettings.getState(), layOver));
+  }
+}
+
+/** Remembers a backup of these matches, unless the store could not be opened. */
+export function noteExport(matches: Match[]) {
+  if (!usePersistence.getState().launch) {
+    updateSettings({
+      lastExportAt: toDateTime(new Date()),
+      resultsAtExport: matches.filter(({ status }) => status === 'finished')
+        .length,
+    });
   }
 }

@@ -1,36 +1,29 @@
-import type { MatchRecord } from '../domain/match';
 import type { Player, Team } from '../domain/team';
-import { accept, refuse } from '../engine/outcome';
+import { readable } from '../engine/files/onDevice';
 import { digestOf } from '../engine/history/digest';
+import { accept, refuse } from '../engine/outcome';
 import {
   matchesLostWith,
   matchesToRename,
   withNameSnapshot,
 } from '../engine/teams/deletion';
 import { removePlayer } from '../engine/teams/players';
-import { DamagedError } from '../storage/errors';
-import { forgetHistory, loadHistory } from './history';
-import { deleteMatch, saveMatch } from './matches';
+import { readMatches } from '../storage/records';
+import { loadHistory } from './history';
+import { saveMatch } from './matches';
 import { repository } from './persistence';
-import { removeTeam, runOnTeam } from './teams';
+import { runOnTeam, useTeams } from './teams';
 
 /**
  * Rejects if a match may be readable another time. One whose text is damaged is
  * passed over: only a backup brings it back, and that brings its teams too.
  */
-async function readMatches(matchIds: string[]) {
-  const records: MatchRecord[] = [];
-  for (const id of matchIds) {
-    try {
-      const record = await repository().load(`match:${id}`);
-      records.push(...(record ? [record] : []));
-    } catch (error) {
-      if (!(error instanceof DamagedError)) {
-        throw error;
-      }
-    }
+async function readAllOf(ids: string[]) {
+  const found = await readMatches(repository(), { ids });
+  if ([...found.values()].includes('unreachable')) {
+    throw new Error('A match could not be read');
   }
-  return records;
+  return readable(found);
 }
 
 /** The history leaves out what it could not read, and a deletion must overlook nothing. */
@@ -38,32 +31,25 @@ async function wholeHistory() {
   const digests = await loadHistory();
   const known = new Set(digests.map(({ match }) => match.id));
   const stored = await repository().list('match');
-  const missed = await readMatches(stored.filter(id => !known.has(id)));
+  const missed = await readAllOf(stored.filter(id => !known.has(id)));
   return [...digests, ...missed.map(digestOf)];
 }
 
 const inDoubt = (name: string) =>
   refuse({ code: 'unreadMatchMayDepend', name });
 
-/** What deleting a team would take with it, and the way to go ahead. */
+/** The matches that deleting a team would take with it, and the records for `deleteRecords`. */
 export async function planTeamDeletion(team: Team) {
   try {
     const lost = matchesLostWith(team, await wholeHistory());
     if (!lost.ok) {
       return lost;
     }
-    return accept({
-      matches: lost.value,
-      carryOut() {
-        // Reading the rest again is quicker than sorting the history once for each match.
-        if (lost.value.length > 0) {
-          forgetHistory();
-        }
-        // The team goes last, so that an interruption leaves no match without it.
-        lost.value.forEach(({ id }) => deleteMatch(id));
-        removeTeam(team.id);
-      },
-    });
+    const played = await readAllOf(lost.value.map(({ id }) => id));
+    const record = useTeams.getState().teams.get(team.id);
+    return record
+      ? accept({ matches: lost.value, records: [...played, record] })
+      : refuse({ code: 'teamGone' });
   } catch {
     return inDoubt(team.name);
   }
@@ -76,7 +62,7 @@ export async function planPlayerDeletion(player: Player) {
     if (!stale.ok) {
       return stale;
     }
-    const records = await readMatches(stale.value);
+    const records = await readAllOf(stale.value);
     return accept({
       carryOut() {
         records.forEach(record => saveMatch(withNameSnapshot(record, player)));

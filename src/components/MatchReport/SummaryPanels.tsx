@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { ask, Menu, showToast } from '../../design-system';
+import { Menu } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { reopenMatch } from '../../engine/match/commands/periods';
 import { replay } from '../../engine/match/replay';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { askHowToDelete, deleteAndTell } from '../../flows/deleting';
 import { TO_MATCHES } from '../../flows/useLeaveMatch';
 import { formatScore } from '../../presenters/figures';
-import { deleteMatch } from '../../store/matches';
 import { useRun } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 import { GuestModal } from '../guests/GuestModal';
@@ -30,16 +30,14 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
   const close = () => onChange(undefined);
 
   async function askToDelete() {
-    const answer = await ask({
+    const way = await askHowToDelete({
       title: t`Delete this match?`,
-      message: t`The ${formatScore(replay(record).score)} against ${opponent.name} will leave Matches and Stats, with all its events. This cannot be undone.`,
+      message: t`The ${formatScore(replay(record).score)} against ${opponent.name} will leave Matches and Stats, with all its events.`,
       confirm: t`Delete match`,
-      destructive: true,
     });
-    if (answer) {
+    if (way) {
       navigation.dispatch(TO_MATCHES);
-      deleteMatch(match.id);
-      showToast(t`Match deleted`);
+      deleteAndTell([record], way, t`Match deleted`);
     }
   }
 

@@ -1,11 +1,21 @@
+import cloneDeepWith from 'lodash/cloneDeepWith';
+import compact from 'lodash/compact';
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { LIMITS } from '../../domain/limits';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
 import { withCaches } from '../match/commands/command';
 import { foldText } from '../text';
 import { idFrom, idsFrom } from './derivedIds';
-import { isSame, isSameMatch, readable, type OnDevice } from './onDevice';
+import {
+  isSame,
+  isSameMatch,
+  readable,
+  type OnDevice,
+  type Records,
+} from './onDevice';
 
 /** Copies are numbered from 2, and their ids follow from the number and the original's. */
 const copiedId = (id: string, number: number) => idFrom(`${number} ${id}`);
@@ -19,38 +29,40 @@ function freeName(name: string, teams: TeamRecord[], number = 2): string {
     : candidate;
 }
 
+/** Renews these ids in every list, and in every field that is called `id` or ends in `Id`. */
+const withIds = <Item>(value: Item, ids: Map<unknown, string>): Item =>
+  cloneDeepWith(value, (part, field) =>
+    typeof field === 'number' || /^id$|Id$/.test(String(field))
+      ? ids.get(part)
+      : undefined,
+  );
+
 function teamCopy(record: TeamRecord, number: number, name: string) {
-  const teamId = copiedId(record.team.id, number);
-  const moved = <Person extends { id: string }>(person: Person) => ({
-    ...person,
-    id: copiedId(person.id, number),
-    teamId,
-  });
-  return {
-    team: { ...record.team, id: teamId, name },
-    staff: record.staff.map(moved),
-    players: record.players.map(moved),
-  };
+  const { team, staff, players } = record;
+  const ids = [team, ...staff, ...players].map(
+    ({ id }) => [id, copiedId(id, number)] as const,
+  );
+  return withIds({ ...record, team: { ...team, name } }, new Map(ids));
 }
 
 /** `numbers` gives the copy of each team that has one. */
-function matchCopy(
-  { match, players, events }: MatchRecord,
-  numbers: Map<string, number>,
-): MatchRecord {
+function matchCopy(record: MatchRecord, numbers: Map<string, number>) {
+  const { match, players, events } = record;
   const matchId = inCopyOf(match.teamId, match.id);
   const nextId = idsFrom(matchId);
-  const renewed = new Map<string, string>();
-  function renew(id: string) {
-    const fresh = renewed.get(id) ?? nextId();
-    renewed.set(id, fresh);
-    return fresh;
-  }
+  const ownIds = compact([
+    ...players.map(({ id }) => id),
+    ...events.flatMap(({ id, groupId }) => [id, groupId]),
+  ]);
+  const renewed = new Map<unknown, string>(
+    uniq(ownIds).map(id => [id, nextId()]),
+  );
   function inCopyOf(teamId: string, id: string) {
     const number = numbers.get(teamId);
     return number ? copiedId(id, number) : id;
   }
   return withCaches({
+    ...record,
     match: {
       ...match,
       id: matchId,
@@ -59,22 +71,58 @@ function matchCopy(
       leftOut: match.leftOut?.map(id => inCopyOf(match.teamId, id)),
     },
     players: players.map(player => ({
-      ...player,
-      id: renew(player.id),
+      ...withIds(player, renewed),
       matchId,
       playerId: player.playerId && inCopyOf(match.teamId, player.playerId),
     })),
-    events: events.map(event => ({
-      ...event,
-      id: nextId(),
-      matchId,
-      playerId: event.playerId && renew(event.playerId),
-      secondPlayerId: event.secondPlayerId && renew(event.secondPlayerId),
-      groupId: event.groupId && renew(event.groupId),
-    })),
-    slots: [],
+    events: events.map(event => ({ ...withIds(event, renewed), matchId })),
     journal: [],
   });
+}
+
+/** The file's records, less those that are only copies of the device's own versions of these teams. */
+export function withoutOwnCopies(
+  { teams, matches }: Records,
+  teamIds: Set<string>,
+  held: OnDevice,
+): Records {
+  const numbers = new Map<string, number>();
+  const originals = readable(held.teams).filter(({ team }) =>
+    teamIds.has(team.id),
+  );
+  const copies = teams.filter(record => {
+    const { id, name, updatedAt } = record.team;
+    const number = Number(/\((\d+)\)$/.exec(name)?.[1]);
+    const ours =
+      number && originals.find(({ team }) => copiedId(team.id, number) === id);
+    if (!ours) {
+      return false;
+    }
+    numbers.set(ours.team.id, number);
+    return isSame(
+      record,
+      teamCopy({ ...ours, team: { ...ours.team, updatedAt } }, number, name),
+    );
+  });
+  const copied = keyBy(
+    readable(held.matches)
+      .filter(({ match }) => numbers.has(match.teamId))
+      .map(record => matchCopy(record, numbers)),
+    'match.id',
+  );
+  const others = matches.filter(record => {
+    const copy = copied[record.match.id];
+    return !copy || !isSameMatch(copy, record);
+  });
+  const needed = new Set(
+    others.flatMap(({ match }) => [match.teamId, match.opponentId]),
+  );
+  return {
+    teams: teams.filter(
+      record => !copies.includes(record) || needed.has(record.team.id),
+    ),
+    matches: others,
+  };
 }
 
 /**

@@ -2,18 +2,19 @@ import * as v from 'valibot';
 import {
   exportedSettingsSchema,
   FILE_VERSIONS,
-  PLACEHOLDER_NAME,
   type BackupFile,
   type FileFormat,
   type TeamFile,
 } from '../../domain/exportFile';
+import { LIMITS } from '../../domain/limits';
 import type { MatchRecord } from '../../domain/match';
 import type { Settings } from '../../domain/settings';
-import type { Team, TeamRecord } from '../../domain/team';
+import type { TeamRecord } from '../../domain/team';
 import { withClockPaused } from '../match/commands/clock';
-import { withCaches } from '../match/commands/command';
-import { createTeam } from '../teams/createTeam';
+import type { Contents } from './contents';
 import { readable, type OnDevice } from './onDevice';
+import { placeholdersFor } from './placeholders';
+import { bytesAsJson } from './rows';
 
 const heading = <Name extends FileFormat>(format: Name, now: number) => ({
   format,
@@ -35,45 +36,66 @@ export const privateDetailsIn = ({ team, players }: TeamRecord) => ({
   notes: [team, ...players].some(({ notes }) => notes),
 });
 
-function placeholders(
-  teams: TeamRecord[],
-  matches: MatchRecord[],
-  now: number,
-) {
-  const kinds = new Map<string, Team['kind']>();
-  for (const { match } of matches) {
-    kinds.set(match.teamId, 'own').set(match.opponentId, 'opponent');
-  }
-  teams.forEach(({ team }) => kinds.delete(team.id));
-  return [...kinds].map(([id, kind]) => ({
-    ...createTeam({ kind, name: PLACEHOLDER_NAME }, { now, newId: () => id })
-      .team,
-    placeholder: true as const,
-  }));
-}
+type Exportable = Pick<Contents, 'teams' | 'matches' | 'placeholderIds'>;
 
-/** Everything that could be read, with running clocks paused and no undo journals. */
+const backupFile = (
+  { teams, matches, placeholderIds }: Exportable,
+  settings: Settings | undefined,
+  now: number,
+): BackupFile => ({
+  ...heading('futsal-backup', now),
+  settings: settings && v.parse(exportedSettingsSchema, settings),
+  teams: teams.map(({ team }) =>
+    placeholderIds.has(team.id) ? { ...team, placeholder: true } : team,
+  ),
+  staff: teams.flatMap(({ staff }) => staff),
+  players: teams.flatMap(({ players }) => players),
+  matches: matches.map(({ match }) => match),
+  matchPlayers: matches.flatMap(({ players }) => players),
+  courtSlots: matches.flatMap(({ slots }) => slots),
+  events: matches.flatMap(({ events }) => events),
+});
+
+/** Everything that could be read, not yet checked, with running clocks paused and no undo journals. */
 export function backupOf(
   held: OnDevice,
   settings: Settings | undefined,
   now: number,
-): BackupFile {
+) {
   const teams = readable(held.teams);
   const matches = readable(held.matches).map(record =>
-    withCaches(withClockPaused(record, now)),
+    withClockPaused(record, now),
   );
-  return {
-    ...heading('futsal-backup', now),
-    settings: settings && v.parse(exportedSettingsSchema, settings),
-    teams: [
-      ...teams.map(({ team }) => team),
-      ...placeholders(teams, matches, now),
-    ],
-    staff: teams.flatMap(({ staff }) => staff),
-    players: teams.flatMap(({ players }) => players),
-    matches: matches.map(({ match }) => match),
-    matchPlayers: matches.flatMap(({ players }) => players),
-    courtSlots: matches.flatMap(({ slots }) => slots),
-    events: matches.flatMap(({ events }) => events),
-  };
+  const placeholders = placeholdersFor({ teams, matches }, now);
+  const placeholderIds = new Set(placeholders.map(({ team }) => team.id));
+  return backupFile(
+    { teams: [...teams, ...placeholders], matches, placeholderIds },
+    settings,
+    now,
+  );
+}
+
+/** As few files as can each be imported. All have every team, and they share out the matches. */
+export function backupsWithinLimit(
+  sound: Exportable,
+  settings: Settings | undefined,
+  now: number,
+) {
+  const fileWith = (matches: MatchRecord[]) =>
+    backupFile({ ...sound, matches }, settings, now);
+  const room = LIMITS.fileBytes - bytesAsJson(fileWith([]));
+  let share: MatchRecord[] = [];
+  const shares = [share];
+  let used = 0;
+  for (const record of sound.matches) {
+    const bytes = bytesAsJson(record);
+    if (used > 0 && used + bytes > room) {
+      share = [];
+      shares.push(share);
+      used = 0;
+    }
+    share.push(record);
+    used += bytes;
+  }
+  return shares.map(fileWith);
 }

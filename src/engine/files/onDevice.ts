@@ -2,6 +2,15 @@ import isObject from 'lodash/isObject';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
 
+export type TeamOrMatch = TeamRecord | MatchRecord;
+
+export type Records = { teams: TeamRecord[]; matches: MatchRecord[] };
+
+export const sortRecords = (records: TeamOrMatch[]): Records => ({
+  teams: records.filter(record => 'team' in record),
+  matches: records.filter(record => 'match' in record),
+});
+
 /** What is stored under each id. Damaged text may be replaced; what could not be read at all may not. */
 export type StoredById<Item> = Map<string, Item | 'damaged' | 'unreachable'>;
 

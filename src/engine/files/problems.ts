@@ -32,6 +32,7 @@ export type FileFault =
   | { code: 'tooLarge'; limitMb: number }
   | { code: 'notUtf8' }
   | { code: 'notOurs' }
+  | { code: 'incomplete' }
   | { code: 'newer' }
   | { code: 'noTeam' }
   | { code: 'missingList'; list: string }
@@ -47,6 +48,15 @@ export type FileFault =
   | { code: 'badSetting'; field: string; problem: FieldProblem }
   | { code: 'squadTooLarge'; name: string; players: number; limit: number }
   | { code: 'kindDiffers'; name: string };
+
+/** A part of a backup that is not sound. The rest restores without it. */
+export type Skipped = {
+  kind: 'team' | 'match' | 'settings' | 'rows';
+  /** The team's name, or a match's opponent and kick-off, as far as they can be read. */
+  name?: string;
+  dateTime?: string;
+  fault: FileFault;
+};
 
 export class FileProblem extends Error {
   fault: FileFault;

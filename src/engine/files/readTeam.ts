@@ -2,18 +2,26 @@ import { LIMITS } from '../../domain/limits';
 import {
   playerSchema,
   staffMemberSchema,
-  type Team,
+  teamSchema,
   type TeamRecord,
 } from '../../domain/team';
-import { mendPlayer, mendStaffMember } from './mend';
+import { mendPlayer, mendStaffMember, mendTeam } from './mend';
 import { FileProblem } from './problems';
-import { checkUnique, parseRows, valuesOf, type FileRow } from './rows';
+import {
+  checkUnique,
+  parseRow,
+  parseRows,
+  storable,
+  valuesOf,
+  type FileRow,
+} from './rows';
 
 export function readTeam(
-  team: Team,
+  teamRow: FileRow,
   staffRows: FileRow[],
   playerRows: FileRow[],
 ): TeamRecord {
+  const team = parseRow(teamSchema, teamRow, mendTeam).value;
   if (playerRows.length > LIMITS.squad) {
     throw new FileProblem({
       code: 'squadTooLarge',
@@ -28,9 +36,10 @@ export function readTeam(
   checkUnique(players, 'id', 'number');
   // As in the player editor, naming another captain moves the flag.
   const captain = players.filter(({ value }) => value.captain).at(-1);
-  return {
+  const record = {
     team,
     staff: valuesOf(staff),
     players: players.map(row => ({ ...row.value, captain: row === captain })),
   };
+  return storable(record, teamRow);
 }

@@ -5,6 +5,7 @@ import {
   WITH_PROBLEMS,
   type FieldProblem,
 } from '../../domain/fieldProblems';
+import { LIMITS } from '../../domain/limits';
 import { FileProblem, type RowFault } from './problems';
 
 export type Fields = Record<string, unknown>;
@@ -43,21 +44,31 @@ export function fault(
   });
 }
 
-export function rowsOf(holder: Fields, list: string): FileRow[] {
+type OnBadRow = (problem: FileProblem) => void;
+
+const refuseFile: OnBadRow = problem => {
+  throw problem;
+};
+
+export function rowsOf(holder: Fields, list: string, onBadRow = refuseFile) {
   const values = holder[list];
   if (!Array.isArray(values)) {
     throw new FileProblem({ code: 'missingList', list });
   }
-  return values.map((value, index) => {
-    if (!isFields(value)) {
-      throw new FileProblem({ code: 'emptyRow', list, row: index + 1 });
-    }
-    return { value, list, index };
-  });
+  const rows: FileRow[] = [];
+  values.forEach((value, index) =>
+    isFields(value)
+      ? rows.push({ value, list, index })
+      : onBadRow(new FileProblem({ code: 'emptyRow', list, row: index + 1 })),
+  );
+  return rows;
 }
 
-export const optionalRowsOf = (holder: Fields, list: string) =>
-  rowsOf({ [list]: holder[list] ?? [] }, list);
+export const optionalRowsOf = (
+  holder: Fields,
+  list: string,
+  onBadRow?: OnBadRow,
+) => rowsOf({ [list]: holder[list] ?? [] }, list, onBadRow);
 
 type RowSchema = v.GenericSchema & { entries: v.ObjectEntries };
 
@@ -93,20 +104,27 @@ export function parseFields<Schema extends RowSchema>(
   return result.output;
 }
 
-/** Checks rows by the schema of stored data. `mend` first settles what is harmless. */
+type Mend = (fields: Fields) => Fields;
+
+/** Checks a row by the schema of stored data. `mend` first settles what is harmless. */
+export const parseRow = <Schema extends RowSchema>(
+  schema: Schema,
+  row: FileRow,
+  mend: Mend = fields => fields,
+): FileRow<v.InferOutput<Schema>> => ({
+  ...row,
+  value: parseFields(
+    schema,
+    mend(givenFields(schema, row.value)),
+    (field, problem) => fault(row, field, { code: 'invalid', problem }),
+  ),
+});
+
 export const parseRows = <Schema extends RowSchema>(
   schema: Schema,
   rows: FileRow[],
-  mend = (fields: Fields) => fields,
-): FileRow<v.InferOutput<Schema>>[] =>
-  rows.map(row => ({
-    ...row,
-    value: parseFields(
-      schema,
-      mend(givenFields(schema, row.value)),
-      (field, problem) => fault(row, field, { code: 'invalid', problem }),
-    ),
-  }));
+  mend?: Mend,
+) => rows.map(row => parseRow(schema, row, mend));
 
 export const valuesOf = <Value>(rows: FileRow<Value>[]) =>
   rows.map(({ value }) => value);
@@ -128,24 +146,41 @@ export function checkUnique<Value extends object>(
   }
 }
 
-/** Sorts rows under the team or match that they name, and returns the look-up. */
-export function byOwner(
-  rows: FileRow[],
-  owner: 'team' | 'match',
-  owners: FileRow<{ id: string }>[],
-) {
-  const field = `${owner}Id`;
-  const owned = new Map<unknown, FileRow[]>(
-    owners.map(({ value }) => [value.id, []]),
-  );
-  for (const row of rows) {
-    const siblings = owned.get(row.value[field]);
-    if (!siblings) {
-      throw fault(row, field, {
-        code: owner === 'team' ? 'noSuchTeam' : 'noSuchMatch',
-      });
+/** A check that passes each row through, and refuses the second with any id. */
+export function firstWithItsId() {
+  const places = new Map<unknown, number>();
+  return (row: FileRow) => {
+    const ofRow = places.get(row.value.id);
+    if (ofRow && row.value.id !== undefined) {
+      throw fault(row, 'id', { code: 'duplicate', ofRow });
     }
+    places.set(row.value.id, row.index + 1);
+    return row;
+  };
+}
+
+/** Sorts rows under the team or match that they name, and returns the look-up. */
+export function byOwner(rows: FileRow[], owner: 'team' | 'match') {
+  const field = `${owner}Id`;
+  const owned = new Map<unknown, FileRow[]>();
+  for (const row of rows) {
+    const siblings = owned.get(row.value[field]) ?? [];
     siblings.push(row);
+    owned.set(row.value[field], siblings);
   }
-  return (id: string) => owned.get(id) ?? [];
+  return (id: unknown) => owned.get(id) ?? [];
+}
+
+export const bytesAsJson = (value: unknown) =>
+  new TextEncoder().encode(JSON.stringify(value)).length;
+
+/** A phone can write a larger value, but not read it back. */
+export function storable<Item>(record: Item, row: FileRow) {
+  if (bytesAsJson(record) > LIMITS.storedBytes) {
+    throw fault(row, 'size', {
+      code: 'tooLargeToStore',
+      limitKb: LIMITS.storedBytes / 1024,
+    });
+  }
+  return record;
 }

@@ -1,22 +1,25 @@
 import { t } from '@lingui/core/macro';
-import { ask, showToast } from '../../design-system';
-import { LIMITS } from '../../domain/limits';
-import { toDateTime, toDay } from '../../engine/dates';
+import compact from 'lodash/compact';
+import { ask, showError, showToast } from '../../design-system';
+import type { BackupFile } from '../../domain/exportFile';
+import { toDay } from '../../engine/dates';
 import { privateDetailsIn, teamFileOf } from '../../engine/files/fileContents';
 import { fileSlug } from '../../presenters/fileName';
 import {
   leftOutQuestion,
   privacyQuestion,
-  tooLargeQuestion,
+  severalFilesQuestion,
 } from '../../presenters/files/questions';
+import type { OnProgress } from '../../storage/records';
 import { noteInHistory } from '../../store/history';
 import { repository } from '../../store/persistence';
-import { updateSettings } from '../../store/settings';
+import { noteExport } from '../../store/settings';
 import { useTeams } from '../../store/teams';
 import { hideProgress, showProgress } from './progress';
 import { sendFile, showExportFailure } from './sendFile';
 
-const READING_SHARE = 0.8;
+/** Reading and checking each take this much of the bar. */
+const STAGE_SHARE = 0.45;
 
 export async function exportTeam(teamId: string) {
   const record = useTeams.getState().teams.get(teamId);
@@ -39,41 +42,57 @@ export async function exportTeam(teamId: string) {
   }
 }
 
-/** The backup's text, unless the coach thinks better of it. */
-async function writeBackup() {
-  const report = (step: string, share: number) =>
-    showProgress({ title: t`Exporting`, step, share });
-  const { file, leftOut } = await repository().exportAll((_stage, share) =>
-    report(t`Reading your matches`, share * READING_SHARE),
-  );
-  leftOut.matches.forEach(id => noteInHistory(id));
-  const text = JSON.stringify(file);
-  const doubts = [
-    leftOutQuestion(leftOut),
-    text.length > LIMITS.fileBytes ? tooLargeQuestion() : undefined,
-  ];
-  for (const doubt of doubts.filter(each => each !== undefined)) {
-    hideProgress();
-    if (!(await ask(doubt))) {
-      return undefined;
+const onProgress: OnProgress = (stage, done) =>
+  showProgress({
+    title: t`Exporting`,
+    step:
+      stage === 'reading'
+        ? t`Reading your matches`
+        : t`Checking that they will restore`,
+    share: (stage === 'reading' ? done : 1 + done) * STAGE_SHARE,
+  });
+
+/** Stops at the first file that is not known to have arrived. */
+async function sendInTurn(files: BackupFile[]) {
+  const count = files.length;
+  const stem = `rombo-backup-${toDay(new Date())}`;
+  for (const [index, file] of files.entries()) {
+    const place = index + 1;
+    const isSent = await sendFile({
+      title: count > 1 ? t`File ${place} of ${count}` : t`Export all data`,
+      name: count > 1 ? `${stem}-${place}-of-${count}.json` : `${stem}.json`,
+      type: 'application/json',
+      text: JSON.stringify(file),
+      purpose: 'keep',
+    });
+    if (!isSent) {
+      if (index > 0) {
+        showError(
+          t`The backup is incomplete: ${index} of ${count} files were exported.`,
+        );
+      }
+      return false;
     }
   }
-  return text;
+  return true;
 }
 
 async function sendBackup() {
-  const text = await writeBackup().finally(hideProgress);
-  const isSent =
-    text &&
-    (await sendFile({
-      title: t`Export all data`,
-      name: `rombo-backup-${toDay(new Date())}.json`,
-      type: 'application/json',
-      text,
-      purpose: 'keep',
-    }));
-  if (isSent) {
-    updateSettings({ lastExportAt: toDateTime(new Date()) });
+  const exported = await repository()
+    .exportAll(onProgress)
+    .finally(hideProgress);
+  const { files, leftOut } = exported;
+  leftOut.matches.forEach(id => noteInHistory(id));
+  for (const doubt of compact([
+    leftOutQuestion(exported),
+    severalFilesQuestion(files.length),
+  ])) {
+    if (!(await ask(doubt))) {
+      return;
+    }
+  }
+  if (await sendInTurn(files)) {
+    noteExport(files.flatMap(({ matches }) => matches));
     showToast(t`Backup exported`);
   }
 }

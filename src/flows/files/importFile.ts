@@ -1,23 +1,26 @@
 import { msg, t } from '@lingui/core/macro';
-import { ask, showError, showToast, tell } from '../../design-system';
+import sortBy from 'lodash/sortBy';
+import { showError, showToast, tell } from '../../design-system';
 import { LIMITS } from '../../domain/limits';
 import { parseJson } from '../../engine/files/checkFile';
-import type { Choice, Preview } from '../../engine/files/plan';
+import type { Choice } from '../../engine/files/plan';
+import { hasClashes, type Preview } from '../../engine/files/preview';
 import { FileProblem } from '../../engine/files/problems';
 import { paragraphs, wordsFor } from '../../i18n/phrases';
 import { pickFile, type PickedFile } from '../../platform/picker';
 import { fileFaultNotice } from '../../presenters/files/problems';
 import {
-  clashQuestion,
-  restoreQuestion,
   shortfallNotice,
   successMessage,
 } from '../../presenters/files/questions';
-import type { Stage } from '../../storage/transfer';
+import type { Imported } from '../../storage/importAll';
+import type { Stage } from '../../storage/records';
 import { loadHistory } from '../../store/history';
 import { showImported } from '../../store/imported';
 import { repository } from '../../store/persistence';
 import { useTeams } from '../../store/teams';
+import { useTeamChoice } from '../teams/teamNavigation';
+import { askHowToImport } from './askHowToImport';
 import { hideProgress, showProgress } from './progress';
 
 /** Each stage's stretch of the bar. */
@@ -54,12 +57,17 @@ async function readJson(picked: PickedFile) {
 
 async function choose(preview: Preview): Promise<Choice | undefined> {
   hideProgress();
-  if (preview.contents.isBackup && !(await ask(restoreQuestion(preview)))) {
-    return undefined;
+  return preview.contents.isBackup || hasClashes(preview)
+    ? askHowToImport(preview)
+    : 'replace';
+}
+
+/** Turns Teams to the list that the newcomer is in. */
+function pointOutNewcomer({ teams }: Imported) {
+  const [first] = sortBy(teams, ({ team }) => team.kind !== 'own');
+  if (first) {
+    useTeamChoice.setState({ kind: first.team.kind, teamId: first.team.id });
   }
-  const clash = clashQuestion(preview, useTeams.getState().teams);
-  const answer = clash ? await ask(clash) : 'alternative';
-  return answer && (answer === 'confirm' ? 'replace' : 'keepBoth');
 }
 
 /** Call it straight from a tap: a browser opens its picker for nothing else. */
@@ -73,8 +81,12 @@ export async function importFile() {
     const file = await readJson(picked);
     // A read of the history may store a match again, which must not land on top of the import.
     await loadHistory();
+    const hadTeams = useTeams.getState().teams.size > 0;
     const imported = await repository().importAll(file, { choose, onProgress });
     await showImported(imported);
+    if (!imported.isBackup || !hadTeams) {
+      pointOutNewcomer(imported);
+    }
     hideProgress();
     const shortfall = shortfallNotice(imported);
     if (shortfall) {

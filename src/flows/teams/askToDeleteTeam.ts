@@ -1,12 +1,20 @@
 import { plural, t } from '@lingui/core/macro';
-import { ask, showToast, tell } from '../../design-system';
+import { ask, tell } from '../../design-system';
 import type { Match } from '../../domain/match';
 import type { Team } from '../../domain/team';
+import { paragraphs } from '../../i18n/phrases';
 import { refusalText } from '../../presenters/refusals';
+import type { WayToDelete } from '../../store/recentlyDeleted';
 import { planTeamDeletion } from '../../store/teamDeletion';
+import {
+  areWritesFailing,
+  askHowToDelete,
+  deleteAndTell,
+  keptForAWhile,
+} from '../deleting';
 import { archiveTeam } from './archiveTeam';
 
-type Decision = 'archived' | 'deleted' | undefined;
+type Decision = 'archived' | WayToDelete | undefined;
 
 async function offerArchive(team: Team, reason: string): Promise<Decision> {
   if (team.archived) {
@@ -27,40 +35,40 @@ async function askDeleteOrArchive(
 ): Promise<Decision> {
   const title = t`Delete ${team.name}?`;
   if (matches.length === 0) {
-    const answer = await ask({
-      title,
-      message: t`Its players and staff go with it. This cannot be undone.`,
-      confirm: t`Delete`,
-      destructive: true,
-    });
-    return answer && 'deleted';
+    const message = t`Its players and staff go with it.`;
+    return askHowToDelete({ title, message, confirm: t`Delete` });
   }
   const count = matches.length;
   const live = matches.filter(({ status }) => status === 'live').length;
   const loss = live
     ? plural(count, {
-        one: `Its # match (${live} still being played) would go with it, for good.`,
-        other: `Its # matches (${live} still being played) would go with it, for good.`,
+        one: `Its # match (${live} still being played) would go with it.`,
+        other: `Its # matches (${live} still being played) would go with it.`,
       })
     : plural(count, {
-        one: 'Its # match would go with it, for good.',
-        other: 'Its # matches would go with it, for good.',
+        one: 'Its # match would go with it.',
+        other: 'Its # matches would go with it.',
       });
   const deleteAll = plural(count, {
     one: 'Delete with # match',
     other: 'Delete with # matches',
   });
-  if (team.archived) {
-    const question = { title, message: loss, confirm: deleteAll };
-    return (await ask({ ...question, destructive: true })) && 'deleted';
+  const question = { title, message: loss, confirm: deleteAll };
+  // Archiving makes no room on a device that is full.
+  if (team.archived || (await areWritesFailing())) {
+    return askHowToDelete(question);
   }
   const answer = await ask({
     title,
-    message: t`${loss} An archived team keeps its matches and stats, and can be restored.`,
+    message: paragraphs(
+      `${loss} ${keptForAWhile()}`,
+      t`An archived team keeps its matches and stats, and can be restored.`,
+    ),
     confirm: t`Archive`,
     alternative: deleteAll,
+    destructiveAlternative: true,
   });
-  return answer && (answer === 'confirm' ? 'archived' : 'deleted');
+  return answer && (answer === 'confirm' ? 'archived' : 'recoverably');
 }
 
 /** Deletes or archives a team, as its matches allow and the coach chooses. Returns which. */
@@ -71,9 +79,11 @@ export async function askToDelete(team: Team) {
     : offerArchive(team, refusalText(plan)));
   if (decision === 'archived') {
     archiveTeam(team);
-  } else if (decision === 'deleted' && plan.ok) {
-    plan.value.carryOut();
-    showToast(t`${team.name} deleted`);
+    return decision;
   }
-  return decision;
+  if (decision && plan.ok) {
+    deleteAndTell(plan.value.records, decision, t`${team.name} deleted`);
+    return 'deleted';
+  }
+  return undefined;
 }

@@ -1,9 +1,10 @@
 import { plural, t } from '@lingui/core/macro';
 import lowerFirst from 'lodash/lowerFirst';
-import type { FileFault, RowFault } from '../../engine/files/problems';
-import { sentenceFor } from '../../i18n/phrases';
+import type { FileFault, RowFault, Skipped } from '../../engine/files/problems';
+import { dotted, sentenceFor } from '../../i18n/phrases';
 import { excerpt, fieldProblemText } from '../fieldProblems';
 import { formatElapsed } from '../figures';
+import { formatAsWritten } from '../matchFacts';
 import { nameInText } from '../people';
 
 /** Each follows "Row 3 of players, number: ". */
@@ -67,9 +68,15 @@ export const fileFaultNotice = sentenceFor<
     message: t`Rombo imports files of up to ${limitMb} MB.`,
   }),
   notUtf8: () =>
-    notOurs(t`If it is one that has been edited, save it as UTF-8.`),
+    notOurs(
+      t`If it is one, it is incomplete, or has been edited and not saved as UTF-8.`,
+    ),
   notOurs: () =>
     notOurs(t`Choose a team file or a backup, just as Rombo exported it.`),
+  incomplete: () =>
+    notOurs(
+      t`It is incomplete: it has been cut short or damaged. Send or download it again.`,
+    ),
   newer: () => ({
     title: t`This file is from a newer version`,
     message: t`Update Rombo, then import it again.`,
@@ -97,4 +104,19 @@ export const fileFaultNotice = sentenceFor<
     faulty(
       t`The file and this device disagree on whether ${name} is an own team or an opponent.`,
     ),
+});
+
+/** "Unión Sur · 9 Jan 2027", as far as it is known. */
+export const matchTitle = (opponent?: string, dateTime?: string) =>
+  dotted(opponent ?? t`A match`, dateTime && formatAsWritten(dateTime, 'date'));
+
+/** Names a part of a backup that is not sound, and its fault. */
+export const skippedLine = ({ kind, name, dateTime, fault }: Skipped) => ({
+  title: {
+    team: name ?? t`A team`,
+    match: matchTitle(name, dateTime),
+    settings: t`Settings`,
+    rows: t`Rows of no team or match`,
+  }[kind],
+  detail: fileFaultNotice(fault).message,
 });

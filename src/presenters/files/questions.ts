@@ -1,114 +1,35 @@
 import { plural, t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
 import upperFirst from 'lodash/upperFirst';
-import type { TeamRecord } from '../../domain/team';
 import { privateDetailsIn } from '../../engine/files/fileContents';
-import { eventsLost, playersLost, type Preview } from '../../engine/files/plan';
 import { listInWords, paragraphs } from '../../i18n/phrases';
-import type { Exported, Imported } from '../../storage/transfer';
-import { formatAsWritten } from '../matchFacts';
-import { identityOf } from '../teamIdentity';
+import type { Exported } from '../../storage/exportAll';
+import type { Imported } from '../../storage/importAll';
+import { counted, few } from './counts';
+import { skippedLine } from './problems';
 
-const MOST_NAMES = 5;
-
-const bullets = (lines: string[]) => lines.map(line => `• ${line}`).join('\n');
-
-const few = (names: string[]) =>
-  listInWords(
-    names.length > MOST_NAMES
-      ? [...names.slice(0, MOST_NAMES), t`${names.length - MOST_NAMES} more`]
-      : names,
+export function successMessage(imported: Imported) {
+  const { isBackup, teams, matches, amended, playersAdded, settings } =
+    imported;
+  const added = listInWords(
+    counted({
+      teams: teams.length,
+      players: playersAdded,
+      matches: matches.length,
+    }),
   );
-
-/** "2 teams, 12 players and 1 match", with nothing for an empty list. */
-function counted(
-  teams: unknown[],
-  matches: unknown[],
-  players: unknown[] = [],
-) {
-  return [
-    teams.length > 0 &&
-      plural(teams.length, { one: '# team', other: '# teams' }),
-    players.length > 0 &&
-      plural(players.length, { one: '# player', other: '# players' }),
-    matches.length > 0 &&
-      plural(matches.length, { one: '# match', other: '# matches' }),
-  ].filter(part => part !== false);
-}
-
-export function restoreQuestion({ contents, teams, matches }: Preview) {
-  const players = contents.teams.flatMap(record => record.players);
-  const held = listInWords(counted(contents.teams, contents.matches, players));
-  const added = listInWords(counted(teams.missing, matches.missing));
-  return {
-    title: t`Restore this backup?`,
-    message: paragraphs(
-      held ? t`It holds ${held}.` : t`It holds no teams or matches.`,
-      bullets([
-        added ? t`${added} will be added.` : t`No team or match is new.`,
-        ...(contents.settings ? [t`Its settings will be used.`] : []),
-        t`No team or match will be deleted.`,
-      ]),
-    ),
-    confirm: t`Restore`,
-  };
-}
-
-type Teams = ReadonlyMap<string, TeamRecord>;
-
-function costOfReplacing(preview: Preview, known: Teams) {
-  const players = playersLost(preview).map(({ name }) => name);
-  const losses = eventsLost(preview).map(({ match, count }) => {
-    const { name } = identityOf(known.get(match.opponentId)?.team);
-    const day = formatAsWritten(match.dateTime, 'date');
-    return plural(count, {
-      one: `# event against ${name}, ${day}`,
-      other: `# events against ${name}, ${day}`,
-    });
-  });
-  if (players.length > 0) {
-    losses.unshift(
-      t`${plural(players.length, { one: '# player', other: '# players' })}: ${few(players)}`,
-    );
-  }
-  return losses.length > 0
-    ? [t`Replacing yours would remove:`, bullets(losses)].join('\n')
-    : t`Replacing yours would remove no players or events.`;
-}
-
-/** Undefined when nothing clashes. */
-export function clashQuestion(preview: Preview, known: Teams) {
-  const { contents, teams, matches } = preview;
-  const clashing = listInWords(counted(teams.clashes, matches.clashes));
-  if (!clashing) {
-    return undefined;
-  }
-  const names = few(teams.clashes.map(({ ours }) => ours.team.name));
-  return {
-    title: t`Already on this device`,
-    message: paragraphs(
-      contents.isBackup
-        ? t`The backup has another version of ${clashing}.`
-        : t`You already have ${names}.`,
-      costOfReplacing(preview, known),
-      matches.clashes.length > 0
-        ? t`Keeping both adds the file’s matches to a second copy of their team.`
-        : t`Keeping both adds the file’s version as a second team.`,
-    ),
-    confirm: t`Replace`,
-    destructive: true,
-    alternative: t`Keep both`,
-  };
-}
-
-export function successMessage({ isBackup, teams, matches }: Imported) {
-  if (!isBackup) {
+  if (!isBackup && teams.length > 0) {
     return t`${few(teams.map(({ team }) => team.name))} imported`;
   }
-  const restored = listInWords(counted(teams, matches));
-  return restored
-    ? t`Backup restored: ${restored}`
-    : t`Backup restored. Its teams and matches were already here.`;
+  if (added) {
+    return isBackup ? t`Backup restored: ${added}` : t`Added ${added}`;
+  }
+  if (amended.teams.length > 0) {
+    return t`Staff added`;
+  }
+  return settings
+    ? t`Backup restored. Its teams and matches were already here.`
+    : t`Nothing was missing, so nothing has changed.`;
 }
 
 /** Undefined unless part of the file did not get in. */
@@ -133,33 +54,37 @@ export function shortfallNotice({ outcome, unreachable, isBackup }: Imported) {
 }
 
 /** Undefined when the backup is complete. */
-export function leftOutQuestion({
-  teams,
-  matches,
-  settings,
-}: Exported['leftOut']) {
-  const missing = listInWords([
-    ...counted(teams, matches),
+export function leftOutQuestion({ leftOut, unsound }: Exported) {
+  const { teams, matches, settings } = leftOut;
+  const unread = listInWords([
+    ...counted({ teams: teams.length, matches: matches.length }),
     ...(settings ? [t`the settings`] : []),
   ]);
-  return missing
+  const damaged = unsound.map(each => `• ${skippedLine(each).title}`);
+  const lacksTeam =
+    teams.length > 0 || unsound.some(({ kind }) => kind === 'team');
+  return unread || damaged.length > 0
     ? {
         title: t`Some data is left out`,
         message: paragraphs(
-          t`${upperFirst(missing)} could not be read, and will not be in this backup. Keep your earlier backups.`,
-          teams.length > 0 &&
-            t`The matches of such a team are kept, under “${identityOf().name}”.`,
+          unread &&
+            t`${upperFirst(unread)} could not be read, and will not be in this backup.`,
+          damaged.length > 0 &&
+            [
+              plural(damaged.length, {
+                one: 'This is damaged, and would not restore:',
+                other: 'These are damaged, and would not restore:',
+              }),
+              ...damaged,
+            ].join('\n'),
+          lacksTeam &&
+            t`A team that is left out still has its matches in the backup.`,
+          t`Keep your earlier backups.`,
         ),
         confirm: t`Export the rest`,
       }
     : undefined;
 }
-
-export const tooLargeQuestion = () => ({
-  title: t`This backup is too large to restore`,
-  message: t`Rombo imports files of up to 100 MB, or about 2,000 matches. Keep this one as an archive, then delete old matches and export again.`,
-  confirm: t`Export anyway`,
-});
 
 /** Undefined for a team file that tells nothing personal. */
 export function privacyQuestion({
@@ -177,3 +102,13 @@ export function privacyQuestion({
       }
     : undefined;
 }
+
+/** Undefined for a backup that fits in one file. */
+export const severalFilesQuestion = (files: number) =>
+  files > 1
+    ? {
+        title: plural(files, { other: 'This backup takes # files' }),
+        message: t`Each restores by itself, with every team and a share of the matches. Keep them all.`,
+        confirm: plural(files, { other: 'Export # files' }),
+      }
+    : undefined;

@@ -1,13 +1,11 @@
 import { t } from '@lingui/core/macro';
-import { EmptyState, Screen } from '../../design-system';
+import { RecoveryPage } from './RecoveryPage';
 
 export function NewerStore() {
   return (
-    <Screen>
-      <EmptyState
-        title={t`Update Rombo`}
-        message={t`Your teams and matches were saved by a newer version of Rombo. They have been left untouched, and will be here once you have updated.`}
-      />
-    </Screen>
+    <RecoveryPage
+      title={t`Update Rombo`}
+      message={t`Your teams and matches are marked as saved by a newer version, and have been left untouched. If there is no update, export them, install Rombo afresh and import the file.`}
+    />
   );
 }

@@ -1,2 +1,3 @@
 export { ErrorBoundary } from './ErrorBoundary';
 export { NewerStore } from './NewerStore';
+export { Stalled } from './Stalled';

@@ -1,5 +1,7 @@
 import fc from 'fast-check';
-import { KICK_OFF, ms } from '../../../test/builders';
+import range from 'lodash/range';
+import { LIMITS } from '../../domain/limits';
+import { KICK_OFF, liveMatch, ms } from '../../../test/builders';
 import { buildClub } from '../../../test/club';
 import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
 import { OPPONENTS, OWN_TEAMS, randomSeason } from '../../../test/randomSeason';
@@ -64,7 +66,9 @@ test('export then import gives equal data, and importing again changes nothing',
 test('a running match is exported paused and with no journal, and runs on', async () => {
   const { live } = buildClub();
   const device = await deviceWith(live.run(startClock).data);
-  const { file } = await memoryRepository(device).exportAll();
+  const {
+    files: [file],
+  } = await memoryRepository(device).exportAll();
   expect(file.matches).toMatchObject([
     { clockMs: ms('12:00'), clockRunning: false, clockStartedAt: undefined },
   ]);
@@ -81,7 +85,7 @@ test('an export includes changes that are still unsaved', async () => {
   await expect(
     repository.save(`match:${record.match.id}`, record),
   ).rejects.toThrow();
-  expect((await repository.exportAll()).file.events).toEqual(record.events);
+  expect((await repository.exportAll()).files[0].events).toEqual(record.events);
 });
 
 describe('when some data cannot be read', () => {
@@ -98,7 +102,10 @@ describe('when some data cannot be read', () => {
   }
 
   test('the export says what it left out, and the other matches restore under a placeholder', async () => {
-    const { file, leftOut } = await damagedExport();
+    const {
+      files: [file],
+      leftOut,
+    } = await damagedExport();
     expect(leftOut).toEqual({
       teams: [teamId],
       matches: [matchId],
@@ -118,10 +125,38 @@ describe('when some data cannot be read', () => {
   });
 
   test('that backup never replaces the real team or the settings', async () => {
-    const { file } = await damagedExport();
+    const {
+      files: [file],
+    } = await damagedExport();
     const device = await deviceWith(club);
     const before = new Map(device.values);
     await memoryRepository(device).importAll(file, { choose: () => 'replace' });
     expect(device.values).toEqual(before);
   });
+});
+
+test('a history over the limit, in bytes, goes into files that each restore', async () => {
+  const club = buildClub();
+  const details = { venue: '界'.repeat(80) };
+  const matches = range(9).map(
+    () => liveMatch({ ...club.live, details }).finish().record,
+  );
+  const source = await deviceWith({ ...club, matches });
+  const whole = JSON.stringify(await backupWith({ ...club, matches }));
+  for (const limit of [whole.length, whole.length / 3]) {
+    const replaced = jest.replaceProperty(LIMITS, 'fileBytes', limit);
+    const { files } = await memoryRepository(source).exportAll();
+    replaced.restore();
+    expect(files.length).toBeGreaterThan(1);
+    const together = new MemoryDevice();
+    for (const file of files) {
+      expect(Buffer.byteLength(JSON.stringify(file))).toBeLessThanOrEqual(
+        limit,
+      );
+      const alone = await memoryRepository().importAll(file);
+      expect(alone.matches).toHaveLength(file.matches.length);
+      await memoryRepository(together).importAll(file);
+    }
+    expect(await dataOn(together)).toEqual(await dataOn(source));
+  }
 });

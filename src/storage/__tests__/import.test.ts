@@ -3,7 +3,7 @@ import { buildClub } from '../../../test/club';
 import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
 import { backupWith, dataOn, deviceWith } from '../../../test/storeData';
 import { digestOf } from '../../engine/history/digest';
-import { eventsLost, playersLost } from '../../engine/files/plan';
+import { differencesIn } from '../../engine/files/differences';
 import { teamFileOf } from '../../engine/files/fileContents';
 
 /** Imports with this choice, and returns what the coach was shown beside the result. */
@@ -13,6 +13,10 @@ async function importInto(device, file, choice) {
   return { ...imported, preview: choose.mock.calls[0][0] };
 }
 
+const onlyOnDevice = ({ clashes }) =>
+  clashes
+    .flatMap(differencesIn)
+    .flatMap(({ field, ours }) => (!field && ours) || []);
 const idsIn = rows => JSON.stringify(rows).match(/[\da-f-]{36}/g);
 const namesOf = ({ teams }) => teams.map(({ team }) => team.name);
 
@@ -22,11 +26,11 @@ describe('a team file for a team that is already here', () => {
   const smaller = { ...own, players: own.players.slice(2) };
 
   test('Replace knows who would go, updates the team and keeps its matches', async () => {
-    const device = await deviceWith(club);
+    const device = await deviceWith({ ...club, matches: [club.matches[0]] });
     const { matches } = await dataOn(device);
     const file = teamFileOf(smaller, 0);
     const { preview } = await importInto(device, file, 'replace');
-    expect(playersLost(preview)).toEqual(own.players.slice(0, 2));
+    expect(onlyOnDevice(preview.teams)).toEqual(own.players.slice(0, 2));
     expect(await dataOn(device)).toEqual({
       teams: [smaller, opponent],
       matches,
@@ -106,9 +110,9 @@ describe('restoring an older backup', () => {
       file,
       'replace',
     );
-    expect(eventsLost(preview)).toEqual([
-      { match: club.live.record.match, count: 2 },
-    ]);
+    expect(onlyOnDevice(preview.matches)).toEqual(
+      club.live.record.events.slice(-2),
+    );
     expect([teams.length, matches.length]).toEqual([0, 2]);
     const [result, live] = club.matches.map(each => ({ ...each, journal: [] }));
     expect((await dataOn(device)).matches).toEqual([

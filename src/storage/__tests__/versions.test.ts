@@ -50,7 +50,7 @@ describe('version 1', () => {
   test('its store exports as its backup and its team file', async () => {
     jest.spyOn(Date, 'now').mockReturnValue(exportedAt);
     const repository = memoryRepository(version1Device());
-    expect((await repository.exportAll()).file).toEqual({
+    expect((await repository.exportAll()).files[0]).toEqual({
       ...backup,
       version: 2,
       settings: { ...backup.settings, schemaVersion: SCHEMA_VERSION },

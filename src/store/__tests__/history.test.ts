@@ -2,7 +2,7 @@ import { act, renderHook, waitFor } from '@testing-library/react-native';
 import { liveMatch } from '../../../test/builders';
 import { memoryRepository } from '../../../test/memoryRepository';
 import { deviceWith } from '../../../test/storeData';
-import { digestKey } from '../../storage/collections';
+import { digestKey } from '../../storage/keys';
 import { forgetHistory, loadHistory, useHistory } from '../history';
 import { deleteMatch, saveMatch } from '../matches';
 import { repository } from '../persistence';

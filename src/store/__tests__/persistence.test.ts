@@ -57,7 +57,7 @@ describe('after a failed write', () => {
   test('leaving the foreground tries again', async () => {
     const repository = memoryRepository(device);
     const { result } = await renderHook(() => useStartup(repository));
-    await waitFor(() => expect(result.current).toBe('ready'));
+    await waitFor(() => expect(result.current.stage).toBe('ready'));
     device.beforeWrite = fail;
     await concede();
 

@@ -13,6 +13,11 @@ import { putPlayer } from '../../engine/teams/players';
 import { loadHistory } from '../history';
 import { loadMatch } from '../matches';
 import { retryUnsaved } from '../persistence';
+import {
+  deleteRecords,
+  loadRecentlyDeleted,
+  putBackItem,
+} from '../recentlyDeleted';
 import { loadStores } from '../startup';
 import { planPlayerDeletion, planTeamDeletion } from '../teamDeletion';
 import { runOnTeam, useTeams } from '../teams';
@@ -77,7 +82,7 @@ test('an own team takes its matches with it, and nothing else', async () => {
   await openWith(liveMatch(sides).finish(), draftMatch(sides), other);
   const { value: plan } = await planTeamDeletion(team.team);
   expect(plan.matches).toHaveLength(2);
-  plan.carryOut();
+  deleteRecords(plan.records, 'recoverably');
   await restart();
 
   expect([...useTeams.getState().teams.keys()]).toEqual([
@@ -87,6 +92,9 @@ test('an own team takes its matches with it, and nothing else', async () => {
   expect((await loadHistory()).map(({ match }) => match.id)).toEqual([
     other.record.match.id,
   ]);
+
+  await putBackItem((await loadRecentlyDeleted())[0]);
+  expect(await loadHistory()).toHaveLength(3);
 });
 
 test('an opponent can be deleted only while no match, even a draft, names it', async () => {
@@ -120,7 +128,8 @@ test('a damaged match does not block deletions for ever, and its text is kept', 
       device.values.set(key, '{"match":');
     }
   }
-  (await planTeamDeletion(opponent.team)).value.carryOut();
+  const { value: plan } = await planTeamDeletion(opponent.team);
+  deleteRecords(plan.records, 'forGood');
   await restart();
 
   expect(useTeams.getState().teams.has(opponent.team.id)).toBe(false);

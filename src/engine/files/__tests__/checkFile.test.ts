@@ -15,13 +15,15 @@ beforeAll(async () => {
   clean = readText(JSON.stringify(backup));
 });
 
-/** The file's contents, or its refusal as one line. */
+/** The file's contents, or its first fault as one line. */
 function readText(text) {
   try {
     const reading = checkFile(parseJson(text));
     for (;;) {
       const { done, value } = reading.next();
-      if (done) {
+      if (done && value.skipped.length > 0) {
+        throw value.skipped[0];
+      } else if (done) {
         return value;
       }
     }
