@@ -1,5 +1,4 @@
-// Hermes has no Intl.PluralRules.
-import 'intl-pluralrules';
+import './pluralRules';
 import { i18n } from '@lingui/core';
 import { messages } from './locales/en.po';
 

@@ -1,49 +1,6 @@
 import { useEffect } from 'react';
-import { useMatch } from '../../store/matchHooks';
-import { EventEditor } from '../EventEditor';
-import { MinutesList } from '../stints/MinutesList';
-import { StintEditor } from '../stints/StintEditor';
-import { StintList } from '../stints/StintList';
-import {
-  closeCorrections,
-  stepBack,
-  useOpenCorrections,
-  type Correction,
-} from './openCorrection';
-import { PeriodLengthEditor } from './PeriodLengthEditor';
-
-function Opened({
-  matchId,
-  correction,
-}: {
-  matchId?: string;
-  correction: Correction;
-}) {
-  const record = useMatch(matchId);
-  if (!record) {
-    return null;
-  }
-  const panel = { record, onClose: stepBack };
-  switch (correction.of) {
-    case 'event':
-      return <EventEditor {...panel} events={correction.events} />;
-    case 'minutes':
-      return <MinutesList {...panel} />;
-    case 'player':
-      return <StintList {...panel} personId={correction.personId} />;
-    case 'stint':
-    case 'missedStint':
-      return (
-        <StintEditor
-          {...panel}
-          subject={correction}
-          onSaved={closeCorrections}
-        />
-      );
-    case 'periodLength':
-      return <PeriodLengthEditor {...panel} period={correction.period} />;
-  }
-}
+import { CorrectionPanel } from './CorrectionPanel';
+import { closeCorrections, useOpenCorrections } from './openCorrection';
 
 /** Holds the open correction above the screens, whose layouts are rebuilt when the device turns. */
 export function CorrectionHost() {
@@ -52,7 +9,11 @@ export function CorrectionHost() {
   const correction = trail.at(-1);
   return (
     correction && (
-      <Opened key={trail.length} matchId={matchId} correction={correction} />
+      <CorrectionPanel
+        key={trail.length}
+        matchId={matchId}
+        correction={correction}
+      />
     )
   );
 }
