@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { nineLineChanges } from './support/nineLineChanges';
+import { nineLineChanges } from '../test/nineLineChanges';
 import { openSummary } from './support/summary';
 
 const cell = (app, number, name) => app.id(`line-${number}`).getByTestId(name);

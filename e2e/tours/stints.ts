@@ -4,7 +4,7 @@ import {
 } from '../../src/engine/match/commands/periods';
 import { liveMatch, ms } from '../../test/builders';
 import { withLongNames } from '../support/matches';
-import { nineLineChanges } from '../support/nineLineChanges';
+import { nineLineChanges } from '../../test/nineLineChanges';
 import { openSummary } from '../support/summary';
 
 export async function stints(app, stop) {

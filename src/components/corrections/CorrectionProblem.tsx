@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FieldError, LinkButton, Row, space } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { periodOf } from '../../domain/periods';
@@ -34,7 +34,9 @@ export function CorrectionProblem({ record, message, refusal }: Props) {
     <>
       {problem !== undefined && (
         <Row wrap style={styles.line}>
-          <FieldError message={problem} />
+          <View style={styles.message}>
+            <FieldError message={problem} />
+          </View>
           {period !== undefined && (
             <LinkButton
               label={t`Lengthen the period`}
@@ -56,4 +58,7 @@ export function CorrectionProblem({ record, message, refusal }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ line: { columnGap: space.md } });
+const styles = StyleSheet.create({
+  line: { columnGap: space.md },
+  message: { maxWidth: '100%' },
+});

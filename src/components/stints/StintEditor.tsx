@@ -1,8 +1,16 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
-import { Button, FormModal, Row, showToast } from '../../design-system';
+import {
+  Button,
+  FormModal,
+  Row,
+  showToast,
+  Stack,
+  useLayout,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { correctStints } from '../../engine/match/commands/stints';
 import { heirOf } from '../../engine/match/commands/stints/plans';
@@ -74,6 +82,7 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
   const { recorded } = start;
   const run = useRun(record.match.id);
   const people = usePeople(record);
+  const { isLow } = useLayout();
   const [carriesOn, setCarriesOn] = useState(false);
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: resolverFor(stintFormSchema),
@@ -98,12 +107,12 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
   const isTyping = (dirtyFields.from || dirtyFields.to) && !isSubmitted;
 
   const save = handleSubmit(() => {
-    if (!plan) {
+    if (rehearsal.refusal) {
+      return;
+    }
+    if (!plan || rehearsal.after === record) {
       onClose();
-    } else if (
-      !rehearsal.refusal &&
-      acceptedOrTold(run(correctStints(plan, handovers.chosen)))
-    ) {
+    } else if (acceptedOrTold(run(correctStints(plan, handovers.chosen)))) {
       onSaved();
       showToast(
         minutesSummary(rehearsal.minutes, people) || t`Stint corrected`,
@@ -118,6 +127,12 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
       },
       { keepDefaultValues: true },
     );
+  const chart = (
+    <StintTracks
+      record={record}
+      tracks={tracksOf(record, people, rehearsal, start)}
+    />
+  );
 
   return (
     <FormModal
@@ -147,26 +162,32 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
         </>
       }
     >
-      <StintTracks
-        record={record}
-        tracks={tracksOf(record, people, rehearsal, start)}
-      />
-      <StintFields
-        record={record}
-        control={control}
-        isKept={isKept}
-        isNew={!recorded}
-        period={Number(typed.period)}
-      />
-      {plans?.carriedOn && (
-        <CarryOn value={carriesOn} onChange={setCarriesOn} />
-      )}
-      <Effects
-        record={record}
-        minutes={rehearsal.minutes}
-        offers={handovers.offers}
-      />
-      <TimeHint record={record} offersGuest />
+      <Stack gap="md" style={isLow && styles.columns}>
+        <Stack gap="md" fill={isLow}>
+          {!isLow && chart}
+          <StintFields
+            record={record}
+            control={control}
+            isKept={isKept}
+            isNew={!recorded}
+            period={Number(typed.period)}
+          />
+        </Stack>
+        <Stack gap="md" fill={isLow}>
+          {plans?.carriedOn && (
+            <CarryOn value={carriesOn} onChange={setCarriesOn} />
+          )}
+          <Effects
+            record={record}
+            minutes={rehearsal.minutes}
+            offers={handovers.offers}
+          />
+          {isLow && chart}
+          <TimeHint record={record} offersGuest />
+        </Stack>
+      </Stack>
     </FormModal>
   );
 }
+
+const styles = StyleSheet.create({ columns: { flexDirection: 'row' } });

@@ -1,16 +1,18 @@
+import compact from 'lodash/compact';
 import * as v from 'valibot';
 import { asMessage } from '../../domain/fieldProblems';
 import type { MatchRecord } from '../../domain/match';
-import { asTyped } from '../../domain/time';
+import { asTyped, compareMoments } from '../../domain/time';
 import { typedTime } from '../../domain/typedTime';
-import type { Plan } from '../../engine/match/commands/stints/steps';
 import {
   endsMoved,
   playedInstead,
 } from '../../engine/match/commands/stints/plans';
+import type { Plan } from '../../engine/match/commands/stints/steps';
 import {
   endOfPeriod,
   stayedOnFor,
+  stintsOf,
   type Stint,
   type Times,
 } from '../../engine/match/queries/stints';
@@ -91,8 +93,15 @@ export function plansFor(
     offId: idOf(parsed.replaced),
   };
   const last = stayedOnFor(record, { personId: parsed.replaced, to: times.to });
+  const comeback = stintsOf(record, parsed.played).find(
+    ({ from }) => from.period > parsed.period,
+  );
+  const [to] = compact([last?.to, comeback?.from]).sort(compareMoments);
   return {
     plan: playedInstead(replacement, times),
-    carriedOn: last && playedInstead(replacement, { ...times, to: last.to }),
+    carriedOn:
+      last && !stayedOnFor(record, { personId: parsed.played, to: times.to })
+        ? playedInstead(replacement, { ...times, to })
+        : undefined,
   };
 }

@@ -1,4 +1,9 @@
-import { buildOpponent, buildTeam, SQUAD } from '../../../test/builders';
+import {
+  buildOpponent,
+  buildTeam,
+  liveMatch,
+  SQUAD,
+} from '../../../test/builders';
 import {
   highScoring,
   withoutClock,
@@ -61,4 +66,9 @@ test.each([
   expect(reportOf(play()).html).not.toMatch(
     /undefined|NaN|Infinity|false|\[object/,
   );
+});
+
+test('a goal by someone who was off court is flagged', () => {
+  const { html } = reportOf(liveMatch().at('3:00').goal(10).finish());
+  expect(html).toContain('Not on court: Mateo');
 });

@@ -18,10 +18,10 @@ test('goals carry the score, and each period ends with it', () => {
   expect(told(match)).toEqual([
     '7′ Dani | Goal · assist Leo (Guest) | 1–0',
     '7′ Unión Sur | Goal | 1–1',
-    '20′ Half-time | 1–1',
+    '20′ Half-time | 20:00 played | 1–1',
     '21′ Unknown scorer | Goal | 2–1',
     '21′ Own goal | By Unión Sur | 3–1',
-    '40′ Full time | 3–1',
+    '40′ Full time | 20:00 played | 3–1',
   ]);
 });
 
@@ -65,7 +65,7 @@ test('at the interval, cards come before the period’s end and changes after it
   match.endPeriod().sub(9, 10).event('yellow', 7);
   expect(told(match)).toEqual([
     '10′ Iker | Yellow card',
-    '10′ End of period 1 | 0–0',
+    '10′ End of period 1 | 10:00 played | 0–0',
     '11′ Mateo for Dani | Substitution',
   ]);
 });

@@ -1,6 +1,7 @@
+import isEqual from 'lodash/isEqual';
 import type { Action } from '../../../../domain/actions';
 import type { MatchEvent } from '../../../../domain/match';
-import { refuse } from '../../../outcome';
+import { accept, refuse } from '../../../outcome';
 import { onCourt, withStarters } from '../../lineup';
 import type { Handover } from '../../queries/effects';
 import { replay } from '../../replay';
@@ -45,11 +46,9 @@ export const correctStints =
     ) {
       return refuse({ code: 'personGone' });
     }
-    return reviseEvents(
-      record,
-      eventsFor(record, steps, context),
-      action,
-      context,
-      withStarters(record.players, steps[0]!.lineup),
-    );
+    const events = eventsFor(record, steps, context);
+    const players = withStarters(record.players, steps[0]!.lineup);
+    return players === record.players && isEqual(events, record.events)
+      ? accept(record)
+      : reviseEvents(record, events, action, context, players);
   };

@@ -1,4 +1,4 @@
-import { LEO, liveMatch, TIAGO } from '../../test/builders';
+import { LEO, liveMatch, TIAGO } from './builders';
 
 const LINES = [
   [1, 4, 7, 20, 9],
