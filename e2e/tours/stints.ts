@@ -3,7 +3,7 @@ import {
   startPeriod,
 } from '../../src/engine/match/commands/periods';
 import { liveMatch, ms } from '../../test/builders';
-import { withLongNames } from '../support/matches';
+import { openMatch, secondHalf, withLongNames } from '../support/matches';
 import { nineLineChanges } from '../../test/nineLineChanges';
 import { openSummary } from '../support/summary';
 
@@ -46,4 +46,13 @@ export async function stintsInShortHalf(app, stop) {
   await stop('stints-unplayed');
   await app.tap('Lengthen the period');
   await stop('stints-period-length');
+}
+
+export async function stintsInPlay(app, stop) {
+  await openMatch(app, secondHalf().goal(3));
+  await stop('stints-live-flag');
+  await app.tap('More', 'Minutes');
+  await stop('stints-minutes');
+  await app.tap(app.id('line-20').last(), app.id('stint').last());
+  await stop('stints-open-ended');
 }

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import findLast from 'lodash/findLast';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useFollowFlag } from '../../components/corrections/useFollowFlag';
 import { useBoardState } from '../../components/LineupBoard/boardContext';
 import { EventMark } from '../../components/Timeline/EventMark';
 import {
@@ -12,12 +13,14 @@ import {
   Stack,
   Text,
   Touchable,
+  type ColorRole,
 } from '../../design-system';
 import { isCard } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import { editEvents } from '../../engine/match/commands/corrections';
 import { actionsOf } from '../../engine/match/queries/actions';
-import { actionRow } from '../../presenters/timeline';
+import { spokenList } from '../../i18n/phrases';
+import { actionRow, type TimelineRow } from '../../presenters/timeline';
 import { runOnMatch } from '../../store/matches';
 import { useCast } from '../../store/matchHooks';
 
@@ -25,10 +28,11 @@ type LinesProps = {
   title: string;
   isGuest?: boolean;
   detail: string;
-  isOffer?: boolean;
+  /** Set when the detail is something to tap. */
+  offerColor?: ColorRole;
 };
 
-function Lines({ title, isGuest, detail, isOffer }: LinesProps) {
+function Lines({ title, isGuest, detail, offerColor }: LinesProps) {
   return (
     <Stack fill testID="latest">
       <Row gap="xs">
@@ -43,8 +47,8 @@ function Lines({ title, isGuest, detail, isOffer }: LinesProps) {
         {isGuest && <GuestTag />}
       </Row>
       <Text
-        variant={isOffer ? 'nameSmall' : 'caption'}
-        color={isOffer ? 'action' : 'textSecond'}
+        variant={offerColor ? 'nameSmall' : 'caption'}
+        color={offerColor ?? 'textSecond'}
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
       >
@@ -61,7 +65,7 @@ function useLatestRow(record: MatchRecord) {
     entries.some(({ event }) => event === last),
   );
   const row = action && actionRow(record, action, cast);
-  const spoken = row && `${row.title}, ${row.detail}`;
+  const spoken = row && spokenList(row.title, row.detail, row.warning);
   useEffect(() => {
     if (spoken) {
       AccessibilityInfo.announceForAccessibility(spoken);
@@ -70,12 +74,46 @@ function useLatestRow(record: MatchRecord) {
   return row;
 }
 
+type Offer = {
+  words: string;
+  color: ColorRole;
+  hint: string;
+  take: () => void;
+};
+
+/** What one tap on the latest entry would put right, if anything. */
+function useOffer(record: MatchRecord, row?: TimelineRow): Offer | undefined {
+  const followFlag = useFollowFlag(record);
+  if (row?.offCourtId && row.warning) {
+    return {
+      words: row.warning,
+      color: 'danger',
+      hint: t`Adds the stint that was missed`,
+      take: () => followFlag(row),
+    };
+  }
+  const card = row?.events.find(event => isCard(event) && event.countsAsFoul);
+  return (
+    card && {
+      words: t`+1 team foul · Take off`,
+      color: 'action',
+      hint: t`Keeps the card and takes its foul off the count`,
+      take: () =>
+        runOnMatch(
+          record.match.id,
+          editEvents([{ ...card, countsAsFoul: false }]),
+        ),
+    }
+  );
+}
+
 type Props = { record: MatchRecord; onEditGuest: (guestId: string) => void };
 
 /** Confirms what was just entered, or guides the second tap of a change. */
 export function LatestAction({ record, onEditGuest }: Props) {
   const selected = useBoardState(state => state.selected);
   const row = useLatestRow(record);
+  const offer = useOffer(record, row);
 
   if (selected) {
     const { person } = selected;
@@ -95,27 +133,21 @@ export function LatestAction({ record, onEditGuest }: Props) {
   if (!row) {
     return <Lines title={t`Ready`} detail={t`Drag a player to substitute`} />;
   }
-  const card = row.events.find(event => isCard(event) && event.countsAsFoul);
   const summary = (
     <Row fill gap="xs">
       <EventMark kind={row.kind} />
       <Lines
         title={`${row.minute}′ ${row.title}`}
         isGuest={row.person?.isGuest}
-        detail={card ? t`+1 team foul · Take off` : row.detail}
-        isOffer={Boolean(card)}
+        detail={offer?.words ?? row.detail}
+        offerColor={offer?.color}
       />
     </Row>
   );
-  return card ? (
+  return offer ? (
     <Touchable
-      accessibilityHint={t`Keeps the card and takes its foul off the count`}
-      onPress={() =>
-        runOnMatch(
-          record.match.id,
-          editEvents([{ ...card, countsAsFoul: false }]),
-        )
-      }
+      accessibilityHint={offer.hint}
+      onPress={offer.take}
       style={styles.offer}
     >
       {summary}

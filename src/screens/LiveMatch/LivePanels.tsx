@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { openCorrection } from '../../components/corrections/openCorrection';
 import { GuestModal } from '../../components/guests/GuestModal';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { Timeline } from '../../components/Timeline';
@@ -55,6 +56,11 @@ export function LivePanels({ record, panel, onChange }: Props) {
               label: t`Adjust clock`,
               icon: 'clock',
               onPress: () => onChange('clock'),
+            },
+            {
+              label: t`Minutes`,
+              icon: 'stats',
+              onPress: () => openCorrection(matchId, { of: 'minutes' }),
             },
             {
               label: t`Guests and late arrivals`,
