@@ -57,6 +57,15 @@ describe.each([
   });
 });
 
+test('a screen that scrolls by itself puts its title and button away while the keyboard needs the room', async () => {
+  const header = <Header title="Player" />;
+  await show(844, 390, <Screen {...FORM} header={header} scrolls={false} />);
+  await moveKeyboard('Show');
+  expect(screen.queryAllByText(/Player|Save/)).toHaveLength(0);
+  await moveKeyboard('Hide');
+  expect(screen.queryAllByText(/Player|Save/)).toHaveLength(2);
+});
+
 test.each([
   ['below', 300, 70, [228]],
   ['above', 60, 70, [52]],

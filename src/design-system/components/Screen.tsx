@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastSpot } from '../overlays/ToastView';
 import { useIsOverlayOpen } from '../overlays/useOverlay';
 import { makeStyles } from '../themes/theme';
+import { useIsCramped } from '../themes/useIsCramped';
 import { size, space } from '../tokens/measures';
 import { FormPane } from './FormPane';
 
@@ -15,7 +16,10 @@ type Props = {
   aboveTabs?: boolean;
   /** Keeps a form or prose to a readable width. */
   narrow?: boolean;
-  /** Off for content that scrolls by itself, which then pads itself too. */
+  /**
+   * Off for content that scrolls by itself, which then pads itself too.
+   * The header and footer then make way while the keyboard leaves no room.
+   */
   scrolls?: boolean;
   children: ReactNode;
 };
@@ -38,6 +42,7 @@ export function Screen({
     paddingBottom: aboveTabs ? undefined : bottom,
   };
   const isCovered = useIsOverlayOpen();
+  const isCramped = useIsCramped() && !isCovered;
   const width = narrow && styles.narrow;
   const toasts = <ToastSpot edge="bottom" />;
   const buttons = footer ? (
@@ -64,12 +69,12 @@ export function Screen({
           </FormPane>
         ) : (
           <>
-            {header}
+            {!isCramped && header}
             <View style={styles.fill}>
               {children}
               {toasts}
             </View>
-            {buttons}
+            {!isCramped && buttons}
           </>
         )}
       </View>
