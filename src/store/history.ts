@@ -6,7 +6,7 @@ import type { Match, MatchRecord } from '../domain/match';
 import { isSame } from '../engine/files/onDevice';
 import { digestOf } from '../engine/history/digest';
 import {
-  earlierMatches,
+  lastTimedMatch,
   withChanges,
   type HistoryChanges,
 } from '../engine/history/history';
@@ -134,7 +134,7 @@ export function useHistory(isInView = true) {
 export function useLastMatchId({ id, teamId }: Match) {
   const digests = useHistory();
   return useMemo(
-    () => earlierMatches(digests ?? [], { id, teamId })[0]?.match.id,
+    () => lastTimedMatch(digests ?? [], { id, teamId })?.match.id,
     [digests, id, teamId],
   );
 }

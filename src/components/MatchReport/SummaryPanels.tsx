@@ -54,19 +54,25 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
           title={t`Match`}
           onClose={close}
           items={[
+            match.untimed && {
+              label: t`Edit result`,
+              detail: t`The score, who played, guests, assists and cards`,
+              icon: 'goal',
+              onPress: () => navigation.navigate('EnterResult', { record }),
+            },
             {
               label: t`Edit details`,
               detail: t`Opponent, season, competition, date and venue`,
               icon: 'edit',
               onPress: () => onChange('details'),
             },
-            {
+            !match.untimed && {
               label: t`Guests and late arrivals`,
               detail: t`Add or edit a guest, or add one to the squad`,
               icon: 'addPerson',
               onPress: () => onChange('guests'),
             },
-            {
+            !match.untimed && {
               label: t`Reopen match`,
               detail: t`It leaves Stats until it is ended again`,
               icon: 'reopen',

@@ -23,6 +23,7 @@ export type RowFault =
   | { code: 'impossible'; obstacle: Obstacle['reason']; who?: Person }
   | { code: 'guestInSquad' }
   | { code: 'namelessGuest' }
+  | { code: 'timedResult' }
   | { code: 'sixthStarter' }
   | { code: 'slotOnBench' };
 
@@ -32,6 +33,7 @@ export type FileFault =
   | { code: 'tooLarge'; limitMb: number }
   | { code: 'notUtf8' }
   | { code: 'notOurs' }
+  | { code: 'spreadsheet' }
   | { code: 'incomplete' }
   | { code: 'newer' }
   | { code: 'noTeam' }

@@ -5,6 +5,7 @@ import type { Team, TeamRecord } from '../../domain/team';
 import { withAutomaticReds } from '../match/commands/automaticReds';
 import { pausedAt, withClockPaused } from '../match/commands/clock';
 import { withCaches } from '../match/commands/command';
+import { checkUntimed } from './checkUntimed';
 import { idsFrom } from './derivedIds';
 import { checkPlayable, readEvents } from './readEvents';
 import { readRoster } from './readRoster';
@@ -73,6 +74,7 @@ export function readMatch(
       newId: idsFrom(`${events.length} ${match.id}`),
     }),
   };
+  checkUntimed(row, record);
   checkPlayable(record, eventRows);
   const cached = withCaches(record);
   const clockMs = Math.min(

@@ -17,7 +17,7 @@ import {
 } from './scoresheet';
 
 /** Events need a moment, so all of a result's share the first. Nothing shows it. */
-const NO_TIME = { period: 1, clockMs: 0 };
+export const NO_TIME = { period: 1, clockMs: 0 };
 
 /** The sheet for a draft from setup, or for a result that has been saved. */
 export function scoresheetOf(record: MatchRecord): Scoresheet {
@@ -27,7 +27,10 @@ export function scoresheetOf(record: MatchRecord): Scoresheet {
       ...record,
       match: {
         ...record.match,
-        status: 'setup',
+        status: 'finished',
+        currentPeriod: NO_TIME.period,
+        // Everyone who is not in a result was left out of it.
+        leftOut: undefined,
         untimed: true,
         undated: undefined,
       },
@@ -104,13 +107,7 @@ export function matchFrom(
   ];
   const record: MatchRecord = {
     ...sheet.draft,
-    // Everyone who is not in a result was left out of it.
-    match: {
-      ...match,
-      status: 'finished',
-      currentPeriod: NO_TIME.period,
-      leftOut: undefined,
-    },
+    journal: [],
     players,
     events: actions.flatMap(action =>
       createEvents(match.id, NO_TIME, action, context),

@@ -1,13 +1,19 @@
+import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import type { MatchPlayer } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { absentees, addSquadPlayer, squadFields } from '../guests/roster';
 import type { Command } from '../match/commands/command';
-import { peopleOf, type Person } from '../match/queries/people';
-import { accept, type Context } from '../outcome';
+import { peopleOf, personIn, type Person } from '../match/queries/people';
+import { accept, refuse, type Context } from '../outcome';
 import { byShirtNumber } from '../teams/squad';
-import { whoPlayed, type Scoresheet, type SheetChange } from './scoresheet';
+import {
+  creditsOf,
+  whoPlayed,
+  type Scoresheet,
+  type SheetChange,
+} from './scoresheet';
 
 export type Attendee = Person & { hasPlayed: boolean };
 
@@ -35,12 +41,25 @@ export function attendeesOf(
   ).map(person => ({ ...person, hasPlayed: played.has(person.id) }));
 }
 
-/** Carries out one of setup's commands on the sheet's people or details. */
+/** Carries out a command on the sheet's people or details, unless somebody's credits would go with it. */
 export const onDraft =
   (command: Command, context: Context): SheetChange =>
   sheet => {
     const outcome = command(sheet.draft, context);
-    return outcome.ok ? accept({ ...sheet, draft: outcome.value }) : outcome;
+    if (!outcome.ok) {
+      return outcome;
+    }
+    const lost = differenceBy(
+      whoPlayed(sheet),
+      outcome.value.players,
+      'id',
+    ).find(({ id }) => Object.values(creditsOf(sheet, id)).some(Boolean));
+    return lost
+      ? refuse({
+          code: 'hasCredits',
+          who: personIn(sheet.draft.players, lost.id),
+        })
+      : accept({ ...sheet, draft: outcome.value });
   };
 
 export const togglePlayed =

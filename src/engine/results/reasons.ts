@@ -4,6 +4,6 @@ import type { Person } from '../match/queries/people';
 export type ResultReason =
   | { code: 'goalsHaveScorers' }
   | { code: 'tooManyAssists' }
-  | { code: 'ownAssist'; who?: Person }
+  | { code: 'ownAssist' | 'hasCredits'; who?: Person }
   | { code: 'scoreTooHigh'; limit: number }
   | { code: 'untimed' };

@@ -11,7 +11,7 @@ export type Credits = Record<'goals' | 'assists' | 'yellows' | 'reds', number>;
 
 /** A match that nobody timed, while it is being entered. */
 export type Scoresheet = {
-  /** Its details and people, held as a draft so that setup's commands work on them. */
+  /** Its details and people, held as a match without events, so that a match's commands work on them. */
   draft: MatchRecord;
   /** Those in the draft who did not play. Their credits wait, in case they are ticked again. */
   unticked: string[];

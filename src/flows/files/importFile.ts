@@ -42,7 +42,12 @@ function onProgress(stage: Stage, done: number) {
   return showProgress({ title: t`Importing`, step: stageName(stage), share });
 }
 
+const SPREADSHEET = /\.([ct]sv|xls[xm]?|ods|numbers)$/i;
+
 async function readJson(picked: PickedFile) {
+  if (SPREADSHEET.test(picked.name)) {
+    throw new FileProblem({ code: 'spreadsheet' });
+  }
   const reading = await picked
     .readUpTo(LIMITS.fileBytes)
     .catch(() => 'unreadable' as const);

@@ -42,6 +42,8 @@ const rowFaultText = sentenceFor<RowFault>({
   guestInSquad: () => t`a guest cannot also be a squad player`,
   namelessGuest: () => t`a guest needs a name`,
   sixthStarter: () => t`the match already has five starters`,
+  timedResult: () =>
+    t`an untimed match is finished, and has no line-up, times or events but goals and cards`,
   slotOnBench: () => t`a player on the bench has no slot`,
 });
 
@@ -73,6 +75,10 @@ export const fileFaultNotice = sentenceFor<
     ),
   notOurs: () =>
     notOurs(t`Choose a team file or a backup, just as Rombo exported it.`),
+  spreadsheet: () => ({
+    title: t`This file is a spreadsheet`,
+    message: t`To add its players, open a team in Teams, tap Add a list, and pick the file there.`,
+  }),
   incomplete: () =>
     notOurs(
       t`It is incomplete: it has been cut short or damaged. Send or download it again.`,

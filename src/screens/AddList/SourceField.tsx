@@ -71,14 +71,14 @@ export function SourceField({ source, error, height }: Props) {
       />
       {!text && (
         <>
-          <Text variant="caption" color="textSecond">
-            {t`Names are enough. Shirt numbers, positions, feet, birth dates and the captain are read too, and you check them before anyone is added.`}
-          </Text>
           <Button
             label={t`Pick a CSV or Excel file`}
             icon="pickFile"
             onPress={source.pickFile}
           />
+          <Text variant="caption" color="textSecond">
+            {t`Names are enough. Shirt numbers, positions, feet, birth dates and the captain are read too, and you check them before anyone is added.`}
+          </Text>
         </>
       )}
     </>

@@ -9,7 +9,7 @@ import { reopenMatch } from '../../match/commands/periods';
 import { replay } from '../../match/replay';
 import { playerTotals, teamTotals } from '../../stats/totals';
 import { matchFrom, scoresheetOf } from '../asMatch';
-import { attendeesOf, togglePlayed } from '../attendance';
+import { attendeesOf, onDraft, togglePlayed } from '../attendance';
 import {
   CARDS,
   creditsOf,
@@ -83,6 +83,12 @@ test('those left out in setup start unticked, and keep their place once ticked',
   const saved = matchFrom(ticked, CONTEXT).value;
   expect(saved.players).toHaveLength(12);
   expect(saved.events).toEqual([]);
+});
+
+test('a guest is not removed from under their goals', () => {
+  const remove = onDraft(removeFromMatch(draft.id(20)), CONTEXT);
+  expect(() => ours(goal(20), remove)).toThrow('hasCredits');
+  expect(matchFrom(changed(blank, remove), CONTEXT).value.journal).toEqual([]);
 });
 
 test('it cannot be reopened, and is not the last match for line-ups and fours', () => {
