@@ -1,7 +1,13 @@
 import { t } from '@lingui/core/macro';
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
-import { Row, Text, useTheme, type ColorRole } from '../../design-system';
+import {
+  Row,
+  Text,
+  useLayout,
+  useTheme,
+  type ColorRole,
+} from '../../design-system';
 import type { Side } from '../../domain/eventKinds';
 import { foulLevel, type FoulLevel } from '../../engine/match/queries/advice';
 import { latestPeriod, replay } from '../../engine/match/replay';
@@ -37,6 +43,8 @@ export function TeamCounters({ matchId, side }: Props) {
       record =>
         `${latestPeriod(replay(record)).timeouts[side]}/${record.match.settingsSnapshot.timeouts}`,
     ) ?? '';
+  const { isLandscape, isWide } = useLayout();
+  const hasRoomForPips = isWide || !isLandscape;
   const color = LEVEL_COLORS[level];
   const ink = useTheme().colors[color];
   return (
@@ -56,7 +64,7 @@ export function TeamCounters({ matchId, side }: Props) {
           {fouls}
         </Text>
         <Row wrap style={styles.pips}>
-          {range(threshold).map(pip => (
+          {range(hasRoomForPips ? threshold : 0).map(pip => (
             <View
               key={pip}
               style={[
