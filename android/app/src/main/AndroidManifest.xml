@@ -6,10 +6,12 @@
     <!-- Declared by react-native-fs. The app writes only to its own folders. -->
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
-    <!-- No cloud backup: data stays on the device. No mirroring: the left wing stays on the left. -->
+    <!-- The backup rules allow a move to a new phone, and no cloud. No mirroring: the left wing stays on the left. -->
     <application
         android:name=".MainApplication"
-        android:allowBackup="false"
+        android:allowBackup="true"
+        android:dataExtractionRules="@xml/data_extraction_rules"
+        android:fullBackupContent="@xml/backup_rules"
         android:icon="@mipmap/ic_launcher"
         android:label="@string/app_name"
         android:supportsRtl="false"
