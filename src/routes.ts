@@ -11,6 +11,7 @@ export type TeamsStackParams = {
 export type SettingsStackParams = {
   SettingsHome: undefined;
   Info: undefined;
+  RecentlyDeleted: undefined;
 };
 
 export type TabParams = {

@@ -34,3 +34,22 @@ export function buildClub() {
     ),
   };
 }
+
+/** The club after a scorer has been corrected, and staff, a note and an injury added. */
+export function withLaterWork({ settings, teams, matches }) {
+  const later = structuredClone({ settings, teams, matches });
+  const [{ team, staff, players }] = later.teams;
+  team.notes = 'Press high from the start';
+  team.updatedAt = '2027-01-09T19:20:00.000Z';
+  staff.push({
+    id: newId(),
+    teamId: team.id,
+    name: 'Luis Peral',
+    role: 'Physio',
+  });
+  players[1].availability = 'injured';
+  const [result] = later.matches;
+  const captain = result.players.find(({ number }) => number === 4);
+  result.events.find(({ type }) => type === 'goal').playerId = captain.id;
+  return later;
+}

@@ -31,3 +31,22 @@ export async function backupWith(data) {
   const { files } = await memoryRepository(await deviceWith(data)).exportAll();
   return JSON.parse(JSON.stringify(files[0]));
 }
+
+export const copyOf = ({ values }) =>
+  Object.assign(new MemoryDevice(), { values: new Map(values) });
+
+/** The teams and matches in Recently deleted. */
+export async function deletedOn(device) {
+  const repository = memoryRepository(device);
+  const keys = await repository.list('deleted');
+  return Promise.all(keys.map(key => repository.load(`deleted:${key}`)));
+}
+
+/** Imports with this choice, and returns what the coach was shown beside the result. */
+export async function importInto(device, file, choice) {
+  let preview;
+  const imported = await memoryRepository(device).importAll(file, {
+    choose: async shown => (preview = shown) && choice,
+  });
+  return { ...imported, preview };
+}

@@ -11,6 +11,7 @@ import type {
 } from '../routes';
 import { Info } from '../screens/Info';
 import { MatchList } from '../screens/MatchList';
+import { RecentlyDeleted } from '../screens/RecentlyDeleted';
 import { Settings } from '../screens/Settings';
 import { Stats } from '../screens/Stats';
 import { TeamDetail } from '../screens/TeamDetail';
@@ -34,6 +35,10 @@ const SettingsStack = () => (
   <SettingsPages.Navigator screenOptions={NO_HEADER}>
     <SettingsPages.Screen name="SettingsHome" getComponent={() => Settings} />
     <SettingsPages.Screen name="Info" getComponent={() => Info} />
+    <SettingsPages.Screen
+      name="RecentlyDeleted"
+      getComponent={() => RecentlyDeleted}
+    />
   </SettingsPages.Navigator>
 );
 

@@ -7,7 +7,7 @@ export type Device = Pick<
   'getItem' | 'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'
 >;
 
-const TIME_LIMIT_MS = 4000;
+export const TIME_LIMIT_MS = 4000;
 
 /** Rejects with a NoAnswerError once the time limit has passed. */
 export const inTime = <Answer>(call: Promise<Answer>) =>

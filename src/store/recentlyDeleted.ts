@@ -17,7 +17,9 @@ import { persist, repository } from './persistence';
 import { removeTeam } from './teams';
 
 /** Undefined until it has been listed, and null if it could not be. */
-const useRecentlyDeleted = create<{ items?: DeletedItem[] | null }>(() => ({}));
+export const useRecentlyDeleted = create<{ items?: DeletedItem[] | null }>(
+  () => ({}),
+);
 
 const remove = (keys: DeletedKey[]) =>
   persist(Promise.all(keys.map(key => repository().remove(key))));

@@ -11,7 +11,6 @@ import {
   Screen,
   Section,
   Segments,
-  showToast,
   size,
   space,
   Stack,
@@ -21,6 +20,7 @@ import {
 import { addPlayers, tickedPlayers } from '../../engine/lists/preview';
 import { captainOf } from '../../engine/teams/players';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { tellOnceSaved } from '../../flows/storageWarnings';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { newId } from '../../platform/newId';
 import { ignoredColumnsText, listQuestions } from '../../presenters/lists';
@@ -60,7 +60,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
     ) {
       release();
       navigation.goBack();
-      showToast(
+      tellOnceSaved(
         plural(joining.length, {
           one: '# player added',
           other: '# players added',

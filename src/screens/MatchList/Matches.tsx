@@ -17,6 +17,7 @@ import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/history/filter';
 import type { MatchGroup, MatchListing } from '../../engine/history/listing';
 import { groupTitle } from '../../presenters/matchFacts';
+import { ExportReminder } from './ExportReminder';
 import { LiveCard } from './LiveCard';
 import { MatchRow } from './MatchRow';
 
@@ -65,6 +66,7 @@ export const Matches = memo((props: Props) => {
                 onPress={onPress}
               />
             ))}
+            <ExportReminder history={history} />
           </Stack>
         }
         ListEmptyComponent={

@@ -1,13 +1,7 @@
 import { t } from '@lingui/core/macro';
-import {
-  ask,
-  Icon,
-  ListCard,
-  ListRow,
-  showToast,
-  tell,
-} from '../../design-system';
+import { ask, Icon, ListCard, ListRow, tell } from '../../design-system';
 import type { Player } from '../../domain/team';
+import { tellOnceSaved } from '../../flows/storageWarnings';
 import { refusalText } from '../../presenters/refusals';
 import { planPlayerDeletion } from '../../store/teamDeletion';
 
@@ -28,7 +22,7 @@ export function DeletePlayer({ player, onDeleted }: Props) {
     });
     if (isSure) {
       plan.value.carryOut();
-      showToast(t`${player.name} deleted`);
+      tellOnceSaved(t`${player.name} deleted`);
       onDeleted();
     }
   }

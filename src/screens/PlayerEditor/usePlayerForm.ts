@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { resolverFor } from '../../components/forms/resolverFor';
-import { showToast } from '../../design-system';
 import type { Player } from '../../domain/team';
 import {
   fullSquad,
@@ -13,6 +12,7 @@ import {
   putPlayerSwapping,
 } from '../../engine/teams/players';
 import { showRefusal } from '../../flows/acceptedOrTold';
+import { tellOnceSaved } from '../../flows/storageWarnings';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { newId } from '../../platform/newId';
 import { runOnTeam } from '../../store/teams';
@@ -55,7 +55,7 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
       }
       squad = outcome.value.players;
       if (!player.id) {
-        showToast(t`${typed.name} added: ${squad.length} in the squad`);
+        tellOnceSaved(t`${typed.name} added: ${squad.length} in the squad`);
       }
     })();
     return squad;

@@ -1,12 +1,58 @@
 import { t } from '@lingui/core/macro';
+import {
+  useFocusEffect,
+  useNavigation,
+  type NavigationProp,
+} from '@react-navigation/native';
 import { parseISO } from 'date-fns/parseISO';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Button, Icon, Row, Section, Stack } from '../../design-system';
+import {
+  Button,
+  Icon,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Stack,
+  Tag,
+} from '../../design-system';
 import { exportAllData } from '../../flows/files/exportFiles';
 import { importFile } from '../../flows/files/importFile';
 import { formatDate } from '../../i18n/dates';
+import type { SettingsStackParams } from '../../routes';
+import {
+  loadRecentlyDeleted,
+  useRecentlyDeleted,
+} from '../../store/recentlyDeleted';
 import { useSettings } from '../../store/settings';
+
+function DeletedRow() {
+  const navigation = useNavigation<NavigationProp<SettingsStackParams>>();
+  const count = useRecentlyDeleted(({ items }) => items?.length);
+  useFocusEffect(
+    useCallback(() => {
+      loadRecentlyDeleted();
+    }, []),
+  );
+  return (
+    <ListCard>
+      <ListRow
+        label={t`Recently deleted`}
+        title={t`Recently deleted`}
+        leading={<Icon name="delete" />}
+        trailing={
+          <Row gap="sm">
+            {count ? <Tag label={String(count)} large /> : null}
+            <Icon name="forward" color="textSecond" />
+          </Row>
+        }
+        onPress={() => navigation.navigate('RecentlyDeleted')}
+      />
+    </ListCard>
+  );
+}
 
 export function YourData() {
   const exportedAt = useSettings(({ lastExportAt }) => lastExportAt);
@@ -41,6 +87,7 @@ export function YourData() {
             style={styles.button}
           />
         </Row>
+        <DeletedRow />
       </Stack>
     </Section>
   );

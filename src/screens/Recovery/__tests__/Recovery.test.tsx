@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import App from '../../../../App';
 import { liveMatch } from '../../../../test/builders';
@@ -7,6 +7,7 @@ import { phone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { deviceWith } from '../../../../test/storeData';
 import { SCHEMA_VERSION } from '../../../domain/settings';
+import { forgetHistory } from '../../../store/history';
 
 jest.mock('../../LiveMatch', () => ({
   LiveMatch() {
@@ -17,8 +18,10 @@ jest.mock('../../LiveMatch', () => ({
 const press = async name =>
   fireEvent.press(await screen.findByRole('button', { name }));
 
-async function exported() {
-  await press('Export all data');
+async function exported(...answers) {
+  for (const button of ['Export all data', ...answers]) {
+    await press(button);
+  }
   if (Platform.OS === 'android') {
     await press('Save to a folder');
   }
@@ -36,7 +39,7 @@ test('after a crash the data can be exported, and trying again leaves the failin
   expect(await screen.findByRole('tab', { name: 'Teams' })).toBeOnTheScreen();
 });
 
-test('a store from a newer version gets a message, and is neither read further nor written', async () => {
+test('a store from a newer version gets a message and is not written, but can be saved to a file', async () => {
   const { data } = liveMatch();
   const settings = { ...data.settings, schemaVersion: SCHEMA_VERSION + 1 };
   const device = await deviceWith({ ...data, settings });
@@ -44,5 +47,58 @@ test('a store from a newer version gets a message, and is neither read further n
   await render(<App repository={memoryRepository(device)} />);
   expect(await screen.findByText('Update Rombo')).toBeOnTheScreen();
   expect(device.beforeRead.mock.calls).toEqual([[['settings']]]);
+  expect((await exported('Export the rest')).events).toEqual(
+    data.matches[0].events,
+  );
   expect(device.beforeWrite).not.toHaveBeenCalled();
+});
+
+describe('at launch', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test.each([
+    [
+      'the settings never answer',
+      ([key]) => key === 'settings',
+      () => new Promise(() => {}),
+    ],
+    [
+      'a team never answers',
+      ([key]) => key?.startsWith('team:'),
+      () => new Promise(() => {}),
+    ],
+    [
+      'the keys cannot be listed',
+      ([key]) => !key,
+      () => Promise.reject(new Error('locked')),
+    ],
+  ])(
+    'when %s, once, it says so and Try again opens the app',
+    async (_name, isHit, fault) => {
+      const device = await deviceWith({ teams: [liveMatch().team] });
+      const once = jest.fn().mockImplementationOnce(fault);
+      device.beforeRead = keys => isHit(keys) && once();
+      jest.useFakeTimers();
+      await render(<App repository={memoryRepository(device)} />);
+      await act(() => jest.advanceTimersByTimeAsync(5000));
+      expect(screen.getByText('Your data could not be read')).toBeOnTheScreen();
+      await press('Try again');
+      expect(
+        (await screen.findAllByText('Atlético Norte'))[0],
+      ).toBeOnTheScreen();
+    },
+  );
+});
+
+test('matches that cannot be listed are not shown as none', async () => {
+  const { teams, matches } = liveMatch().finish().data;
+  const { device } = await renderApp({ teams, matches });
+  await screen.findByRole('tab', { name: 'Matches' });
+  device.beforeRead = () => Promise.reject(new Error('locked'));
+  await act(async () => forgetHistory());
+  await fireEvent.press(screen.getByRole('tab', { name: 'Matches' }));
+  await screen.findByText('Your matches could not be read');
+  device.beforeRead = () => {};
+  await press('Try again');
+  expect(await screen.findByTestId('match-row')).toBeOnTheScreen();
 });
