@@ -29,14 +29,15 @@ test('a new coach gets from an empty install to a PDF, with three players and tw
   await app.tap(app.button(/^Edit details/));
   await pickDate(app, 'Date', '16/01/2027');
   await app.tap(app.button(/^Time,/), 'Done', 'Done');
+  await app.tap('Add guest');
   for (const [number, name] of [
     [4, 'Eva'],
     [5, 'Lúa'],
   ]) {
-    await app.tap('Add guest');
     await fill(name, number);
     await app.tap('Add to bench');
   }
+  await app.tap('Done');
   for (const [number, slot] of ['GK', 'DEF', 'LW', 'RW', 'PIV'].entries()) {
     await app.drag(app.id(`player-${number + 1}`), app.id(`slot-${slot}`));
   }

@@ -82,7 +82,7 @@ test('a late squad player whose number a guest wears is offered a free one', asy
   await expect(app.id('player-15')).toContainText('Leo');
 });
 
-test('an earlier guest whose number is taken goes into the form, with the clash', async ({
+test('an earlier guest whose number is taken gets a free one in the same tap', async ({
   app,
 }) => {
   const match = liveMatch({ guests: [LEO] });
@@ -91,7 +91,6 @@ test('an earlier guest whose number is taken goes into the form, with the clash'
       .record,
   ]);
   await app.tap('Add guest', 'Samu · 20');
-  await expect(app.field('Name')).toHaveValue('Samu');
-  await app.tap('Use 21', 'Add to bench');
+  await expect(app.text('20 is taken, so Samu wears 21.')).toBeVisible();
   await expect(app.id('player-21')).toContainText('Samu');
 });

@@ -26,7 +26,7 @@ test('from a typed opponent and a guest among the five, to a summary and a saved
   await app.field('Name').fill('Leo');
   await app.field('Number').fill('20');
   await app.picker('Position').selectOption({ label: 'Winger' });
-  await app.tap('Add to bench', app.id('player-20'), app.id('slot-RW'));
+  await app.tap('Add to bench', 'Done', app.id('player-20'), app.id('slot-RW'));
   await app.drag(app.id('player-4'), app.id('slot-DEF'));
   await app.tap(app.id('slot-LW'), app.id('player-7'));
   await app.drag(app.id('player-9'), app.id('slot-PIV'));

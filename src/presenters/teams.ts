@@ -21,7 +21,10 @@ export const ageInWords = (years: number) =>
   plural(years, { one: '# year', other: '# years' });
 
 /** "Hugo is injured". */
-export const availabilityInText = ({ name, availability }: Player) =>
+export const availabilityInText = ({
+  name,
+  availability,
+}: Pick<Player, 'name' | 'availability'>) =>
   ({
     available: t`${name} is available`,
     injured: t`${name} is injured`,

@@ -3,9 +3,7 @@ import { create } from 'zustand';
 import type { Player, TeamRecord } from '../domain/team';
 import { accept, refuse } from '../engine/outcome';
 import type { TeamCommand } from '../engine/teams/editing';
-import { opponentNamed } from '../engine/teams/opponents';
 import { identityOf } from '../presenters/teamIdentity';
-import { engineContext } from './context';
 import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
 
 /** Every team, own or opponent, by id. */
@@ -70,19 +68,4 @@ export function saveChange(record: TeamRecord, command: TeamCommand) {
 export function runOnTeam(teamId: string, command: TeamCommand) {
   const record = useTeams.getState().teams.get(teamId);
   return record ? saveChange(record, command) : refuse({ code: 'teamGone' });
-}
-
-/** The id of the opponent that a typed name means. A new name is saved for later matches. */
-export function saveOpponent(name: string, currentId?: string) {
-  const { teams } = useTeams.getState();
-  const opponent = opponentNamed(
-    name,
-    [...teams.values()],
-    engineContext(),
-    currentId,
-  );
-  if (!teams.has(opponent.team.id)) {
-    saveTeam(opponent);
-  }
-  return opponent.team.id;
 }

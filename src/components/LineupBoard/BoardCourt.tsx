@@ -24,10 +24,11 @@ import { spokenPerson } from '../../presenters/people';
 import { useMatchValue } from '../../store/matchHooks';
 import { StintTime, useMinutesPlayed } from '../PlayerTimes';
 import { DragArea } from './DragArea';
+import { noteInWords, type SetupNote, type SetupNotes } from './setupNotes';
 import { usePlace } from './usePlace';
 import { useSeating } from './useSeating';
 
-type SlotProps = {
+type SlotProps = SetupNote & {
   matchId: string;
   phase: Phase;
   slot: Slot;
@@ -72,7 +73,7 @@ function Vacancy({
 }
 
 const CourtSlot = memo(
-  ({ matchId, phase, slot, height, person, card }: SlotProps) => {
+  ({ matchId, phase, slot, height, person, card, ...note }: SlotProps) => {
     const styles = useStyles();
     const place = slotName(slot);
     const { touch, isSelected, isDragged } = usePlace({
@@ -85,7 +86,7 @@ const CourtSlot = memo(
     const secondsShort = useSecondsShort(matchId, slot);
     const advice =
       secondsShort !== undefined && shortHandedAdvice(secondsShort);
-    const played = phase !== 'setup' && t`${minutes} min`;
+    const played = phase === 'setup' ? noteInWords(note) : t`${minutes} min`;
     const isPlaying = phase === 'playing';
     const state = isSelected && t`selected`;
     return (
@@ -106,6 +107,7 @@ const CourtSlot = memo(
             height={height}
             inGoal={slot === 'GK'}
             card={card}
+            greyed={Boolean(note.reasonOut)}
             lead={
               isPlaying && <StintTime matchId={matchId} personId={person.id} />
             }
@@ -126,9 +128,13 @@ const Slots = ({ children }: { children: ReactNode }) => (
   </DragArea>
 );
 
-type Props = { record: MatchRecord; style?: StyleProp<ViewStyle> };
+type Props = {
+  record: MatchRecord;
+  notes?: SetupNotes;
+  style?: StyleProp<ViewStyle>;
+};
 
-export function BoardCourt({ record, style }: Props) {
+export function BoardCourt({ record, notes, style }: Props) {
   const { matchId, phase, court } = useSeating(record);
   return (
     <Court
@@ -137,6 +143,7 @@ export function BoardCourt({ record, style }: Props) {
       renderSlot={(slot, height) => (
         <CourtSlot
           {...court[slot]}
+          {...notes?.get(court[slot]?.person?.id ?? '')}
           matchId={matchId}
           phase={phase}
           slot={slot}

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateField, optionsFrom, Row } from '../../design-system';
-import { asWritten, toDateTime } from '../../engine/dates';
+import { asWritten, seasonAfterMove, toDateTime } from '../../engine/dates';
 import { homeAwayName } from '../../presenters/names';
 import { FormPicker } from '../forms/FormPicker';
 import { FormText } from '../forms/FormText';
@@ -35,9 +35,15 @@ export function OpponentField({
 export function DetailsFields({ details: { form, known } }: Props) {
   const { control } = form;
   const { field } = useController({ control, name: 'dateTime' });
+  function moveTo(date: Date) {
+    const dateTime = toDateTime(date);
+    form.setValue('season', seasonAfterMove(form.getValues(), dateTime));
+    form.setValue('undated', null);
+    field.onChange(dateTime);
+  }
   const when = {
     value: asWritten(field.value),
-    onChange: (date: Date) => field.onChange(toDateTime(date)),
+    onChange: moveTo,
     style: styles.half,
   };
   return (

@@ -2,7 +2,9 @@ import { t } from '@lingui/core/macro';
 import { Button, FormModal } from '../../design-system';
 import type { Match } from '../../domain/match';
 import { editDetails } from '../../engine/match/commands/setup';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { runOnMatch } from '../../store/matches';
+import { dropMistypedOpponent } from '../../store/opponents';
 import { DetailsFields, OpponentField } from './DetailsFields';
 import { useDetailsForm } from './detailsForm';
 
@@ -12,8 +14,11 @@ type Props = { match: Match; onClose: () => void };
 export function EditDetailsModal({ match, onClose }: Props) {
   const details = useDetailsForm(match);
   const save = details.form.handleSubmit(typed => {
-    runOnMatch(match.id, editDetails(details.settle(typed)));
-    onClose();
+    const outcome = runOnMatch(match.id, editDetails(details.settle(typed)));
+    if (acceptedOrTold(outcome)) {
+      dropMistypedOpponent(match, outcome.value.match);
+      onClose();
+    }
   });
   return (
     <FormModal

@@ -8,16 +8,19 @@ import { knownSpelling, valuesUsed } from '../../engine/history/history';
 import type { MatchDetails } from '../../engine/match/commands/setup';
 import { foldText } from '../../engine/text';
 import { useHistory } from '../../store/history';
-import { saveOpponent, useAllTeams, useTeam } from '../../store/teams';
+import { saveOpponent } from '../../store/opponents';
+import { useAllTeams, useTeam } from '../../store/teams';
 import { resolverFor } from '../forms/resolverFor';
 
-const { season, competition, dateTime, homeAway, venue } = matchSchema.entries;
+const { season, competition, dateTime, undated, homeAway, venue } =
+  matchSchema.entries;
 
 const detailsSchema = v.object({
   opponent: requiredText({ code: 'noOpponent' }),
   season,
   competition,
   dateTime,
+  undated,
   homeAway,
   venue,
 });
@@ -32,6 +35,7 @@ export function useDetailsForm(match: Match) {
       season: match.season,
       competition: match.competition ?? '',
       dateTime: match.dateTime,
+      undated: match.undated ?? null,
       homeAway: match.homeAway,
       venue: match.venue ?? '',
     },
@@ -50,16 +54,22 @@ export function useDetailsForm(match: Match) {
     competition: valuesUsed(others, 'competition'),
   };
 
+  /** Typed text takes a spelling that is already in use, unless it respells the match's own. */
+  const spelled = (key: 'season' | 'competition', typed: string) =>
+    knownSpelling(
+      typed,
+      foldText(typed) === foldText(match[key] ?? '') ? [] : known[key],
+    );
+
   /** Gives the details their known spellings, and saves an opponent that is new. */
   const settle = ({
     opponent: opponentName,
     ...typed
   }: v.InferOutput<typeof detailsSchema>): MatchDetails => ({
     ...typed,
-    opponentId: saveOpponent(opponentName, match.opponentId),
-    season: knownSpelling(typed.season, known.season),
-    competition:
-      typed.competition && knownSpelling(typed.competition, known.competition),
+    ...saveOpponent(opponentName, match),
+    season: spelled('season', typed.season),
+    competition: typed.competition && spelled('competition', typed.competition),
   });
 
   return { form, known, settle };

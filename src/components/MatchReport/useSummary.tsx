@@ -2,9 +2,9 @@ import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Segments } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { ExportPdfButton } from './ExportPdfButton';
 import { MatchSlab } from './MatchSlab';
 import { ReportPane, reportPanes, type ReportPaneName } from './ReportPane';
+import { SummaryButtons } from './SummaryButtons';
 import { SummaryPanels, type SummaryPanel } from './SummaryPanels';
 
 /** The parts of a match's summary, for its own screen or for the pane beside the list. */
@@ -24,7 +24,7 @@ export function useSummary(record: MatchRecord) {
       />
     ),
     pane: <ReportPane record={record} pane={pane} />,
-    mainButton: <ExportPdfButton record={record} />,
+    mainButton: <SummaryButtons record={record} />,
     panels: <SummaryPanels record={record} panel={panel} onChange={setPanel} />,
   };
 }

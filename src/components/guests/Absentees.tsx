@@ -3,38 +3,37 @@ import { ask, Chip, Row, Section } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import {
+  absentees,
   addSquadPlayer,
   clashInMatch,
   editGuest,
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { byShirtNumber } from '../../engine/teams/squad';
+import { hasText } from '../../engine/text';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { dotted } from '../../i18n/phrases';
-import { availabilityName } from '../../presenters/names';
+import { askIfUnavailable } from '../../flows/askIfUnavailable';
 import { numbered } from '../../presenters/people';
 import { refusalText } from '../../presenters/refusals';
-import { availabilityInText } from '../../presenters/teams';
 import { useSquad } from '../../store/teams';
+import { arrivalChip } from './arrivalChip';
 
 type Props = {
   title: string;
   record: MatchRecord;
   run: RunCommand;
+  /** Part of a name, to narrow the list. */
+  named?: string;
   onAdded: (player: Player) => void;
 };
 
-const reasonOut = ({ availability }: Player) =>
-  availability === 'available' ? undefined : availabilityName(availability);
-
 /** The squad players who are not in the match. A tap brings one onto the bench. */
-export function Absentees({ title, record, run, onAdded }: Props) {
-  const absent = byShirtNumber(useSquad(record.match.teamId)).filter(
-    ({ id }) => !record.players.some(({ playerId }) => playerId === id),
+export function Absentees({ title, record, run, named = '', onAdded }: Props) {
+  const absent = absentees(record, useSquad(record.match.teamId)).filter(
+    ({ name }) => hasText(name, named),
   );
 
   /** Settles who wears a number that is taken. Undefined if the coach backs out. */
-  async function withFreeNumber(player: Player) {
+  async function shirtFor(player: Player) {
     const refusal = clashInMatch(record, player.number);
     if (!refusal) {
       return player;
@@ -42,31 +41,22 @@ export function Absentees({ title, record, run, onAdded }: Props) {
     const { holder, freeNumber: number } = refusal.reason;
     const give = (name: string) =>
       number ? t`Give ${name} ${number}` : t`Give ${name} no number`;
-    // Until kick-off a squad player keeps the squad's number, so only the guest can change.
-    const mayChoose = holder.isGuest && record.match.status !== 'setup';
     const answer = await ask({
       title: t`Number ${refusal.reason.number} is taken`,
       message: refusalText(refusal),
       confirm: give(holder.isGuest ? holder.shortName : player.name),
-      alternative: mayChoose ? give(player.name) : undefined,
+      alternative: holder.isGuest ? give(player.name) : undefined,
     });
     if (answer === 'confirm' && holder.isGuest) {
       run(editGuest(holder.id, { ...holder, number }));
       return player;
     }
-    return answer && { ...player, number };
+    return answer && { number };
   }
 
   async function add(player: Player) {
-    const isWanted =
-      player.availability === 'available' ||
-      (await ask({
-        title: availabilityInText(player),
-        message: t`Put them on the bench anyway?`,
-        confirm: t`Add anyway`,
-      }));
-    const arrival = isWanted && (await withFreeNumber(player));
-    if (arrival && acceptedOrTold(run(addSquadPlayer(arrival)))) {
+    const shirt = (await askIfUnavailable(player)) && (await shirtFor(player));
+    if (shirt && acceptedOrTold(run(addSquadPlayer(player, shirt)))) {
       onAdded(player);
     }
   }
@@ -77,12 +67,10 @@ export function Absentees({ title, record, run, onAdded }: Props) {
         {absent.map(player => (
           <Chip
             key={player.id}
-            label={dotted(
+            {...arrivalChip(
               numbered(player.number, player.name),
-              reasonOut(player),
+              player.availability,
             )}
-            icon={player.availability === 'injured' ? 'injury' : 'add'}
-            muted={Boolean(reasonOut(player))}
             onPress={() => add(player)}
           />
         ))}

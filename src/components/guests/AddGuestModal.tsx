@@ -1,30 +1,31 @@
 import { t } from '@lingui/core/macro';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Chip,
   FormModal,
   Row,
   Section,
+  Stack,
   Text,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { guestOffers } from '../../engine/guests/offers';
-import { addGuest, isInMatch, type Guest } from '../../engine/guests/roster';
+import { guestsIn } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { foldText } from '../../engine/text';
-import { useHistory } from '../../store/history';
+import { labelled, onTheBench } from '../../presenters/guests';
 import { usePeople } from '../../store/matchHooks';
-import { useAllTeams } from '../../store/teams';
 import { PromptClock } from '../prompts/ClockToggle';
 import { Absentees } from './Absentees';
-import { guestAsTyped, useGuestForm } from './useGuestForm';
+import { GuestOfferList } from './GuestOfferList';
+import { useAddGuest } from './useAddGuest';
 
-/** Typing a name finds the others. */
-const EARLIER_GUESTS_SHOWN = 6;
-
-const chipLabel = ({ name, number }: Guest) =>
-  number ? `${name} · ${number}` : name;
+const RankingsNote = () => (
+  <Text
+    variant="caption"
+    color="textSecond"
+  >{t`Guests count in the score and the match summary, never in squad rankings.`}</Text>
+);
 
 type Props = {
   record: MatchRecord;
@@ -34,29 +35,15 @@ type Props = {
 };
 
 export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
-  const { form, fields } = useGuestForm(record);
-  const typed = foldText(useWatch({ control: form.control, name: 'name' }));
-  const earlier = guestOffers(
-    record.match,
-    useHistory() ?? [],
-    useAllTeams(),
-  ).earlier.filter(guest => !isInMatch(record, guest));
-  const offered = [
-    ...new Set([
-      ...earlier.filter(({ name }) => foldText(name).includes(typed)),
-      ...earlier,
-    ]),
-  ].slice(0, EARLIER_GUESTS_SHOWN);
-  const guests = [...usePeople(record).values()].filter(
-    ({ isGuest }) => isGuest,
-  );
-
-  // A guest whose number is taken goes into the form, which shows the clash and a free number.
-  const add = (guest: Guest) =>
-    run(addGuest(guest)).ok
-      ? onClose()
-      : form.reset(guestAsTyped(guest), { keepDefaultValues: true });
-  const submit = form.handleSubmit(add);
+  const { form, fields, offers, staysOpen, added, toggle, submit, finish } =
+    useAddGuest(record, run, onClose);
+  const typed = useWatch({ control: form.control, name: 'name' });
+  const people = usePeople(record);
+  const guests = labelled(guestsIn(record));
+  const names = added.flatMap(({ id }) => people.get(id)?.shortName ?? []);
+  const numberNote = added
+    .filter(each => each.numberNote && people.has(each.id))
+    .at(-1)?.numberNote;
 
   return (
     <FormModal
@@ -66,45 +53,64 @@ export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
       isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button label={t`Add to bench`} tone="primary" onPress={submit} />
+        staysOpen ? (
+          <>
+            <Stack aria-live="polite" style={styles.status}>
+              {names.length === 0 ? (
+                <RankingsNote />
+              ) : (
+                <Text
+                  variant="label"
+                  color="textSecond"
+                  numberOfLines={numberNote ? 1 : 2}
+                >
+                  {onTheBench(names)}
+                </Text>
+              )}
+              {numberNote ? <Text variant="label">{numberNote}</Text> : null}
+            </Stack>
+            <Row gap="md">
+              <Button label={t`Add to bench`} flex={1} onPress={submit} />
+              <Button
+                label={t`Done`}
+                tone="primary"
+                flex={1}
+                onPress={finish}
+              />
+            </Row>
+          </>
+        ) : (
+          <Button label={t`Add to bench`} tone="primary" onPress={submit} />
+        )
       }
     >
-      {offered.length > 0 && (
-        <Section title={t`Played with you before`}>
-          <Row gap="sm" wrap>
-            {offered.map(guest => (
-              <Chip
-                key={chipLabel(guest)}
-                icon="add"
-                label={chipLabel(guest)}
-                onPress={() => add(guest)}
-              />
-            ))}
-          </Row>
-        </Section>
-      )}
+      <GuestOfferList
+        record={record}
+        offers={offers}
+        typed={typed}
+        showsAdded={staysOpen}
+        onPress={toggle}
+      />
       {fields}
-      <Text
-        variant="caption"
-        color="textSecond"
-      >{t`Guests count in the score and the match summary, never in squad rankings.`}</Text>
-      {record.match.status !== 'setup' && (
+      {!staysOpen && <RankingsNote />}
+      {(!staysOpen || typed.trim() !== '') && (
         <Absentees
           title={t`Or someone from the squad`}
           record={record}
           run={run}
+          named={typed}
           onAdded={onClose}
         />
       )}
-      {guests.length > 0 && (
+      {!staysOpen && guests.length > 0 && (
         <Section title={t`Edit a guest in this match`}>
           <Row gap="sm" wrap>
-            {guests.map(guest => (
+            {guests.map(({ id, label }) => (
               <Chip
-                key={guest.id}
+                key={id}
                 icon="edit"
-                label={chipLabel(guest)}
-                onPress={() => onEdit(guest.id)}
+                label={label}
+                onPress={() => onEdit(id)}
               />
             ))}
           </Row>
@@ -113,3 +119,8 @@ export function AddGuestModal({ record, run, onEdit, onClose }: Props) {
     </FormModal>
   );
 }
+
+const styles = StyleSheet.create({
+  // Two lines, so that the offers above stay where they are between taps.
+  status: { minHeight: 36, justifyContent: 'center' },
+});

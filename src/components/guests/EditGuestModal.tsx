@@ -3,32 +3,40 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, FieldError, FormModal, Row, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { joinedAs } from '../../engine/guests/joining';
 import {
   editGuest,
   removeFromMatch,
   type Guest,
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import type { Person } from '../../engine/match/queries/people';
+import { joiningNote } from '../../presenters/guests';
 import { refusalText } from '../../presenters/refusals';
+import { useSquad } from '../../store/teams';
 import { PromptClock } from '../prompts/ClockToggle';
+import { ReallyAPlayer } from './ReallyAPlayer';
 import { useGuestForm } from './useGuestForm';
 
 type Props = {
   record: MatchRecord;
-  guest: Person;
+  guest: Guest & { id: string };
   run: RunCommand;
   onClose: () => void;
 };
 
 export function EditGuestModal({ record, guest, run, onClose }: Props) {
   const navigation = useNavigation();
-  const { form, fields } = useGuestForm(record, guest);
+  const { form, fields, identify } = useGuestForm(record, guest);
+  const joined = joinedAs(record, guest, useSquad(record.match.teamId));
   const { isDirty } = form.formState;
   const [refusal, setRefusal] = useState<string>();
 
   const saveAnd = (next?: (saved: Guest) => void) =>
-    form.handleSubmit(edited => {
+    form.handleSubmit(typed => {
+      // A mended name may turn out to be someone who is already known.
+      const known =
+        typed.name === guest.name ? undefined : identify(typed).guestIdentity;
+      const edited = { ...typed, guestIdentity: known ?? guest.guestIdentity };
       if (!isDirty || run(editGuest(guest.id, edited)).ok) {
         onClose();
         next?.(edited);
@@ -55,13 +63,16 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
       }
     >
       {fields}
+      <ReallyAPlayer record={record} guest={guest} run={run} onDone={onClose} />
       <Row gap="md">
-        <Button
-          label={t`Add to squad`}
-          icon="addPerson"
-          flex={3}
-          onPress={saveAnd(addToSquad)}
-        />
+        {!joined && (
+          <Button
+            label={t`Add to squad`}
+            icon="addPerson"
+            flex={3}
+            onPress={saveAnd(addToSquad)}
+          />
+        )}
         <Button
           label={t`Remove`}
           icon="removePerson"
@@ -70,10 +81,9 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
         />
       </Row>
       <FieldError message={refusal} />
-      <Text
-        variant="caption"
-        color="textSecond"
-      >{t`Someone added to the squad stays a guest in this match and in earlier ones.`}</Text>
+      <Text variant="caption" color="textSecond">
+        {joiningNote(record.match, joined)}
+      </Text>
     </FormModal>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { MatchRecord } from '../../domain/match';
+import { guestIn } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { usePeople } from '../../store/matchHooks';
 import { AddGuestModal } from './AddGuestModal';
 import { EditGuestModal } from './EditGuestModal';
 
@@ -15,7 +15,7 @@ type Props = {
 
 export function GuestModal({ guestId, ...props }: Props) {
   const [editedId, setEditedId] = useState(guestId);
-  const guest = usePeople(props.record).get(editedId ?? '');
+  const guest = guestIn(props.record, editedId);
   return guest ? (
     <EditGuestModal {...props} guest={guest} />
   ) : (

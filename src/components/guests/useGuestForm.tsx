@@ -1,10 +1,14 @@
+import { useMemo } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import type { MatchRecord } from '../../domain/match';
+import type { Match, MatchRecord } from '../../domain/match';
+import { asOffered, guestOffers } from '../../engine/guests/offers';
 import {
   clashInMatch,
   guestFormSchema,
   type Guest,
 } from '../../engine/guests/roster';
+import { useHistory } from '../../store/history';
+import { useAllTeams } from '../../store/teams';
 import { resolverFor } from '../forms/resolverFor';
 import { ShirtFields } from '../forms/ShirtFields';
 
@@ -14,7 +18,16 @@ export const guestAsTyped = (guest?: Guest) => ({
   position: guest?.position ?? null,
 });
 
-/** The form for a new guest or for `guest`, and its fields. */
+function useGuestOffers({ id, teamId }: Match) {
+  const history = useHistory();
+  const teams = useAllTeams();
+  return useMemo(
+    () => guestOffers({ id, teamId }, history ?? [], teams),
+    [id, teamId, history, teams],
+  );
+}
+
+/** The form for a new guest or for `guest`, its fields, and the people that it may mean. */
 export function useGuestForm(
   record: MatchRecord,
   guest?: Guest & { id: string },
@@ -23,6 +36,7 @@ export function useGuestForm(
     resolver: resolverFor(guestFormSchema),
     defaultValues: guestAsTyped(guest),
   });
+  const offers = useGuestOffers(record.match);
   const fields = (
     <FormProvider {...form}>
       <ShirtFields
@@ -30,5 +44,10 @@ export function useGuestForm(
       />
     </FormProvider>
   );
-  return { form, fields };
+  return {
+    form,
+    fields,
+    offers,
+    identify: (typed: Guest) => asOffered(typed, offers, record),
+  };
 }

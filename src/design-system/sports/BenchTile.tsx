@@ -11,6 +11,7 @@ type Props = TouchableProps & {
   shirt: Shirt;
   /** A red also greys the tile. */
   card?: CardColour;
+  greyed?: boolean;
   chosen?: boolean;
   /** Larger type, for a tablet's seats. */
   roomy?: boolean;
@@ -22,6 +23,7 @@ type Props = TouchableProps & {
 export function BenchTile({
   shirt,
   card,
+  greyed,
   chosen,
   roomy,
   children,
@@ -29,15 +31,16 @@ export function BenchTile({
   ...touch
 }: Props) {
   const styles = useStyles();
+  const isOut = greyed || card === 'red';
   const second = chosen ? 'ink' : 'textSecond';
-  const ink = chosen || card === 'red' ? second : 'text';
+  const ink = chosen || isOut ? second : 'text';
   return (
     <Touchable
       {...touch}
       style={[
         styles.tile,
         roomy && styles.roomyTile,
-        card === 'red' && styles.out,
+        isOut && styles.out,
         chosen && styles.chosen,
         style,
       ]}

@@ -13,6 +13,7 @@ type Props = {
   height: number;
   inGoal?: boolean;
   card?: CardColour;
+  greyed?: boolean;
   /** A figure in bold, at the start of the line under the name. */
   lead?: ReactNode;
   /** The line under the name. */
@@ -52,13 +53,14 @@ export function PlayerToken({
   height,
   inGoal,
   card,
+  greyed,
   lead,
   children,
 }: Props) {
   const styles = useStyles();
   const type = typeFor(height);
   return (
-    <View style={styles.token}>
+    <View style={[styles.token, greyed && styles.greyed]}>
       <Text
         {...FITTED}
         style={[
@@ -66,6 +68,7 @@ export function PlayerToken({
           styles.number,
           inGoal && styles.keeper,
           shirt.isGuest && styles.guest,
+          greyed && styles.greyedNumber,
         ]}
       >
         {shirt.number ?? '–'}
@@ -111,6 +114,8 @@ const useStyles = makeStyles(colors => ({
   },
   keeper: { backgroundColor: colors.keeper },
   guest: { backgroundColor: colors.guest },
+  greyed: { borderStyle: 'dashed', backgroundColor: lightColors.hairline },
+  greyedNumber: { backgroundColor: colors.draw },
   lead: { fontFamily: fonts.condensedBold, color: colors.ink },
   empty: {
     flex: 1,

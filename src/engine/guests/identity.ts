@@ -50,7 +50,7 @@ export const haveSameName = (one: Shirt, other: Shirt) =>
   foldText(one.name) === foldText(other.name);
 
 /** "Leo" may be "Leo García", but "Leo Ruiz" is not. */
-function namesAgree(one: Shirt, other: Shirt) {
+export function namesAgree(one: Shirt, other: Shirt) {
   const [these = [], those = []] = [one, other].map(({ name }) =>
     foldText(name).split(' '),
   );

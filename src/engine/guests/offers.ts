@@ -2,7 +2,7 @@ import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import type { MatchDigest } from '../../domain/digest';
-import type { Match } from '../../domain/match';
+import type { Match, MatchRecord } from '../../domain/match';
 import type { Player, Team, TeamRecord } from '../../domain/team';
 import { earlierMatches } from '../history/history';
 import { byShirtNumber } from '../teams/squad';
@@ -13,10 +13,10 @@ import {
   isSamePerson,
   recognised,
 } from './identity';
-import type { Guest } from './roster';
+import { isInMatch, type Guest } from './roster';
 
 /** A borrowed player comes with their availability in their own team. */
-type Offer = Guest & Partial<Pick<Player, 'availability'>>;
+export type Offer = Guest & Partial<Pick<Player, 'availability'>>;
 
 /** Who can be a guest in one tap. Nobody is offered twice, and nobody from the squad. */
 export type GuestOffers = {
@@ -88,5 +88,25 @@ export function guestOffers(
           .filter(guest => !playsForBoth(guest)),
       }))
       .filter(({ guests }) => guests.length > 0),
+  };
+}
+
+/** A typed guest is the offered one with that name, unless another number says otherwise. */
+export function asOffered(
+  typed: Guest,
+  { earlier, lenders }: GuestOffers,
+  record: MatchRecord,
+): Guest {
+  const candidates = [
+    ...earlier,
+    ...lenders.flatMap(({ guests }) => guests),
+  ].filter(
+    offer =>
+      (!offer.number || !typed.number || offer.number === typed.number) &&
+      !isInMatch(record, offer),
+  );
+  return {
+    ...typed,
+    guestIdentity: recognised(typed, candidates)?.guestIdentity,
   };
 }

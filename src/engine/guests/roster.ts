@@ -67,7 +67,9 @@ export const squadFields = (
 });
 
 /** The match's guests, with the id that each has in it. */
-const guestsIn = ({ players }: MatchRecord): (Guest & { id: string })[] =>
+export const guestsIn = ({
+  players,
+}: MatchRecord): (Guest & { id: string })[] =>
   identified(players)
     .filter(({ isGuest }) => isGuest)
     .map(guest => ({
@@ -75,7 +77,7 @@ const guestsIn = ({ players }: MatchRecord): (Guest & { id: string })[] =>
       name: storedName(guest),
     }));
 
-const guestIn = (record: MatchRecord, guestId: string | undefined) =>
+export const guestIn = (record: MatchRecord, guestId: string | undefined) =>
   guestsIn(record).find(({ id }) => id === guestId);
 
 const addToBench =
@@ -110,6 +112,12 @@ export const addGuest =
       ? refuse({ code: 'alreadyInMatch', name: guest.name })
       : addToBench(guestFields({ ...guest, guestIdentity }))(record, context);
   };
+
+/** A known guest keeps their number if it is free, and otherwise gets one that is. */
+export function withFreeNumber(record: MatchRecord, guest: Guest): Guest {
+  const clash = clashInMatch(record, guest.number);
+  return clash ? { ...guest, number: clash.reason.freeNumber } : guest;
+}
 
 /** The squad players who are not in the match, by shirt number. */
 export const absentees = (record: MatchRecord, squad: Player[]) =>

@@ -1,3 +1,4 @@
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
@@ -24,3 +25,15 @@ export function listMatches(history: MatchDigest[], filter: MatchFilter) {
 }
 
 export type MatchListing = ReturnType<typeof listMatches>;
+
+/** Whether a filter hides a draft or result that has been saved between two states of the history. */
+export function hidesSavedMatch(
+  filter: MatchFilter,
+  before: MatchDigest[],
+  after: MatchDigest[],
+) {
+  const saved = difference(after, before).filter(
+    ({ match }) => match.status !== 'live',
+  );
+  return matching(saved, filter).length < saved.length;
+}

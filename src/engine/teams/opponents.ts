@@ -20,12 +20,25 @@ export function knownOpponent(
   ])[0];
 }
 
-/** The opponent that a typed name means: a known one, or else a new one. */
-export const opponentNamed = (
-  name: string,
+/** The opponent that a typed name means: a known one, or else a new one. The match's own takes the new spelling. */
+export function opponentNamed(
+  typed: string,
   teams: TeamRecord[],
   context: Context,
   currentId?: string,
-): TeamRecord =>
-  knownOpponent(name, teams, currentId) ??
-  createTeam({ kind: 'opponent', name: name.replace(/\s+/g, ' ') }, context);
+): TeamRecord {
+  const name = typed.replace(/\s+/g, ' ');
+  const known = knownOpponent(name, teams, currentId);
+  if (!known) {
+    return createTeam({ kind: 'opponent', name }, context);
+  }
+  const isRespelled = known.team.id === currentId && known.team.name !== typed;
+  return isRespelled ? { ...known, team: { ...known.team, name } } : known;
+}
+
+/** Nothing has been entered for the team, so nothing is lost with it. */
+export const isOnlyAName = ({ team, staff, players }: TeamRecord) =>
+  !team.shortName &&
+  !team.colour &&
+  !team.notes &&
+  staff.length + players.length === 0;

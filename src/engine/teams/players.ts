@@ -28,6 +28,7 @@ export const playerAsTyped = (
   captain: player.captain ?? false,
   birthDate: birthDateAsTyped(player.birthDate),
   notes: player.notes ?? '',
+  guestIdentity: player.guestIdentity ?? null,
 });
 
 const without = (squad: Player[], playerId: string) =>

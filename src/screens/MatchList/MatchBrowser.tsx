@@ -4,11 +4,24 @@ import { makeStyles, Row, Screen, Stack, useLayout } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/history/filter';
-import { listMatches } from '../../engine/history/listing';
+import { hidesSavedMatch, listMatches } from '../../engine/history/listing';
 import { Matches } from './Matches';
 import { SummaryPane } from './SummaryPane';
 
 type Props = { history: MatchDigest[]; header: ReactNode };
+
+/** The filter gives way to a match that has just been saved, which would otherwise seem lost. */
+function useFilter(history: MatchDigest[]) {
+  const [filter, setFilter] = useState<MatchFilter>({});
+  const [seen, setSeen] = useState(history);
+  if (seen !== history) {
+    setSeen(history);
+    if (hidesSavedMatch(filter, seen, history)) {
+      setFilter({});
+    }
+  }
+  return [filter, setFilter] as const;
+}
 
 /** The list, and on a tablet the chosen result beside it. */
 export function MatchBrowser({ history, header }: Props) {
@@ -16,7 +29,7 @@ export function MatchBrowser({ history, header }: Props) {
   const navigation = useNavigation();
   const { isTablet, isWide } = useLayout();
   const hasPane = isTablet && isWide;
-  const [filter, setFilter] = useState<MatchFilter>({});
+  const [filter, setFilter] = useFilter(history);
   const [chosenId, setChosenId] = useState<string>();
   const listing = useMemo(
     () => listMatches(history, filter),

@@ -2,80 +2,85 @@ import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Absentees } from '../../components/guests/Absentees';
-import { GuestModal } from '../../components/guests/GuestModal';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
+import { DetailsFields } from '../../components/MatchDetails/DetailsFields';
 import { useDetailsForm } from '../../components/MatchDetails/detailsForm';
 import {
-  ask,
   Button,
   Header,
   IconButton,
+  ListCard,
   Row,
   Section,
   Text,
-  useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
-import { changeTeam } from '../../engine/match/commands/draftSquad';
-import { lineupProblem } from '../../engine/match/commands/setup';
+import {
+  lineupProblem,
+  rulesAtKickOff,
+} from '../../engine/match/commands/setup';
 import { replay } from '../../engine/match/replay';
 import { refusalText } from '../../presenters/refusals';
-import { deleteMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
+import { CardAdvice } from './CardAdvice';
+import { DetailsLine } from './DetailsLine';
 import { Fixture } from './Fixture';
 import { LineupActions } from './LineupActions';
 import { SetupPage } from './SetupPage';
+import { SetupPanels, type SetupPanel } from './SetupPanels';
 import { useDraft } from './useDraft';
 import { useFinishSetup } from './useFinishSetup';
+import { useSetupLayout } from './useSetupLayout';
+import { useSquadNotes } from './useSquadNotes';
 
 type Props = { initial: MatchRecord; isSaved: boolean; teams: TeamRecord[] };
 
 export function DraftEditor({ initial, isSaved, teams }: Props) {
   const navigation = useNavigation();
-  const format = useSettings(
-    ({ periods, periodMin }) => `${periods} × ${periodMin}`,
-  );
-  const { isTablet } = useLayout();
+  const { isCompact, showsDetails, seatHeight, benchRows } = useSetupLayout();
   const draft = useDraft(initial);
   const { record, run } = draft;
+  const format = useSettings(settings => {
+    const { periods, periodMin } = rulesAtKickOff(record.match, settings);
+    return `${periods} × ${periodMin}`;
+  });
   const details = useDetailsForm(record.match);
-  const [isEditingDetails, setEditingDetails] = useState(false);
-  const [guestForm, setGuestForm] = useState<{ guestId?: string }>();
-  const finish = useFinishSetup(draft, details, () => setEditingDetails(true));
+  const { notes, warnings, hasPlayedToday } = useSquadNotes(record, details);
+  const [panel, show] = useState<SetupPanel>();
+  const finish = useFinishSetup(draft, details, () => show('details'));
   const problem = lineupProblem(record);
+  const benched = replay(record).bench.length;
 
-  async function deleteDraft() {
-    if (
-      await ask({
-        title: t`Delete this draft?`,
-        confirm: t`Delete`,
-        destructive: true,
-      })
-    ) {
-      finish.release();
-      navigation.goBack();
-      deleteMatch(record.match.id);
-    }
-  }
+  const detailsLine = !showsDetails && (
+    <DetailsLine details={details} onPress={() => show('details')} />
+  );
+  const bench = (
+    <BoardBench
+      record={record}
+      notes={notes}
+      seatHeight={seatHeight}
+      mostRows={benchRows}
+      onAddGuest={() => show({})}
+    />
+  );
 
   return (
     <LineupBoard record={record} run={run}>
       <SetupPage
         record={record}
+        notes={notes}
         header={
           <Header
             title={isSaved ? t`Draft match` : t`New match`}
             onBack={() => navigation.goBack()}
             actions={
-              isSaved && (
-                <IconButton
-                  icon="delete"
-                  label={t`Delete draft`}
-                  onPress={deleteDraft}
-                />
-              )
+              <IconButton
+                icon="more"
+                label={t`More`}
+                onPress={() => show('menu')}
+              />
             }
           />
         }
@@ -84,16 +89,16 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
             details={details}
             teams={teams}
             teamId={record.match.teamId}
-            onChangeTeam={team => run(changeTeam(team))}
-            isEditing={isEditingDetails}
-            onEdit={setEditingDetails}
-          />
+            onChangeTeam={draft.chooseTeam}
+          >
+            {!isCompact && detailsLine}
+          </Fixture>
         }
         courtHeading={
           <LineupActions
             record={record}
             run={run}
-            onEditGuest={guestId => setGuestForm({ guestId })}
+            onEdit={personId => show({ personId })}
           />
         }
         footer={
@@ -123,30 +128,36 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
           )
         }
       >
-        <Section
-          title={t`Bench · ${replay(record).bench.length} · Drag or tap into place`}
-        >
-          <BoardBench
-            record={record}
-            seatHeight={isTablet ? 62 : 52}
-            onAddGuest={() => setGuestForm({})}
-          />
-        </Section>
+        {isCompact ? (
+          bench
+        ) : (
+          <Section
+            title={
+              hasPlayedToday
+                ? t`Bench · ${benched} · Minutes so far today`
+                : t`Bench · ${benched} · Drag or tap into place`
+            }
+          >
+            {bench}
+          </Section>
+        )}
+        <CardAdvice warnings={warnings} />
+        {isCompact && detailsLine && <ListCard>{detailsLine}</ListCard>}
         <Absentees
           title={t`Not playing`}
           record={record}
           run={run}
           onAdded={({ id }) => finish.vouchFor(id)}
         />
+        {showsDetails && <DetailsFields details={details} />}
       </SetupPage>
-      {guestForm && (
-        <GuestModal
-          {...guestForm}
-          record={record}
-          run={run}
-          onClose={() => setGuestForm(undefined)}
-        />
-      )}
+      <SetupPanels
+        draft={draft}
+        details={details}
+        onDelete={isSaved ? finish.deleteDraft : undefined}
+        panel={panel}
+        onChange={show}
+      />
     </LineupBoard>
   );
 }

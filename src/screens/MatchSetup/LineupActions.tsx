@@ -16,14 +16,17 @@ import { useSquad } from '../../store/teams';
 type Props = {
   record: MatchRecord;
   run: RunCommand;
-  onEditGuest: (guestId: string) => void;
+  /** Opens a guest's form, or a squad player's number. */
+  onEdit: (personId: string) => void;
 };
 
 /** The line above the court: the count of starters, or what can be done with the selected player. */
-export function LineupActions({ record, run, onEditGuest }: Props) {
+export function LineupActions({ record, run, onEdit }: Props) {
   const { person, place } = useBoardState(state => state.selected) ?? {};
   const squad = useSquad(record.match.teamId);
-  const [lastMatch] = earlierMatches(useHistory() ?? [], record.match);
+  const lastMatch = earlierMatches(useHistory() ?? [], record.match).find(
+    ({ match }) => !match.untimed,
+  );
   const starters = onCourt(replay(record).lineup).length;
 
   if (!person) {
@@ -52,22 +55,15 @@ export function LineupActions({ record, run, onEditGuest }: Props) {
           {place?.slot && (
             <LinkButton
               label={t`To bench`}
-              icon="down"
               onPress={() => run(movePlayer(place, {}))}
             />
           )}
-          {person.isGuest ? (
-            <LinkButton
-              label={t`Edit guest`}
-              icon="edit"
-              onPress={() => onEditGuest(person.id)}
-            />
-          ) : (
-            <LinkButton
-              label={t`Leave out`}
-              icon="removePerson"
-              onPress={remove}
-            />
+          <LinkButton
+            label={person.isGuest ? t`Edit guest` : t`Number`}
+            onPress={() => onEdit(person.id)}
+          />
+          {!person.isGuest && (
+            <LinkButton label={t`Leave out`} onPress={remove} />
           )}
         </Row>
       }

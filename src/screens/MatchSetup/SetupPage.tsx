@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
+import type { SetupNotes } from '../../components/LineupBoard/setupNotes';
 import {
   FormPane,
   makeStyles,
@@ -9,13 +11,10 @@ import {
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
-
-const COURT_SHARE = 0.29;
-const LOWEST_COURT = 176;
 
 type Props = {
   record: MatchRecord;
+  notes: SetupNotes;
   header: ReactNode;
   above: ReactNode;
   courtHeading: ReactNode;
@@ -26,9 +25,10 @@ type Props = {
   children: ReactNode;
 };
 
-/** A page built round the court. On its side, the court stays in view beside the rest. */
+/** A page whose court takes the room that the rest leaves. On its side, they stand side by side. */
 export function SetupPage({
   record,
+  notes,
   header,
   above,
   courtHeading,
@@ -37,17 +37,11 @@ export function SetupPage({
   children,
 }: Props) {
   const styles = useStyles();
-  const { height, isLandscape } = useLayout();
+  const { isLandscape } = useLayout();
   const court = (
     <Stack style={[styles.grows, styles.underHeading]}>
       {courtHeading}
-      <BoardCourt
-        record={record}
-        style={[
-          styles.grows,
-          { minHeight: Math.max(height * COURT_SHARE, LOWEST_COURT) },
-        ]}
-      />
+      <BoardCourt record={record} notes={notes} style={styles.grows} />
     </Stack>
   );
   const buttons = (

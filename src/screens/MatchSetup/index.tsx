@@ -1,7 +1,9 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button, EmptyState, Header, Screen } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
+import { draftAfter } from '../../engine/match/commands/nextMatch';
 import { createDraft } from '../../engine/match/commands/setup';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
@@ -11,9 +13,17 @@ import { useSettings } from '../../store/settings';
 import { useAllTeams } from '../../store/teams';
 import { DraftEditor } from './DraftEditor';
 
-function NewMatch({ team, teams }: { team: TeamRecord; teams: TeamRecord[] }) {
+type NewMatchProps = {
+  team: TeamRecord;
+  teams: TeamRecord[];
+  after: MatchRecord | null;
+};
+
+function NewMatch({ team, teams, after }: NewMatchProps) {
   const [draft] = useState(() =>
-    createDraft(team, useSettings.getState(), engineContext()),
+    after
+      ? draftAfter(after, team, engineContext())
+      : createDraft(team, useSettings.getState(), engineContext()),
   );
   return <DraftEditor initial={draft} isSaved={false} teams={teams} />;
 }
@@ -22,10 +32,11 @@ export function MatchSetup({
   route,
   navigation,
 }: RootScreenProps<'MatchSetup'>) {
-  const { teamId, draftId } = route.params;
+  const { teamId, draftId, afterId } = route.params;
   const saved = useMatch(draftId);
+  const after = useMatch(afterId);
   const history = useHistory();
-  const wantedId = saved?.match.teamId ?? teamId;
+  const wantedId = (saved ?? after)?.match.teamId ?? teamId;
   const teams = useAllTeams().filter(
     ({ team }) =>
       team.id === wantedId || (team.kind === 'own' && !team.archived),
@@ -36,8 +47,8 @@ export function MatchSetup({
   if (saved) {
     return <DraftEditor initial={saved} isSaved teams={teams} />;
   }
-  if (!draftId && team && (teamId || history)) {
-    return <NewMatch team={team} teams={teams} />;
+  if (!draftId && after !== undefined && team && (wantedId || history)) {
+    return <NewMatch team={team} teams={teams} after={after} />;
   }
   return (
     <Screen

@@ -1,21 +1,37 @@
 import { t } from '@lingui/core/macro';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  type NavigationState,
+  type PartialState,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
-import { ask, showToast } from '../../design-system';
-import { editDetails, kickOff } from '../../engine/match/commands/setup';
+import { ask } from '../../design-system';
+import type { Match, MatchRecord } from '../../domain/match';
+import {
+  editDetails,
+  isDatePassed,
+  kickOff,
+} from '../../engine/match/commands/setup';
+import type { Outcome } from '../../engine/outcome';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { askHowToDelete, deleteAndTell } from '../../flows/deleting';
+import { tellOnceSaved } from '../../flows/storageWarnings';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { TO_MATCHES } from '../../flows/useLeaveMatch';
 import { listInWords } from '../../i18n/phrases';
+import { formatAsWritten } from '../../presenters/matchFacts';
 import { availabilityInText } from '../../presenters/teams';
 import { saveMatch } from '../../store/matches';
+import { dropMistypedOpponent } from '../../store/opponents';
 import { useSettings } from '../../store/settings';
-import type { useDraft } from './useDraft';
+import type { Draft } from './useDraft';
 
 /** The ways out of setup. `onBadDetail` shows a mistake that is out of sight. */
 export function useFinishSetup(
-  { record, squad, run, isChanged }: ReturnType<typeof useDraft>,
+  { record, squad, run, isChanged }: Draft,
   { form, settle }: DetailsForm,
   onBadDetail: () => void,
 ) {
@@ -46,35 +62,75 @@ export function useFinishSetup(
     );
   }
 
-  const saveDraft = ifDetailsAreGood(typed => {
-    const outcome = run(editDetails(settle(typed)));
-    if (outcome.ok) {
+  /** Whether the match is dated by its kick-off. Undefined if the coach backs out. */
+  async function confirmDate(typed: Pick<Match, 'undated' | 'dateTime'>) {
+    if (!isDatePassed(typed, Date.now())) {
+      return { undated: typed.undated };
+    }
+    const day = formatAsWritten(typed.dateTime, 'date');
+    const answer = await ask({
+      title: t`This match is dated ${day}`,
+      message: t`That day has passed. Is it being played now?`,
+      confirm: t`Use today’s date`,
+      alternative: t`Keep ${day}`,
+    });
+    return answer && { undated: answer === 'confirm' };
+  }
+
+  function store(outcome: Outcome<MatchRecord>) {
+    if (acceptedOrTold(outcome)) {
       saveMatch(outcome.value);
+      dropMistypedOpponent(record.match, outcome.value.match);
       release();
+    }
+    return outcome.ok;
+  }
+
+  const saveDraft = ifDetailsAreGood(typed => {
+    if (store(run(editDetails(settle(typed))))) {
       navigation.dispatch(TO_MATCHES);
-      showToast(t`Draft saved`);
+      tellOnceSaved(t`Draft saved`);
     }
   });
 
   const start = ifDetailsAreGood(async typed => {
-    if (!(await confirmAvailability())) {
+    const dating = (await confirmAvailability()) && (await confirmDate(typed));
+    if (!dating) {
       return;
     }
-    run(editDetails(settle(typed)));
-    const outcome = run(kickOff(squad, useSettings.getState()));
-    if (acceptedOrTold(outcome)) {
-      saveMatch(outcome.value);
-      release();
-      navigation.dispatch(
-        StackActions.replace('Match', { matchId: record.match.id }),
+    run(editDetails({ ...settle(typed), ...dating }));
+    if (store(run(kickOff(squad, useSettings.getState())))) {
+      // Only the tabs stay under the match, so that a day's summaries do not pile up.
+      const { payload: match } = StackActions.push('Match', {
+        matchId: record.match.id,
+      });
+      navigation.dispatch(({ routes }) =>
+        CommonActions.reset({
+          routes: [
+            ...routes.filter(({ name }) => name === 'Tabs'),
+            match,
+          ] as PartialState<NavigationState>['routes'],
+        }),
       );
     }
   });
 
+  async function deleteDraft() {
+    const way = await askHowToDelete({
+      title: t`Delete this draft?`,
+      confirm: t`Delete`,
+    });
+    if (way) {
+      release();
+      navigation.goBack();
+      deleteAndTell([record], way, t`Draft deleted`);
+    }
+  }
+
   return {
     saveDraft,
     start,
-    release,
+    deleteDraft,
     vouchFor: (playerId: string) => vouchedFor.add(playerId),
   };
 }

@@ -8,7 +8,7 @@ import {
   identityOfPlayer,
   isSamePerson,
 } from '../../guests/identity';
-import { absentees, squadFields } from '../../guests/roster';
+import { absentees, clashInMatch, squadFields } from '../../guests/roster';
 import { accept, refuse, type Context } from '../../outcome';
 import { byShirtNumber } from '../../teams/squad';
 import { startingLineup } from '../lineup';
@@ -19,7 +19,7 @@ export const isAvailable = (player: Player) =>
   player.availability === 'available';
 
 /** A match that was stored without the list has left out everyone who is not in it. */
-const leftOutOf = (record: MatchRecord, squad: Player[]) =>
+export const leftOutOf = (record: MatchRecord, squad: Player[]) =>
   absentees(record, squad)
     .map(({ id }) => id)
     .filter(id => record.match.leftOut?.includes(id) ?? true);
@@ -81,6 +81,24 @@ export const leaveOut =
       );
     return accept(
       withCaches({ ...record, match: { ...match, leftOut }, players }),
+    );
+  };
+
+/** A squad player wears another number in this match, or their own again. */
+export const wearNumber =
+  (player: Player, number: number | undefined): Command =>
+  record => {
+    const listed = record.players.find(
+      ({ playerId }) => playerId === player.id,
+    );
+    if (record.match.status !== 'setup') {
+      return refuse({ code: 'alreadyStarted' });
+    }
+    const players = record.players.map(each =>
+      each === listed ? { ...each, ...squadFields(player, { number }) } : each,
+    );
+    return (
+      clashInMatch(record, number, listed?.id) ?? accept({ ...record, players })
     );
   };
 

@@ -5,7 +5,13 @@ import type { MatchDigest } from '../../../domain/digest';
 import type { Match, MatchPlayer, MatchRecord } from '../../../domain/match';
 import { matchRulesSchema, type MatchRules } from '../../../domain/settings';
 import type { Player, TeamRecord } from '../../../domain/team';
-import { seasonAfterMove, seasonOf, toDateTime } from '../../dates';
+import {
+  dayAsWritten,
+  seasonAfterMove,
+  seasonOf,
+  toDateTime,
+  toDay,
+} from '../../dates';
 import { identified, isSamePerson } from '../../guests/identity';
 import { accept, refuse, type Context } from '../../outcome';
 import { numberClash } from '../../shirtNumbers';
@@ -74,15 +80,23 @@ export const editDetails =
     });
 
 /** Until a date is chosen for it, a draft is for now. */
-function withTodaysDate(match: Match, now: number): Match {
+export function withTodaysDate(match: Match, now: number): Match {
   const dateTime = toDateTime(new Date(now));
   return match.undated
     ? { ...match, dateTime, season: seasonAfterMove(match, dateTime) }
     : match;
 }
 
+export const isDatePassed = (
+  { undated, dateTime }: Pick<Match, 'undated' | 'dateTime'>,
+  now: number,
+) => !undated && dayAsWritten(dateTime) < toDay(new Date(now));
+
 /** The rules that a draft would kick off with. Whether cards count as fouls is no part of a format. */
-const rulesAtKickOff = (match: Match, settings: MatchRules): MatchRules =>
+export const rulesAtKickOff = (
+  match: Match,
+  settings: MatchRules,
+): MatchRules =>
   match.ownFormat
     ? { ...match.settingsSnapshot, cardsAsFouls: settings.cardsAsFouls }
     : v.parse(matchRulesSchema, settings);

@@ -31,39 +31,45 @@ function nameForms(name: string) {
   return [first, hasInitial ? `${first} ${[...surname][0]}.` : first, name];
 }
 
-/** The match's own list. A squad player who still exists goes by today's name. */
-export function peopleOf(players: MatchPlayer[], squad: Player[] = []): People {
-  const named = players.map(player => {
-    const name =
-      squad.find(({ id }) => id === player.playerId)?.name ??
-      storedName(player);
-    return { player, name, forms: nameForms(name) };
-  });
+/** Gives each the shortest name that tells them from the others. */
+export function withShortNames<Wearer extends Pick<Player, 'name' | 'number'>>(
+  wearers: Wearer[],
+) {
+  const named = wearers.map(wearer => ({
+    wearer,
+    forms: nameForms(wearer.name),
+  }));
   const uses = countBy(
     named.flatMap(({ forms }) => [...new Set(forms.map(foldText))]),
   );
-  const bearers = countBy(named, ({ name }) => foldText(name));
+  const bearers = countBy(wearers, ({ name }) => foldText(name));
   const unnumbered = new Map<string, number>();
-  return new Map(
-    named.map(({ player, name, forms }) => {
-      let shortName = forms.find(form => uses[foldText(form)] === 1) ?? name;
-      // Namesakes are told apart by their shirts, or failing that by a count.
-      const folded = foldText(name);
-      if (player.number === undefined) {
-        const place = (unnumbered.get(folded) ?? 0) + 1;
-        unnumbered.set(folded, place);
-        shortName += place > 1 ? ` (${place})` : '';
-      } else if (bearers[folded] !== 1) {
-        shortName = `${forms[0]} #${player.number}`;
-      }
-      const { id, playerId, number, position, isGuest } = player;
-      const captain = Boolean(player.captain);
-      return [
-        id,
-        { id, playerId, name, shortName, number, position, isGuest, captain },
-      ];
-    }),
-  );
+  return named.map(({ wearer, forms }) => {
+    const { name, number } = wearer;
+    let shortName = forms.find(form => uses[foldText(form)] === 1) ?? name;
+    // Namesakes are told apart by their shirts, or failing that by a count.
+    const folded = foldText(name);
+    if (number === undefined) {
+      const place = (unnumbered.get(folded) ?? 0) + 1;
+      unnumbered.set(folded, place);
+      shortName += place > 1 ? ` (${place})` : '';
+    } else if (bearers[folded] !== 1) {
+      shortName = `${forms[0]} #${number}`;
+    }
+    return { ...wearer, shortName };
+  });
+}
+
+/** The match's own list. A squad player who still exists goes by today's name. */
+export function peopleOf(players: MatchPlayer[], squad: Player[] = []): People {
+  const named = players.map(player => {
+    const { id, playerId, number, position, isGuest } = player;
+    const name =
+      squad.find(each => each.id === playerId)?.name ?? storedName(player);
+    const captain = Boolean(player.captain);
+    return { id, playerId, name, number, position, isGuest, captain };
+  });
+  return new Map(withShortNames(named).map(person => [person.id, person]));
 }
 
 export const personIn = (players: MatchPlayer[], personId = '') =>

@@ -26,6 +26,7 @@ test('five are picked by tap and drag, a guest among them, and the screen stays 
   await type('Name', 'Leo');
   await type('Number', '20');
   await press('Add to bench');
+  await press('Done');
 
   await place(4, 'Defender');
   await place(7, 'Left wing');

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { SetupNotes } from '../../components/LineupBoard/setupNotes';
+import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
+import type { MatchRecord } from '../../domain/match';
+import { MINUTE } from '../../domain/time';
+import { cardWarnings, playedThatDayMs } from '../../engine/history/squadNotes';
+import { isAvailable } from '../../engine/match/commands/draftSquad';
+import { withShortNames } from '../../engine/match/queries/people';
+import { cardWarningTexts } from '../../presenters/cardWarnings';
+import { availabilityName } from '../../presenters/names';
+import { useHistory } from '../../store/history';
+import { useSquad } from '../../store/teams';
+
+/** What the squad and its earlier matches say about the people in a draft, for its details as they are typed. */
+export function useSquadNotes(
+  { match: { id, teamId }, players }: MatchRecord,
+  { form }: DetailsForm,
+) {
+  const history = useHistory();
+  const squad = useSquad(teamId);
+  const [season, competition, dateTime] = useWatch({
+    control: form.control,
+    name: ['season', 'competition', 'dateTime'],
+  });
+  const { warnings, playedMs } = useMemo(() => {
+    const fixture = {
+      id,
+      teamId,
+      season,
+      dateTime,
+      competition: competition ?? undefined,
+    };
+    return {
+      warnings: cardWarningTexts(
+        cardWarnings(history ?? [], fixture, withShortNames(squad)),
+      ),
+      playedMs: playedThatDayMs(history ?? [], fixture),
+    };
+  }, [history, squad, id, teamId, season, competition, dateTime]);
+
+  const notes: SetupNotes = new Map(
+    players.flatMap(listed => {
+      const player = squad.find(each => each.id === listed.playerId);
+      if (!player) {
+        return [];
+      }
+      const reasonOut = isAvailable(player)
+        ? undefined
+        : availabilityName(player.availability);
+      const minutesToday =
+        playedMs && Math.floor((playedMs[player.id] ?? 0) / MINUTE);
+      return [[listed.id, { reasonOut, minutesToday }]];
+    }),
+  );
+  return { notes, warnings, hasPlayedToday: Boolean(playedMs) };
+}
