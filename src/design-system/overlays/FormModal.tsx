@@ -1,8 +1,6 @@
-import { KeyboardAvoidingView } from 'react-native';
-import { Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToDiscard } from './confirmation';
-import { Panel, scrim, type PanelProps } from './Panel';
+import { KeyboardScrim } from './KeyboardScrim';
+import { Panel, type PanelProps } from './Panel';
 import { useOverlay } from './useOverlay';
 
 type Props = PanelProps & {
@@ -12,7 +10,6 @@ type Props = PanelProps & {
 
 /** Looks like the sheet, and keeps its text fields above the keyboard. */
 export function FormModal({ isDirty, onClose, ...panel }: Props) {
-  const { bottom } = useSafeAreaInsets();
   const close = async () => {
     if (!isDirty || (await askToDiscard())) {
       onClose();
@@ -20,16 +17,8 @@ export function FormModal({ isDirty, onClose, ...panel }: Props) {
   };
   const isCovered = useOverlay(close);
   return (
-    <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        collapsable={false}
-        aria-hidden={isCovered}
-        style={scrim}
-      >
-        <Panel {...panel} onClose={close} />
-      </KeyboardAvoidingView>
-    </Portal>
+    <KeyboardScrim isCovered={isCovered}>
+      <Panel {...panel} onClose={close} />
+    </KeyboardScrim>
   );
 }

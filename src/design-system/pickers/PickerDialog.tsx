@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { askToDiscard } from '../overlays/confirmation';
-import { Outside, scrim } from '../overlays/Panel';
+import { KeyboardScrim } from '../overlays/KeyboardScrim';
+import { Outside } from '../overlays/Panel';
 import { useOverlay } from '../overlays/useOverlay';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { useLayout } from '../themes/useLayout';
@@ -30,41 +30,33 @@ export function PickerDialog({ label, entry, steps, children }: Props) {
   };
   const isCovered = useOverlay(cancel);
   return (
-    <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        collapsable={false}
-        aria-hidden={isCovered}
-        style={scrim}
-      >
-        <View style={[styles.stage, insets]}>
-          <Outside onPress={cancel} />
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={label}
-            onAccessibilityEscape={cancel}
-            style={[styles.dialog, isLow && styles.sideBySide]}
+    <KeyboardScrim isCovered={isCovered}>
+      <View style={[styles.stage, insets]}>
+        <Outside onPress={cancel} />
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={label}
+          onAccessibilityEscape={cancel}
+          style={[styles.dialog, isLow && styles.sideBySide]}
+        >
+          <EntrySlab
+            label={label}
+            entry={entry}
+            steps={steps}
+            onCancel={cancel}
+          />
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={[styles.grid, isLow && styles.gridBeside]}
           >
-            <EntrySlab
-              label={label}
-              entry={entry}
-              steps={steps}
-              onCancel={cancel}
-            />
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              style={styles.scroller}
-              contentContainerStyle={[styles.grid, isLow && styles.gridBeside]}
-            >
-              {children}
-            </ScrollView>
-          </View>
+            {children}
+          </ScrollView>
         </View>
-      </KeyboardAvoidingView>
-    </Portal>
+      </View>
+    </KeyboardScrim>
   );
 }
 
