@@ -74,7 +74,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
       <SourceField
         source={source}
         error={refusal && refusalText(refusal)}
-        height={Math.round(height * (isLandscape ? 0.3 : 0.19))}
+        height={Math.round(height * (isLandscape ? 0.27 : 0.19))}
       />
       {listQuestions().map(({ key, title, options }) => {
         const value = open[key];
