@@ -137,18 +137,16 @@ export async function recovery(app, stop) {
   await at('newer-store', 'Update Rombo');
 
   await app.page.addInitScript(() => {
-    if (!sessionStorage.getItem('failed')) {
-      sessionStorage.setItem(
-        'failed',
-        location.pathname.endsWith('closed') ? '' : 'once',
-      );
-      IDBObjectStore.prototype.getAllKeys = undefined;
-    }
+    const { getAllKeys } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.getAllKeys = () => {
+      IDBObjectStore.prototype.getAllKeys = getAllKeys;
+      throw new DOMException('The store is locked');
+    };
   });
   await app.open(buildClub());
   await at('stalled', 'could not be read');
+  await app.tap('Try again');
 
-  await app.open(buildClub());
   await app.id('team-row').waitFor();
   // Dates fail, and with them the list of matches.
   await app.page.evaluate(() =>

@@ -22,7 +22,15 @@ export async function loadStores(
   despiteStalls = false,
 ) {
   const launch = despiteStalls ? undefined : 'loading';
-  usePersistence.setState({ repository, hasUnsaved: false, launch }, true);
+  usePersistence.setState(
+    // Android can start the app again in the same process, with its changes still unsaved.
+    before => ({
+      repository,
+      hasUnsaved: before.hasUnsaved && before.repository === repository,
+      launch,
+    }),
+    true,
+  );
   repository.followLateWrites(persist);
   useMatches.setState({ records: new Map() });
   forgetHistory();

@@ -20,6 +20,7 @@ function Value({ text }: { text?: string }) {
     <Text
       variant={text ? 'label' : 'caption'}
       color={text ? 'text' : 'textSecond'}
+      numberOfLines={8}
       style={styles.value}
     >
       {text ?? t`None`}

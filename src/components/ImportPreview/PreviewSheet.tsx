@@ -19,6 +19,7 @@ import {
   choicesFor,
   previewHeading,
   rescoredLines,
+  restoreNote,
 } from '../../presenters/files/preview';
 import { skippedLine } from '../../presenters/files/problems';
 import { useAllTeams } from '../../store/teams';
@@ -91,7 +92,6 @@ export function PreviewSheet({ preview, answer }: OpenPreview) {
   const own = useAllTeams();
   const names = useMemo(() => namesIn([...teams, ...own]), [teams, own]);
   const { title, date, detail } = previewHeading(preview);
-  const added = addedLines(preview, names);
   const explained = choicesFor(preview).filter(({ effect }) => effect);
   return (
     <FormModal
@@ -114,7 +114,7 @@ export function PreviewSheet({ preview, answer }: OpenPreview) {
         title={t`Events may be missing`}
         lines={rescoredLines(preview, names)}
       />
-      <Lines title={t`Will be added`} lines={added} />
+      <Lines title={t`Will be added`} lines={addedLines(preview, names)} />
       <Differences preview={preview} names={names} />
       {explained.length > 0 ? (
         <Section title={t`Your choice`}>
@@ -129,9 +129,7 @@ export function PreviewSheet({ preview, answer }: OpenPreview) {
         </Section>
       ) : (
         <Text variant="caption" color="textSecond">
-          {added.length > 0
-            ? t`Nothing on this device is deleted.`
-            : t`This device already has all that can be restored.`}
+          {restoreNote(preview)}
         </Text>
       )}
     </FormModal>

@@ -88,7 +88,7 @@ export function differenceRows(
     return {
       title,
       detail: staying.some(({ id }) => id === row.id)
-        ? t`Stays even if you replace: a match still needs them`
+        ? t`Stays: a match needs them`
         : undefined,
       ours: ours ? present : undefined,
       theirs: theirs ? present : undefined,

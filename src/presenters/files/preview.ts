@@ -31,10 +31,10 @@ export function previewHeading({ contents }: Preview) {
   return {
     title: isBackup ? t`Restore this backup?` : t`Already on this device`,
     date: date ? formatDate(date, 'date') : t`No date`,
-    detail: dotted(
+    detail: compact([
       date && t`Exported at ${formatDate(date, 'time')}`,
-      listInWords(held) || t`No teams or matches`,
-    ),
+      dotted(...held) || t`No teams or matches`,
+    ]).join('\n'),
   };
 }
 
@@ -111,7 +111,7 @@ export function choicesFor(preview: Preview): [Offer, ...Offer[]] {
     label: t`Replace`,
     effect: plural(DAYS_KEPT, {
       other:
-        'Takes the file’s side everywhere. Your teams and matches wait in Recently deleted for # days.',
+        'Takes the file’s side everywhere. Your versions of teams and matches wait in Recently deleted for # days.',
     }),
   };
   const keepBoth: Offer = {
@@ -127,4 +127,14 @@ export function choicesFor(preview: Preview): [Offer, ...Offer[]] {
   return contents.isBackup
     ? [keepMine, replace, keepBoth]
     : [replace, keepMine, keepBoth];
+}
+
+/** What there is to add when nothing has to be chosen. */
+export function restoreNote({ contents, teams, matches }: Preview) {
+  if (teams.missing.length + matches.missing.length === 0) {
+    return t`This device already has all that can be restored.`;
+  }
+  return contents.settings
+    ? t`The file’s settings will be used. Nothing is deleted.`
+    : t`Nothing is deleted.`;
 }

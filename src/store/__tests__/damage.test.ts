@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { buildClub } from '../../../test/club';
 import { MemoryDevice, memoryRepository } from '../../../test/memoryRepository';
-import { copyOf, dataOn, deviceWith } from '../../../test/storeData';
+import {
+  copyOf,
+  dataOn,
+  deviceWith,
+  importInto,
+} from '../../../test/storeData';
 import { isSame } from '../../engine/files/onDevice';
 import { digestOf } from '../../engine/history/digest';
 import { keyOf } from '../../storage/keys';
@@ -33,72 +38,67 @@ function damaged(key, change) {
   return device;
 }
 
-const flipping = (place, bit) => text => {
+function flipped(text, place, bit) {
   const bytes = Buffer.from(text);
   // eslint-disable-next-line no-bitwise
   bytes[place % bytes.length] ^= 1 << bit;
   return bytes.toString();
-};
+}
 
 /** The keys of the wanted records that are not among those found, whole. */
 const lacking = (wanted, found) =>
   wanted.filter(record => !found.some(each => isSame(each, record))).map(keyOf);
 
-test.each(['settings', 'team:', 'match:', 'digest:', 'deleted:'])(
-  'after each of 1,000 one-bit changes to %s the app opens, and all that is untouched is whole and restores',
-  async kind => {
-    const keys = [...original.values.keys()].filter(key =>
-      key.startsWith(kind),
-    );
-    const flips = fc.tuple(
-      fc.constantFrom(...keys),
+const KINDS = ['settings', 'team:', 'match:', 'digest:', 'deleted:'];
+
+test('with one bit changed in each kind of stored value, 1,000 times, all that is untouched is whole and restores', async () => {
+  const flipIn = kind =>
+    fc.tuple(
+      fc.constantFrom(
+        ...[...original.values.keys()].filter(key => key.startsWith(kind)),
+      ),
       fc.nat(999_983),
       fc.nat(7),
     );
-    const property = fc.asyncProperty(
-      fc.noBias(flips),
-      async ([key, place, bit]) => {
-        const device = damaged(key, flipping(place, bit));
-        const untouched = records =>
-          records.filter(record => keyOf(record) !== key);
-        const [teams, matches] = [
-          untouched(club.teams),
-          untouched(club.matches),
-        ];
+  const property = fc.asyncProperty(
+    fc.noBias(fc.tuple(...KINDS.map(flipIn))),
+    async flips => {
+      const device = copyOf(original);
+      const { values } = device;
+      flips.forEach(([key, ...where]) =>
+        values.set(key, flipped(values.get(key), ...where)),
+      );
+      const [teams, matches] = [club.teams, club.matches].map(records =>
+        records.filter(record => flips.every(([key]) => key !== keyOf(record))),
+      );
 
-        const stage = await loadStores(memoryRepository(device));
-        const isRaised = /"schemaVersion":[3-9]/.test(
-          device.values.get('settings'),
+      // A version that has gone up cannot be told from a newer app's, and leaves only the export.
+      const isRaised = /"schemaVersion":[3-9]/.test(values.get('settings'));
+      expect(await loadStores(memoryRepository(device))).toBe(
+        isRaised ? 'newerStore' : 'ready',
+      );
+      if (!isRaised) {
+        expect(lacking(teams, [...useTeams.getState().teams.values()])).toEqual(
+          [],
         );
-        expect(stage).toBe(isRaised ? 'newerStore' : 'ready');
-        if (!isRaised) {
-          expect(
-            lacking(teams, [...useTeams.getState().teams.values()]),
-          ).toEqual([]);
-          expect(lacking(matches.map(digestOf), await loadHistory())).toEqual(
-            [],
-          );
-        }
+        expect(lacking(matches.map(digestOf), await loadHistory())).toEqual([]);
+      }
 
-        const { files } = await repository().exportAll();
-        const choose = jest.fn(async () => 'replace');
-        const restored = await memoryRepository().importAll(
-          JSON.parse(JSON.stringify(files[0])),
-          { choose },
-        );
-        expect(choose.mock.lastCall[0].contents.skipped).toEqual([]);
-        expect(lacking(teams, restored.teams)).toEqual([]);
-        expect(
-          lacking(
-            matches.map(each => ({ ...each, journal: [] })),
-            restored.matches,
-          ),
-        ).toEqual([]);
-      },
-    );
-    await fc.assert(property, { seed: 12, numRuns: 1000, endOnFailure: true });
-  },
-);
+      const { files } = await repository().exportAll();
+      const file = JSON.parse(JSON.stringify(files[0]));
+      const restored = await importInto(new MemoryDevice(), file, 'replace');
+      const wanted = [
+        ...teams,
+        ...matches.map(each => ({ ...each, journal: [] })),
+      ];
+      expect(restored.preview.contents.skipped).toEqual([]);
+      expect(lacking(wanted, [...restored.teams, ...restored.matches])).toEqual(
+        [],
+      );
+    },
+  );
+  await fc.assert(property, { seed: 12, numRuns: 1000, endOnFailure: true });
+});
 
 test('a digest with one digit changed is noticed and rebuilt', async () => {
   const key = `digest:${RESULT}`;
