@@ -1,20 +1,27 @@
 import { t } from '@lingui/core/macro';
 import { Button, FormModal } from '../../design-system';
 import type { Match } from '../../domain/match';
+import type { RunCommand } from '../../engine/match/commands/command';
 import { editDetails } from '../../engine/match/commands/setup';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { runOnMatch } from '../../store/matches';
+import { useRun } from '../../store/matchHooks';
 import { dropMistypedOpponent } from '../../store/opponents';
 import { DetailsFields, OpponentField } from './DetailsFields';
 import { useDetailsForm } from './detailsForm';
 
-type Props = { match: Match; onClose: () => void };
+type Props = {
+  match: Match;
+  /** For a match whose changes are not stored at once. */
+  run?: RunCommand;
+  onClose: () => void;
+};
 
 /** Edits the details of a match that has kicked off. */
-export function EditDetailsModal({ match, onClose }: Props) {
+export function EditDetailsModal({ match, run, onClose }: Props) {
+  const runAndStore = useRun(match.id);
   const details = useDetailsForm(match);
   const save = details.form.handleSubmit(typed => {
-    const outcome = runOnMatch(match.id, editDetails(details.settle(typed)));
+    const outcome = (run ?? runAndStore)(editDetails(details.settle(typed)));
     if (acceptedOrTold(outcome)) {
       dropMistypedOpponent(match, outcome.value.match);
       onClose();

@@ -18,7 +18,7 @@ export function useSummary(record: MatchRecord) {
     segments: (
       <Segments
         label={t`Summary`}
-        options={reportPanes()}
+        options={reportPanes(record.match.untimed)}
         value={pane}
         onChange={setPane}
       />

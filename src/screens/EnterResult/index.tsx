@@ -21,6 +21,7 @@ import { toMatchAlone } from '../../flows/useLeaveMatch';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
 import { saveMatch } from '../../store/matches';
+import { dropMistypedOpponent } from '../../store/opponents';
 import { useSquad } from '../../store/teams';
 import { ResultSlab } from './ResultSlab';
 import { useScoresheet } from './useScoresheet';
@@ -45,6 +46,7 @@ export function EnterResult({
       return;
     }
     saveMatch(outcome.value);
+    dropMistypedOpponent(record.match, outcome.value.match);
     release();
     navigation.dispatch(
       isNew ? toMatchAlone(record.match.id) : CommonActions.goBack(),
@@ -101,7 +103,7 @@ export function EnterResult({
         <GuestModal record={sheet.draft} run={run} onClose={close} />
       )}
       {panel === 'details' && (
-        <EditDetailsModal match={sheet.draft.match} onClose={close} />
+        <EditDetailsModal match={sheet.draft.match} run={run} onClose={close} />
       )}
     </Screen>
   );

@@ -154,6 +154,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
       <SetupPanels
         draft={draft}
         details={details}
+        onEnterResult={finish.enterResult}
         onDelete={isSaved ? finish.deleteDraft : undefined}
         panel={panel}
         onChange={show}

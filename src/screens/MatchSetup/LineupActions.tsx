@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useBoardState } from '../../components/LineupBoard/boardContext';
 import { LinkButton, Row, Section } from '../../design-system';
 import { SLOTS, type MatchRecord } from '../../domain/match';
-import { earlierMatches } from '../../engine/history/history';
+import { lastTimedMatch } from '../../engine/history/history';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { leaveOut } from '../../engine/match/commands/draftSquad';
 import { copyLineup } from '../../engine/match/commands/setup';
@@ -24,9 +24,7 @@ type Props = {
 export function LineupActions({ record, run, onEdit }: Props) {
   const { person, place } = useBoardState(state => state.selected) ?? {};
   const squad = useSquad(record.match.teamId);
-  const lastMatch = earlierMatches(useHistory() ?? [], record.match).find(
-    ({ match }) => !match.untimed,
-  );
+  const lastMatch = lastTimedMatch(useHistory() ?? [], record.match);
   const starters = onCourt(replay(record).lineup).length;
 
   if (!person) {

@@ -16,6 +16,7 @@ export type SetupPanel =
 type Props = {
   draft: Draft;
   details: DetailsForm;
+  onEnterResult: () => void;
   /** Given for a draft that has been saved. */
   onDelete?: () => void;
   panel: SetupPanel | undefined;
@@ -26,6 +27,7 @@ type Props = {
 export function SetupPanels({
   draft: { record, squad, run },
   details,
+  onEnterResult,
   onDelete,
   panel,
   onChange,
@@ -58,6 +60,12 @@ export function SetupPanels({
               detail: t`Pick everyone who is not playing`,
               icon: 'removePerson',
               onPress: () => onChange('leaveOut'),
+            },
+            {
+              label: t`Enter a result`,
+              detail: t`For a match that nobody timed`,
+              icon: 'goal',
+              onPress: onEnterResult,
             },
             onDelete && {
               label: t`Delete draft`,

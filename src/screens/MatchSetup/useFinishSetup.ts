@@ -1,12 +1,6 @@
 import { t } from '@lingui/core/macro';
-import {
-  CommonActions,
-  StackActions,
-  useNavigation,
-  type NavigationState,
-  type PartialState,
-} from '@react-navigation/native';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
 import { ask } from '../../design-system';
 import type { Match, MatchRecord } from '../../domain/match';
@@ -14,17 +8,18 @@ import {
   editDetails,
   isDatePassed,
   kickOff,
+  withTodaysDate,
 } from '../../engine/match/commands/setup';
 import type { Outcome } from '../../engine/outcome';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { askHowToDelete, deleteAndTell } from '../../flows/deleting';
 import { tellOnceSaved } from '../../flows/storageWarnings';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
-import { TO_MATCHES } from '../../flows/useLeaveMatch';
+import { TO_MATCHES, toMatchAlone } from '../../flows/useLeaveMatch';
 import { listInWords } from '../../i18n/phrases';
 import { formatAsWritten } from '../../presenters/matchFacts';
 import { availabilityInText } from '../../presenters/teams';
-import { saveMatch } from '../../store/matches';
+import { saveMatch, useMatches } from '../../store/matches';
 import { dropMistypedOpponent } from '../../store/opponents';
 import { useSettings } from '../../store/settings';
 import type { Draft } from './useDraft';
@@ -100,20 +95,26 @@ export function useFinishSetup(
     }
     run(editDetails({ ...settle(typed), ...dating }));
     if (store(run(kickOff(squad, useSettings.getState())))) {
-      // Only the tabs stay under the match, so that a day's summaries do not pile up.
-      const { payload: match } = StackActions.push('Match', {
-        matchId: record.match.id,
-      });
-      navigation.dispatch(({ routes }) =>
-        CommonActions.reset({
-          routes: [
-            ...routes.filter(({ name }) => name === 'Tabs'),
-            match,
-          ] as PartialState<NavigationState>['routes'],
-        }),
-      );
+      navigation.dispatch(toMatchAlone(record.match.id));
     }
   });
+
+  const enterResult = ifDetailsAreGood(typed => {
+    const outcome = run(editDetails(settle(typed)));
+    if (acceptedOrTold(outcome)) {
+      const match = withTodaysDate(outcome.value.match, Date.now());
+      navigation.navigate('EnterResult', {
+        record: { ...outcome.value, match },
+      });
+    }
+  });
+
+  // Setup waits under the result's form, and has nothing left to lose once that is saved.
+  useEffect(() =>
+    useMatches.subscribe(
+      ({ records }) => records.get(record.match.id)?.match.untimed && release(),
+    ),
+  );
 
   async function deleteDraft() {
     const way = await askHowToDelete({
@@ -130,6 +131,7 @@ export function useFinishSetup(
   return {
     saveDraft,
     start,
+    enterResult,
     deleteDraft,
     vouchFor: (playerId: string) => vouchedFor.add(playerId),
   };

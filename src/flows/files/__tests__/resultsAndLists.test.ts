@@ -32,11 +32,11 @@ test.each([
   ['matches', { clockMs: 60_000 }],
   ['matchPlayers', { role: 'starter' }],
   ['events', { type: 'foul' }],
-])('an untimed match whose %s have %j is refused', async (list, fields) => {
-  const { said, matches } = await restore(file =>
+])('an untimed match whose %s have %j is left out', async (list, fields) => {
+  const { teams, matches } = await restore(file =>
     Object.assign(file[list][0], fields),
   );
-  expect(said.at(-1)).toMatch('an untimed match is finished');
+  expect(teams).toHaveLength(2);
   expect(matches).toEqual([]);
 });
 
