@@ -18,8 +18,9 @@ import { useMatch } from '../../store/matchHooks';
 function Summary({ record }: { record: MatchRecord }) {
   const { title, onMore, slab, segments, pane, mainButton, panels } =
     useSummary(record);
+  const isNarrow = !useLayout().isVeryWide;
   return (
-    <IsNarrowPane value={!useLayout().isVeryWide}>
+    <IsNarrowPane value={isNarrow}>
       <Row gap="sm" style={styles.heading}>
         <Text
           variant="title"
@@ -27,7 +28,7 @@ function Summary({ record }: { record: MatchRecord }) {
           numberOfLines={1}
           style={styles.title}
         >
-          {title}
+          {isNarrow ? t`Summary` : title}
         </Text>
         {mainButton}
         <IconButton icon="more" label={t`More`} onPress={onMore} />

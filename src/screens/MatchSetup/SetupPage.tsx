@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { useBoard } from '../../components/LineupBoard/boardContext';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
 import type { SetupNotes } from '../../components/LineupBoard/setupNotes';
 import {
@@ -8,6 +9,7 @@ import {
   Screen,
   space,
   Stack,
+  useIsOverlayOpen,
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
@@ -38,6 +40,13 @@ export function SetupPage({
 }: Props) {
   const styles = useStyles();
   const { isLandscape } = useLayout();
+  const { state } = useBoard();
+  const isCovered = useIsOverlayOpen();
+  // The tap that led to a form must not become the first of an exchange afterwards.
+  useEffect(() => {
+    state.setState({ selected: undefined });
+  }, [state, isCovered]);
+
   const court = (
     <Stack style={[styles.grows, styles.underHeading]}>
       {courtHeading}
