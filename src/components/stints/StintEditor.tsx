@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
@@ -47,6 +47,15 @@ type Props = {
   onClose: () => void;
 };
 
+const startOf = (subject: Props['subject']): StintStart =>
+  'stint' in subject
+    ? {
+        personId: subject.stint.personId,
+        times: subject.stint,
+        recorded: subject.stint,
+      }
+    : subject;
+
 /** The players whose minutes change, or until some do, the form's own with its stint picked out. */
 function tracksOf(
   record: MatchRecord,
@@ -71,14 +80,7 @@ function tracksOf(
 
 /** Gives a stint to someone else, moves its ends, removes it, or adds one that was missed. */
 export function StintEditor({ record, subject, onSaved, onClose }: Props) {
-  const start: StintStart =
-    'stint' in subject
-      ? {
-          personId: subject.stint.personId,
-          times: subject.stint,
-          recorded: subject.stint,
-        }
-      : subject;
+  const start = startOf(subject);
   const { recorded } = start;
   const run = useRun(record.match.id);
   const people = usePeople(record);
@@ -91,13 +93,19 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
   const { errors, dirtyFields, isDirty, isSubmitted } = formState;
   const typed = useWatch({ control });
   const isKept = typed.played === recorded?.personId;
-  const parsed = v.safeParse(stintFormSchema, typed);
-  const plans =
-    parsed.success && (isDirty || !recorded)
-      ? plansFor(record, parsed.output, start)
-      : undefined;
-  const plan = (carriesOn && plans?.carriedOn) || plans?.plan;
-  const rehearsal = rehearse(record, plan && correctStints(plan));
+  const { plans, plan, rehearsal } = useMemo(() => {
+    const parsed = v.safeParse(stintFormSchema, typed);
+    const options =
+      parsed.success && (isDirty || !recorded)
+        ? plansFor(record, parsed.output, startOf(subject))
+        : undefined;
+    const chosen = (carriesOn && options?.carriedOn) || options?.plan;
+    return {
+      plans: options,
+      plan: chosen,
+      rehearsal: rehearse(record, chosen && correctStints(chosen)),
+    };
+  }, [record, subject, recorded, typed, isDirty, carriesOn]);
   // Someone entered under the wrong name was probably credited under it too.
   const handovers = useHandovers(
     handoversOffered(record, rehearsal.after),
