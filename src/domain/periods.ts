@@ -1,11 +1,12 @@
 import clamp from 'lodash/clamp';
-import sum from 'lodash/sum';
 import times from 'lodash/times';
 import type { Match } from './match';
 import { MINUTE, type Moment } from './time';
 
 /** What decides a match's periods. */
-export type Format = Pick<Match, 'settingsSnapshot'>;
+export type Format = Pick<Match, 'settingsSnapshot'> & {
+  extraTime?: { periods: number; periodMin: number };
+};
 
 export type Period = {
   /** From 1. */
@@ -13,16 +14,33 @@ export type Period = {
   lengthMs: number;
   /** Where the match's minutes stand as it starts: 20:00 for a second half. */
   startMs: number;
+  /** Each team's allowance. */
+  timeouts: number;
+  /** Part of extra time, into which the fouls carry on. */
+  isExtra: boolean;
 };
 
 /** The match's periods, played or not. Nothing else may assume that they are equal. */
-export function periodsOf({ settingsSnapshot: rules }: Format): Period[] {
-  const lengthsMs = times(rules.periods, () => rules.periodMin * MINUTE);
-  return lengthsMs.map((lengthMs, index) => ({
+export function periodsOf({ settingsSnapshot, extraTime }: Format): Period[] {
+  const { periods, periodMin, timeouts } = settingsSnapshot;
+  const normal = times(periods, index => ({
     number: index + 1,
-    lengthMs,
-    startMs: sum(lengthsMs.slice(0, index)),
+    lengthMs: periodMin * MINUTE,
+    startMs: index * periodMin * MINUTE,
+    timeouts,
+    isExtra: false,
   }));
+  if (!extraTime) {
+    return normal;
+  }
+  const extra = times(extraTime.periods, index => ({
+    number: periods + index + 1,
+    lengthMs: extraTime.periodMin * MINUTE,
+    startMs: (periods * periodMin + index * extraTime.periodMin) * MINUTE,
+    timeouts: 0,
+    isExtra: true,
+  }));
+  return [...normal, ...extra];
 }
 
 /** A number outside the match gives the nearest period. */

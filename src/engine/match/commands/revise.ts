@@ -2,7 +2,7 @@ import type { Action } from '../../../domain/actions';
 import { isPeriodMarker } from '../../../domain/eventKinds';
 import { LIMITS } from '../../../domain/limits';
 import type { MatchEvent, MatchRecord } from '../../../domain/match';
-import { periodsOf } from '../../../domain/periods';
+import { periodOf, periodsOf } from '../../../domain/periods';
 import { refuse, type Context, type Outcome } from '../../outcome';
 import { replay } from '../replay';
 import { withAutomaticReds } from './automaticReds';
@@ -12,14 +12,14 @@ import { withChangesFollowingReds } from './followingReds';
 export const NO_TIMEOUTS_LEFT = refuse({ code: 'noTimeoutsLeft' });
 
 function addsTimeoutOverLimit(before: MatchRecord, after: MatchRecord) {
-  const allowed = after.match.settingsSnapshot.timeouts;
   const earlier = replay(before).periods;
-  return replay(after).periods.some(({ timeouts }, index) =>
-    (['for', 'against'] as const).some(
+  return replay(after).periods.some(({ period, timeouts }, index) => {
+    const allowed = periodOf(after.match, period).timeouts;
+    return (['for', 'against'] as const).some(
       side =>
         timeouts[side] > Math.max(allowed, earlier[index]?.timeouts[side] ?? 0),
-    ),
-  );
+    );
+  });
 }
 
 /** Room is kept for every period marker, so that a full match can still be ended. */

@@ -81,14 +81,15 @@ function applyEvent(
   return undefined;
 }
 
-/** Returns the side's count in the period. */
+/** Returns the side's count towards free kicks. */
 function countFoul(state: Replay, period: PeriodFigures, event: MatchEvent) {
   const side = sideOf(event);
   if (side === 'for') {
     figuresOf(state, event.playerId).fouls += 1;
   }
   period.fouls[side] += 1;
-  return period.fouls[side];
+  period.teamFouls[side] += 1;
+  return period.teamFouls[side];
 }
 
 /** Moves the players and the counts on by one event, and notes its entry. */

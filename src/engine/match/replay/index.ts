@@ -37,10 +37,11 @@ function playPeriod(state: Replay, match: Match, ordered: MatchEvent[]) {
   const period = comingPeriod(state);
   const events = ordered.filter(event => event.period === period.period);
   const finalMs = finalClockMs(match, period.period, events);
-  const lengthMs = Math.min(
-    finalMs ?? Infinity,
-    periodOf(match, period.period).lengthMs,
-  );
+  const scheduled = periodOf(match, period.period);
+  const lengthMs = Math.min(finalMs ?? Infinity, scheduled.lengthMs);
+  if (scheduled.isExtra) {
+    period.teamFouls = { ...latestPeriod(state).teamFouls };
+  }
   state.periods.push(period);
 
   // Changes made at the interval were entered before the period's start.

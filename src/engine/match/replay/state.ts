@@ -11,6 +11,8 @@ export type PeriodFigures = Span & {
   period: number;
   goals: Tally;
   fouls: Tally;
+  /** The count towards free kicks: the period's fouls, and in extra time those carried into it. */
+  teamFouls: Tally;
   timeouts: Tally;
   /** The clock at the period's latest event. */
   lastEventMs: number;
@@ -23,7 +25,7 @@ export type Entry = {
   /** Who was on court just before it. */
   lineup: Lineup;
   score: Tally;
-  /** Its side's count in the period, if the event added a foul. */
+  /** Its side's count towards free kicks, if the event added a foul. */
   teamFouls?: number;
   /** Who was credited with it while off court. */
   offCourt: string[];
@@ -60,6 +62,7 @@ export const blankPeriod = (period: number, fromMs: number): PeriodFigures => ({
   fromMs,
   goals: blankTally(),
   fouls: blankTally(),
+  teamFouls: blankTally(),
   timeouts: blankTally(),
   lastEventMs: 0,
 });
