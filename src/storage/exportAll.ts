@@ -37,6 +37,7 @@ export async function exportAll(
   const sound = await checkInSteps(
     backupOf({ teams, matches }, settings, now),
     onProgress,
+    'store',
   );
   return {
     files: backupsWithinLimit(sound, settings, now),

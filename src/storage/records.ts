@@ -3,6 +3,7 @@ import noop from 'lodash/noop';
 import { checkFile } from '../engine/files/checkFile';
 import type { Contents } from '../engine/files/contents';
 import { readable, type StoredById } from '../engine/files/onDevice';
+import type { Source } from '../engine/files/readBackup';
 import { withClockPaused } from '../engine/match/commands/clock';
 import type { Collections, RowsOf } from './collections';
 import { DamagedError } from './errors';
@@ -61,8 +62,9 @@ export async function readMatches(store: Collections, reading: Reading = {}) {
 export async function checkInSteps(
   file: unknown,
   onProgress: OnProgress,
+  source?: Source,
 ): Promise<Contents> {
-  const reading = checkFile(file);
+  const reading = checkFile(file, source);
   let step = reading.next();
   while (!step.done) {
     await onProgress('checking', step.value);

@@ -3,7 +3,7 @@ import { instantMs } from '../../domain/time';
 import type { Contents } from './contents';
 import { anyTimestamp } from './mend';
 import { FileProblem } from './problems';
-import { readBackup } from './readBackup';
+import { readBackup, type Source } from './readBackup';
 import { readTeam } from './readTeam';
 import {
   fault,
@@ -54,7 +54,10 @@ function readTeamFile(file: Fields) {
  * Checks a whole file. A team file's first fault is thrown as a FileProblem; a backup's
  * unsound teams and matches are skipped. Between matches it yields the share that is done.
  */
-export function* checkFile(file: unknown): Generator<number, Contents> {
+export function* checkFile(
+  file: unknown,
+  source: Source = 'file',
+): Generator<number, Contents> {
   if (
     !isFields(file) ||
     (file.format !== 'futsal-team' && file.format !== 'futsal-backup')
@@ -76,7 +79,7 @@ export function* checkFile(file: unknown): Generator<number, Contents> {
   const isBackup = file.format === 'futsal-backup';
   const exportedAt = instantMs(anyTimestamp(file.exportedAt)) || undefined;
   const records = isBackup
-    ? yield* readBackup(file, exportedAt)
+    ? yield* readBackup(file, source, exportedAt)
     : readTeamFile(file);
   return { ...records, isBackup, exportedAt };
 }

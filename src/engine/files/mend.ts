@@ -32,7 +32,10 @@ function inFull(value: unknown) {
 
 /** For the times that no figure depends on. */
 export function anyTimestamp(value: unknown) {
-  const mended = v.is(field.timestamp, value) ? value : inFull(value);
+  if (v.is(field.timestamp, value)) {
+    return value;
+  }
+  const mended = inFull(value);
   return v.is(field.timestamp, mended) ? mended : LONG_AGO;
 }
 

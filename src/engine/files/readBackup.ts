@@ -149,9 +149,13 @@ function otherScore({ value }: FileRow, record: MatchRecord) {
     : [];
 }
 
+/** A backup that is being made from the store need not have each event's fields checked twice. */
+export type Source = 'file' | 'store';
+
 /** Every sound team and match of a backup. Between matches it yields the share that is done. */
 export function* readBackup(
   file: Fields,
+  source: Source,
   exportedAt = 0,
 ): Generator<number, Omit<Contents, 'isBackup' | 'exportedAt'>> {
   const salvage = salvaging(file);
@@ -165,6 +169,9 @@ export function* readBackup(
     salvage.rows('matchPlayers'),
     salvage.rows('events'),
   ];
+  if (source === 'store') {
+    [...players, ...events].forEach(row => (row.isParsed = true));
+  }
   salvage.noteStrays('match', rows, players, events);
   const [playersOf, eventsOf] = [
     byOwner(players, 'match'),

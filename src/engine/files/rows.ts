@@ -15,6 +15,8 @@ export type FileRow<Value = Fields> = {
   value: Value;
   list: string;
   index: number;
+  /** It has just been read from the store, which checked it by the same schema. */
+  isParsed?: boolean;
 };
 
 export const isFields = (value: unknown): value is Fields =>
@@ -113,11 +115,13 @@ export const parseRow = <Schema extends RowSchema>(
   mend: Mend = fields => fields,
 ): FileRow<v.InferOutput<Schema>> => ({
   ...row,
-  value: parseFields(
-    schema,
-    mend(givenFields(schema, row.value)),
-    (field, problem) => fault(row, field, { code: 'invalid', problem }),
-  ),
+  value: row.isParsed
+    ? row.value
+    : parseFields(
+        schema,
+        mend(givenFields(schema, row.value)),
+        (field, problem) => fault(row, field, { code: 'invalid', problem }),
+      ),
 });
 
 export const parseRows = <Schema extends RowSchema>(
