@@ -10,3 +10,6 @@ export const unreadableText = wordsFor({
   match: msg`A match could not be read. Nothing has been overwritten.`,
   list: msg`Your data could not be read. Nothing has been overwritten.`,
 });
+
+export const noAnswerText = () =>
+  t`This device’s storage did not answer. Your teams and matches have been left untouched.`;

@@ -2,6 +2,7 @@ import type { Match } from '../domain/match';
 import { accept } from '../engine/outcome';
 import { isOnlyAName, opponentNamed } from '../engine/teams/opponents';
 import { engineContext } from './context';
+import { areChangesSaved } from './persistence';
 import { planTeamDeletion } from './teamDeletion';
 import { removeTeam, saveChange, useTeams } from './teams';
 
@@ -37,7 +38,8 @@ export async function dropMistypedOpponent(before: Match, after: Match) {
     before.createdOpponent &&
     before.opponentId !== after.opponentId &&
     typo &&
-    isOnlyAName(typo)
+    isOnlyAName(typo) &&
+    (await areChangesSaved())
   ) {
     const deletion = await planTeamDeletion(typo.team);
     if (deletion.ok) {

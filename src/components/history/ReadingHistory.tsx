@@ -1,24 +1,18 @@
 import { t } from '@lingui/core/macro';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Button, EmptyState, useTheme } from '../../design-system';
+import { useTheme } from '../../design-system';
 import { forgetHistory, useHasHistoryFailed } from '../../store/history';
+import { CouldNotRead } from '../CouldNotRead';
 
 /** Fills a screen until the history has been read, and says so if it cannot be. */
 export function ReadingHistory() {
   const { colors } = useTheme();
   if (useHasHistoryFailed()) {
     return (
-      <EmptyState
+      <CouldNotRead
         title={t`Your matches could not be read`}
-        message={t`This device’s storage did not answer. Your teams and matches have been left untouched.`}
-      >
-        <Button
-          label={t`Try again`}
-          tone="primary"
-          icon="reopen"
-          onPress={forgetHistory}
-        />
-      </EmptyState>
+        onRetry={forgetHistory}
+      />
     );
   }
   return (

@@ -45,7 +45,9 @@ function rowWords(list: string, row: Fields, clash: Clash, names: Names) {
       [row.playerId, row.secondPlayerId].map(id => names.get(id)),
     );
     return {
-      title: `${matchMinute(row, holder.match)}′ ${eventName(row.type)}`,
+      title: holder.match.untimed
+        ? eventName(row.type)
+        : `${matchMinute(row, holder.match)}′ ${eventName(row.type)}`,
       present: listInWords(people) || t`Recorded`,
     };
   }

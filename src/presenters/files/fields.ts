@@ -42,6 +42,8 @@ const FIELD_NAMES: Record<string, MessageDescriptor> = {
   homeAway: msg`Home or away`,
   venue: msg`Venue`,
   status: msg`Status`,
+  untimed: msg`Entered from memory`,
+  leftOut: msg`Left out`,
   score: msg`Score`,
   currentPeriod: msg`Period`,
   period: msg`Period`,

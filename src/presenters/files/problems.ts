@@ -81,7 +81,7 @@ export const fileFaultNotice = sentenceFor<
   }),
   incomplete: () =>
     notOurs(
-      t`It is incomplete: it has been cut short or damaged. Send or download it again.`,
+      t`It is incomplete, or has been edited and is no longer valid JSON. Send or download it again.`,
     ),
   newer: () => ({
     title: t`This file is from a newer version`,

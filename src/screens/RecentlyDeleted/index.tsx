@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
+import { CouldNotRead } from '../../components/CouldNotRead';
 import {
   Button,
   EmptyState,
@@ -41,17 +42,10 @@ export function RecentlyDeleted({
     return (
       <Screen aboveTabs header={header}>
         {items === null && (
-          <EmptyState
+          <CouldNotRead
             title={t`It could not be read`}
-            message={t`This device’s storage did not answer. Your teams and matches have been left untouched.`}
-          >
-            <Button
-              label={t`Try again`}
-              tone="primary"
-              icon="reopen"
-              onPress={loadRecentlyDeleted}
-            />
-          </EmptyState>
+            onRetry={loadRecentlyDeleted}
+          />
         )}
         {items && (
           <EmptyState

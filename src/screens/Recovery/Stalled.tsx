@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Button } from '../../design-system';
+import { noAnswerText } from '../../presenters/storage';
 import { RecoveryPage } from './RecoveryPage';
 
 type Props = { onLoad: (despiteStalls: boolean) => Promise<void> };
@@ -17,7 +18,7 @@ export function Stalled({ onLoad }: Props) {
   return (
     <RecoveryPage
       title={t`Your data could not be read`}
-      message={t`This device’s storage did not answer. Your teams and matches have been left untouched.`}
+      message={noAnswerText()}
     >
       <Button
         label={t`Try again`}
