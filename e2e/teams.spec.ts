@@ -135,9 +135,9 @@ test('an opponent with a match is archived instead of deleted, and restored', as
   await app.tap('Edit team', 'Delete team');
   await expect(app.text('it is the opponent in 1 match')).toBeVisible();
   await app.tap(app.id('confirm'));
-  await expect(app.text('Archived · 0 players')).toBeVisible();
+  await expect(app.text('Archived · Your record')).toBeVisible();
   await app.tap('Restore');
-  await expect(app.text('Archived · 0 players')).toBeHidden();
+  await expect(app.text('Archived · Your record')).toBeHidden();
 });
 
 test('a live match protects its players, and its team offers Archive before it goes', async ({

@@ -1,8 +1,10 @@
 import { useOpenQuestion } from '../src/design-system/overlays/confirmation';
 import { useToast } from '../src/design-system/overlays/toast';
+import { pairByName } from '../src/engine/merging/pairing';
 import { useOpenPreview } from '../src/flows/files/askHowToImport';
-import { choicesFor, previewHeading } from '../src/presenters/files/preview';
 import { useProgress } from '../src/flows/files/progress';
+import { useOpenMerge } from '../src/flows/teams/mergeTeams';
+import { choicesFor, previewHeading } from '../src/presenters/files/preview';
 
 /**
  * Runs a flow with no screen, pressing these buttons in turn and then Cancel.
@@ -31,6 +33,15 @@ export async function answering(flow, ...buttons) {
           choicesFor(open.preview).find(({ label }) => label === button)
             ?.choice,
         );
+      }
+    }),
+    useOpenMerge.subscribe(({ open }) => {
+      if (open) {
+        said.push('Merge teams');
+        const [staying, going] = open.sides;
+        const pairs = pairByName(staying.members, going.members);
+        const order = { staying: staying.record, going: going.record, pairs };
+        open.answer(buttons.shift() === 'Merge' ? order : undefined);
       }
     }),
   ];

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Slab, space, Stack, Text } from '../design-system';
+import { Row, Slab, space, Stack, Text } from '../design-system';
 
 /** A longer title is set smaller, to keep the slab in proportion. */
 const LONGEST_LARGE_TITLE = 28;
@@ -11,30 +11,35 @@ type Props = {
   detail: string;
   /** Keeps its height whatever the words, for a banner above the field that they come from. */
   oneLine?: boolean;
+  /** Figures, across the foot of the slab. */
+  children?: ReactNode;
 };
 
 /** The black slab that opens a page: a mark, a title and a line under it. */
-export function Banner({ mark, title, detail, oneLine }: Props) {
+export function Banner({ mark, title, detail, oneLine, children }: Props) {
   return (
     <Slab style={styles.slab}>
-      {mark}
-      <Stack fill>
-        <Text
-          role="heading"
-          variant={title.length > LONGEST_LARGE_TITLE ? 'title' : 'display'}
-          color="onSlab"
-          numberOfLines={oneLine ? 1 : undefined}
-        >
-          {title}
-        </Text>
-        <Text
-          variant="label"
-          color="onSlabSecond"
-          numberOfLines={oneLine ? 1 : 3}
-        >
-          {detail}
-        </Text>
-      </Stack>
+      <Row gap="lg">
+        {mark}
+        <Stack fill>
+          <Text
+            role="heading"
+            variant={title.length > LONGEST_LARGE_TITLE ? 'title' : 'display'}
+            color="onSlab"
+            numberOfLines={oneLine ? 1 : undefined}
+          >
+            {title}
+          </Text>
+          <Text
+            variant="label"
+            color="onSlabSecond"
+            numberOfLines={oneLine ? 1 : 3}
+          >
+            {detail}
+          </Text>
+        </Stack>
+      </Row>
+      {children}
     </Slab>
   );
 }
@@ -42,9 +47,8 @@ export function Banner({ mark, title, detail, oneLine }: Props) {
 const styles = StyleSheet.create({
   slab: {
     minHeight: 96,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.lg,
+    justifyContent: 'center',
+    gap: space.sm,
     paddingHorizontal: space.lg,
   },
 });

@@ -13,6 +13,12 @@ export const AVAILABILITIES = [
 
 export const positionSchema = v.picklist(POSITIONS);
 
+/** A team that has become part of another, and the id that each of its people has there. */
+const mergeSchema = v.object({
+  teamId: field.id,
+  ids: v.record(field.id, field.id),
+});
+
 export const teamSchema = v.object({
   id: field.id,
   kind: v.picklist(['own', 'opponent']),
@@ -26,6 +32,8 @@ export const teamSchema = v.object({
   ),
   notes: field.optional(field.notes),
   archived: v.boolean(),
+  /** So that an older file, which still has those teams, does not bring them back. */
+  merges: field.optional(v.array(mergeSchema)),
   createdAt: field.timestamp,
   updatedAt: field.timestamp,
 });
@@ -61,6 +69,7 @@ export const teamRecordSchema = v.object({
 
 export type Position = (typeof POSITIONS)[number];
 export type Availability = (typeof AVAILABILITIES)[number];
+export type Merge = v.InferOutput<typeof mergeSchema>;
 export type Team = v.InferOutput<typeof teamSchema>;
 export type StaffMember = v.InferOutput<typeof staffMemberSchema>;
 export type Player = v.InferOutput<typeof playerSchema>;

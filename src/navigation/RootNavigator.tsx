@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CorrectionHost } from '../components/corrections/CorrectionHost';
+import { MergeTeams } from '../components/MergeTeams';
 import { ProgressDialog } from '../components/ProgressDialog';
 import { UnsavedMark } from '../components/UnsavedMark';
 import { OverlayHost, showToastsOn, useTheme } from '../design-system';
@@ -74,6 +75,7 @@ export function RootNavigator() {
           />
         </Root.Navigator>
         <CorrectionHost />
+        <MergeTeams />
         <UnsavedMark />
         <ProgressDialog />
       </OverlayHost>

@@ -9,6 +9,7 @@ import {
 } from '../engine/files/overwrite';
 import { planImport, type Choice } from '../engine/files/plan';
 import { previewImport, type Preview } from '../engine/files/preview';
+import { afterMerges } from '../engine/merging/olderRecords';
 import type { Collections } from './collections';
 import { keyOf } from './keys';
 import { keepCopies } from './recentlyDeleted';
@@ -80,9 +81,10 @@ export async function importAll(
   file: unknown,
   { choose = async () => 'keepBoth', onProgress = noop }: ImportOptions = {},
 ): Promise<Imported> {
-  const contents = await checkInSteps(file, onProgress);
-  const { isBackup } = contents;
+  const checked = await checkInSteps(file, onProgress);
   const teams = await readTeams(store);
+  const contents = afterMerges(checked, teams);
+  const { isBackup } = contents;
   const matches =
     isBackup || playersLeaving(contents.teams, teams).length > 0
       ? await readMatches(store, { onProgress })

@@ -1,6 +1,7 @@
-import { placeholdersFor } from '../engine/files/placeholders';
 import { sortRecords, type TeamOrMatch } from '../engine/files/onDevice';
 import { planOverwrite, playersLeaving } from '../engine/files/overwrite';
+import { placeholdersFor } from '../engine/files/placeholders';
+import { matchesAfterMerges } from '../engine/merging/olderRecords';
 import type { Collections } from './collections';
 import { carryOut } from './importAll';
 import { keyOf, type DeletedKey } from './keys';
@@ -26,8 +27,10 @@ export async function putBack(store: Collections, item: DeletedItem) {
   }
 
   const teams = await readTeams(store);
+  const taken = () =>
+    matchesAfterMerges(sortRecords([...copies.values()]), teams);
   const absentTeams = () =>
-    placeholdersFor(sortRecords([...copies.values()]), Date.now()).filter(
+    placeholdersFor(taken(), Date.now()).filter(
       ({ team }) => !teams.has(team.id),
     );
   await take(item);
@@ -41,7 +44,8 @@ export async function putBack(store: Collections, item: DeletedItem) {
     }
   }
 
-  const records = sortRecords([...copies.values(), ...absentTeams()]);
+  const records = taken();
+  records.teams.push(...absentTeams());
   const ids =
     playersLeaving(records.teams, teams).length > 0
       ? undefined

@@ -27,7 +27,7 @@ async function readAllOf(ids: string[]) {
 }
 
 /** The history leaves out what it could not read, and a deletion must overlook nothing. */
-async function wholeHistory() {
+export async function wholeHistory() {
   const digests = await loadHistory();
   const known = new Set(digests.map(({ match }) => match.id));
   const stored = await repository().list('match');

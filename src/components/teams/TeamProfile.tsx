@@ -1,129 +1,63 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  Crest,
-  IconButton,
-  LinkButton,
-  ListCard,
-  ListRow,
-  Row,
-  Section,
-  Text,
-} from '../../design-system';
+import { ScrollView, StyleSheet } from 'react-native';
+import { IconButton, size, space } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
-import { exportTeam } from '../../flows/files/exportFiles';
-import { restoreTeam } from '../../flows/teams/archiveTeam';
-import { dotted } from '../../i18n/phrases';
-import { identityOf } from '../../presenters/teamIdentity';
 import { squadLine } from '../../presenters/teams';
-import { Banner } from '../Banner';
 import { Columns } from '../Columns';
+import { OpponentProfile } from './OpponentProfile';
+import type { ProfileProps } from './profileProps';
 import { Squad } from './Squad';
-
-type Props = {
-  record: TeamRecord;
-  /** There is room for the staff beside the squad. */
-  roomy?: boolean;
-};
-
-function useOpenEditor(teamId: string) {
-  const navigation = useNavigation();
-  return () => navigation.navigate('TeamEditor', { teamId });
-}
+import { Staff } from './Staff';
+import { TeamBanner } from './TeamBanner';
+import { TeamButtons } from './TeamButtons';
+import { TeamNotes } from './TeamNotes';
 
 export function EditTeamButton({ teamId }: { teamId: string }) {
-  const edit = useOpenEditor(teamId);
+  const navigation = useNavigation();
+  const edit = () => navigation.navigate('TeamEditor', { teamId });
   return <IconButton icon="edit" label={t`Edit team`} onPress={edit} />;
 }
 
-function Actions({ record: { team, players }, roomy }: Props) {
-  const navigation = useNavigation();
-  const restore = team.archived && (
-    <Button
-      label={t`Restore`}
-      tone="primary"
-      icon="restore"
-      onPress={() => restoreTeam(team)}
-      style={styles.action}
-    />
-  );
-  const newMatch = team.kind === 'own' && (
-    <Button
-      label={t`New match`}
-      tone={players.length > 0 ? 'primary' : 'plain'}
-      icon="play"
-      onPress={() => navigation.navigate('MatchSetup', { teamId: team.id })}
-      style={styles.action}
-    />
-  );
-  const share = (
-    <Button
-      label={t`Export team`}
-      icon="share"
-      onPress={() => exportTeam(team.id)}
-      style={styles.action}
-    />
-  );
-  const [first, second] = [restore || newMatch, share].filter(Boolean);
-  return roomy ? (
-    <Columns beside first={first} second={second} />
-  ) : (
-    <Row gap="md" wrap>
-      {first}
-      {second}
-    </Row>
-  );
-}
-
-function StaffAndNotes({ record: { team, staff } }: { record: TeamRecord }) {
-  const edit = useOpenEditor(team.id);
+function OwnProfile({ record, roomy, contentStyle }: ProfileProps) {
   return (
-    <>
-      <Section
-        title={t`Staff`}
-        action={<LinkButton label={t`Edit staff`} onPress={edit} />}
-      >
-        <ListCard>
-          {staff.length === 0 && (
-            <ListRow title={t`No staff yet`} titleColor="textSecond" />
-          )}
-          {staff.map(({ id, name, role }) => (
-            <ListRow key={id} title={name} detail={role} testID="staff-row" />
-          ))}
-        </ListCard>
-      </Section>
-      {team.notes ? (
-        <Section title={t`Notes`}>
-          <Card>
-            <Text selectable>{team.notes}</Text>
-          </Card>
-        </Section>
-      ) : null}
-    </>
-  );
-}
-
-/** All about one team: a screen of its own on a phone, and beside the list on a tablet. */
-export function TeamProfile({ record, roomy = false }: Props) {
-  const { team } = record;
-  return (
-    <>
-      <Banner
-        mark={<Crest team={identityOf(team)} size={64} onSlab />}
-        title={team.name}
-        detail={dotted(team.archived && t`Archived`, squadLine(record))}
-      />
-      <Actions record={record} roomy={roomy} />
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[contentStyle, styles.spaced]}
+    >
+      <TeamBanner team={record.team} detail={squadLine(record)} />
+      <TeamButtons record={record} roomy={roomy} />
       <Columns
         beside={roomy}
         first={<Squad record={record} />}
-        second={<StaffAndNotes record={record} />}
+        second={
+          <>
+            <Staff record={record} />
+            <TeamNotes team={record.team} />
+          </>
+        }
       />
-    </>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });
+type Props = { record: TeamRecord; roomy?: boolean };
+
+/** All about one team, which scrolls: a screen of its own on a phone, and beside the list on a tablet. */
+export function TeamProfile({ record, roomy = false }: Props) {
+  const Profile = record.team.kind === 'own' ? OwnProfile : OpponentProfile;
+  return (
+    <Profile
+      key={record.team.id}
+      record={record}
+      roomy={roomy}
+      contentStyle={[styles.page, !roomy && styles.narrow]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { padding: space.lg, paddingTop: space.md },
+  narrow: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
+  spaced: { gap: space.md },
+});

@@ -22,7 +22,9 @@ import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
 import List from 'lucide-react-native/icons/list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Merge from 'lucide-react-native/icons/merge';
 import Minus from 'lucide-react-native/icons/minus';
+import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
@@ -67,7 +69,9 @@ export const icons = {
   info: Info,
   injury: Cross,
   log: List,
+  merge: Merge,
   more: EllipsisVertical,
+  notes: NotebookText,
   pause: Pause,
   pickFile: FileUp,
   play: Play,

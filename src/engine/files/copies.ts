@@ -20,7 +20,11 @@ import {
 /** Copies are numbered from 2, and their ids follow from the number and the original's. */
 const copiedId = (id: string, number: number) => idFrom(`${number} ${id}`);
 
-function freeName(name: string, teams: TeamRecord[], number = 2): string {
+export function freeName(
+  name: string,
+  teams: TeamRecord[],
+  number = 2,
+): string {
   const suffix = ` (${number})`;
   const stem = [...name].slice(0, LIMITS.name - suffix.length).join('');
   const candidate = stem.trimEnd() + suffix;
@@ -42,7 +46,9 @@ function teamCopy(record: TeamRecord, number: number, name: string) {
   const ids = [team, ...staff, ...players].map(
     ({ id }) => [id, copiedId(id, number)] as const,
   );
-  return withIds({ ...record, team: { ...team, name } }, new Map(ids));
+  // Only the original stands for the teams that were merged into it.
+  const details = { ...team, name, merges: undefined };
+  return withIds({ ...record, team: details }, new Map(ids));
 }
 
 /** `numbers` gives the copy of each team that has one. */

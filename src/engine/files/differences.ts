@@ -32,6 +32,7 @@ const UNSEEN = [
   'createdAt',
   'updatedAt',
   'groupId',
+  'merges',
 ];
 
 const isRows = (value: unknown): value is Fields[] =>

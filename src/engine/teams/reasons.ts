@@ -5,6 +5,10 @@ import type { NumberClash } from '../shirtNumbers';
 export type TeamReason =
   | ({ code: 'numberTakenInSquad' } & NumberClash<Player>)
   | { code: 'teamGone' }
+  | { code: 'mergedSquadTooLarge'; limit: number }
+  | { code: 'mergedNotesTooLong'; name: string; limit: number }
+  | { code: 'mergeNotStarted' }
+  | { code: 'mergeCutOff' }
   | { code: 'squadFull'; limit: number }
   | { code: 'opponentInUse'; name: string; matches: number }
   | { code: 'playerInLiveMatch'; name: string }

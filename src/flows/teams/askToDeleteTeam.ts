@@ -12,9 +12,8 @@ import {
   deleteAndTell,
   keptForAWhile,
 } from '../deleting';
-import { archiveTeam } from './archiveTeam';
 
-type Decision = 'archived' | WayToDelete | undefined;
+type Decision = 'archive' | WayToDelete | undefined;
 
 async function offerArchive(team: Team, reason: string): Promise<Decision> {
   if (team.archived) {
@@ -26,7 +25,7 @@ async function offerArchive(team: Team, reason: string): Promise<Decision> {
     message: t`${reason} Archiving keeps the history, and stops offering it for new matches.`,
     confirm: t`Archive`,
   });
-  return answer && 'archived';
+  return answer && 'archive';
 }
 
 async function askDeleteOrArchive(
@@ -68,17 +67,16 @@ async function askDeleteOrArchive(
     alternative: deleteAll,
     destructiveAlternative: true,
   });
-  return answer && (answer === 'confirm' ? 'archived' : 'recoverably');
+  return answer && (answer === 'confirm' ? 'archive' : 'recoverably');
 }
 
-/** Deletes or archives a team, as its matches allow and the coach chooses. Returns which. */
+/** Deletes a team if its matches allow and the coach confirms. They may choose to archive it instead. */
 export async function askToDelete(team: Team) {
   const plan = await planTeamDeletion(team);
   const decision = await (plan.ok
     ? askDeleteOrArchive(team, plan.value.matches)
     : offerArchive(team, refusalText(plan)));
-  if (decision === 'archived') {
-    archiveTeam(team);
+  if (decision === 'archive') {
     return decision;
   }
   if (decision && plan.ok) {

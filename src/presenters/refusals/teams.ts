@@ -6,6 +6,14 @@ export const TEAM_REFUSALS: Sentences<TeamReason> = {
   numberTakenInSquad: ({ holder, number }) =>
     t`${holder.name} already wears ${number} in this squad.`,
   teamGone: () => t`That team no longer exists.`,
+  mergedSquadTooLarge: ({ limit }) =>
+    t`Together they have more than the ${limit} players that a squad holds. Delete some first.`,
+  mergedNotesTooLong: ({ name, limit }) =>
+    t`Together the notes on ${name} are longer than ${limit} characters. Shorten them first.`,
+  mergeNotStarted: () =>
+    t`This device could not read or save all that is needed, and may be full. Nothing has been changed.`,
+  mergeCutOff: () =>
+    t`This device stopped saving part-way. Nothing is lost. Free some space, then finish the merge from Teams.`,
   squadFull: ({ limit }) =>
     t`A squad holds at most ${limit} players. Delete one to make room.`,
   opponentInUse: ({ name, matches }) =>

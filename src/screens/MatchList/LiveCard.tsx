@@ -21,7 +21,7 @@ import { formatScore } from '../../presenters/figures';
 import { intervalName, periodName } from '../../presenters/periods';
 import { useClockTicks } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
-import { useMatchInView } from './useMatchInView';
+import { useMatchInView } from '../../components/history/useMatchInView';
 
 function TickingClock({ record }: { record: MatchRecord }) {
   useClockTicks(record);

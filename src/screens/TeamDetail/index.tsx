@@ -17,7 +17,7 @@ export function TeamDetail({
   return (
     <Screen
       aboveTabs
-      narrow
+      scrolls={false}
       header={
         <Header
           title={record?.team.kind === 'opponent' ? t`Opponent` : t`Team`}

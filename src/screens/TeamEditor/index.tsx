@@ -6,18 +6,26 @@ import { FormText } from '../../components/forms/FormText';
 import { NotesField } from '../../components/forms/NotesField';
 import { resolverFor } from '../../components/forms/resolverFor';
 import { Button, Header, Row, Screen } from '../../design-system';
+import type { Team, TeamRecord } from '../../domain/team';
 import { leastUsedColour } from '../../engine/teams/colours';
 import { createTeam } from '../../engine/teams/createTeam';
 import { editTeam, teamFormSchema } from '../../engine/teams/editing';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import {
+  archiveTeam,
+  askToSaveBeforeArchiving,
+} from '../../flows/teams/archiveTeam';
+import { askToMerge } from '../../flows/teams/mergeTeams';
+import { saveUnderOneName } from '../../flows/teams/sameName';
 import { useTeamNavigation } from '../../flows/teams/teamNavigation';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { identityOf } from '../../presenters/teamIdentity';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
-import { saveChange, useAllTeams, useTeam } from '../../store/teams';
-import { ArchiveOrDelete } from './ArchiveOrDelete';
+import { useAllTeams, useTeam } from '../../store/teams';
 import { ColourField } from './ColourField';
 import { StaffFields } from './StaffFields';
+import { TeamActions } from './TeamActions';
 import { TeamPreview } from './TeamPreview';
 
 export function TeamEditor({
@@ -53,12 +61,38 @@ export function TeamEditor({
       staff: record.staff,
     },
   });
-  const release = useLeaveGuard(form.formState.isDirty);
-  const save = form.handleSubmit(details => {
-    saveChange(record, editTeam(details));
+  const { isDirty } = form.formState;
+  const release = useLeaveGuard(isDirty);
+
+  /** Stores what has been typed in some way, and goes on with the team that it went into. */
+  const submit = (
+    store: (typed: TeamRecord) => Promise<Team | undefined>,
+    goOn: (saved: Team) => void = showTeam,
+  ) =>
+    form.handleSubmit(async details => {
+      const edited = editTeam(details)(record);
+      const saved = acceptedOrTold(edited) && (await store(edited.value));
+      if (saved) {
+        release();
+        goOn(saved);
+      }
+    })();
+
+  function archiveAndLeave(saved: Team) {
+    archiveTeam(saved);
     release();
-    showTeam(team);
-  });
+    showTeam(saved);
+  }
+
+  async function archive() {
+    const answer = isDirty ? await askToSaveBeforeArchiving() : 'alternative';
+    if (answer === 'confirm') {
+      await submit(saveUnderOneName, archiveAndLeave);
+    } else if (answer) {
+      archiveAndLeave(team);
+    }
+  }
+
   const isOwn = team.kind === 'own';
   const titles = isOwn
     ? { adding: t`New team`, editing: t`Edit team` }
@@ -73,7 +107,13 @@ export function TeamEditor({
           onBack={() => navigation.goBack()}
         />
       }
-      footer={<Button label={t`Save`} tone="primary" onPress={save} />}
+      footer={
+        <Button
+          label={t`Save`}
+          tone="primary"
+          onPress={() => submit(saveUnderOneName)}
+        />
+      }
     >
       <FormProvider {...form}>
         <TeamPreview untitled={isOwn ? t`Your team` : t`Their team`} />
@@ -99,8 +139,10 @@ export function TeamEditor({
         <NotesField />
       </FormProvider>
       {!isNew && (
-        <ArchiveOrDelete
+        <TeamActions
           team={team}
+          onMerge={other => submit(typed => askToMerge(typed, other))}
+          onArchive={archive}
           onDeleted={() => {
             release();
             showList();

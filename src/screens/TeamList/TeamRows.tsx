@@ -1,45 +1,76 @@
 import { t } from '@lingui/core/macro';
+import { useIsFocused } from '@react-navigation/native';
 import partition from 'lodash/partition';
-import { StyleSheet, View } from 'react-native';
-import {
-  Crest,
-  Icon,
-  ListCard,
-  ListRow,
-  Section,
-  space,
-} from '../../design-system';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, ListCard, ListRow, Section, space } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
-import { useTeamNavigation } from '../../flows/teams/teamNavigation';
-import { identityOf } from '../../presenters/teamIdentity';
+import { recordsAgainst } from '../../engine/history/meetings';
+import { twinsAmong } from '../../engine/merging/twins';
+import { settleTwins } from '../../flows/teams/sameName';
+import { recordAgainstLine } from '../../presenters/meetings';
+import { twinsNotice } from '../../presenters/merging';
 import { squadLine } from '../../presenters/teams';
+import { useHistory } from '../../store/history';
+import { OwnTeamCard } from './OwnTeamCard';
+import { TeamRow } from './TeamRow';
 
 type Props = { teams: TeamRecord[]; selected?: TeamRecord };
 
+/** Shows only while two teams share a name, or a merge has been cut off. */
+function TwinNotices({ teams }: Props) {
+  const found = twinsAmong(teams);
+  return found.length > 0 ? (
+    <ListCard>
+      {found.map(twins => (
+        <ListRow
+          key={twins.newcomer.team.id}
+          {...twinsNotice(twins)}
+          leading={<Icon name="merge" color="action" />}
+          trailing={<Icon name="forward" color="textSecond" />}
+          onPress={() => settleTwins(twins)}
+        />
+      ))}
+    </ListCard>
+  ) : null;
+}
+
 /** The teams in use, and then the archived ones. */
 export function TeamRows({ teams, selected }: Props) {
-  const { showTeam } = useTeamNavigation();
+  const history = useHistory(useIsFocused() && teams.length > 0);
+  const hasOpponents = teams.some(({ team }) => team.kind === 'opponent');
+  const records = useMemo(
+    () => (hasOpponents && history ? recordsAgainst(history) : undefined),
+    [hasOpponents, history],
+  );
   const [archived, active] = partition(teams, ({ team }) => team.archived);
+  const [own, opponents] = partition(active, ({ team }) => team.kind === 'own');
+  function detailOf(record: TeamRecord) {
+    if (record.team.kind === 'own') {
+      return squadLine(record);
+    }
+    return records ? recordAgainstLine(records[record.team.id]) : '';
+  }
   const row = (record: TeamRecord) => (
-    <ListRow
+    <TeamRow
       key={record.team.id}
-      testID="team-row"
-      title={record.team.name}
-      titleColor={record.team.archived ? 'textSecond' : 'text'}
-      detail={squadLine(record)}
-      leading={
-        <View style={styles.crest}>
-          <Crest team={identityOf(record.team)} size={44} />
-        </View>
-      }
-      trailing={!selected && <Icon name="forward" color="textSecond" />}
-      selected={selected && record === selected}
-      onPress={() => showTeam(record.team)}
+      record={record}
+      detail={detailOf(record)}
+      selected={selected}
     />
   );
   return (
     <>
-      {active.length > 0 && <ListCard>{active.map(row)}</ListCard>}
+      <TwinNotices teams={teams} />
+      {own.map(record => (
+        <OwnTeamCard
+          key={record.team.id}
+          record={record}
+          history={history}
+          selected={selected}
+        />
+      ))}
+      {opponents.length > 0 && <ListCard>{opponents.map(row)}</ListCard>}
       {archived.length > 0 && (
         <Section title={t`Archived`} style={styles.archive}>
           <ListCard>{archived.map(row)}</ListCard>
@@ -49,7 +80,4 @@ export function TeamRows({ teams, selected }: Props) {
   );
 }
 
-const styles = StyleSheet.create({
-  crest: { paddingVertical: space.sm },
-  archive: { marginTop: space.sm },
-});
+const styles = StyleSheet.create({ archive: { marginTop: space.sm } });

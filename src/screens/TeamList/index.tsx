@@ -1,6 +1,5 @@
 import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
-import sortBy from 'lodash/sortBy';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import {
@@ -21,7 +20,7 @@ import {
   Text,
   useLayout,
 } from '../../design-system';
-import { foldText } from '../../engine/text';
+import { teamsOfKind } from '../../engine/teams/listing';
 import { useTeamChoice } from '../../flows/teams/teamNavigation';
 import { wordsFor } from '../../i18n/phrases';
 import { useAllTeams } from '../../store/teams';
@@ -47,10 +46,7 @@ export function TeamList() {
   const allTeams = useAllTeams();
   // On first launch a tablet has no list to show; a phone on its side needs the height.
   const isSplit = isWide && (allTeams.length > 0 || !isTablet);
-  const teams = sortBy(
-    allTeams.filter(({ team }) => team.kind === kind),
-    [({ team }) => team.archived, ({ team }) => foldText(team.name)],
-  );
+  const teams = teamsOfKind(allTeams, kind);
   const selected = isSplit
     ? (teams.find(({ team }) => team.id === teamId) ?? teams[0])
     : undefined;
@@ -96,10 +92,11 @@ export function TeamList() {
                 <EditTeamButton teamId={selected.team.id} />
               </Row>
             )}
-            <Scroller key={selected?.team.id}>
-              {selected && <TeamProfile record={selected} roomy={isVeryWide} />}
-              {empty}
-            </Scroller>
+            {selected ? (
+              <TeamProfile record={selected} roomy={isVeryWide} />
+            ) : (
+              <Scroller>{empty}</Scroller>
+            )}
           </Stack>
         )}
       </Row>

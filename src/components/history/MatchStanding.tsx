@@ -1,0 +1,24 @@
+import { t } from '@lingui/core/macro';
+import { Row, Tag, Text } from '../../design-system';
+import type { Match } from '../../domain/match';
+import { resultOf, storedScore } from '../../engine/match/queries/result';
+import { formatScore } from '../../presenters/figures';
+import { ResultBadge } from './ResultBadge';
+
+/** How a match stands, wherever one is listed. Whatever holds it says `standingInWords`. */
+export function MatchStanding({ match }: { match: Match }) {
+  if (match.status === 'setup') {
+    return <Tag label={t`Draft`} large />;
+  }
+  const score = storedScore(match);
+  return (
+    <Row gap="sm">
+      <Text variant="figure">{formatScore(score)}</Text>
+      {match.status === 'live' ? (
+        <Tag label={t`Live`} fill="signal" color="ink" large />
+      ) : (
+        <ResultBadge result={resultOf(score)} />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,130 @@
+import { plural, t } from '@lingui/core/macro';
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import {
+  LinkButton,
+  ListCardSlice,
+  PickerChip,
+  Section,
+  space,
+  Stack,
+} from '../../design-system';
+import type { MatchDigest } from '../../domain/digest';
+import { meetingsWith } from '../../engine/history/meetings';
+import { identityOf } from '../../presenters/teamIdentity';
+import { useHistory } from '../../store/history';
+import { useTeams } from '../../store/teams';
+import { useOpenMatch } from '../history/useOpenMatch';
+import { MeetingRow } from './MeetingRow';
+import type { ProfileProps } from './profileProps';
+import { Squad } from './Squad';
+import { Staff } from './Staff';
+import { OpponentBanner } from './TeamBanner';
+import { TeamButtons } from './TeamButtons';
+import { TeamNotes } from './TeamNotes';
+
+const MATCHES_AT_FIRST = 5;
+const NO_MATCHES: MatchDigest[] = [];
+
+type TeamFilterProps = {
+  teamIds: string[];
+  value: string | undefined;
+  onChange: (teamId?: string) => void;
+};
+
+function TeamFilter({ teamIds, ...choice }: TeamFilterProps) {
+  const teams = useTeams(state => state.teams);
+  const options = teamIds.map(value => ({
+    value,
+    label: identityOf(teams.get(value)?.team).name,
+  }));
+  return (
+    <PickerChip
+      label={t`Team`}
+      blank={t`All teams`}
+      options={options}
+      {...choice}
+    />
+  );
+}
+
+/** The record against an opponent, the notes on them and those matches; then their people. */
+export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
+  const { team, staff } = record;
+  const history = useHistory(useIsFocused());
+  const openMatch = useOpenMatch();
+  const [teamId, setTeamId] = useState<string>();
+  const [showsAll, setShowsAll] = useState(false);
+  const { matches, totals, teamIds, chosenId } = useMemo(
+    () => meetingsWith(history ?? NO_MATCHES, team.id, teamId),
+    [history, team.id, teamId],
+  );
+  // One more match takes no more room than the row that would offer it.
+  const isCut = !showsAll && matches.length > MATCHES_AT_FIRST + 1;
+  const hasSeveralTeams = teamIds.length > 1;
+  const count = matches.length;
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={isCut ? matches.slice(0, MATCHES_AT_FIRST) : matches}
+      windowSize={5}
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        <Stack gap="lg">
+          <OpponentBanner team={team} totals={history && totals} />
+          {team.archived && <TeamButtons record={record} roomy={roomy} />}
+          <TeamNotes team={team} />
+          {count > 0 && (
+            <Section
+              title={t`Matches`}
+              style={styles.heading}
+              action={
+                hasSeveralTeams && (
+                  <TeamFilter
+                    teamIds={teamIds}
+                    value={chosenId}
+                    onChange={setTeamId}
+                  />
+                )
+              }
+            />
+          )}
+        </Stack>
+      }
+      renderItem={({ item, index }) => (
+        <ListCardSlice isFirst={index === 0} isLast={index === count - 1}>
+          <MeetingRow
+            match={item}
+            namesTeam={hasSeveralTeams && !chosenId}
+            onPress={openMatch}
+          />
+        </ListCardSlice>
+      )}
+      ListFooterComponent={
+        <>
+          {isCut && (
+            <ListCardSlice isFirst={false} isLast>
+              <LinkButton
+                label={plural(count, { other: 'Show all # matches' })}
+                icon="expand"
+                onPress={() => setShowsAll(true)}
+              />
+            </ListCardSlice>
+          )}
+          <Stack gap="lg" style={styles.people}>
+            <Squad record={record} />
+            {staff.length > 0 && <Staff record={record} />}
+            {!team.archived && <TeamButtons record={record} roomy={roomy} />}
+          </Stack>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingBottom: space.sm },
+  people: { paddingTop: space.sm },
+});
