@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import Color from 'color';
+import { crestFontSize } from '../design-system/sports/crestFontSize';
 import { crestInk } from '../design-system/sports/crestInk';
 import { lightColors as colors } from '../design-system/tokens/colors';
 import type { Person } from '../engine/match/queries/people';
@@ -31,7 +32,7 @@ export function crest({ colour, initials }: TeamIdentity) {
       stroke="${colors.onSlab}"
       stroke-width="2.5"
     />
-    <text x="30" y="37" text-anchor="middle" fill="${ink}">${initials}</text>
+    <text x="30" y="36" text-anchor="middle" font-size="${crestFontSize(initials, 54)}" fill="${ink}">${initials}</text>
   </svg>`;
 }
 

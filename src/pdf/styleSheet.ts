@@ -52,7 +52,7 @@ header .eyebrow { font-size: 15px; }
 .win { color: ${colors.actionOnSlab}; }
 .loss { color: ${colors.alarm}; }
 .side { flex: 1; font-size: 17px; line-height: 20px; }
-.crest { display: block; width: 60px; height: 60px; margin: 0 auto 4px; font-size: 20px; }
+.crest { display: block; width: 60px; height: 60px; margin: 0 auto 4px; }
 .result { width: 240px; }
 .score { font-size: 64px; line-height: 66px; white-space: nowrap; }
 .periods > span { margin: 0 6px; white-space: nowrap; }

@@ -1,6 +1,7 @@
 import { msg, t } from '@lingui/core/macro';
 import uniqBy from 'lodash/uniqBy';
 import type { Team } from '../domain/team';
+import { crestLetters, usualCode } from '../engine/teams/codes';
 import { colourOf, TEAM_COLOURS } from '../engine/teams/colours';
 import { wordsFor } from '../i18n/phrases';
 
@@ -9,6 +10,7 @@ export type TeamIdentity = {
   name: string;
   /** For the scoreboard: the short name, or three letters. */
   code: string;
+  /** For the crest. */
   initials: string;
   colour: string;
 };
@@ -16,22 +18,9 @@ export type TeamIdentity = {
 /** A team that could not be read still gets a name, so that its matches show. */
 export function identityOf(
   team: Pick<Team, 'name' | 'shortName' | 'colour'> = { name: t`Unknown team` },
+  code = team.shortName ?? usualCode(team.name),
 ): TeamIdentity {
-  const [first = [...team.name], second] = team.name
-    .split(/[\s\-/.,'"()<>]+/)
-    .filter(Boolean)
-    .map(word => [...word.toUpperCase()]);
-  const letters = (count: number) =>
-    (second
-      ? [...first.slice(0, count - 1), second[0]]
-      : first.slice(0, count)
-    ).join('');
-  return {
-    name: team.name,
-    code: team.shortName ?? letters(3),
-    initials: letters(2),
-    colour: colourOf(team),
-  };
+  return { name: team.name, code, initials: crestLetters(code), colour: colourOf(team) };
 }
 
 const colourName = wordsFor<keyof typeof TEAM_COLOURS>({

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { useTheme } from '../themes/theme';
+import { crestFontSize } from './crestFontSize';
 import { crestInk } from './crestInk';
 
 export type CrestTeam = { initials: string; colour: string };
@@ -21,7 +22,7 @@ export const Crest = memo(({ team, size = 36, onSlab }: Props) => {
     backgroundColor: team.colour,
   };
   const letters = {
-    fontSize: size * 0.34,
+    fontSize: crestFontSize(team.initials, size),
     lineHeight: size * 0.42,
     color: crestInk(team.colour),
   };

@@ -1,12 +1,8 @@
 import * as v from 'valibot';
-import {
-  buildOpponent,
-  buildTeam,
-  KICK_OFF,
-  newId,
-} from '../../../../test/builders';
+import { buildOpponent, buildTeam, KICK_OFF, newId } from '../../../../test/builders';
 import { asMessage } from '../../../domain/fieldProblems';
 import { colourChoices, identityOf } from '../../../presenters/teamIdentity';
+import { codesOf } from '../codes';
 import { leastUsedColour } from '../colours';
 import { editTeam, setArchived, teamFormSchema } from '../editing';
 import { opponentNamed } from '../opponents';
@@ -50,14 +46,32 @@ describe('editing', () => {
 
 describe('identity', () => {
   test.each([
-    ['Atlético Norte', 'AN', 'ATN'],
-    ['ribera', 'RI', 'RIB'],
-    ['Saint-Étienne (B)', 'SÉ', 'SAÉ'],
-    ['Спартак Москва', 'СМ', 'СПМ'],
-    ['🦁 Lions', '🦁L', '🦁L'],
-    ['...', '..', '...'],
-  ])('%s has the initials %s and the code %s', (name, initials, code) => {
-    expect(identityOf({ name })).toMatchObject({ initials, code });
+    ['Atlético Norte', 'ATN'],
+    ['ribera', 'RIB'],
+    ['Saint-Étienne (B)', 'SAE'],
+    ['Спартак Москва', 'СПМ'],
+    ['서울 유나이티드', '서울유'],
+    ['Dog & Duck', 'DOD'],
+    ['The King’s Head', 'KIH'],
+    ['C.D. Ribera', 'CDR'],
+    ['Lions U10', 'L10'],
+    ['🇧🇷 Brasil', 'BRA'],
+    ['🏴󠁧󠁢󠁳󠁣󠁴󠁿🇧🇷🇵🇹🇪🇸', '🏴󠁧󠁢󠁳󠁣󠁴󠁿🇧🇷🇵🇹'],
+    ['...', '...'],
+  ])('%s is %s, on its crest and on the scoreboard', (name, code) => {
+    expect(identityOf({ name })).toMatchObject({ initials: code, code });
+  });
+
+  test('a crest follows the short name', () => {
+    const crest = shortName => identityOf({ name: 'Ribera', shortName }).initials;
+    expect(['cdr', 'Atleti'].map(crest)).toEqual(['CDR', 'ATL']);
+  });
+
+  test('no two teams get one code, and a newcomer takes nobody’s', () => {
+    const teams = ['Lions Blue', 'Lions Black', 'Lions Blanco', 'Lions', 'Lionesses'].map(name => buildTeam({ name }).team);
+    expect([...codesOf(teams).values()]).toEqual(['LIB', 'LBL', 'LBA', 'LIO', 'LIN']);
+    const chosen = buildTeam({ name: 'Libertad', shortName: 'lib' }).team;
+    expect([...codesOf([teams[0], chosen]).values()]).toEqual(['LBL', 'lib']);
   });
 
   test('a short name and colour of its own come first', () => {
