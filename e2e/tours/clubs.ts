@@ -20,12 +20,25 @@ export async function clubsMerged(app, stop) {
 }
 
 export async function clubsAndTheirMatches(app, stop) {
-  const data = demoSeason({ now: KICK_OFF, finished: 9, eventsPerMatch: 40, liveEvents: 20 });
+  const data = demoSeason({
+    now: KICK_OFF,
+    finished: 9,
+    eventsPerMatch: 40,
+    liveEvents: 20,
+  });
   const [team, opponent] = data.teams;
   opponent.team.notes = 'They press high. Their 10 always turns onto his left.';
-  data.matches.slice(4).forEach(({ match }) => (match.opponentId = opponent.team.id));
-  const details = { dateTime: '2027-01-16T18:30:00+01:00', competition: 'Cup', undated: undefined };
-  data.matches.push(draftMatch({ team, opponent: data.teams[5], details }).record);
+  data.matches
+    .slice(4)
+    .forEach(({ match }) => (match.opponentId = opponent.team.id));
+  const details = {
+    dateTime: '2027-01-16T18:30:00+01:00',
+    competition: 'Cup',
+    undated: undefined,
+  };
+  data.matches.push(
+    draftMatch({ team, opponent: data.teams[5], details }).record,
+  );
   await app.open({ ...data, settings: undefined });
   await expect(app.id('team-match')).toHaveCount(3);
   await stop('teams-one');

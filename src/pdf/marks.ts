@@ -32,7 +32,15 @@ export function crest({ colour, initials }: TeamIdentity) {
       stroke="${colors.onSlab}"
       stroke-width="2.5"
     />
-    <text x="30" y="36" text-anchor="middle" font-size="${crestFontSize(initials, 54)}" fill="${ink}">${initials}</text>
+    <text
+      x="30"
+      y="36"
+      text-anchor="middle"
+      font-size="${crestFontSize(initials, 54)}"
+      fill="${ink}"
+    >
+      ${initials}
+    </text>
   </svg>`;
 }
 

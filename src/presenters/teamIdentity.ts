@@ -20,7 +20,12 @@ export function identityOf(
   team: Pick<Team, 'name' | 'shortName' | 'colour'> = { name: t`Unknown team` },
   code = team.shortName ?? usualCode(team.name),
 ): TeamIdentity {
-  return { name: team.name, code, initials: crestLetters(code), colour: colourOf(team) };
+  return {
+    name: team.name,
+    code,
+    initials: crestLetters(code),
+    colour: colourOf(team),
+  };
 }
 
 const colourName = wordsFor<keyof typeof TEAM_COLOURS>({

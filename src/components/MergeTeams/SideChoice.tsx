@@ -1,7 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { parseISO } from 'date-fns/parseISO';
 import { View } from 'react-native';
-import { Crest, Icon, inkFrame, ListRow, makeStyles, radius, Touchable } from '../../design-system';
+import {
+  Crest,
+  Icon,
+  inkFrame,
+  ListRow,
+  makeStyles,
+  radius,
+  Touchable,
+} from '../../design-system';
 import type { MergeSide } from '../../engine/merging/pairing';
 import { formatDate } from '../../i18n/dates';
 import { dotted, spokenList } from '../../i18n/phrases';

@@ -1,12 +1,12 @@
 import sumBy from 'lodash/sumBy';
-import { lettersOf } from '../../engine/letters';
+import { lettersOf } from '../../domain/letters';
 
 /** Against a usual capital. Barlow has only Latin letters, and the system's are wider. */
 function widthOf(letter: string) {
   if (letter >= '\u2190') {
     return 2.2;
   }
-  return letter >= '\u0370' || 'MW'.includes(letter) ? 1.35 : 1;
+  return letter >= '\u0370' || /[MW]/.test(letter) ? 1.35 : 1;
 }
 
 /** The largest type in which these letters stay inside a crest of that size. */

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import type { Team } from '../../domain/team';
-import { firstLetters, lettersOf } from '../letters';
+import { firstLetters, lettersOf } from '../../domain/letters';
 import { wordsOf } from '../lists/cleanText';
 import { PARTICLES } from '../lists/vocabulary';
 
@@ -12,7 +12,9 @@ function tellingWords(name: string) {
   const words = wordsOf(name);
   // The last word may be a team's letter, as in "Lions E".
   return words
-    .filter((word, index) => index === words.length - 1 || !LINKING_WORDS.has(word))
+    .filter(
+      (word, index) => index === words.length - 1 || !LINKING_WORDS.has(word),
+    )
     .map(word => word.normalize().toUpperCase());
 }
 
@@ -33,9 +35,11 @@ function otherCodes(name: string) {
     const [initial = '', ...rest] = lettersOf(word);
     return [initial, ...rest.map(letter => initial + letter)];
   });
-  return [...endings, ...lettersOf(first).slice(2), ...range(2, 100).map(String)].map(
-    ending => endingIn(first, ending),
-  );
+  return [
+    ...endings,
+    ...lettersOf(first).slice(2),
+    ...range(2, 100).map(String),
+  ].map(ending => endingIn(first, ending));
 }
 
 type Named = Pick<Team, 'id' | 'kind' | 'name' | 'shortName' | 'createdAt'>;
@@ -45,7 +49,8 @@ export function codesOf(teams: Named[]) {
   const taken = new Set(teams.map(({ shortName }) => shortName?.toUpperCase()));
   function freeCode(name: string) {
     const usual = usualCode(name);
-    const other = taken.has(usual) && otherCodes(name).find(code => !taken.has(code));
+    const other =
+      taken.has(usual) && otherCodes(name).find(code => !taken.has(code));
     taken.add(other || usual);
     return other || usual;
   }

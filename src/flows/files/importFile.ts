@@ -2,6 +2,7 @@ import { msg, t } from '@lingui/core/macro';
 import sortBy from 'lodash/sortBy';
 import { showError, showToast, tell } from '../../design-system';
 import { LIMITS } from '../../domain/limits';
+import type { TeamRecord } from '../../domain/team';
 import { parseJson } from '../../engine/files/checkFile';
 import type { Choice } from '../../engine/files/plan';
 import { hasClashes, type Preview } from '../../engine/files/preview';
@@ -13,12 +14,12 @@ import {
   shortfallNotice,
   successMessage,
 } from '../../presenters/files/questions';
-import type { Imported } from '../../storage/importAll';
 import type { Stage } from '../../storage/records';
 import { loadHistory } from '../../store/history';
 import { showImported } from '../../store/imported';
 import { repository } from '../../store/persistence';
 import { useTeams } from '../../store/teams';
+import { settleArrivals } from '../teams/sameName';
 import { useTeamChoice } from '../teams/teamNavigation';
 import { askHowToImport } from './askHowToImport';
 import { hideProgress, showProgress } from './progress';
@@ -68,7 +69,7 @@ async function choose(preview: Preview): Promise<Choice | undefined> {
 }
 
 /** Turns Teams to the list that the newcomer is in. */
-function pointOutNewcomer({ teams }: Imported) {
+function pointOutNewcomer(teams: TeamRecord[]) {
   const [first] = sortBy(teams, ({ team }) => team.kind !== 'own');
   if (first) {
     useTeamChoice.setState({ kind: first.team.kind, teamId: first.team.id });
@@ -86,18 +87,21 @@ export async function importFile() {
     const file = await readJson(picked);
     // A read of the history may store a match again, which must not land on top of the import.
     await loadHistory();
-    const hadTeams = useTeams.getState().teams.size > 0;
+    const before = useTeams.getState().teams;
     const imported = await repository().importAll(file, { choose, onProgress });
     await showImported(imported);
-    if (!imported.isBackup || !hadTeams) {
-      pointOutNewcomer(imported);
-    }
+    pointOutNewcomer(
+      imported.teams.filter(
+        ({ team }) => !imported.isBackup || !before.has(team.id),
+      ),
+    );
     hideProgress();
     const shortfall = shortfallNotice(imported);
     if (shortfall) {
       await tell(shortfall);
     } else if (imported.outcome === 'done') {
       showToast(successMessage(imported));
+      await settleArrivals(before);
     }
   } catch (error) {
     hideProgress();

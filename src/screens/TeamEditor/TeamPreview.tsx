@@ -22,7 +22,9 @@ export function TeamPreview({ team, untitled }: Props) {
     shortName: shortName?.trim() || undefined,
     colour: colour ?? undefined,
   };
-  const others = useAllTeams().flatMap(other => other.team.id === team.id ? [] : other.team);
+  const others = useAllTeams().flatMap(other =>
+    other.team.id === team.id ? [] : other.team,
+  );
   const identity = identityOf(typed, codesOf([...others, typed]).get(team.id));
   return (
     <Banner

@@ -116,7 +116,10 @@ export function TeamEditor({
       }
     >
       <FormProvider {...form}>
-        <TeamPreview team={team} untitled={isOwn ? t`Your team` : t`Their team`} />
+        <TeamPreview
+          team={team}
+          untitled={isOwn ? t`Your team` : t`Their team`}
+        />
         <Row gap="sm" align="top">
           <FormText
             control={form.control}

@@ -31,6 +31,12 @@ describe('pairing', () => {
       ['Hugo', 'Gael'],
       [1, undefined],
     ],
+    [
+      'a shortened name, if the number agrees',
+      ['8 Adrián Soler', '5 Juanjo'],
+      ['8 Adri S.', '6 Juan'],
+      [0, undefined],
+    ],
     ['another surname', ['Leo García'], ['Leo Ruiz'], [undefined]],
     ['namesakes, by number', ['4 Leo', '9 Leo'], ['9 Leo', '4 Leo'], [1, 0]],
     ['namesakes with no numbers', ['4 Leo', '9 Leo'], ['Leo'], [undefined]],

@@ -1,5 +1,10 @@
 import * as v from 'valibot';
-import { buildOpponent, buildTeam, KICK_OFF, newId } from '../../../../test/builders';
+import {
+  buildOpponent,
+  buildTeam,
+  KICK_OFF,
+  newId,
+} from '../../../../test/builders';
 import { asMessage } from '../../../domain/fieldProblems';
 import { colourChoices, identityOf } from '../../../presenters/teamIdentity';
 import { codesOf } from '../codes';
@@ -63,13 +68,26 @@ describe('identity', () => {
   });
 
   test('a crest follows the short name', () => {
-    const crest = shortName => identityOf({ name: 'Ribera', shortName }).initials;
+    const crest = shortName =>
+      identityOf({ name: 'Ribera', shortName }).initials;
     expect(['cdr', 'Atleti'].map(crest)).toEqual(['CDR', 'ATL']);
   });
 
   test('no two teams get one code, and a newcomer takes nobody’s', () => {
-    const teams = ['Lions Blue', 'Lions Black', 'Lions Blanco', 'Lions', 'Lionesses'].map(name => buildTeam({ name }).team);
-    expect([...codesOf(teams).values()]).toEqual(['LIB', 'LBL', 'LBA', 'LIO', 'LIN']);
+    const teams = [
+      'Lions Blue',
+      'Lions Black',
+      'Lions Blanco',
+      'Lions',
+      'Lionesses',
+    ].map(name => buildTeam({ name }).team);
+    expect([...codesOf(teams).values()]).toEqual([
+      'LIB',
+      'LBL',
+      'LBA',
+      'LIO',
+      'LIN',
+    ]);
     const chosen = buildTeam({ name: 'Libertad', shortName: 'lib' }).team;
     expect([...codesOf([teams[0], chosen]).values()]).toEqual(['LBL', 'lib']);
   });

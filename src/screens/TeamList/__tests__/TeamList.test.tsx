@@ -10,9 +10,12 @@ import { phone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { dataOn } from '../../../../test/storeData';
 import { teamFileOf } from '../../../engine/files/fileContents';
+import { useTeamChoice } from '../../../flows/teams/teamNavigation';
 
 const openFirst = async testID =>
   fireEvent.press((await screen.findAllByTestId(testID))[0]);
+
+beforeEach(() => useTeamChoice.setState({ kind: 'own' }, true));
 
 test('an opponent that is imported from the empty Own list is shown', async () => {
   await renderApp();
