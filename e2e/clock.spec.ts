@@ -52,7 +52,7 @@ test('minutes follow an adjustment of the running clock', async ({ app }) => {
   await openMatch(app, countingUp());
   await app.tap('Start clock');
   await app.advance(ms('1:00'));
-  await app.tap(app.id('clock'), '+10 s', 'Close');
+  await app.tap(app.id('clock'), '+10 s', 'Done');
   await app.advance(ms('0:05'));
   await expectTime(app, '1:15');
 });
@@ -104,7 +104,7 @@ test('a period started by mistake is undone back to the interval, then into the 
   await openMatch(app, countingUp().event('foul', 4).at('18:40'));
   await app.tap('More', 'End period');
   await expect(app.button('Count the full 20:00')).toBeVisible();
-  await app.tap('End at 18:40');
+  await app.tap('Count 18:40 played');
   await expect(app.button('Start period 2')).toBeVisible();
   await app.drag(app.id('player-10'), app.id('slot-PIV'));
   await app.tap('Start period 2', 'Start clock');

@@ -45,7 +45,7 @@ test('a new coach gets from an empty install to a PDF, with three players and tw
   await app.tap('Start match', 'Start clock');
   await app.advance(ms('6:03'));
   await app.tap('Goal', app.id('pick-5'), app.id('pick-2'));
-  await app.tap('More', 'End match', 'End at 6:03', 'Export PDF');
+  await app.tap('More', 'End match', 'Count 6:03 played', 'Export PDF');
   const printed = await (
     await page.waitForFunction(() => window.printed)
   ).jsonValue();

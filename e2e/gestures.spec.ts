@@ -11,8 +11,8 @@ const drag = (from, to) => app => app.drag(find(app, from), find(app, to));
 const PLAYER_EVENTS = {
   Foul: 'Dani4th team foul',
   Save: 'DaniSave',
-  Yellow: 'Dani+1 team foul',
-  Red: 'Dani+1 team foul',
+  Yellow: /Dani.*\+1 team foul/,
+  Red: /Dani.*\+1 team foul/,
 };
 
 /** What Live says once a job is done, and the only gestures that it may take. */

@@ -35,7 +35,7 @@ test('in play, a bench scorer’s flag leads to the stint form, and Minutes to a
   app,
 }) => {
   await openMatch(app, liveMatch().at('5:00').goal(10).run(startClock));
-  await app.tap(app.id('latest').getByText('Not on court: Mateo'));
+  await app.tap(app.id('latest').getByText('Not on court'));
   await app.picker('In place of').selectOption({ label: '9 Dani' });
   await app.field('From').fill('330');
   await app.tap(

@@ -2,10 +2,9 @@ import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, size, Text, Touchable } from '../design-system';
-import { undo } from '../engine/match/commands/undo';
 import { actionNoun } from '../presenters/events';
-import { runOnMatch } from '../store/matches';
 import { useMatchValue } from '../store/matchHooks';
+import { undoLast } from '../store/undoing';
 
 /** Says what it will take back. Its width is fixed, so that it stays under the finger. */
 export const UndoButton = memo(({ matchId }: { matchId: string }) => {
@@ -18,7 +17,7 @@ export const UndoButton = memo(({ matchId }: { matchId: string }) => {
     <Touchable
       label={action ? t`Undo ${action}` : t`Undo`}
       disabled={!action}
-      onPress={() => runOnMatch(matchId, undo)}
+      onPress={() => undoLast(matchId)}
       style={styles.button}
     >
       <Row gap="xs">

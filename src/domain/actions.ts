@@ -14,6 +14,7 @@ export const actionSchema = v.variant('code', [
       'edit',
       'deletion',
       'stint',
+      'startingFive',
       'periodLength',
       'clockChange',
       'periodStart',

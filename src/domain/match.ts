@@ -91,7 +91,12 @@ const journalEntrySchema = v.object({
   events: listPatch(matchEventSchema),
   players: listPatch(matchPlayerSchema),
   progress: v.optional(
-    v.pick(matchSchema, ['status', 'currentPeriod', 'clockMs']),
+    v.pick(matchSchema, [
+      'status',
+      'currentPeriod',
+      'clockMs',
+      'clockStartedAt',
+    ]),
   ),
   clockShiftMs: v.optional(v.number()),
 });

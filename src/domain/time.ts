@@ -15,6 +15,12 @@ export const isSameMoment = (a: Moment, b: Moment) =>
 export const compareMoments = (a: Moment, b: Moment) =>
   a.period - b.period || a.clockMs - b.clockMs;
 
+/** No earlier than its period's start. */
+export const earlierBy = <At extends Moment>(at: At, ms: number): At => ({
+  ...at,
+  clockMs: Math.max(at.clockMs - ms, 0),
+});
+
 export const wholeSecondsMs = (ms: number) => ms - (ms % SECOND);
 
 /** Whether a moment falls in the second that a typed time names. */

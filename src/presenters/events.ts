@@ -45,6 +45,7 @@ export const actionNoun = sentenceFor<Action>({
   edit: () => t`edit`,
   deletion: () => t`deletion`,
   stint: () => t`stint`,
+  startingFive: () => t`starting five`,
   periodLength: () => t`period length`,
   clockChange: () => t`clock change`,
   periodStart: () => t`start of period`,

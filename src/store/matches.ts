@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 import type { MatchRecord } from '../domain/match';
 import { digestOf } from '../engine/history/digest';
-import { settleClock } from '../engine/match/commands/clock';
+import {
+  settleClock,
+  withDeviceTimeChanged,
+} from '../engine/match/commands/clock';
 import type { Command } from '../engine/match/commands/command';
 import { refuse, type Outcome } from '../engine/outcome';
 import { engineContext } from './context';
@@ -23,7 +26,26 @@ export const useMatches = create<Matches>(() => ({
 export const matchRecord = (matchId: string) =>
   useMatches.getState().records.get(matchId);
 
-function keep(matchId: string, record: MatchRecord | null, now = Date.now()) {
+/** When `now` was last noted, by a clock that cannot be set. */
+let notedAt = performance.now();
+useMatches.subscribe(() => (notedAt = performance.now()));
+
+/** The device's time. If it has been set back since the last tick or action, running clocks are carried over. */
+export function deviceTime() {
+  const { records, now: seen } = useMatches.getState();
+  const now = Date.now();
+  if (now < seen) {
+    const unchanged = seen + Math.floor(performance.now() - notedAt);
+    for (const record of records.values()) {
+      if (record?.match.clockRunning) {
+        saveMatch(withDeviceTimeChanged(record, unchanged, now), now);
+      }
+    }
+  }
+  return now;
+}
+
+function keep(matchId: string, record: MatchRecord | null, now = deviceTime()) {
   useMatches.setState(({ records }) => ({
     records: new Map(records).set(matchId, record),
     now,
@@ -80,11 +102,11 @@ export function runOnMatch(
   matchId: string,
   command: Command,
 ): Outcome<MatchRecord> {
+  const context = { ...engineContext(), now: deviceTime() };
   const record = matchRecord(matchId);
   if (!record) {
     return refuse({ code: 'matchGone' });
   }
-  const context = engineContext();
   const outcome = command(settleClock(record, context.now), context);
   if (outcome.ok && outcome.value !== record) {
     saveMatch(outcome.value, context.now);
@@ -94,8 +116,8 @@ export function runOnMatch(
 
 /** Moves the times on screen forward, and stops the clock at the period's end. */
 export function tick(matchId: string) {
+  const now = deviceTime();
   const record = matchRecord(matchId);
-  const now = Date.now();
   const settled = record && settleClock(record, now);
   if (settled && settled !== record) {
     saveMatch(settled, now);

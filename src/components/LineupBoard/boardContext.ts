@@ -41,6 +41,8 @@ export type Board = {
   fingerY: SharedValue<number>;
   zones: SharedValue<Zone[]>;
   tap: (key: string) => void;
+  /** Forgets a first tap. */
+  deselect: () => void;
   /** Picks up whoever is where the finger landed. */
   pickUp: (x: number, y: number) => void;
   drop: (x: number, y: number, isCancelled: boolean) => void;

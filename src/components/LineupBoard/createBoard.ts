@@ -2,7 +2,9 @@ import { makeMutable, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStore } from 'zustand';
 import { forgetTap, spring } from '../../design-system';
+import { SECOND, type Moment } from '../../domain/time';
 import type { Place } from '../../engine/match/lineup';
+import { deviceTime } from '../../store/matches';
 import type { Board, BoardState, Spot } from './boardContext';
 import { visiblePart, zoneAt, type Zone } from './dropZones';
 
@@ -13,10 +15,15 @@ export const LIFT = 56;
 const SLOT_REACH = 28;
 const SEAT_REACH = 4;
 
+/** A first tap lapses, so that a stray one cannot cause a change much later. */
+const SELECTION_MS = 15 * SECOND;
+
 type Rules = {
   /** Each says why it refuses, and returns whether it went ahead. */
-  move: (from: Place, to: Place) => boolean;
+  move: (from: Place, to: Place, at?: Moment) => boolean;
   maySelect: (personId: string) => boolean;
+  /** Where the match stands at this time on the device. */
+  momentAt: (time: number) => Moment;
 };
 
 const isSeat = (spot?: Spot) => spot?.place !== undefined && !spot.place.slot;
@@ -32,11 +39,23 @@ export function createBoard(rules: Rules): Board {
   let measured: Zone[] = [];
   // The release that ends a drag can also arrive as a press on the same spot.
   let releasedKey: string | undefined;
+  let firstTap: { time: number; at: Moment } | undefined;
+  let lapse: ReturnType<typeof setTimeout> | undefined;
+
+  function deselect() {
+    clearTimeout(lapse);
+    if (state.getState().selected) {
+      state.setState({ selected: undefined });
+    }
+  }
 
   function tap(key: string) {
-    const { selected } = state.getState();
+    const time = deviceTime();
+    // No timer runs while the phone sleeps.
+    const isFresh = firstTap && time - firstTap.time < SELECTION_MS;
+    const selected = isFresh ? state.getState().selected : undefined;
     const spot = spots.get(key);
-    state.setState({ selected: undefined });
+    deselect();
     if (!spot?.place || key === selected?.key || key === releasedKey) {
       return;
     }
@@ -45,8 +64,10 @@ export function createBoard(rules: Rules): Board {
       (selected.person || spot.person) &&
       !(isSeat(selected) && isSeat(spot));
     if (isExchange && selected.place) {
-      rules.move(selected.place, spot.place);
+      rules.move(selected.place, spot.place, firstTap?.at);
     } else if (!spot.person || rules.maySelect(spot.person.id)) {
+      firstTap = { time, at: rules.momentAt(time) };
+      lapse = setTimeout(deselect, SELECTION_MS);
       state.setState({ selected: spot });
     }
   }
@@ -120,6 +141,7 @@ export function createBoard(rules: Rules): Board {
     fingerY,
     zones,
     tap,
+    deselect,
     pickUp,
     drop,
     putDown,

@@ -3,13 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { Menu } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { reopenMatch } from '../../engine/match/commands/periods';
-import { replay } from '../../engine/match/replay';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { askHowToDelete, deleteAndTell } from '../../flows/deleting';
-import { TO_MATCHES } from '../../flows/useLeaveMatch';
-import { formatScore } from '../../presenters/figures';
+import { useDeleteMatch } from '../../flows/useDeleteMatch';
 import { useRun } from '../../store/matchHooks';
-import { useTeamIdentity } from '../../store/teams';
 import { GuestModal } from '../guests/GuestModal';
 import { EditDetailsModal } from '../MatchDetails/EditDetailsModal';
 
@@ -26,20 +22,8 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
   const { match } = record;
   const run = useRun(match.id);
   const navigation = useNavigation();
-  const opponent = useTeamIdentity(match.opponentId);
+  const askToDelete = useDeleteMatch(record);
   const close = () => onChange(undefined);
-
-  async function askToDelete() {
-    const way = await askHowToDelete({
-      title: t`Delete this match?`,
-      message: t`The ${formatScore(replay(record).score)} against ${opponent.name} will leave Matches and Stats, with all its events.`,
-      confirm: t`Delete match`,
-    });
-    if (way) {
-      navigation.dispatch(TO_MATCHES);
-      deleteAndTell([record], way, t`Match deleted`);
-    }
-  }
 
   switch (panel) {
     case undefined:

@@ -11,7 +11,7 @@ import { momentAt, phaseOf } from '../../engine/match/queries/reading';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { wordsFor } from '../../i18n/phrases';
 import { formatClock } from '../../presenters/figures';
-import { matchRecord, runOnMatch } from '../../store/matches';
+import { deviceTime, matchRecord, runOnMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
 import { PlayerPrompt, type PlayerQuestion } from './PlayerPrompt';
 
@@ -29,8 +29,9 @@ type Step = { type: PlayerEventType; at: Moment } | { scorerId: string };
 
 /** An event's time is taken at the first tap. */
 export function momentNow(matchId: string) {
+  const now = deviceTime();
   const record = matchRecord(matchId);
-  return record ? momentAt(record, Date.now()) : undefined;
+  return record ? momentAt(record, now) : undefined;
 }
 
 /** "at 07:42", as the scoreboard showed it. */

@@ -5,7 +5,7 @@ import { forgetTap } from '../primitives/doubleTap';
 import type { ViewRef } from '../primitives/Touchable';
 import { makeStyles, useTheme } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
-import { fonts } from '../tokens/typography';
+import { fonts, typography } from '../tokens/typography';
 import { Field, type FieldProps } from './Field';
 import { FieldInUse } from './fieldInUse';
 
@@ -15,6 +15,8 @@ export type TextFieldProps = FieldProps &
     accessory?: ReactNode;
     /** For a card's row, whose own words and frame stand in for the field's. */
     frameless?: boolean;
+    /** One large figure, which the form's title names. */
+    asFigure?: boolean;
     /** A field of many lines scrolls at this height instead of growing. */
     height?: number;
   };
@@ -25,6 +27,7 @@ export function TextField({
   style,
   accessory,
   frameless,
+  asFigure,
   height,
   onChangeText,
   onFocus,
@@ -38,7 +41,7 @@ export function TextField({
   return (
     <Field
       ref={field}
-      label={frameless ? '' : label}
+      label={frameless || asFigure ? '' : label}
       error={error}
       style={style}
     >
@@ -50,6 +53,7 @@ export function TextField({
           disableFullscreenUI
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecond}
+          maxFontSizeMultiplier={asFigure ? 1 : undefined}
           {...input}
           error={Boolean(error)}
           onChangeText={text => {
@@ -68,10 +72,12 @@ export function TextField({
             styles.input,
             !input.multiline && styles.oneLine,
             frameless && styles.largeInput,
+            asFigure && styles.figureInput,
           ]}
           contentStyle={[
             styles.text,
             frameless && Boolean(input.value) && styles.boldText,
+            asFigure && styles.figure,
             input.multiline && styles.manyLines,
             height !== undefined && { minHeight: height, maxHeight: height },
             Boolean(accessory) && styles.besideAccessory,
@@ -93,6 +99,8 @@ const useStyles = makeStyles(colors => ({
   accessory: { position: 'absolute', top: 0, right: 0 },
   largeInput: { backgroundColor: 'transparent', fontSize: 18 },
   boldText: { fontFamily: fonts.bold },
+  figureInput: { height: 72, fontSize: typography.score.fontSize },
+  figure: { ...typography.score, lineHeight: undefined, textAlign: 'center' },
   noOutline: { borderWidth: 0 },
   outline: { borderWidth: size.frame, borderRadius: radius.control },
 }));

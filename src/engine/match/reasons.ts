@@ -13,6 +13,7 @@ export type MatchReason =
   | { code: 'noTimeoutsLeft' }
   | { code: 'tooManyEvents'; limit: number }
   | { code: 'nothingToUndo' }
+  | { code: 'nothingToRedo' }
   | { code: 'tooLargeToUndo' }
   | { code: 'nobodyNamed' }
   | { code: 'namedTwice' }

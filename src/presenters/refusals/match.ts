@@ -16,6 +16,7 @@ export const MATCH_REFUSALS: Sentences<MatchReason> = {
   tooManyEvents: ({ limit }) =>
     plural(limit, { other: 'A match holds at most # events.' }),
   nothingToUndo: () => t`There is nothing to undo.`,
+  nothingToRedo: () => t`There is nothing to redo.`,
   tooLargeToUndo: () =>
     t`That would change more events than Undo could put back.`,
   nobodyNamed: () => t`Choose a player.`,

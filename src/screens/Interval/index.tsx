@@ -17,6 +17,7 @@ import {
 } from '../../components/MatchReport/ReportPane';
 import { PlayerEventKey } from '../../components/prompts/PlayerEventKey';
 import { usePlayerEntry } from '../../components/prompts/usePlayerEntry';
+import { RedoButton } from '../../components/RedoButton';
 import { UndoButton } from '../../components/UndoButton';
 import {
   Button,
@@ -63,6 +64,7 @@ export function Interval({ record }: { record: MatchRecord }) {
       <Row gap="md">
         <PlayerEventKey {...entry} type="yellow" />
         <PlayerEventKey {...entry} type="red" />
+        <RedoButton record={record} />
         <UndoButton matchId={matchId} />
       </Row>
     </Stack>

@@ -2,10 +2,12 @@ import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, radius, size, space, Text } from '../../design-system';
+import type { Side } from '../../domain/eventKinds';
 import {
-  foulLevel,
+  freeKickAdvice,
   hasTooFewPlayers,
   isClockForgotten,
+  isClockUnstarted,
   timeoutLeftMs,
 } from '../../engine/match/queries/advice';
 import { formatRemaining } from '../../presenters/figures';
@@ -14,22 +16,22 @@ import { useTeamIdentity } from '../../store/teams';
 import type { Fixture } from './Scoreboard';
 
 function Notice({
-  isAlarm,
+  tone,
   children,
 }: {
-  isAlarm?: boolean;
+  tone?: 'alarm' | 'standing';
   children: ReactNode;
 }) {
   const styles = useStyles();
   return (
     <Text
       variant="button"
-      color="ink"
+      color={tone === 'standing' ? 'amber' : 'ink'}
       align="center"
-      role={isAlarm ? 'alert' : undefined}
+      role={tone === 'alarm' ? 'alert' : undefined}
       numberOfLines={3}
       maxFontSizeMultiplier={1}
-      style={[styles.notice, isAlarm && styles.alarm]}
+      style={[styles.notice, tone && styles[tone]]}
     >
       {children}
     </Text>
@@ -44,33 +46,53 @@ function TimeoutMinute({ matchId }: { matchId: string }) {
   return left ? <Notice>{t`Timeout ${left}`}</Notice> : null;
 }
 
-const freeKickTo = (team: string) => t`Direct free kick to ${team}`;
+type FreeKickProps = {
+  matchId: string;
+  /** Whose fouls are counted. */
+  side: Side;
+  /** Who takes the kicks. */
+  takersId: string;
+};
+
+function FreeKick({ matchId, side, takersId }: FreeKickProps) {
+  const team = useTeamIdentity(takersId).code;
+  const advice = useMatchValue(matchId, (record, now) =>
+    freeKickAdvice(record, side, now),
+  );
+  if (advice === 'due') {
+    return <Notice tone="alarm">{t`Direct free kick to ${team}`}</Notice>;
+  }
+  return (
+    advice && (
+      <Notice tone="standing">{t`Every foul: free kick to ${team}`}</Notice>
+    )
+  );
+}
 
 /** Warnings stand in the court's free corners, where they hide nothing and move nothing. */
 export function CourtNotices({ matchId, teamId, opponentId }: Fixture) {
   const styles = useStyles();
-  const team = useTeamIdentity(teamId).code;
-  const opponent = useTeamIdentity(opponentId).code;
-  const areWeOver = useMatchValue(
-    matchId,
-    record => foulLevel(record, 'for') === 'above',
-  );
-  const areTheyOver = useMatchValue(
-    matchId,
-    record => foulLevel(record, 'against') === 'above',
-  );
   const isTooFew = useMatchValue(matchId, hasTooFewPlayers);
+  const isUnstarted = useMatchValue(matchId, isClockUnstarted);
   const isForgotten = useMatchValue(matchId, isClockForgotten);
   return (
     <>
       <View style={[styles.corner, styles.left]}>
-        {isTooFew && <Notice isAlarm>{t`Fewer than three on court`}</Notice>}
-        {areWeOver && <Notice isAlarm>{freeKickTo(opponent)}</Notice>}
+        {isTooFew && (
+          <Notice tone="alarm">{t`Fewer than three on court`}</Notice>
+        )}
+        <FreeKick matchId={matchId} side="for" takersId={opponentId} />
         <TimeoutMinute matchId={matchId} />
       </View>
       <View style={[styles.corner, styles.right]}>
-        {isForgotten && <Notice>{t`The clock is stopped`}</Notice>}
-        {areTheyOver && <Notice isAlarm>{freeKickTo(team)}</Notice>}
+        {(isUnstarted || isForgotten) && (
+          <Notice>
+            {isUnstarted
+              ? t`The clock has not started`
+              : t`The clock is stopped`}
+          </Notice>
+        )}
+        <FreeKick matchId={matchId} side="against" takersId={teamId} />
       </View>
     </>
   );
@@ -100,4 +122,5 @@ const useStyles = makeStyles(colors => ({
     overflow: 'hidden',
   },
   alarm: { backgroundColor: colors.alarm },
+  standing: { backgroundColor: colors.ink },
 }));

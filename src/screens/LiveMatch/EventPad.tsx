@@ -8,12 +8,13 @@ import {
 } from '../../components/prompts/PlayerEventKey';
 import { Icon, Key, size } from '../../design-system';
 import { isTimeout, sideOf } from '../../domain/eventKinds';
+import { isLastPeriod } from '../../domain/periods';
 import { recordEvent } from '../../engine/match/commands/recording';
 import { NO_TIMEOUTS_LEFT } from '../../engine/match/commands/revise';
 import { hasTimeoutLeft } from '../../engine/match/queries/advice';
 import { isTimeUp } from '../../engine/match/queries/reading';
 import { acceptedOrTold, showRefusal } from '../../flows/acceptedOrTold';
-import { askToEnd } from '../../flows/askToEnd';
+import { askToEnd, endLabel } from '../../flows/askToEnd';
 import { wordsFor } from '../../i18n/phrases';
 import { eventName } from '../../presenters/events';
 import { matchRecord, runOnMatch } from '../../store/matches';
@@ -55,9 +56,10 @@ function TeamKey({ matchId, type }: TeamKeyProps) {
 }
 
 function ClockKey({ matchId }: { matchId: string }) {
+  const isLast = useMatchValue(matchId, ({ match }) => isLastPeriod(match));
   return useMatchValue(matchId, isTimeUp) ? (
     <Key
-      label={t`End period`}
+      label={endLabel(Boolean(isLast))}
       tone="signal"
       large
       onPress={() => askToEnd(matchId, 'period')}

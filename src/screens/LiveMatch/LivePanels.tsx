@@ -1,20 +1,26 @@
 import { t } from '@lingui/core/macro';
-import { openCorrection } from '../../components/corrections/openCorrection';
 import { GuestModal } from '../../components/guests/GuestModal';
+import { EditDetailsModal } from '../../components/MatchDetails/EditDetailsModal';
 import { PromptClock } from '../../components/prompts/ClockToggle';
+import { RedoButton } from '../../components/RedoButton';
 import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
-import { Menu, Sheet } from '../../design-system';
+import { Row, Sheet } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { Moment } from '../../domain/time';
-import { askToEnd } from '../../flows/askToEnd';
 import { useRun } from '../../store/matchHooks';
-import { AdjustClockSheet } from './AdjustClockSheet';
+import { LiveMenu } from './LiveMenu';
+import { SetClockForm } from './SetClockForm';
 import { SubSheet } from './SubSheet';
 import { useTimeUpQuestion } from './useTimeUpQuestion';
 
 export type LivePanel =
-  'menu' | 'clock' | 'log' | { subAt: Moment } | { guestId?: string };
+  | 'menu'
+  | 'clock'
+  | 'details'
+  | 'log'
+  | { subAt: Moment }
+  | { guestId?: string };
 
 type Props = {
   record: MatchRecord;
@@ -28,58 +34,35 @@ export function LivePanels({ record, panel, onChange }: Props) {
   const run = useRun(matchId);
   useTimeUpQuestion(matchId);
   const close = () => onChange(undefined);
-  const clock = <PromptClock record={record} />;
 
   switch (panel) {
     case undefined:
       return null;
     case 'clock':
-      return <AdjustClockSheet record={record} onClose={close} />;
+      return <SetClockForm record={record} onClose={close} />;
     case 'log':
       return (
-        <Sheet title={t`Event log`} action={clock} onClose={close}>
+        <Sheet
+          title={t`Event log`}
+          action={<PromptClock record={record} />}
+          onClose={close}
+        >
           <Timeline
             record={record}
             as="log"
-            action={<UndoButton matchId={matchId} />}
+            action={
+              <Row gap="xs">
+                <RedoButton record={record} />
+                <UndoButton matchId={matchId} />
+              </Row>
+            }
           />
         </Sheet>
       );
     case 'menu':
-      return (
-        <Menu
-          title={t`Match`}
-          action={clock}
-          onClose={close}
-          items={[
-            {
-              label: t`Adjust clock`,
-              icon: 'clock',
-              onPress: () => onChange('clock'),
-            },
-            {
-              label: t`Minutes`,
-              icon: 'stats',
-              onPress: () => openCorrection(matchId, { of: 'minutes' }),
-            },
-            {
-              label: t`Guests and late arrivals`,
-              icon: 'addPerson',
-              onPress: () => onChange({}),
-            },
-            {
-              label: t`End period`,
-              icon: 'timeout',
-              onPress: () => askToEnd(matchId, 'period'),
-            },
-            {
-              label: t`End match`,
-              icon: 'stop',
-              onPress: () => askToEnd(matchId, 'match'),
-            },
-          ]}
-        />
-      );
+      return <LiveMenu record={record} onOpen={onChange} onClose={close} />;
+    case 'details':
+      return <EditDetailsModal match={record.match} onClose={close} />;
     default:
       return 'subAt' in panel ? (
         <SubSheet record={record} at={panel.subAt} onClose={close} />

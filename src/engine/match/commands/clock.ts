@@ -13,7 +13,6 @@ import {
   unclampedClock,
 } from '../queries/reading';
 import { commit, type Command } from './command';
-import { restorableEvents } from './journal';
 
 export const NOT_IN_PLAY = refuse({ code: 'notInPlay' });
 
@@ -59,6 +58,16 @@ export function settleClock(record: MatchRecord, now: number): MatchRecord {
     : record;
 }
 
+/** Carries the clock's reading over a change of the device's time, from `wasNow` to `now`. */
+export function withDeviceTimeChanged(
+  record: MatchRecord,
+  wasNow: number,
+  now: number,
+): MatchRecord {
+  const lostMs = readClock(record, wasNow) - readClock(record, now);
+  return { ...record, match: shiftedClock(record, lostMs, now) };
+}
+
 export const withClockPaused = (record: MatchRecord, now: number) =>
   record.match.clockRunning
     ? { ...record, match: pausedAt(record.match, readClock(record, now)) }
@@ -90,28 +99,30 @@ export function pulledBackTo(at: Moment, events: MatchEvent[]) {
   return [...others, ...pulled];
 }
 
-/** Adds to the elapsed time. Going back past events pulls them back too, in order. */
-export const adjustClock =
-  (deltaMs: number): Command =>
+/** Sets the elapsed time, as one action. Going back past events pulls them back too, in order. */
+export const setClock =
+  (playedMs: number): Command =>
   (record, { now }) => {
     if (phaseOf(record) !== 'playing') {
       return NOT_IN_PLAY;
     }
-    const match = shiftedClock(record, deltaMs, now);
+    const wasMs = readClock(record, now);
+    const match = shiftedClock(record, playedMs - wasMs, now);
     const at = { period: match.currentPeriod, clockMs: match.clockMs };
-    // Deleted events count too: Undo must not bring one back into time not yet played.
-    const passesEvents = [...record.events, ...restorableEvents(record)].some(
-      isLaterInPeriod(at),
-    );
-    const clockShiftMs = readClock(record, now) - at.clockMs;
-    if (clockShiftMs <= 0 || !passesEvents) {
-      return accept({ ...record, match });
-    }
-    const events = pulledBackTo(at, record.events);
-    return commit(
-      record,
-      { match, events },
-      { code: 'clockChange' },
-      { clockShiftMs },
-    );
+    const events = record.events.some(isLaterInPeriod(at))
+      ? pulledBackTo(at, record.events)
+      : record.events;
+    // Set to the period's end, a running clock stops. Undo then lets it run on as if untouched.
+    const { status, currentPeriod, clockMs, clockStartedAt } = record.match;
+    const wayBack =
+      match.clockRunning === record.match.clockRunning
+        ? { clockShiftMs: wasMs - at.clockMs }
+        : { progress: { status, currentPeriod, clockMs, clockStartedAt } };
+    return commit(record, { match, events }, { code: 'clockChange' }, wayBack);
   };
+
+/** Adds to the elapsed time. */
+export const adjustClock =
+  (deltaMs: number): Command =>
+  (record, context) =>
+    setClock(readClock(record, context.now) + deltaMs)(record, context);

@@ -1,7 +1,7 @@
 import type { Action } from '../../../domain/actions';
 import { isChange, isPeriodMarker } from '../../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../../domain/match';
-import { isSameMoment, type Moment } from '../../../domain/time';
+import { earlierBy, isSameMoment, type Moment } from '../../../domain/time';
 import { refuse } from '../../outcome';
 import {
   createEvents,
@@ -10,6 +10,7 @@ import {
   type Happening,
 } from '../events';
 import type { Handover } from '../queries/effects';
+import { foulBehind } from '../queries/tackles';
 import type { Command } from './command';
 import { reviseWithTypedTimes } from './placing';
 import { refusalOfPeopleNamed } from './recording';
@@ -107,6 +108,15 @@ export const editEvents = (edited: MatchEvent[]) =>
     edited.map(({ id }) => id),
     edited,
   );
+
+/** Moves an action back within its period. A card takes along the foul that it was shown for. */
+export const moveEarlier =
+  (action: MatchEvent[], byMs: number): Command =>
+  (record, context) => {
+    const fouls = action.flatMap(each => foulBehind(record.events, each) ?? []);
+    const moved = [...fouls, ...action].map(each => earlierBy(each, byMs));
+    return editEvents(moved)(record, context);
+  };
 
 export const deleteEvents = (ids: string[], reach?: Reach) =>
   reviseAction(ids, [], reach);

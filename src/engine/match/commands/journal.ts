@@ -76,7 +76,3 @@ export function trimJournal(journal: JournalEntry[], eventCount: number) {
     },
   );
 }
-
-/** The events that repeated Undo would bring back. */
-export const restorableEvents = ({ journal }: MatchRecord) =>
-  journal.flatMap(({ events }) => events.restore.map(({ row }) => row));

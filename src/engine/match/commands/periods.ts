@@ -41,7 +41,7 @@ const close =
     const at = { period, clockMs };
     const code = status === 'finished' ? 'matchEnd' : 'periodEnd';
     return moveOn(record, context, { code }, { status, clockMs }, [
-      // An event at 18:40.6 must not turn "End at 18:40" into 18:41 played.
+      // An event at 18:40.6 must not turn "Count 18:40 played" into 18:41.
       ...pulledBackTo(at, record.events),
       ...createEvents(id, at, [{ type: 'periodEnd' }], context),
     ]);

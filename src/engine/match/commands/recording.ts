@@ -11,6 +11,7 @@ import { accept, refuse } from '../../outcome';
 import { createEvents, peopleIn, type Happening } from '../events';
 import { personIn } from '../queries/people';
 import { momentOfEntry, phaseOf } from '../queries/reading';
+import { isSameTackle } from '../queries/tackles';
 import { replay } from '../replay';
 import { NOT_IN_PLAY, withClockPaused } from './clock';
 import { commit, type Command } from './command';
@@ -66,10 +67,14 @@ export const recordEvent =
     const earlier = atInterval
       ? eventsMakingWayFor(happening, record, context)
       : record.events;
+    const moment = momentOfEntry(record, at, context.now);
+    const addsNoFoul =
+      atInterval ||
+      isSameTackle(record.events.at(-1), { ...happening, ...moment });
     const created = createEvents(
       record.match.id,
-      momentOfEntry(record, at, context.now),
-      [atInterval ? { ...happening, countsAsFoul: false } : happening],
+      moment,
+      [addsNoFoul ? { ...happening, countsAsFoul: false } : happening],
       context,
     );
     const outcome = reviseEvents(

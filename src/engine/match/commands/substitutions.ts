@@ -62,9 +62,12 @@ export const changeLineup =
 
 /** A drag, or a pair of taps, from one place to another. */
 export const movePlayer =
-  (from: Place, to: Place): Command =>
+  (from: Place, to: Place, at?: Moment): Command =>
   (record, context) =>
-    changeLineup(exchange(replay(record).lineup, from, to))(record, context);
+    changeLineup(exchange(replay(record).lineup, from, to), at)(
+      record,
+      context,
+    );
 
 /**
  * The line-up after several players go off and others come on. A goalkeeper

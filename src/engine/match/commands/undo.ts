@@ -1,5 +1,5 @@
 import { accept, refuse } from '../../outcome';
-import { pausedAt, shiftedClock } from './clock';
+import { shiftedClock } from './clock';
 import { withCaches, type Command } from './command';
 import { applyPatch } from './journal';
 
@@ -11,7 +11,9 @@ export const undo: Command = (record, { now }) => {
   }
   let { match } = record;
   if (entry.progress) {
-    match = pausedAt({ ...match, ...entry.progress }, entry.progress.clockMs);
+    const { clockStartedAt } = entry.progress;
+    const clockRunning = clockStartedAt !== undefined;
+    match = { ...match, ...entry.progress, clockRunning, clockStartedAt };
   } else if (entry.clockShiftMs) {
     match = shiftedClock(record, entry.clockShiftMs, now);
   }

@@ -1,13 +1,20 @@
 import findLast from 'lodash/findLast';
-import { isTimeout, type Side } from '../../../domain/eventKinds';
+import {
+  isGoal,
+  isPeriodMarker,
+  isTimeout,
+  sideOf,
+  type Side,
+} from '../../../domain/eventKinds';
 import type { MatchRecord, Slot } from '../../../domain/match';
-import { instantMs, MINUTE } from '../../../domain/time';
+import { instantMs, MINUTE, SECOND } from '../../../domain/time';
 import { onCourt } from '../lineup';
 import { latestPeriod, replay } from '../replay';
 import { shortUntilMs } from '../replay/gaps';
-import { isTimeUp, readClock, timePlayedMs } from './reading';
+import { hasClockRun, isTimeUp, readClock, timePlayedMs } from './reading';
 
 const TIMEOUT_MS = MINUTE;
+const FREE_KICK_MS = 20 * SECOND;
 const FEWEST_PLAYERS = 3;
 
 export type FoulLevel = 'below' | 'at' | 'above';
@@ -19,6 +26,26 @@ export function foulLevel(record: MatchRecord, side: Side): FoulLevel {
     return 'at';
   }
   return count > foulThreshold ? 'above' : 'below';
+}
+
+/**
+ * Above the threshold, a side's foul gives a kick that is `due` until play has moved on.
+ * What is left after that is a `standing` warning.
+ */
+export function freeKickAdvice(record: MatchRecord, side: Side, now: number) {
+  if (foulLevel(record, side) !== 'above') {
+    return undefined;
+  }
+  const latest = findLast(
+    replay(record).entries,
+    ({ event, teamFouls }) =>
+      teamFouls !== undefined || isGoal(event) || event.type === 'save',
+  );
+  const isDue =
+    latest?.teamFouls !== undefined &&
+    sideOf(latest.event) === side &&
+    timePlayedMs(record, now) - latest.playedMs < FREE_KICK_MS;
+  return isDue ? 'due' : 'standing';
 }
 
 export const hasTimeoutLeft = (record: MatchRecord, side: Side) =>
@@ -65,6 +92,12 @@ export function isClockForgotten(record: MatchRecord, now: number) {
     last.clockMs === readClock(record, now) &&
     !isTimeUp(record, now)
   );
+}
+
+/** Something has been entered in a period whose clock has never run. */
+export function isClockUnstarted(record: MatchRecord) {
+  const last = record.events.at(-1);
+  return last !== undefined && !isPeriodMarker(last) && !hasClockRun(record);
 }
 
 export const hasTooFewPlayers = (record: MatchRecord) =>

@@ -59,3 +59,7 @@ export const momentOfEntry = (
 
 export const isTimeUp = (record: MatchRecord, now: number) =>
   readClock(record, now) >= currentPeriodOf(record.match).lengthMs;
+
+/** Whether the current period's clock has been started, or set. */
+export const hasClockRun = (record: MatchRecord) =>
+  record.match.clockRunning || readClock(record, 0) > 0;

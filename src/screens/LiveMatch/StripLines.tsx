@@ -1,0 +1,79 @@
+import { StyleSheet } from 'react-native';
+import { EventMark } from '../../components/Timeline/EventMark';
+import {
+  GuestTag,
+  Row,
+  size,
+  Stack,
+  Text,
+  Touchable,
+  useLayout,
+} from '../../design-system';
+import type { TimelineRow } from '../../presenters/timeline';
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+
+type Props = {
+  kind?: TimelineRow['kind'];
+  title: string;
+  isGuest?: boolean;
+  /** Takes what room the title leaves, which on a phone is none beside an offer. */
+  detail?: string;
+  isBesideOffer?: boolean;
+  /** The second line: what a tap here does, or else what to do next. */
+  link?: string;
+  advice?: string;
+  hint?: string;
+  onPress?: () => void;
+};
+
+/** The two lines at the start of the strip. */
+export function StripLines(props: Props) {
+  const { kind, title, isGuest, detail, link, advice, onPress } = props;
+  const { isTablet } = useLayout();
+  const lines = (
+    <>
+      <Row gap="xs">
+        {kind && <EventMark kind={kind} />}
+        <Text {...ONE_LINE} variant="name" style={styles.title}>
+          {title}
+        </Text>
+        {isGuest && <GuestTag />}
+        {detail && (isTablet || !props.isBesideOffer) ? (
+          <Text
+            {...ONE_LINE}
+            variant="time"
+            color="textSecond"
+            style={styles.detail}
+          >
+            {detail}
+          </Text>
+        ) : null}
+      </Row>
+      <Text
+        {...ONE_LINE}
+        variant={link ? 'nameSmall' : 'caption'}
+        color={link ? 'action' : 'textSecond'}
+      >
+        {link ?? advice}
+      </Text>
+    </>
+  );
+  return onPress ? (
+    <Touchable
+      accessibilityHint={props.hint}
+      onPress={onPress}
+      style={styles.lines}
+    >
+      {lines}
+    </Touchable>
+  ) : (
+    <Stack style={styles.lines}>{lines}</Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flex: 1, height: size.touch, justifyContent: 'center' },
+  title: { fontSize: 15, lineHeight: 18 },
+  detail: { flex: 1 },
+});

@@ -1,0 +1,80 @@
+import { t } from '@lingui/core/macro';
+import compact from 'lodash/compact';
+import { useFollowFlag } from '../../components/corrections/useFollowFlag';
+import type { Offer } from '../../components/OfferButton';
+import { useRedoOffer } from '../../components/RedoButton';
+import { isCard } from '../../domain/eventKinds';
+import type { MatchRecord } from '../../domain/match';
+import {
+  canMakeStartingFive,
+  makeStartingFive,
+} from '../../engine/match/commands/beforeKickOff';
+import type { Command } from '../../engine/match/commands/command';
+import { editEvents } from '../../engine/match/commands/corrections';
+import { foulBehind } from '../../engine/match/queries/tackles';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import type { TimelineRow } from '../../presenters/timeline';
+import { runOnMatch } from '../../store/matches';
+
+type Latest = {
+  record: MatchRecord;
+  row: TimelineRow;
+  run: (command: Command) => void;
+  followFlag: (row: TimelineRow) => void;
+};
+
+type Offering = (latest: Latest) => Offer | false | undefined;
+
+const missedStint: Offering = ({ row, followFlag }) =>
+  row.offCourtId !== undefined && {
+    label: t`Add stint`,
+    note: t`Not on court`,
+    hint: t`Adds the stint that was missed`,
+    isWarning: true,
+    take: () => followFlag(row),
+  };
+
+const startingFive: Offering = ({ record, run }) =>
+  canMakeStartingFive(record) && {
+    label: t`Make it the starting five`,
+    hint: t`Those on court start, and no substitution is logged`,
+    take: () => run(makeStartingFive),
+  };
+
+const cardsFoul: Offering = ({ record, row, run }) => {
+  const card = row.events.find(isCard);
+  if (!card) {
+    return undefined;
+  }
+  const take = () =>
+    run(editEvents([{ ...card, countsAsFoul: !card.countsAsFoul }]));
+  if (card.countsAsFoul) {
+    return {
+      label: t`Not a foul`,
+      note: t`+1 team foul`,
+      hint: t`Keeps the card and takes its foul off the count`,
+      take,
+    };
+  }
+  return (
+    foulBehind(record.events, card) && {
+      label: t`Count another`,
+      note: t`Same foul`,
+      hint: t`Counts the card as another team foul`,
+      take,
+    }
+  );
+};
+
+/** Most pressing first. */
+const OFFERINGS = [missedStint, startingFive, cardsFoul];
+
+/** What one tap would put right about the latest entry. The strip shows the first, and its sheet all. */
+export function useOffers(record: MatchRecord, row: TimelineRow | undefined) {
+  const redo = useRedoOffer(record);
+  const followFlag = useFollowFlag(record);
+  const run = (command: Command) =>
+    acceptedOrTold(runOnMatch(record.match.id, command));
+  const latest = row && { record, row, run, followFlag };
+  return compact([redo, ...OFFERINGS.map(offer => latest && offer(latest))]);
+}
