@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { Icon } from '../primitives/Icon';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
@@ -22,7 +21,7 @@ export function TickBox({ value, onChange, style, children, ...props }: Props) {
       style={[styles.target, style]}
     >
       <View style={[styles.box, value && styles.ticked]}>
-        {value && <Icon name="check" size={16} color="onAction" />}
+        {value && <View style={styles.tick} />}
       </View>
       {children}
     </Touchable>
@@ -47,4 +46,14 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.tag,
   },
   ticked: { backgroundColor: colors.action },
+  // Two borders cost far less than an icon, in a list that appears all at once.
+  tick: {
+    width: 7,
+    height: 12,
+    marginTop: -3,
+    borderRightWidth: size.frame,
+    borderBottomWidth: size.frame,
+    borderColor: colors.onAction,
+    transform: [{ rotate: '45deg' }],
+  },
 }));

@@ -21,6 +21,7 @@ const LEADING_NUMBER = /^[([]?(\d{1,3})(?!\d)[.º°ª)\]]*/;
 const SEPARATOR = /[,;:|/=–—·•)]| -|- |\.{2,}/;
 /** One that is not inside brackets. */
 export const COMMA = /[,;](?![^()]{0,80}\))/;
+const MOST_WORDS_BEFORE_REMARK = 14;
 const DECORATION = ' -+>•·‣⁃–—@!¡?¿';
 
 /** Words for a trait that are surnames too. */
@@ -71,6 +72,7 @@ function opensRemark(words: string[], at: number, isNumbered: boolean) {
   const [word = '', ...rest] = words.slice(at);
   const followsFullName = at > 1 && !words.slice(0, at).some(isLowerCase);
   return (
+    at > MOST_WORDS_BEFORE_REMARK ||
     !fitsInName(word) ||
     wordsOf(word).every(isIn(REMARK_WORDS)) ||
     (isLowerCase(word) &&

@@ -11,18 +11,13 @@ export type CommaReading = 'surnameFirst' | 'twoPlayers';
 const SENDER =
   /^(?:\[(?=[^\]\n]*\d:\d\d)[\d/.:, apm-]{8,30}\]|[\d/.-]{6,10},? \d{1,2}:\d\d[ apm.]* -) [^:\n]{1,60}:/gim;
 const BULLET = /^\s*[-+•·‣⁃–—]|^\s*\* /;
-/** Room for a whole squad on one line. */
-const LONGEST_LINE = 6000;
 
 export const withoutSenders = (text: string) => text.replace(SENDER, '');
 
 type MarkedLine = Line & { isMarked: boolean };
 
 function markedLine(written: string): MarkedLine {
-  const line: Line =
-    written.length > LONGEST_LINE
-      ? { text: written, people: [] }
-      : readLine(written);
+  const line = readLine(written);
   const isMarked =
     line.people.length > 2 ||
     line.people.some(

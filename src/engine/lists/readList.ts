@@ -30,6 +30,7 @@ export type List = {
 
 /** Far more than a full squad with its headings and chatter takes. */
 const MOST_LINES = 1000;
+const LONGEST_LINE = 6000;
 
 export const listTooLarge = () =>
   refuse({ code: 'listTooLarge', limitMb: LIMITS.listBytes / 2 ** 20 });
@@ -90,8 +91,13 @@ export function readList(
   if (written.length > LIMITS.listBytes) {
     return listTooLarge();
   }
+  wordsOf.cache.clear?.();
   const text = withoutSenders(cleanText(written));
-  if (text.split('\n').filter(line => /\w/.test(line)).length > MOST_LINES) {
+  const lines = text.split('\n');
+  if (
+    lines.filter(line => /[^\s,;"]/.test(line)).length > MOST_LINES ||
+    lines.some(line => line.length > LONGEST_LINE)
+  ) {
     return listTooLong();
   }
   const table = readTable(text);

@@ -138,7 +138,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
             data={rows}
             keyExtractor={({ player }) => player.id}
             initialNumToRender={Math.ceil(
-              (lead ? height / 2 : height) / size.row,
+              (lead ? height * 0.6 : height) / size.row,
             )}
             // Android would take the field's focus along with its view.
             removeClippedSubviews={false}

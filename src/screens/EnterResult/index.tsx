@@ -5,6 +5,7 @@ import { ScrollView } from 'react-native';
 import { GuestModal } from '../../components/guests/GuestModal';
 import { LeadAndList } from '../../components/LeadAndList';
 import { EditDetailsModal } from '../../components/MatchDetails/EditDetailsModal';
+import { Details } from '../../components/MatchReport/Details';
 import {
   Button,
   Header,
@@ -12,6 +13,7 @@ import {
   Screen,
   Segments,
   Stack,
+  useLayout,
 } from '../../design-system';
 import { matchFrom } from '../../engine/results/asMatch';
 import { attendeesOf, togglePlayed } from '../../engine/results/attendance';
@@ -38,6 +40,7 @@ export function EnterResult({
   const release = useLeaveGuard(isChanged);
   const [counted, setCounted] = useState<Counted>('goals');
   const [panel, setPanel] = useState<'details' | 'guests'>();
+  const { isTablet, isLandscape } = useLayout();
   const close = () => setPanel(undefined);
 
   function save() {
@@ -52,6 +55,23 @@ export function EnterResult({
       isNew ? toMatchAlone(record.match.id) : CommonActions.goBack(),
     );
   }
+
+  const scoreAndSegments = (
+    <Stack gap="md">
+      <ResultSlab sheet={sheet} onChange={change} />
+      <Segments
+        label={t`What to count`}
+        options={[
+          { value: 'goals', label: t`Goals` },
+          { value: 'assists', label: t`Assists` },
+          { value: 'cards', label: t`Cards` },
+        ]}
+        value={counted}
+        onChange={setCounted}
+      />
+      {isTablet && isLandscape && <Details match={sheet.draft.match} />}
+    </Stack>
+  );
 
   return (
     <Screen
@@ -72,22 +92,10 @@ export function EnterResult({
       }
       footer={<Button label={t`Save result`} tone="primary" onPress={save} />}
     >
-      <LeadAndList lead={<ResultSlab sheet={sheet} onChange={change} />}>
+      <LeadAndList lead={scoreAndSegments}>
         {(scrolling, lead) => (
           <ScrollView {...scrolling}>
-            <Stack gap="md">
-              {lead}
-              <Segments
-                label={t`What to count`}
-                options={[
-                  { value: 'goals', label: t`Goals` },
-                  { value: 'assists', label: t`Assists` },
-                  { value: 'cards', label: t`Cards` },
-                ]}
-                value={counted}
-                onChange={setCounted}
-              />
-            </Stack>
+            {lead}
             <WhoPlayed
               sheet={sheet}
               counted={counted}

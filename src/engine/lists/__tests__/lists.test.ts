@@ -157,6 +157,7 @@ test('a clash adds nobody until it is settled, and the change outlives a new lin
 test('a list keeps to the limits of a squad and of a file', () => {
   expect(players(manyNames(99))).toHaveLength(99);
   expect(read(manyNames(100)).reason.code).toBe('listTooLong');
+  expect(read('Ana,'.repeat(100_000)).reason.code).toBe('listTooLong');
   expect(read('a'.repeat(2 ** 20 + 1)).reason.code).toBe('listTooLarge');
   expect(
     addPlayers(tickedPlayers(preview(manyNames(88))), newId)(buildTeam())
