@@ -21,9 +21,7 @@ export function OpponentField({
       label={t`Opponent`}
       frameless={frameless}
       placeholder={
-        known.opponent.length > 0
-          ? t`Type or pick the opponent`
-          : t`Type the opponent’s name`
+        known.opponent.length > 0 ? t`Type or pick a team` : t`Opponent’s name`
       }
       autoCapitalize="words"
       suggestions={{ label: t`Choose opponent`, texts: known.opponent }}

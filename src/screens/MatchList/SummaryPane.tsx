@@ -30,7 +30,7 @@ function Summary({ record }: { record: MatchRecord }) {
         >
           {isNarrow ? t`Summary` : title}
         </Text>
-        {mainButton}
+        <Stack style={styles.buttons}>{mainButton}</Stack>
         <IconButton icon="more" label={t`More`} onPress={onMore} />
       </Row>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   title: { flex: 1 },
+  buttons: { width: 268 },
   content: { gap: space.md, padding: space.lg, paddingTop: 0 },
 });
