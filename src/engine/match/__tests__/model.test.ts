@@ -7,7 +7,7 @@ import { liveMoves } from './model/liveMoves';
 import { roundTrips } from './model/roundTrips';
 
 // For a longer hunt: MODEL_SEED=2 MODEL_MATCHES=1000 npx jest model.test
-const { MODEL_SEED = 1, MODEL_MATCHES = 40 } = process.env;
+const { MODEL_SEED = 1, MODEL_MATCHES = 64 } = process.env;
 
 const MOVES = { ...liveMoves, ...corrections, ...roundTrips };
 
@@ -16,6 +16,7 @@ const WEIGHTS = {
   changeLine: 14,
   edit: 12,
   correctStint: 8,
+  giveRedAway: 4,
   card: 7,
   add: 6,
   remove: 6,

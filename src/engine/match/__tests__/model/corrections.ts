@@ -131,6 +131,18 @@ export const corrections = {
     }
   },
 
+  giveRedAway(bench, dice) {
+    const red = dice.pick(
+      bench.match.played.entries.filter(
+        ({ event, secondYellow }) => event.type === 'red' && !secondYellow,
+      ),
+    );
+    if (red) {
+      const playerId = dice.pick(onCourt(red.lineup));
+      correct(bench, editEvents([{ ...red.event, playerId }]), [red.event]);
+    }
+  },
+
   correctLength(bench, dice) {
     const at = {
       ...typedTime(bench, dice),
