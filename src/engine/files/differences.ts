@@ -1,3 +1,4 @@
+import differenceBy from 'lodash/differenceBy';
 import intersectionBy from 'lodash/intersectionBy';
 import max from 'lodash/max';
 import omit from 'lodash/omit';
@@ -101,7 +102,8 @@ function carriesOn(later: MatchRecord, earlier: MatchRecord) {
 /** Undefined where it cannot be known: a correction to a match leaves no time. */
 export function newerSide({ ours, theirs }: Clash, exportedAt?: number) {
   if ('match' in ours && 'match' in theirs) {
-    const entered = max(ours.events.map(event => instantMs(event.createdAt)));
+    const onlyHere = differenceBy(ours.events, theirs.events, 'id');
+    const entered = max(onlyHere.map(event => instantMs(event.createdAt)));
     if ((entered ?? 0) > (exportedAt ?? Infinity) || carriesOn(ours, theirs)) {
       return 'ours';
     }

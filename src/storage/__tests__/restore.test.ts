@@ -271,7 +271,7 @@ test('the newer side is given only where it is known', () => {
     newerSide({ ours: own, theirs: later }),
     newerSide({ ours: finished, theirs: early }),
     newerSide({ ours: early, theirs: finished }),
-    newerSide({ ours: corrected, theirs: finished }, Date.parse('2027-03-01')),
+    newerSide({ ours: corrected, theirs: finished }, Date.parse('2027-01-01')),
   ]).toEqual(['theirs', 'ours', 'theirs', undefined]);
 });
 
