@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { foldText } from '../text';
 
 const INVISIBLE =
@@ -26,10 +25,8 @@ export const cleanText = (text: string) =>
 
 export const onOneLine = (text: string) => text.replace(/\s+/g, ' ').trim();
 
-/** Words as the vocabulary has them: "G.R./Pivô" gives gr and pivo. They are kept until the next list is read. */
-export const wordsOf = memoize(
-  (text: string): string[] =>
-    foldText(text)
-      .replace(/\.(?=[a-z]\b)|['’]/g, '')
-      .match(/[a-z\d\u0370-\u1fff\u3040-\ud7af]+/g) ?? [],
-);
+/** Words as the vocabulary has them: "G.R./Pivô" gives gr and pivo. */
+export const wordsOf = (text: string): string[] =>
+  foldText(text)
+    .replace(/\.(?=[a-z]\b)|['’]/g, '')
+    .match(/[a-z\d\u0370-\u1fff\u3040-\ud7af]+/g) ?? [];

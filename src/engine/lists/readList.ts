@@ -91,7 +91,6 @@ export function readList(
   if (written.length > LIMITS.listBytes) {
     return listTooLarge();
   }
-  wordsOf.cache.clear?.();
   const text = withoutSenders(cleanText(written));
   const lines = text.split('\n');
   if (
@@ -129,7 +128,7 @@ export function readList(
   });
 }
 
-export function hasPlayers(text: string, now: number) {
+export function countPlayers(text: string, now: number) {
   const list = readList(text, {}, now);
-  return list.ok && list.value.entries.some(isPlayer);
+  return list.ok ? list.value.entries.filter(isPlayer).length : 0;
 }

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
+import maxBy from 'lodash/maxBy';
 import { useState } from 'react';
 import { tell } from '../../design-system';
-import { hasPlayers } from '../../engine/lists/readList';
+import { countPlayers } from '../../engine/lists/readList';
 import { pickList, type ListFile } from '../../flows/teams/pickList';
 import { refusalText } from '../../presenters/refusals';
 
@@ -19,7 +20,7 @@ export function useListSource() {
       const { sheets } = picked.value;
       setFile(picked.value);
       chooseSheet(
-        sheets.find(({ text }) => hasPlayers(text, Date.now()))?.name,
+        maxBy(sheets, ({ text }) => countPlayers(text, Date.now()))?.name,
       );
     } else if (picked) {
       await tell({

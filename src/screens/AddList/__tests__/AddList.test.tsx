@@ -33,15 +33,17 @@ test('a clash opens its row, and is settled before anyone is added', async () =>
   expect(screen.getAllByTestId('squad-row')).toHaveLength(14);
 });
 
-test('a workbook opens on its first sheet with players, and offers the others', async () => {
+test('a workbook opens on the sheet with the most players, and offers the others', async () => {
   await openAddList();
   await pickFile(
     'club',
     workbook({
-      Cover: [['Season 2026/27']],
+      Cover: [['Exported']],
       First: [
         ['Dorsal', 'Nombre'],
         [20, 'Gael'],
+        [21, 'Aitor'],
+        [22, 'Yeray'],
       ],
       Second: [['Unai'], ['Joel']],
     }),
