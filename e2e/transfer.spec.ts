@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { liveMatch } from '../test/builders';
 import { buildClub, withLaterWork } from '../test/club';
 import sound from '../test/fixtures/version1/backup.json';
@@ -105,10 +106,12 @@ test('Replace names all that it would undo, and each can be put back', async ({
   }
   await app.tap('Empty Recently deleted', app.id('confirm'));
   await expect(app.text('Nothing here')).toBeVisible();
-  const { staff, players, events } = await backupWith(later);
-  expect(
-    await contentOf(await downloadAfter(app, 'Back', 'Export all data')),
-  ).toMatchObject({ staff, players, events });
+  const rowsOf = ({ teams, staff, players, events }) =>
+    sortBy([...teams, ...staff, ...players, ...events], 'id');
+  const exported = await downloadAfter(app, 'Back', 'Export all data');
+  expect(rowsOf(await contentOf(exported))).toEqual(
+    rowsOf(await backupWith(later)),
+  );
 });
 
 test('a backup whose events are gone says what that does to the scores', async ({
