@@ -1,4 +1,6 @@
+import compact from 'lodash/compact';
 import omit from 'lodash/omit';
+import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
 import { LIMITS } from '../../domain/limits';
 import { accept, refuse, type Outcome } from '../outcome';
@@ -128,7 +130,12 @@ export function readList(
   });
 }
 
-export function countPlayers(text: string, now: number) {
+/** How much a text says of players, which tells a squad's sheet from a workbook's notes. */
+export function countFacts(text: string, now: number) {
   const list = readList(text, {}, now);
-  return list.ok ? list.value.entries.filter(isPlayer).length : 0;
+  return sumBy(
+    list.ok ? list.value.entries.filter(isPlayer) : [],
+    ({ name, number, position, birthDate }) =>
+      compact([name, number, position, birthDate]).length,
+  );
 }

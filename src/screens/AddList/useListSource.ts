@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import maxBy from 'lodash/maxBy';
 import { useState } from 'react';
 import { tell } from '../../design-system';
-import { countPlayers } from '../../engine/lists/readList';
+import { countFacts } from '../../engine/lists/readList';
 import { pickList, type ListFile } from '../../flows/teams/pickList';
 import { refusalText } from '../../presenters/refusals';
 
@@ -20,7 +20,7 @@ export function useListSource() {
       const { sheets } = picked.value;
       setFile(picked.value);
       chooseSheet(
-        maxBy(sheets, ({ text }) => countPlayers(text, Date.now()))?.name,
+        maxBy(sheets, ({ text }) => countFacts(text, Date.now()))?.name,
       );
     } else if (picked) {
       await tell({

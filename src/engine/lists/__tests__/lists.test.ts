@@ -10,7 +10,7 @@ import {
   tickedPlayers,
   withRowChange,
 } from '../preview';
-import { countPlayers, readList } from '../readList';
+import { countFacts, readList } from '../readList';
 import { isWorkbook, readWorkbook } from '../workbook';
 import { SHAPES } from './shapes';
 
@@ -177,7 +177,8 @@ test('a workbook gives each sheet, with its dates and a thousand styled rows', a
   expect(isWorkbook(bytes)).toBe(true);
   const [notes, squad] = (await readWorkbook(bytes)).value;
   expect(notes).toEqual({ name: 'Notes', text: 'Season 2026/27' });
-  expect(countPlayers(notes.text, KICK_OFF)).toBe(0);
+  expect(countFacts(notes.text, KICK_OFF)).toBe(0);
+  expect(countFacts(squad.text, KICK_OFF)).toBe(3);
   expect(players(squad.text)).toEqual(['13 Álex Moreno 2011-04-05']);
   expect((await readWorkbook(bytes.slice(0, 900))).reason.code).toBe(
     'otherSpreadsheet',
