@@ -1,5 +1,5 @@
 import { demoSeason } from '../../dev/demo/season';
-import { draftMatch, KICK_OFF } from '../../test/builders';
+import { buildTeam, draftMatch, KICK_OFF } from '../../test/builders';
 import { expect } from '../support/app';
 import { seasonWithRetypedTeam } from '../support/clubs';
 
@@ -51,4 +51,24 @@ export async function clubsAndTheirMatches(app, stop) {
   await expect(app.id('meeting-row')).toHaveCount(7);
   await app.button('Export team').scrollIntoViewIfNeeded();
   await stop('opponent-foot');
+
+  await app.tap(app.tab('Matches'), 'New match');
+  await app.field('Opponent').fill('Unión Sur');
+  await expect(app.id('last-meeting')).toBeVisible();
+  await stop('setup-last-meeting');
+  await app.tap(app.id('last-meeting'));
+  await expect(app.id('meeting-row')).toHaveCount(3);
+  await stop('setup-opponent');
+}
+
+export async function clubsArchived(app, stop) {
+  await app.open({ teams: [buildTeam()] });
+  await app.tap(app.id('team-row'), 'Edit team');
+  await app.field('Notes').fill('Folded in May');
+  await app.tap('Archive team');
+  await expect(app.id('confirm')).toBeVisible();
+  await stop('archive-unsaved');
+  await app.tap(app.id('confirm'), app.tab('Matches'), 'New match');
+  await expect(app.text('Your team is archived')).toBeVisible();
+  await stop('setup-archived');
 }

@@ -33,8 +33,8 @@ export function recordAgainstLine(totals?: TeamTotals) {
 export const meetingsLine = ({ results }: TeamTotals) =>
   plural(results.length, {
     0: 'Not played yet',
-    one: 'Your record in # match against them',
-    other: 'Your record in # matches against them',
+    one: 'Your record in # match',
+    other: 'Your record in # matches',
   });
 
 /** How a match stands, as a screen reader says it: "Win 4–2". */

@@ -41,7 +41,7 @@ export function sameTeamQuestion({ team }: TeamRecord, otherName: string) {
       team.archived
         ? t`${name} is already here, among the archived teams.`
         : t`${name} is already here.`,
-      t`As one team, their matches and figures count together. If you keep both, this one becomes ${otherName}.`,
+      t`As one team, their matches and figures count together. If you keep both, the newcomer is called “${otherName}”.`,
     ),
     confirm: t`Same team`,
     alternative: t`Keep both`,

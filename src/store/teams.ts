@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { Player, TeamRecord } from '../domain/team';
 import { accept, refuse } from '../engine/outcome';
+import { codesOf } from '../engine/teams/codes';
 import type { TeamCommand } from '../engine/teams/editing';
 import { identityOf } from '../presenters/teamIdentity';
 import { listOrWarn, loadOrWarn, persist, repository } from './persistence';
@@ -24,9 +25,21 @@ export function useAllTeams() {
   return useMemo(() => [...teams.values()], [teams]);
 }
 
+/** A team's code depends on the others', so all are worked out together, once for each change. */
+const codesByState = new WeakMap<object, Map<string, string>>();
+
+function codesFor(teams: ReadonlyMap<string, TeamRecord>) {
+  const codes =
+    codesByState.get(teams) ??
+    codesOf([...teams.values()].map(({ team }) => team));
+  codesByState.set(teams, codes);
+  return codes;
+}
+
 export function useTeamIdentity(teamId: string) {
   const team = useTeam(teamId)?.team;
-  return useMemo(() => identityOf(team), [team]);
+  const code = useTeams(({ teams }) => codesFor(teams).get(teamId));
+  return useMemo(() => identityOf(team, code), [team, code]);
 }
 
 export async function loadTeams() {

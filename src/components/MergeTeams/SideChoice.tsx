@@ -12,7 +12,7 @@ import {
 } from '../../design-system';
 import type { MergeSide } from '../../engine/merging/pairing';
 import { formatDate } from '../../i18n/dates';
-import { dotted, spokenList } from '../../i18n/phrases';
+import { spokenList } from '../../i18n/phrases';
 import { sideLine } from '../../presenters/merging';
 import { useTeamIdentity } from '../../store/teams';
 
@@ -23,17 +23,17 @@ export function SideChoice({ side, stays, onPress }: Props) {
   const { team } = side.record;
   // Namesakes may have nothing else to tell them apart.
   const date = formatDate(parseISO(team.createdAt), 'date');
-  const detail = dotted(sideLine(side), t`Since ${date}`);
+  const facts = [sideLine(side), t`Created on ${date}`];
   return (
     <Touchable
       role="radio"
       aria-checked={stays}
-      label={spokenList(team.name, detail)}
+      label={spokenList(team.name, ...facts)}
       onPress={onPress}
     >
       <ListRow
         title={team.name}
-        detail={detail}
+        detail={facts.join('\n')}
         selected={stays}
         leading={<Crest team={useTeamIdentity(team.id)} />}
         trailing={

@@ -36,14 +36,15 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
     navigation.navigate('AddList', { teamId: team.id }),
   );
   const isEmpty = players.length === 0;
-  const isNextStep = team.kind === 'own' && !team.archived;
+  // An opponent does without players, so there they are only offered.
+  const isNextStep = isEmpty && team.kind === 'own';
 
   return (
     <Section
       title={t`Squad`}
       action={
         <Row gap="lg">
-          {!isEmpty && (
+          {!isNextStep && (
             <>
               <LinkButton
                 label={t`Add a list`}
@@ -56,19 +57,25 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
         </Row>
       }
     >
-      {isEmpty ? (
+      {isNextStep && (
         <Card style={styles.empty}>
           <Text variant="title">{t`No players yet`}</Text>
           <Text color="textSecond">{firstPlayerHint(team.kind)}</Text>
           <Button
             label={t`Add player`}
             icon="addPerson"
-            tone={isNextStep ? 'primary' : 'plain'}
+            tone={team.archived ? 'plain' : 'primary'}
             onPress={add}
           />
           <Button label={t`Add a list`} icon="addList" onPress={addList} />
         </Card>
-      ) : (
+      )}
+      {isEmpty && !isNextStep && (
+        <Text variant="caption" color="textSecond">
+          {firstPlayerHint(team.kind)}
+        </Text>
+      )}
+      {!isEmpty && (
         <ListCard>
           {byShirtNumber(players).map(player => (
             <PlayerRow

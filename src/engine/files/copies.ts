@@ -2,7 +2,9 @@ import cloneDeepWith from 'lodash/cloneDeepWith';
 import compact from 'lodash/compact';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
+import { lettersOf } from '../../domain/letters';
 import { LIMITS } from '../../domain/limits';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
@@ -26,7 +28,11 @@ export function freeName(
   number = 2,
 ): string {
   const suffix = ` (${number})`;
-  const stem = [...name].slice(0, LIMITS.name - suffix.length).join('');
+  let room = LIMITS.name - suffix.length;
+  const stem = takeWhile(
+    lettersOf(name),
+    letter => (room -= [...letter].length) >= 0,
+  ).join('');
   const candidate = stem.trimEnd() + suffix;
   return teams.some(({ team }) => foldText(team.name) === foldText(candidate))
     ? freeName(name, teams, number + 1)

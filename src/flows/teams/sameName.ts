@@ -73,6 +73,15 @@ export async function settleTwins(twins: Twins) {
   }
 }
 
+/** An earlier merge may have changed either of them. */
+function asTheyStand({ known, newcomer }: Twins): Twins {
+  const { teams } = useTeams.getState();
+  return {
+    known: teams.get(known.team.id) ?? known,
+    newcomer: teams.get(newcomer.team.id) ?? newcomer,
+  };
+}
+
 /** Asks about each team that a file has brought under the name of one that was here `before`. */
 export async function settleArrivals(before: ReadonlyMap<string, TeamRecord>) {
   const [earlier, arrived] = partition(allTeams(), ({ team }) =>
@@ -87,7 +96,7 @@ export async function settleArrivals(before: ReadonlyMap<string, TeamRecord>) {
     ({ known }) => known.team.kind === 'own',
   );
   for (const twins of own) {
-    await settleTwins(twins);
+    await settleTwins(asTheyStand(twins));
   }
   const answer =
     opponents.length > 1

@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
+import { useOpenMatch } from '../../components/history/useOpenMatch';
 import { makeStyles, Row, Screen, Stack, useLayout } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
@@ -26,7 +26,7 @@ function useFilter(history: MatchDigest[]) {
 /** The list, and on a tablet the chosen result beside it. */
 export function MatchBrowser({ history, header }: Props) {
   const styles = useStyles();
-  const navigation = useNavigation();
+  const openMatch = useOpenMatch();
   const { isTablet, isWide } = useLayout();
   const hasPane = isTablet && isWide;
   const [filter, setFilter] = useFilter(history);
@@ -41,16 +41,11 @@ export function MatchBrowser({ history, header }: Props) {
     : undefined;
 
   const choose = useCallback(
-    ({ id, status }: Match) => {
-      if (status === 'setup') {
-        navigation.navigate('MatchSetup', { draftId: id });
-      } else if (status === 'finished' && hasPane) {
-        setChosenId(id);
-      } else {
-        navigation.navigate('Match', { matchId: id });
-      }
-    },
-    [navigation, hasPane],
+    (match: Match) =>
+      match.status === 'finished' && hasPane
+        ? setChosenId(match.id)
+        : openMatch(match),
+    [openMatch, hasPane],
   );
 
   return (

@@ -19,7 +19,7 @@ import type { MatchGroup, MatchListing } from '../../engine/history/listing';
 import { groupTitle } from '../../presenters/matchFacts';
 import { ExportReminder } from './ExportReminder';
 import { LiveCard } from './LiveCard';
-import { MatchRow } from './MatchRow';
+import { ListedMatch } from './ListedMatch';
 
 const Heading = memo(({ group }: { group: MatchGroup }) => (
   <Section title={groupTitle(group)} style={styles.month} />
@@ -81,7 +81,7 @@ export const Matches = memo((props: Props) => {
         }
         renderSectionHeader={({ section }) => <Heading group={section} />}
         renderItem={({ item, index, section }) => (
-          <MatchRow
+          <ListedMatch
             match={item}
             isFirst={index === 0}
             isLast={index === section.data.length - 1}

@@ -19,6 +19,7 @@ import type { TeamRecord } from '../../domain/team';
 import { knownOpponent } from '../../engine/teams/opponents';
 import { identityOf } from '../../presenters/teamIdentity';
 import { useAllTeams, useTeamIdentity } from '../../store/teams';
+import { LastMeeting } from './LastMeeting';
 
 type Props = {
   details: DetailsForm;
@@ -29,16 +30,26 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Follows the name as it is typed. */
+/** The name as it is typed, and the stored opponent that it means. */
+function useTypedOpponent({ form }: DetailsForm) {
+  const name = useWatch({ control: form.control, name: 'opponent' }).trim();
+  return { name, known: knownOpponent(name, useAllTeams())?.team };
+}
+
 function OpponentCrest({ details }: Pick<Props, 'details'>) {
-  const name = useWatch({
-    control: details.form.control,
-    name: 'opponent',
-  }).trim();
-  const team = knownOpponent(name, useAllTeams())?.team ?? {
-    name: name || '?',
-  };
-  return <Crest team={identityOf(team)} size={40} />;
+  const { name, known } = useTypedOpponent(details);
+  const stored = useTeamIdentity(known?.id ?? '');
+  return (
+    <Crest
+      team={known ? stored : identityOf({ name: name || '?' })}
+      size={40}
+    />
+  );
+}
+
+function KnownOpponent({ details, teamId }: Pick<Props, 'details' | 'teamId'>) {
+  const { known } = useTypedOpponent(details);
+  return known && <LastMeeting opponent={known} teamId={teamId} />;
 }
 
 /** Who plays whom. A coach with several teams picks one by its crest. */
@@ -85,6 +96,7 @@ export function Fixture({
           </Text>
           <OpponentField details={details} frameless />
         </Stack>
+        <KnownOpponent details={details} teamId={teamId} />
       </Row>
       {children}
     </ListCard>

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { Button, EmptyState, Header, Screen } from '../../design-system';
+import { Header, Screen } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
 import { draftAfter } from '../../engine/match/commands/nextMatch';
@@ -12,6 +12,7 @@ import { useMatch } from '../../store/matchHooks';
 import { useSettings } from '../../store/settings';
 import { useAllTeams } from '../../store/teams';
 import { DraftEditor } from './DraftEditor';
+import { NoOwnTeam } from './NoOwnTeam';
 
 type NewMatchProps = {
   team: TeamRecord;
@@ -57,17 +58,9 @@ export function MatchSetup({
       }
     >
       {!team && (
-        <EmptyState
-          title={t`First, your team`}
-          message={t`A match needs a team of your own to play it.`}
-        >
-          <Button
-            label={t`New team`}
-            tone="primary"
-            icon="add"
-            onPress={() => navigation.replace('TeamEditor', { kind: 'own' })}
-          />
-        </EmptyState>
+        <NoOwnTeam
+          onNewTeam={() => navigation.replace('TeamEditor', { kind: 'own' })}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 import { Icon, ListCard, ListRow } from '../../design-system';
 import type { Team, TeamRecord } from '../../domain/team';
 import { teamsOfKind } from '../../engine/teams/listing';
@@ -41,10 +40,7 @@ export function TeamActions({ team, onMerge, onArchive, onDeleted }: Props) {
             title={t`Merge with another team`}
             detail={t`For one club that has been entered twice`}
             leading={<Icon name="merge" />}
-            onPress={() => {
-              Keyboard.dismiss();
-              setChoosing(true);
-            }}
+            onPress={() => setChoosing(true)}
           />
         )}
         {team.archived ? (

@@ -66,7 +66,7 @@ function Fixture({ match, when }: { match: Match; when: string }) {
       <MatchRow
         testID="team-match"
         match={match}
-        facts={[when, homeAwayName(match.homeAway), match.competition]}
+        facts={[when, homeAwayName(match.homeAway)]}
         onPress={useOpenMatch()}
       />
     </View>
@@ -135,7 +135,7 @@ const useStyles = makeStyles(colors => ({
     padding: space.md,
     backgroundColor: colors.slab,
   },
-  season: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  season: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
   // Brings the smaller crests under the team's own.
   indented: { paddingLeft: space.xs },
 }));

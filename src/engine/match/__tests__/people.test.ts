@@ -28,6 +28,14 @@ test.each([
     ['Иван Петров', 'Иван Сидоров'],
     ['Иван П.', 'Иван С.'],
   ],
+  [
+    ['Big Dave', 'Little Dave Smith', 'Dave Jones', 'J. Ruiz'],
+    ['Big Dave', 'Little Dave', 'Dave', 'J. Ruiz'],
+  ],
+  [
+    ['Leo 🇧🇷', 'Leo 🇧🇪', '🇵🇹 Rui Paz'],
+    ['Leo 🇧🇷', 'Leo 🇧🇪', '🇵🇹 Rui'],
+  ],
 ])('%j go by %j', (names, expected) => {
   expect(shortNames(...names.map(name => ({ name })))).toEqual(expected);
 });

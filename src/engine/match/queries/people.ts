@@ -1,6 +1,9 @@
 import countBy from 'lodash/countBy';
+import { firstLetters } from '../../../domain/letters';
 import type { MatchPlayer } from '../../../domain/match';
 import type { Player, Position } from '../../../domain/team';
+import { wordsOf } from '../../lists/cleanText';
+import { LETTER } from '../../lists/names';
 import { foldText } from '../../text';
 
 /** Someone in a match, squad player or guest, as screens show them. */
@@ -22,13 +25,30 @@ export type People = ReadonlyMap<string, Person>;
 export const storedName = (player: MatchPlayer) =>
   player.guestName ?? player.nameSnapshot ?? '?';
 
+const EPITHETS = new Set(
+  'big little lil wee tall small young old mad super uncle mr mrs ms dr the el la tio tia gran de van'.split(
+    ' ',
+  ),
+);
+
+/** Nobody is called "Big", "J." or a picture alone. */
+function needsNextWord(word = '') {
+  const letters = wordsOf(word).join('');
+  return letters.length < 2 || EPITHETS.has(letters);
+}
+
 /** "Dani", "Dani C.", "Dani Castro". */
 function nameForms(name: string) {
-  const [first = name, ...rest] = name.split(/\s+/);
+  const rest = name.split(/\s+/);
+  const first = rest.splice(0, needsNextWord(rest[0]) ? 2 : 1).join(' ');
   // "Dani de la Cruz" is Dani C.
   const surname = rest.find(word => word !== word.toLowerCase()) ?? rest[0];
-  const hasInitial = surname && !/^\d/.test(surname);
-  return [first, hasInitial ? `${first} ${[...surname][0]}.` : first, name];
+  const hasInitial = surname && LETTER.test(surname.charAt(0));
+  return [
+    first,
+    hasInitial ? `${first} ${firstLetters(surname, 1)}.` : first,
+    name,
+  ];
 }
 
 /** Gives each the shortest name that tells them from the others. */

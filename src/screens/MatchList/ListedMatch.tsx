@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { MatchRow as AnyMatchRow } from '../../components/history/MatchRow';
+import { MatchRow } from '../../components/history/MatchRow';
 import { ListCardSlice } from '../../design-system';
 import type { Match } from '../../domain/match';
 import { formatAsWritten } from '../../presenters/matchFacts';
@@ -17,12 +17,12 @@ type Props = {
 };
 
 /** A draft or a result, under its month's heading. */
-export const MatchRow = memo(
+export const ListedMatch = memo(
   ({ match, isSelected, namesTeam, onPress, ...slice }: Props) => {
     const team = useTeamIdentity(match.teamId);
     return (
       <ListCardSlice {...slice}>
-        <AnyMatchRow
+        <MatchRow
           testID="match-row"
           match={match}
           facts={[
