@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { MINUTE } from '../domain/time';
 import { timePlayedMs } from '../engine/match/queries/reading';
 import { figuresOf, replay } from '../engine/match/replay';
@@ -25,20 +26,36 @@ export const useMinutesPlayed = (props: Props) =>
     Math.floor(timeOnCourtMs(figures, playedMs) / MINUTE),
   ) ?? 0;
 
+const stintSoFar = (figures: PlayerFigures, playedMs: number) =>
+  formatElapsed(currentStintMs(figures, playedMs));
+
 /** These go inside a Text, and are all that a tick redraws. */
 export function StintTime(props: Props) {
-  return usePlayerTime(props, (figures, playedMs) =>
-    formatElapsed(currentStintMs(figures, playedMs)),
-  );
+  return usePlayerTime(props, stintSoFar);
+}
+
+/** A stint with its word, for where rests are shown too. */
+export function TimeOn(props: Props) {
+  const time = usePlayerTime(props, stintSoFar);
+  return time && t({ message: `on ${time}`, context: 'time on court so far' });
 }
 
 /** `brief` gives whole minutes, for a narrow seat. */
 export function RestTime({ brief, ...props }: Props & { brief?: boolean }) {
-  return usePlayerTime(props, (figures, playedMs) => {
+  const time = usePlayerTime(props, (figures, playedMs) => {
     const ms = restMs(figures, playedMs);
-    if (ms === undefined) {
-      return '–';
+    if (figures.reds > 0 || ms === undefined) {
+      return figures.reds > 0 ? 'sentOff' : 'unused';
     }
     return brief ? `${Math.floor(ms / MINUTE)}′` : formatElapsed(ms);
   });
+  switch (time) {
+    case 'sentOff':
+      return t`sent off`;
+    case 'unused':
+    case undefined:
+      return t`not on yet`;
+    default:
+      return t`rest ${time}`;
+  }
 }

@@ -59,7 +59,7 @@ export {
   PositionTag,
   ShirtMarks,
 } from './sports/marks';
-export type { CardColour } from './sports/marks';
+export type { CardColour, Deeds } from './sports/marks';
 export { EmptyToken, PlayerToken } from './sports/PlayerToken';
 export { RomboMark } from './sports/RomboMark';
 export { ScoreSlab } from './sports/ScoreSlab';

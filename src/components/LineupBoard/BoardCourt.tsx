@@ -11,6 +11,7 @@ import {
   Text,
   Touchable,
   type CardColour,
+  type Deeds,
 } from '../../design-system';
 import type { MatchRecord, Slot } from '../../domain/match';
 import { SECOND } from '../../domain/time';
@@ -28,14 +29,15 @@ import { noteInWords, type SetupNote, type SetupNotes } from './setupNotes';
 import { usePlace } from './usePlace';
 import { useSeating } from './useSeating';
 
-type SlotProps = SetupNote & {
-  matchId: string;
-  phase: Phase;
-  slot: Slot;
-  height: number;
-  person?: Person;
-  card?: CardColour;
-};
+type SlotProps = SetupNote &
+  Deeds & {
+    matchId: string;
+    phase: Phase;
+    slot: Slot;
+    height: number;
+    person?: Person;
+    card?: CardColour;
+  };
 
 /** Whole seconds until a sent-off player's slot may be filled; undefined for any other slot. */
 const useSecondsShort = (matchId: string, slot: Slot) =>
@@ -73,7 +75,17 @@ function Vacancy({
 }
 
 const CourtSlot = memo(
-  ({ matchId, phase, slot, height, person, card, ...note }: SlotProps) => {
+  ({
+    matchId,
+    phase,
+    slot,
+    height,
+    person,
+    card,
+    goals,
+    fouls,
+    ...note
+  }: SlotProps) => {
     const styles = useStyles();
     const place = slotName(slot);
     const { touch, isSelected, isDragged } = usePlace({
@@ -107,6 +119,8 @@ const CourtSlot = memo(
             height={height}
             inGoal={slot === 'GK'}
             card={card}
+            goals={goals}
+            fouls={fouls}
             greyed={Boolean(note.reasonOut)}
             lead={
               isPlaying && <StintTime matchId={matchId} personId={person.id} />

@@ -1,6 +1,8 @@
+import range from 'lodash/range';
+
 const COLUMNS = 5;
 const MOST_COLUMNS_IN_VIEW = 6;
-const SEAT_GAP = 6;
+export const SEAT_GAP = 6;
 
 type Bench = {
   seats: number;
@@ -8,15 +10,23 @@ type Bench = {
   seatHeight: number;
   /** Grows downward to this many rows before it adds columns. */
   mostRows?: number;
+  /** Shows whole seats only. */
+  isPaged?: boolean;
 };
 
 /** Two rows of five. Further seats add columns, so that nobody changes row. */
-export function benchLayout({ seats, width, seatHeight, mostRows }: Bench) {
+export function benchLayout({
+  seats,
+  width,
+  seatHeight,
+  mostRows,
+  isPaged,
+}: Bench) {
   const columns = Math.max(COLUMNS, Math.ceil(seats / (mostRows ?? 2)));
   const rows = Math.max(2, Math.ceil(seats / columns));
   const scrolls = columns > MOST_COLUMNS_IN_VIEW;
   // Half a seat in view shows that there are more.
-  const inView = scrolls ? COLUMNS + 0.5 : columns;
+  const inView = scrolls ? COLUMNS + (isPaged ? 0 : 0.5) : columns;
   const pitch = (width + SEAT_GAP) / inView;
   const perRow = mostRows ? columns : COLUMNS;
 
@@ -34,6 +44,10 @@ export function benchLayout({ seats, width, seatHeight, mostRows }: Bench) {
   return {
     frames,
     scrolls,
+    /** Where each screenful begins. */
+    pages: range(0, columns, COLUMNS).map(
+      column => Math.min(column, columns - COLUMNS) * pitch,
+    ),
     width: columns * pitch - SEAT_GAP,
     height: rows * (seatHeight + SEAT_GAP) - SEAT_GAP,
   };

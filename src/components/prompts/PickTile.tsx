@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
+import { memo, type ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   BenchTile,
@@ -11,7 +11,7 @@ import {
 } from '../../design-system';
 import type { Person } from '../../engine/match/queries/people';
 import { spokenPerson } from '../../presenters/people';
-import type { StintTime } from '../PlayerTimes';
+import { useMinutesPlayed, type StintTime } from '../PlayerTimes';
 import { cellIn } from './TileGrid';
 
 type Props = {
@@ -21,12 +21,22 @@ type Props = {
   columns: number;
   large?: boolean;
   chosen?: boolean;
-  /** The time to show beside the number. */
+  /** The time to show under the name. With it come the minutes played. */
   Time?: typeof StintTime;
+  hasPlayedLeast?: boolean;
   /** Shown, but not to be picked. */
   isTaken: boolean;
   onPick: (personId: string) => void;
 };
+
+type TimedProps = ComponentProps<typeof BenchTile> &
+  Required<Pick<Props, 'matchId' | 'Time'>> & { shirt: Person };
+
+function TimedTile({ matchId, Time, ...tile }: TimedProps) {
+  const whose = { matchId, personId: tile.shirt.id };
+  const minutes = useMinutesPlayed(whose);
+  return <BenchTile {...tile} minutes={minutes} foot={<Time {...whose} />} />;
+}
 
 /** A player in a prompt. */
 export const PickTile = memo(
@@ -38,17 +48,42 @@ export const PickTile = memo(
     large,
     chosen,
     Time,
+    hasPlayedLeast,
     isTaken,
     onPick,
   }: Props) => {
     const blocks = useBlockStyles();
     const touch = {
-      label: spokenPerson(person, card, chosen && t`selected`),
+      label: spokenPerson(
+        person,
+        card,
+        hasPlayedLeast && t`has played least`,
+        chosen && t`selected`,
+      ),
       testID: isTaken ? undefined : `pick-${person.number ?? person.id}`,
       onPress: isTaken ? undefined : () => onPick(person.id),
     };
+    if (!large) {
+      const tile = {
+        ...touch,
+        shirt: person,
+        card,
+        chosen,
+        style: cellIn(columns),
+      };
+      return Time ? (
+        <TimedTile
+          {...tile}
+          matchId={matchId}
+          Time={Time}
+          owed={hasPlayedLeast}
+        />
+      ) : (
+        <BenchTile {...tile} />
+      );
+    }
     const ink = chosen ? 'ink' : 'text';
-    return large ? (
+    return (
       <Touchable
         {...touch}
         feedback="sink"
@@ -66,16 +101,6 @@ export const PickTile = memo(
         </Text>
         <ShirtMarks shirt={person} card={card} />
       </Touchable>
-    ) : (
-      <BenchTile
-        {...touch}
-        shirt={person}
-        card={card}
-        chosen={chosen}
-        style={cellIn(columns)}
-      >
-        {Time && <Time matchId={matchId} personId={person.id} />}
-      </BenchTile>
     );
   },
 );

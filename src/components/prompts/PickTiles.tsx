@@ -27,6 +27,7 @@ type Props = Pick<
   chosenIds?: string[];
   /** Someone who stays in place and cannot be picked. */
   takenId?: string;
+  leastPlayedId?: string;
   /** Further tiles, after the players. */
   children?: ReactNode;
 };
@@ -37,6 +38,7 @@ export function PickTiles({
   personIds,
   chosenIds,
   takenId,
+  leastPlayedId,
   children,
   ...tile
 }: Props) {
@@ -54,6 +56,7 @@ export function PickTiles({
             person={person}
             card={cardOf(played, person.id)}
             chosen={person.id === takenId || chosenIds?.includes(person.id)}
+            hasPlayedLeast={person.id === leastPlayedId}
             isTaken={person.id === takenId}
           />
         ))}

@@ -1,92 +1,176 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
 import { makeStyles } from '../themes/theme';
 import { radius, size } from '../tokens/measures';
-import { ShirtMarks, type CardColour, type Shirt } from './marks';
+import { ShirtMarks, type CardColour, type Deeds, type Shirt } from './marks';
 
-type Props = TouchableProps & {
-  shirt: Shirt;
-  /** A red also greys the tile. */
-  card?: CardColour;
-  greyed?: boolean;
-  chosen?: boolean;
-  /** Larger type, for a tablet's seats. */
-  roomy?: boolean;
-  /** A word or a time beside the number. */
-  children?: ReactNode;
+type Props = TouchableProps &
+  Deeds & {
+    shirt: Shirt;
+    /** A red also greys the tile. */
+    card?: CardColour;
+    greyed?: boolean;
+    chosen?: boolean;
+    /** Has played least. */
+    owed?: boolean;
+    /** Its cell's height, if that is fixed. The type follows it. */
+    height?: number;
+    /** Whole minutes played, beside the number. */
+    minutes?: number;
+    /** A line under the name. */
+    foot?: ReactNode;
+    /** A word beside the number. */
+    children?: ReactNode;
+  };
+
+const sized = (fontSize: number, lineHeight = fontSize) => ({
+  fontSize,
+  lineHeight,
+});
+
+const typeOf = (number: number, name: number, foot: number) =>
+  StyleSheet.create({
+    number: { ...sized(number), flexGrow: 1 },
+    minutes: sized(Math.round(number * 0.5) + 7, number),
+    name: sized(name, Math.round(name * 1.5) - 5),
+    foot: sized(foot, foot + 1),
+  });
+
+const TYPE = {
+  tight: typeOf(16, 12, 11),
+  threeLines: typeOf(20, 13, 13),
+  twoLines: typeOf(22, 13, 13),
+  roomy: typeOf(26, 16, 15),
 };
+
+const ROOMY_HEIGHT = 60;
+const THREE_LINE_HEIGHT = 52;
+
+function typeFor(height: number, hasFoot: boolean) {
+  if (height >= ROOMY_HEIGHT) {
+    return TYPE.roomy;
+  }
+  if (!hasFoot) {
+    return TYPE.twoLines;
+  }
+  return height < THREE_LINE_HEIGHT ? TYPE.tight : TYPE.threeLines;
+}
 
 /** A player on the bench or in a prompt's grid. It fills its cell. */
 export function BenchTile({
   shirt,
   card,
+  goals,
+  fouls,
   greyed,
   chosen,
-  roomy,
+  owed,
+  height,
+  minutes,
+  foot,
   children,
   style,
   ...touch
 }: Props) {
   const styles = useStyles();
+  const type = typeFor(height ?? THREE_LINE_HEIGHT, Boolean(foot));
   const isOut = greyed || card === 'red';
   const second = chosen ? 'ink' : 'textSecond';
   const ink = chosen || isOut ? second : 'text';
+  const minutesInk = owed && !chosen ? 'action' : ink;
   return (
     <Touchable
       {...touch}
       style={[
         styles.tile,
-        roomy && styles.roomyTile,
+        type === TYPE.roomy && styles.roomy,
+        owed && styles.owed,
         isOut && styles.out,
         chosen && styles.chosen,
         style,
       ]}
     >
-      <Text
-        variant="figure"
-        color={ink}
-        allowFontScaling={false}
-        style={roomy ? styles.roomyNumber : styles.number}
-      >
-        {shirt.number ?? '–'}
-      </Text>
-      {children ? (
+      <View style={styles.figures}>
         <Text
-          variant="time"
-          color={second}
+          variant="figure"
+          color={ink}
           allowFontScaling={false}
-          style={[styles.note, roomy && styles.roomyNote]}
+          style={type.number}
         >
-          {children}
+          {shirt.number ?? '–'}
         </Text>
-      ) : null}
+        {owed && (
+          <Icon name="up" size={type.foot.fontSize} color={minutesInk} />
+        )}
+        {minutes !== undefined && (
+          <Text
+            variant="time"
+            color={minutesInk}
+            testID="played"
+            allowFontScaling={false}
+            style={type.minutes}
+          >
+            {minutes}′
+          </Text>
+        )}
+        {children ? (
+          <Text
+            variant="time"
+            color={second}
+            allowFontScaling={false}
+            style={type.foot}
+          >
+            {children}
+          </Text>
+        ) : null}
+      </View>
       <Text
-        variant={roomy ? 'name' : 'nameSmall'}
+        variant="nameSmall"
         color={ink}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={foot ? 1 : 1.15}
+        style={type.name}
       >
         {shirt.shortName}
       </Text>
-      <ShirtMarks shirt={shirt} card={card} />
+      {foot ? (
+        <Text
+          variant="time"
+          color={second}
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={type.foot}
+        >
+          {foot}
+        </Text>
+      ) : null}
+      <ShirtMarks shirt={shirt} card={card} goals={goals} fouls={fouls} />
     </Touchable>
   );
 }
 
-type SeatProps = TouchableProps & { icon: IconName; text: string };
+type SeatProps = TouchableProps & { icon: IconName; text?: string };
 
-/** An open seat, which adds someone. */
+/** An open seat, which adds someone or leads to the others. */
 export function OpenSeat({ icon, text, style, ...touch }: SeatProps) {
   const styles = useStyles();
   return (
     <Touchable {...touch} style={[styles.tile, styles.open, style]}>
-      <Icon name={icon} size={18} color="action" />
-      <Text variant="nameSmall" color="action" maxFontSizeMultiplier={1.15}>
-        {text}
-      </Text>
+      <Icon name={icon} size={text ? 18 : 24} color="action" />
+      {text ? (
+        <Text
+          variant="nameSmall"
+          color="action"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.15}
+        >
+          {text}
+        </Text>
+      ) : null}
     </Touchable>
   );
 }
@@ -103,6 +187,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
     userSelect: 'none',
   },
+  owed: { backgroundColor: colors.actionTint, borderColor: colors.action },
   out: { backgroundColor: colors.inset, borderColor: colors.hairline },
   chosen: { backgroundColor: colors.signal, borderColor: colors.ink },
   open: {
@@ -110,15 +195,6 @@ const useStyles = makeStyles(colors => ({
     borderStyle: 'dashed',
     backgroundColor: 'transparent',
   },
-  number: { fontSize: 22, lineHeight: 23 },
-  roomyTile: { paddingHorizontal: 10 },
-  roomyNumber: { fontSize: 30, lineHeight: 31 },
-  roomyNote: { right: 10, marginBottom: 0, fontSize: 18, lineHeight: 20 },
-  note: {
-    position: 'absolute',
-    right: 4,
-    bottom: '50%',
-    marginBottom: -2,
-    fontSize: 13,
-  },
+  roomy: { paddingHorizontal: 10 },
+  figures: { flexDirection: 'row', alignItems: 'center' },
 }));

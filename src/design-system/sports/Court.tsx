@@ -5,14 +5,14 @@ import type { Slot } from '../../domain/match';
 import { useSize, type Size } from '../primitives/useSize';
 import { inkFrame, makeStyles, useTheme } from '../themes/theme';
 import { radius } from '../tokens/measures';
-import { courtLayout } from './courtLayout';
+import { courtLayout, lineInset } from './courtLayout';
 
 /** From the far end, as a screen reader should meet them. */
 const READING_ORDER: Slot[] = ['PIV', 'LW', 'RW', 'DEF', 'GK'];
 
 function Lines({ width, height }: Size) {
   const { colors } = useTheme();
-  const inset = Math.max(8, width * 0.025);
+  const inset = lineInset({ width, height });
   const [middle, foot] = [width / 2, height - inset];
   const area = { x: Math.min(width * 0.34, height * 0.62), y: height * 0.3 };
   const circle = Math.min(width, height) * 0.06;

@@ -5,9 +5,9 @@ import { makeStyles, solidShadow } from '../themes/theme';
 import { lightColors } from '../tokens/colors';
 import { radius, size, space } from '../tokens/measures';
 import { fonts, typography } from '../tokens/typography';
-import { ShirtMarks, type CardColour, type Shirt } from './marks';
+import { ShirtMarks, type CardColour, type Deeds, type Shirt } from './marks';
 
-type Props = {
+type Props = Deeds & {
   shirt: Shirt;
   /** The type grows with it. */
   height: number;
@@ -56,6 +56,7 @@ export function PlayerToken({
   greyed,
   lead,
   children,
+  ...deeds
 }: Props) {
   const styles = useStyles();
   const type = typeFor(height);
@@ -80,7 +81,7 @@ export function PlayerToken({
         {lead ? <Text style={styles.lead}>{lead}</Text> : null}
         {children}
       </Text>
-      <ShirtMarks shirt={shirt} card={card} />
+      <ShirtMarks {...deeds} shirt={shirt} card={card} />
     </View>
   );
 }

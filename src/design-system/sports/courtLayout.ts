@@ -7,13 +7,19 @@ const GAP = 6;
 
 export type Box = Size & { left: number; top: number };
 
+/** How far inside the court's edge its lines are drawn. */
+export const lineInset = ({ width }: Size) => Math.max(4, width * 0.04 - 9);
+
 /** Where the diamond's five tokens go on a court of any shape, without touching. */
 export function courtLayout(court: Size): Record<Slot, Box> {
   const height = Math.round(
     clamp(Math.min(court.height / 5.8, court.width / 7), size.touch, 84),
   );
   const edge = clamp((court.height - 4 * height) / 6, 4, 40);
-  const side = clamp(court.width * 0.1 - 30, 4, 44);
+  const side = Math.max(
+    lineInset(court) + size.shadow + 4,
+    Math.min(court.width * 0.1 - 20, 44),
+  );
   const pivotTop = Math.max(edge, 10);
   const keeperTop = court.height - edge - height;
   const step = (keeperTop - pivotTop) / 3;
@@ -21,7 +27,7 @@ export function courtLayout(court: Size): Record<Slot, Box> {
   const isLow = step < height + GAP;
   const defenderTop = keeperTop - Math.max(step, height + GAP);
   const widest = isLow
-    ? (court.width - 2 * side - 2 * GAP) / 3
+    ? (court.width - 2 * side - 2 * (size.shadow + 1)) / 3
     : court.width * 0.4;
   const width = Math.floor(Math.min(height * 2.6, widest));
   const centre = (court.width - width) / 2;

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Position } from '../../domain/team';
 import { wordsFor } from '../../i18n/phrases';
 import { Tag } from '../components/Tag';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
 import { makeStyles } from '../themes/theme';
 import type { ColorRole } from '../tokens/colors';
+import { radius } from '../tokens/measures';
 
 export const GuestTag = () => (
   <Tag label={t`Guest`} fill="guest" color="white" />
@@ -53,25 +56,65 @@ export type Shirt = {
   captain: boolean;
 };
 
-/** Guest, captain and card, pinned to a token's top edge. */
+/** A player's counts in the match, where there is room to show them. */
+export type Deeds = { goals?: number; fouls?: number };
+
+function Count({ of, count }: { of: 'goal' | 'foul'; count: number }) {
+  const counts = useCountStyles();
+  const ink = of === 'goal' ? 'white' : 'ink';
+  return (
+    <View testID={`${of}-count`} style={[counts.count, counts[of]]}>
+      <Icon name={of} size={13} color={ink} />
+      <Text
+        variant="tag"
+        color={ink}
+        allowFontScaling={false}
+        style={counts.figure}
+      >
+        {count}
+      </Text>
+    </View>
+  );
+}
+
+/** Goals, fouls, guest, captain and card, pinned to a token's top edge. */
 export function ShirtMarks({
   shirt,
   card,
-}: {
+  goals,
+  fouls,
+}: Deeds & {
   shirt: Shirt;
   card?: CardColour;
 }) {
-  if (!shirt.isGuest && !shirt.captain && !card) {
+  if (!shirt.isGuest && !shirt.captain && !card && !goals && !fouls) {
     return null;
   }
   return (
     <View style={styles.marks}>
+      {goals ? <Count of="goal" count={goals} /> : null}
+      {fouls ? <Count of="foul" count={fouls} /> : null}
       {shirt.isGuest && <GuestTag />}
       {shirt.captain && <CaptainTag />}
       {card && <CardMark card={card} />}
     </View>
   );
 }
+
+const useCountStyles = makeStyles(colors => ({
+  count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: 3,
+    borderWidth: 1,
+    borderColor: colors.ink,
+    borderRadius: radius.tag,
+  },
+  goal: { backgroundColor: colors.win },
+  foul: { backgroundColor: colors.paper },
+  figure: { fontSize: 14, letterSpacing: 0 },
+}));
 
 const useCardStyles = makeStyles(colors => ({
   card: {

@@ -22,7 +22,11 @@ import { nameInText } from '../../presenters/people';
 
 const FIRST_FOURS = 3;
 
-function FourWords({ four, people }: { four: Four; people: People }) {
+function FourWords({
+  four,
+  people,
+  warning,
+}: { four: Four } & Pick<Props, 'people' | 'warning'>) {
   const players = byShirtNumber(
     onCourt(four.lineup).flatMap(id => people.get(id) ?? []),
   );
@@ -44,6 +48,11 @@ function FourWords({ four, people }: { four: Four; people: People }) {
             signed(four.plusMinus),
           )}
         </Text>
+        {warning ? (
+          <Text variant="nameSmall" color="danger">
+            {warning}
+          </Text>
+        ) : null}
       </Stack>
       <Icon name="up" color="action" />
     </>
@@ -53,10 +62,12 @@ function FourWords({ four, people }: { four: Four; people: People }) {
 type Props = {
   fours: Four[];
   people: People;
+  /** What else sending any of them on would do. */
+  warning?: string;
   onPick: (outfield: Lineup) => void;
 };
 
-export function FourList({ fours, people, onPick }: Props) {
+export function FourList({ fours, onPick, ...words }: Props) {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? fours : fours.slice(0, FIRST_FOURS);
   return (
@@ -69,7 +80,7 @@ export function FourList({ fours, people, onPick }: Props) {
             onPress={() => onPick(four.lineup)}
             style={styles.row}
           >
-            <FourWords four={four} people={people} />
+            <FourWords {...words} four={four} />
           </Touchable>
         ))}
         {fours.length > shown.length && (

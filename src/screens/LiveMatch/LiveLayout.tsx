@@ -19,7 +19,7 @@ export function useLiveMeasures() {
   const { top, bottom } = useSafeAreaInsets();
   if (isTablet) {
     return {
-      seatHeight: 62,
+      seatHeight: 70,
       keyHeight: 66,
       gap: space.sm + 2,
       margin: space.lg,

@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
+import max from 'lodash/max';
+import without from 'lodash/without';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GuestModal } from '../../components/guests/GuestModal';
-import { RestTime, StintTime } from '../../components/PlayerTimes';
+import { RestTime, TimeOn } from '../../components/PlayerTimes';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { courtOrder, PickTiles } from '../../components/prompts/PickTiles';
 import { cellIn } from '../../components/prompts/TileGrid';
@@ -16,7 +18,7 @@ import {
   Stack,
   useLayout,
 } from '../../design-system';
-import type { MatchRecord } from '../../domain/match';
+import { SLOTS, type MatchRecord } from '../../domain/match';
 import type { Moment } from '../../domain/time';
 import { refusalIfSentOff } from '../../engine/match/commands/recording';
 import {
@@ -24,9 +26,12 @@ import {
   planChanges,
 } from '../../engine/match/commands/substitutions';
 import type { Lineup } from '../../engine/match/lineup';
+import { shortHandedLeftMs } from '../../engine/match/queries/advice';
 import { offeredFours } from '../../engine/match/queries/fours';
+import { leastPlayedId } from '../../engine/match/queries/leastPlayed';
 import { replay } from '../../engine/match/replay';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { formatRemaining } from '../../presenters/figures';
 import { refusalText } from '../../presenters/refusals';
 import { useLastMatch, usePeople, useRun } from '../../store/matchHooks';
 import { FourList } from './FourList';
@@ -47,6 +52,19 @@ function confirmLabel(off: string[], on: string[]) {
   return on.length === 0
     ? t`Off without replacement`
     : t`Make changes, ${off.length - on.length} short`;
+}
+
+/** A four takes every outfield slot, also one that a red card has emptied. */
+function refillWarning(record: MatchRecord, now: number) {
+  const leftMs = max(
+    without(SLOTS, 'GK').map(slot => shortHandedLeftMs(record, slot, now)),
+  );
+  if (leftMs === undefined) {
+    return undefined;
+  }
+  return leftMs > 0
+    ? t`Fills the red card’s slot ${formatRemaining(leftMs)} early`
+    : t`Fills the red card’s slot`;
 }
 
 /** Several changes as one action. */
@@ -95,7 +113,12 @@ export function SubSheet({ record, at, onClose }: Props) {
       <Stack gap="md" style={isSplit && styles.sideBySide}>
         {fours.length > 0 && (
           <Stack fill={isSplit}>
-            <FourList fours={fours} people={people} onPick={sendOn} />
+            <FourList
+              fours={fours}
+              people={people}
+              warning={refillWarning(record, openedAt)}
+              onPick={sendOn}
+            />
           </Stack>
         )}
         <Stack gap="md" fill={isSplit}>
@@ -103,11 +126,16 @@ export function SubSheet({ record, at, onClose }: Props) {
             <PickTiles
               {...tiles}
               personIds={courtOrder(played.lineup)}
-              Time={StintTime}
+              Time={TimeOn}
             />
           </Section>
           <Section title={t`And who goes on, in the same order`}>
-            <PickTiles {...tiles} personIds={played.bench} Time={RestTime}>
+            <PickTiles
+              {...tiles}
+              personIds={played.bench}
+              Time={RestTime}
+              leastPlayedId={leastPlayedId(record)}
+            >
               <OpenSeat
                 label={t`Add guest`}
                 text={t`Guest`}

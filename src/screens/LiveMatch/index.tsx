@@ -27,7 +27,7 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
   const fixture = { matchId, teamId, opponentId };
   const run = useRun(matchId);
   const leave = useLeaveMatch();
-  const { isTablet } = useLayout();
+  const { isTablet, isLandscape } = useLayout();
   const { seatHeight } = useLiveMeasures();
   const { prompt, ask, enter } = usePlayerEntry(record);
   const [panel, open] = useState<LivePanel>();
@@ -60,6 +60,7 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
           <BoardBench
             record={record}
             seatHeight={seatHeight}
+            isPaged={isLandscape}
             onAddGuest={() => open({})}
           />
         }
