@@ -48,8 +48,7 @@ test('each job is saved after its few gestures, and one Undo takes it back', asy
   app,
 }) => {
   await openMatch(app, secondHalf({ rules: { timeouts: 2 } }));
-  const figures = () =>
-    app.id(/^(score|fouls-|slot-|bench|latest)/).allTextContents();
+  const figures = () => app.id(/^(score|fouls-|slot-|bench)/).allTextContents();
   const before = await figures();
 
   for (const [result, ...gestures] of JOBS) {
@@ -61,6 +60,7 @@ test('each job is saved after its few gestures, and one Undo takes it back', asy
       await expectDone(app);
       await app.tap(app.button(/^Undo/));
       await expect.poll(figures).toEqual(before);
+      await expect(app.id('latest')).toContainText('32′ Leo');
       await expectDone(app);
     });
   }

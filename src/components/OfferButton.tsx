@@ -57,7 +57,7 @@ export function OfferButton({ label, note, hint, isWarning, take }: Offer) {
 
 const useStyles = makeStyles(colors => ({
   target: {
-    minWidth: 64,
+    minWidth: 52,
     maxWidth: 104,
     height: size.touch,
     justifyContent: 'center',

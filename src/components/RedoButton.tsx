@@ -20,5 +20,5 @@ export function useRedoOffer(record: MatchRecord): Offer | undefined {
 /** Shows from an Undo until the next action. */
 export function RedoButton({ record }: { record: MatchRecord }) {
   const offer = useRedoOffer(record);
-  return offer && <OfferButton {...offer} />;
+  return offer && <OfferButton {...offer} note={undefined} />;
 }

@@ -6,7 +6,7 @@ import { DragArea } from './DragArea';
 import { SEAT_GAP, type benchLayout } from './seating';
 
 /** Marks stand this far above a seat, and a scroll view would clip them. */
-const MARK_ROOM = 9;
+const MARK_ROOM = 10;
 
 type Props = {
   /** For the part in view. */

@@ -3,6 +3,8 @@ import range from 'lodash/range';
 const COLUMNS = 5;
 const MOST_COLUMNS_IN_VIEW = 6;
 export const SEAT_GAP = 6;
+/** A seat's marks stand in this. */
+const ROW_GAP = 9;
 
 type Bench = {
   seats: number;
@@ -36,7 +38,7 @@ export function benchLayout({
     const row = extra < 0 ? Math.floor(seat / perRow) : extra % 2;
     return {
       left: column * pitch,
-      top: row * (seatHeight + SEAT_GAP),
+      top: row * (seatHeight + ROW_GAP),
       width: pitch - SEAT_GAP,
       height: seatHeight,
     };
@@ -49,6 +51,6 @@ export function benchLayout({
       column => Math.min(column, columns - COLUMNS) * pitch,
     ),
     width: columns * pitch - SEAT_GAP,
-    height: rows * (seatHeight + SEAT_GAP) - SEAT_GAP,
+    height: rows * (seatHeight + ROW_GAP) - ROW_GAP,
   };
 }

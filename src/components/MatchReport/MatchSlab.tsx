@@ -1,6 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
-import { Crest, Row, ScoreSlab, Slab, space, Text } from '../../design-system';
+import {
+  Crest,
+  Row,
+  ScoreSlab,
+  Slab,
+  space,
+  Text,
+  useLayout,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { finalResult } from '../../engine/match/queries/result';
 import { replay } from '../../engine/match/replay';
@@ -84,6 +92,8 @@ export function LowMatchSlab({ record }: Props) {
   const team = useTeamIdentity(record.match.teamId);
   const opponent = useTeamIdentity(record.match.opponentId);
   const { score } = replay(record);
+  const { isLow, isWide } = useLayout();
+  const hasRoomForCrests = isWide || !isLow;
   const name = {
     variant: 'label',
     color: 'onSlab',
@@ -94,7 +104,7 @@ export function LowMatchSlab({ record }: Props) {
   return (
     <Slab style={styles.low}>
       <Row gap="sm" style={styles.sides}>
-        <Crest team={team} onSlab />
+        {hasRoomForCrests && <Crest team={team} onSlab />}
         <Text {...name}>{team.name}</Text>
         <Text variant="clock" color="onSlab" testID="score">
           {formatScore(score, 'wide')}
@@ -102,7 +112,7 @@ export function LowMatchSlab({ record }: Props) {
         <Text {...name} align="right">
           {opponent.name}
         </Text>
-        <Crest team={opponent} onSlab />
+        {hasRoomForCrests && <Crest team={opponent} onSlab />}
       </Row>
       <PeriodScores record={record} />
     </Slab>

@@ -9,6 +9,7 @@ type Props = {
   fill?: ColorRole;
   color?: ColorRole;
   large?: boolean;
+  small?: boolean;
 };
 
 export function Tag({
@@ -16,6 +17,7 @@ export function Tag({
   fill = 'inset',
   color = 'textSecond',
   large,
+  small,
 }: Props) {
   const { colors } = useTheme();
   return (
@@ -26,6 +28,7 @@ export function Tag({
       style={[
         styles.tag,
         large && styles.large,
+        small && styles.small,
         { backgroundColor: colors[fill] },
       ]}
     >
@@ -42,4 +45,5 @@ const styles = StyleSheet.create({
     flexShrink: 0,
   },
   large: { fontSize: 14, lineHeight: 22, paddingHorizontal: 6 },
+  small: { fontSize: 11, lineHeight: 12, paddingHorizontal: 3 },
 });

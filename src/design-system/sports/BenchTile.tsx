@@ -78,6 +78,7 @@ export function BenchTile({
 }: Props) {
   const styles = useStyles();
   const type = typeFor(height ?? THREE_LINE_HEIGHT, Boolean(foot));
+  const isRoomy = type === TYPE.roomy;
   const isOut = greyed || card === 'red';
   const second = chosen ? 'ink' : 'textSecond';
   const ink = chosen || isOut ? second : 'text';
@@ -87,7 +88,7 @@ export function BenchTile({
       {...touch}
       style={[
         styles.tile,
-        type === TYPE.roomy && styles.roomy,
+        isRoomy && styles.roomy,
         owed && styles.owed,
         isOut && styles.out,
         chosen && styles.chosen,
@@ -148,7 +149,13 @@ export function BenchTile({
           {foot}
         </Text>
       ) : null}
-      <ShirtMarks shirt={shirt} card={card} goals={goals} fouls={fouls} />
+      <ShirtMarks
+        shirt={shirt}
+        card={card}
+        goals={goals}
+        fouls={fouls}
+        small={!isRoomy}
+      />
     </Touchable>
   );
 }

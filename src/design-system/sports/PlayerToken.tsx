@@ -20,10 +20,15 @@ type Props = Deeds & {
   children?: ReactNode;
 };
 
+const NUMBER_WIDTH = '26%';
+
 const sized = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.2 });
 
 const typeFor = memoize((height: number) => {
-  const line = { marginLeft: '29%', paddingLeft: height * 0.2 - 5 } as const;
+  const line = {
+    marginLeft: NUMBER_WIDTH,
+    paddingLeft: height * 0.2 - 5,
+  } as const;
   return StyleSheet.create({
     number: {
       ...typography.figure,
@@ -106,7 +111,7 @@ const useStyles = makeStyles(colors => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    width: '29%',
+    width: NUMBER_WIDTH,
     textAlign: 'center',
     color: colors.white,
     borderTopLeftRadius: 2,

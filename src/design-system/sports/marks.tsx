@@ -9,12 +9,15 @@ import { makeStyles } from '../themes/theme';
 import type { ColorRole } from '../tokens/colors';
 import { radius } from '../tokens/measures';
 
-export const GuestTag = () => (
-  <Tag label={t`Guest`} fill="guest" color="white" />
+type Sized = { small?: boolean };
+
+export const GuestTag = ({ small }: Sized) => (
+  <Tag small={small} label={t`Guest`} fill="guest" color="white" />
 );
 
-export const CaptainTag = () => (
+export const CaptainTag = ({ small }: Sized) => (
   <Tag
+    small={small}
     label={t({ message: 'C', context: 'captain' })}
     fill="text"
     color="page"
@@ -43,9 +46,9 @@ export const PositionTag = ({ position }: { position: Position }) => (
 export type CardColour = 'yellow' | 'red';
 
 /** A referee's card. Whatever holds it carries the words. */
-export function CardMark({ card }: { card: CardColour }) {
+export function CardMark({ card, small }: Sized & { card: CardColour }) {
   const cards = useCardStyles();
-  return <View style={[cards.card, cards[card]]} />;
+  return <View style={[cards.card, cards[card], small && cards.small]} />;
 }
 
 /** What a token shows of a player. */
@@ -83,20 +86,22 @@ export function ShirtMarks({
   card,
   goals,
   fouls,
-}: Deeds & {
-  shirt: Shirt;
-  card?: CardColour;
-}) {
+  small,
+}: Deeds &
+  Sized & {
+    shirt: Shirt;
+    card?: CardColour;
+  }) {
   if (!shirt.isGuest && !shirt.captain && !card && !goals && !fouls) {
     return null;
   }
   return (
-    <View style={styles.marks}>
+    <View style={[styles.marks, small && styles.raised]}>
       {goals ? <Count of="goal" count={goals} /> : null}
       {fouls ? <Count of="foul" count={fouls} /> : null}
-      {shirt.isGuest && <GuestTag />}
-      {shirt.captain && <CaptainTag />}
-      {card && <CardMark card={card} />}
+      {shirt.isGuest && <GuestTag small={small} />}
+      {shirt.captain && <CaptainTag small={small} />}
+      {card && <CardMark card={card} small={small} />}
     </View>
   );
 }
@@ -124,6 +129,7 @@ const useCardStyles = makeStyles(colors => ({
     borderColor: colors.ink,
     borderRadius: 2,
   },
+  small: { width: 10, height: 13 },
   yellow: { backgroundColor: colors.signal },
   red: { backgroundColor: colors.redCard },
 }));
@@ -138,4 +144,6 @@ const styles = StyleSheet.create({
     gap: 2,
     pointerEvents: 'none',
   },
+  // Clear of a seat's minutes.
+  raised: { top: -11, right: 1 },
 });

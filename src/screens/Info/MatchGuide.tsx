@@ -16,7 +16,7 @@ const steps = () => [
   },
   {
     title: t`Run the clock`,
-    text: t`Start and pause it with the hall’s clock. Minutes on court count only while it runs, and it carries on if you lock the phone.`,
+    text: t`Start and pause it with the hall’s clock, and tap it to set the time. Minutes on court count only while it runs, and it carries on if you lock the phone.`,
   },
   {
     title: t`Record what happens`,
@@ -28,7 +28,7 @@ const steps = () => [
   },
   {
     title: t`Put mistakes right`,
-    text: t`Undo takes back your last action. Tap any event in the log to edit or delete it, even after the match.`,
+    text: t`Undo takes back your last action. If you were late, tap the entry above the buttons to move it back. Tap any event in the log to edit or delete it, even after the match.`,
   },
   {
     title: t`Finish and share`,

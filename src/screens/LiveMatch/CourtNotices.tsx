@@ -122,5 +122,5 @@ const useStyles = makeStyles(colors => ({
     overflow: 'hidden',
   },
   alarm: { backgroundColor: colors.alarm },
-  standing: { backgroundColor: colors.ink },
+  standing: { fontSize: 13, lineHeight: 14, backgroundColor: colors.ink },
 }));

@@ -35,10 +35,11 @@ function StepKey({ ms, onStep }: { ms: number; onStep: (ms: number) => void }) {
       return () => clearInterval(timer);
     }
   }, [isHeld]);
+  const figure = stepAsFigure(ms);
   return (
     <Key
       label={stepInWords(ms, signed)}
-      text={stepAsFigure(ms)}
+      text={figure}
       large
       repeatable
       onPress={() => onStep(ms)}
@@ -47,7 +48,7 @@ function StepKey({ ms, onStep }: { ms: number; onStep: (ms: number) => void }) {
         setHeld(true);
       }}
       onPressOut={() => setHeld(false)}
-      style={styles.step}
+      style={[styles.step, { flex: figure.length + 2 }]}
     />
   );
 }
@@ -76,7 +77,7 @@ export function SetClockForm({ record, onClose }: Props) {
       title={t`Set the clock`}
       note={t`As the hall shows it`}
       action={<PromptClock record={record} />}
-      isDirty={draft.deltaMs !== 0}
+      isDirty={draft.deltaMs !== 0 || draft.typed !== ''}
       onClose={onClose}
       footer={<Button label={t`Done`} tone="primary" onPress={done} />}
     >
@@ -111,7 +112,7 @@ export function SetClockForm({ record, onClose }: Props) {
 
 const styles = StyleSheet.create({
   steps: { gap: 7 },
-  step: { flex: 1, minHeight: 54 },
+  step: { minHeight: 54 },
   // Room for two lines, so that the keys stay under the finger.
   effect: { minHeight: 34, marginBottom: -12 },
 });

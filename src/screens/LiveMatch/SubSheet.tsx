@@ -63,8 +63,8 @@ function refillWarning(record: MatchRecord, now: number) {
     return undefined;
   }
   return leftMs > 0
-    ? t`Fills the red card’s slot ${formatRemaining(leftMs)} early`
-    : t`Fills the red card’s slot`;
+    ? t`Fills the red’s slot ${formatRemaining(leftMs)} early`
+    : t`Fills the red’s slot`;
 }
 
 /** Several changes as one action. */

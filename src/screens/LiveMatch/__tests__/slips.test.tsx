@@ -174,7 +174,7 @@ test('while short, a four says that it fills the red’s slot, above a bench wit
   );
   await press('Sub');
   expect(await screen.findByTestId('four')).toHaveTextContent(
-    /Fills the red card’s slot 1:24 early/,
+    /Fills the red’s slot 1:24 early/,
   );
   expect(id('pick-9')).toHaveTextContent('94′Danirest 0:36');
   expect(id('pick-3')).toHaveAccessibleName(/has played least/);
