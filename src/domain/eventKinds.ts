@@ -2,8 +2,15 @@ export type Side = 'for' | 'against';
 
 type Naming = 'required' | 'optional';
 
-type EventKind = {
-  family: 'goal' | 'foul' | 'card' | 'save' | 'timeout' | 'change' | 'marker';
+type Card = 'yellow' | 'red';
+
+type EventKind = (
+  | {
+      family: 'goal' | 'foul' | 'save' | 'timeout' | 'change' | 'marker';
+      card?: never;
+    }
+  | { family: 'card'; card: Card }
+) & {
   /** Whose event it is. */
   side: Side;
   /** Which of our people it names: `playerId`, then `secondPlayerId`. */
@@ -18,8 +25,10 @@ const EVENT_KINDS = {
   oppGoal:     { family: 'goal',    side: 'against', foul: 'never',     people: [] },
   foul:        { family: 'foul',    side: 'for',     foul: 'always',    people: ['optional'] },
   oppFoul:     { family: 'foul',    side: 'against', foul: 'always',    people: [] },
-  yellow:      { family: 'card',    side: 'for',     foul: 'ifCounted', people: ['required'] },
-  red:         { family: 'card',    side: 'for',     foul: 'ifCounted', people: ['required'] },
+  yellow:      { family: 'card',    side: 'for',     foul: 'ifCounted', people: ['required'], card: 'yellow' },
+  oppYellow:   { family: 'card',    side: 'against', foul: 'ifCounted', people: [], card: 'yellow' },
+  red:         { family: 'card',    side: 'for',     foul: 'ifCounted', people: ['required'], card: 'red' },
+  oppRed:      { family: 'card',    side: 'against', foul: 'ifCounted', people: [], card: 'red' },
   save:        { family: 'save',    side: 'for',     foul: 'never',     people: ['required'] },
   timeout:     { family: 'timeout', side: 'for',     foul: 'never',     people: [] },
   oppTimeout:  { family: 'timeout', side: 'against', foul: 'never',     people: [] },
@@ -47,6 +56,17 @@ export const isCard = isIn('card');
 export const isTimeout = isIn('timeout');
 export const isChange = isIn('change');
 export const isPeriodMarker = isIn('marker');
+
+export const cardIn = (event: Typed) => kindOf(event).card;
+
+export const CARD_TYPES = {
+  for: { yellow: 'yellow', red: 'red' },
+  against: { yellow: 'oppYellow', red: 'oppRed' },
+} as const satisfies Record<Side, Record<Card, EventType>>;
+
+/** Whether it can name one of their players. */
+export const namesOpponent = (event: Typed) =>
+  sideOf(event) === 'against' && (isGoal(event) || isCard(event));
 
 export function addsFoul(event: Typed & { countsAsFoul: boolean }) {
   const { foul } = kindOf(event);

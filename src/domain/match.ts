@@ -77,6 +77,13 @@ export const matchEventSchema = v.object({
   groupId: field.optional(field.id),
   slot: field.optional(slot),
   ownGoal: field.optional(v.boolean()),
+  /** Their scorer, or whom their card was shown to, as on the day. */
+  oppNumber: field.optional(field.shirtNumber),
+  oppName: field.optional(field.shortText),
+  /** Their card was shown on the bench, so a sending-off leaves them no player short. */
+  onBench: field.optional(v.boolean()),
+  /** Whoever this change puts in goal plays there as a flying goalkeeper. */
+  flying: field.optional(v.boolean()),
 });
 
 const listPatch = <Row extends v.GenericSchema>(row: Row) =>

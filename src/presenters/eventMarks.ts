@@ -17,6 +17,8 @@ const MARKS: Record<Kind, IconName | CardColour[]> = {
   periodEnd: [],
   yellow: ['yellow'],
   red: ['red'],
+  oppYellow: ['yellow'],
+  oppRed: ['red'],
   secondYellow: ['yellow', 'red'],
 };
 

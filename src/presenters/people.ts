@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { CardColour } from '../design-system';
+import type { NamedOpponent } from '../engine/match/events';
 import type { Person } from '../engine/match/queries/people';
 import { figuresOf, type Replay } from '../engine/match/replay';
 import { spokenList } from '../i18n/phrases';
@@ -15,6 +16,14 @@ export function nameInText(person: Person | undefined) {
 /** "7 Iker", or the name alone. */
 export const numbered = (number: number | undefined, name: string) =>
   [number, name].join(' ').trim();
+
+/** "7 Pedro", or "No. 7". Undefined for an opponent who was not named. */
+export function opponentInText({ oppNumber, oppName }: NamedOpponent) {
+  if (oppName) {
+    return numbered(oppNumber, oppName);
+  }
+  return oppNumber === undefined ? undefined : t`No. ${oppNumber}`;
+}
 
 /** The worst card that someone has been shown. */
 export function cardOf(

@@ -1,5 +1,11 @@
 import { msg, selectOrdinal, t } from '@lingui/core/macro';
-import { isChange, isGoal, sideOf, type EventType } from '../domain/eventKinds';
+import {
+  cardIn,
+  isChange,
+  isGoal,
+  sideOf,
+  type EventType,
+} from '../domain/eventKinds';
 import type { MatchEvent, MatchRecord, Slot } from '../domain/match';
 import { matchMinute } from '../domain/periods';
 import { actionsOf, type ActionEntries } from '../engine/match/queries/actions';
@@ -8,7 +14,7 @@ import { replay, type Entry, type Tally } from '../engine/match/replay';
 import { dotted, wordsFor } from '../i18n/phrases';
 import { eventName } from './events';
 import { formatElapsed } from './figures';
-import { nameInText } from './people';
+import { nameInText, opponentInText } from './people';
 import { intervalName } from './periods';
 
 /** One action, or the end of a period, in words. The log, summary and PDF all show these. */
@@ -71,6 +77,11 @@ function wordChanges(events: MatchEvent[], { people }: Cast): Wording {
     : { title: t`${on} on`, detail: t`${off} off` };
 }
 
+const withFlyingNote = (wording: Wording, events: MatchEvent[]): Wording =>
+  events.some(({ flying }) => flying)
+    ? { ...wording, detail: dotted(t`Flying goalkeeper`, wording.detail) }
+    : wording;
+
 function wordEvent(
   { event, teamFouls, secondYellow }: Entry,
   events: MatchEvent[],
@@ -94,7 +105,7 @@ function wordEvent(
         event.ownGoal ? t`Own goal` : t`Unknown scorer`,
       );
     case 'oppGoal':
-      return by(t`Goal`);
+      return by(dotted(t`Goal`, opponentInText(event)));
     case 'foul':
     case 'oppFoul':
       return by(
@@ -110,16 +121,20 @@ function wordEvent(
       return by(t`Timeout`);
     case 'sub':
     case 'swap':
-      return wordChanges(events, cast);
+      return withFlyingNote(wordChanges(events, cast), events);
     case 'save':
     case 'periodStart':
     case 'periodEnd':
       return by(eventName(event.type));
     case 'yellow':
     case 'red':
+    case 'oppYellow':
+    case 'oppRed':
       return by(
         dotted(
-          secondYellow ? t`Second yellow, sent off` : eventName(event.type),
+          opponentInText(event),
+          secondYellow ? t`Second yellow, sent off` : eventName(cardIn(event)!),
+          event.onBench && t`on the bench`,
           teamFouls !== undefined && t`+1 team foul`,
         ),
       );

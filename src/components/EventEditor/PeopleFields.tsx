@@ -1,15 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { useController, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import {
-  IconButton,
-  ListCard,
-  Row,
-  space,
-  Stack,
-  Toggle,
-} from '../../design-system';
-import { isCard, type EventType } from '../../domain/eventKinds';
+import { IconButton, Row, space, Stack } from '../../design-system';
+import type { EventType } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import { byShirtNumber } from '../../engine/teams/squad';
 import { personOption } from '../../presenters/corrections';
@@ -28,19 +21,16 @@ type Props = {
   type: EventType;
   /** Which event of the action. */
   index: number;
-  /** False for a card shown at the interval. */
-  mayBeFoul: boolean;
   /** For one pair of a line change. */
   onTakeOut?: () => void;
 };
 
-/** Who one event names, and for a card whether it counts as a foul. */
+/** Which of our people one event names. */
 export function PeopleFields({
   record,
   control,
   type,
   index,
-  mayBeFoul,
   onTakeOut,
 }: Props) {
   const people = byShirtNumber([...usePeople(record).values()]).map(
@@ -48,7 +38,6 @@ export function PeopleFields({
   );
   const isOwnGoal =
     useWatch({ control, name: `pairs.${index}.first` }) === OWN_GOAL;
-  const { field: foul } = useController({ control, name: 'countsAsFoul' });
   const [first, second] = rolesIn(type);
   const ownGoal =
     type === 'goal' ? [{ value: OWN_GOAL, label: t`Own goal` }] : [];
@@ -56,45 +45,34 @@ export function PeopleFields({
     return null;
   }
   return (
-    <>
-      <Row gap="sm" align="top">
+    <Row gap="sm" align="top">
+      <Stack fill>
+        <FormPicker
+          {...first}
+          control={control}
+          name={`pairs.${index}.first`}
+          options={[...ownGoal, ...people]}
+        />
+      </Stack>
+      {second && !isOwnGoal && (
         <Stack fill>
           <FormPicker
-            {...first}
+            {...second}
             control={control}
-            name={`pairs.${index}.first`}
-            options={[...ownGoal, ...people]}
+            name={`pairs.${index}.second`}
+            options={people}
           />
         </Stack>
-        {second && !isOwnGoal && (
-          <Stack fill>
-            <FormPicker
-              {...second}
-              control={control}
-              name={`pairs.${index}.second`}
-              options={people}
-            />
-          </Stack>
-        )}
-        {onTakeOut && (
-          <IconButton
-            icon="delete"
-            label={t`Take out pair ${index + 1}`}
-            onPress={onTakeOut}
-            style={styles.takeOut}
-          />
-        )}
-      </Row>
-      {isCard({ type }) && mayBeFoul && (
-        <ListCard>
-          <Toggle
-            label={t`Counts as a team foul`}
-            value={foul.value}
-            onChange={foul.onChange}
-          />
-        </ListCard>
       )}
-    </>
+      {onTakeOut && (
+        <IconButton
+          icon="delete"
+          label={t`Take out pair ${index + 1}`}
+          onPress={onTakeOut}
+          style={styles.takeOut}
+        />
+      )}
+    </Row>
   );
 }
 

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import pick from 'lodash/pick';
 import * as v from 'valibot';
 import { isCard, type EventType } from '../../domain/eventKinds';
 import { asMessage } from '../../domain/fieldProblems';
@@ -21,7 +22,7 @@ type Role = {
   /** The words for nobody, where that is allowed. */ blank?: string;
 };
 
-/** Who each kind of event names, as its first and second player. */
+/** Which of our people each kind of event names, as its first and second player. */
 export const rolesIn = (type: EventType): [Role?, Role?] =>
   (
     ({
@@ -43,6 +44,8 @@ export const rolesIn = (type: EventType): [Role?, Role?] =>
       ],
       oppGoal: [],
       oppFoul: [],
+      oppYellow: [],
+      oppRed: [],
       timeout: [],
       oppTimeout: [],
       periodStart: [],
@@ -70,11 +73,15 @@ export const eventFormSchema = v.object({
   ),
   seconds: typedCount(59),
   countsAsFoul: v.boolean(),
+  oppNumber: field.typedShirtNumber,
+  oppName: matchEventSchema.entries.oppName,
+  onBench: v.boolean(),
   /** One pair for each event of the action. */
   pairs: v.array(
     v.object({
       first: field.optional(field.id),
       second: field.optional(field.id),
+      flying: v.boolean(),
       isTakenOut: v.boolean(),
     }),
   ),
@@ -82,6 +89,13 @@ export const eventFormSchema = v.object({
 
 export type TypedEvent = v.InferInput<typeof eventFormSchema>;
 export type ParsedEvent = v.InferOutput<typeof eventFormSchema>;
+
+export const BLANK_PAIR = {
+  first: null,
+  second: null,
+  flying: false,
+  isTakenOut: false,
+};
 
 export const eventAsTyped = (
   [lead, ...rest]: [Happening, ...Happening[]],
@@ -92,15 +106,21 @@ export const eventAsTyped = (
   minutes: String(Math.floor(clockMs / MINUTE)),
   seconds: String(Math.floor((clockMs % MINUTE) / SECOND)).padStart(2, '0'),
   countsAsFoul: Boolean(lead.countsAsFoul),
-  pairs: [lead, ...rest].map(({ playerId, secondPlayerId, ownGoal }) => ({
-    first: playerId ?? (ownGoal ? OWN_GOAL : null),
-    second: secondPlayerId ?? null,
-    isTakenOut: false,
-  })),
+  oppNumber: String(lead.oppNumber ?? ''),
+  oppName: lead.oppName ?? null,
+  onBench: Boolean(lead.onBench),
+  pairs: [lead, ...rest].map(
+    ({ playerId, secondPlayerId, ownGoal, flying }) => ({
+      first: playerId ?? (ownGoal ? OWN_GOAL : null),
+      second: secondPlayerId ?? null,
+      flying: Boolean(flying),
+      isTakenOut: false,
+    }),
+  ),
 });
 
 function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
-  const { first, second } = parsed.pairs[index] ?? {};
+  const { first, second, flying } = parsed.pairs[index] ?? {};
   const [firstRole, secondRole] = rolesIn(type);
   const isOwnGoal = first === OWN_GOAL;
   return {
@@ -109,6 +129,8 @@ function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
     secondPlayerId: secondRole && !isOwnGoal ? second : undefined,
     ownGoal: (type === 'goal' && isOwnGoal) || undefined,
     countsAsFoul: isCard({ type }) && parsed.countsAsFoul,
+    flying,
+    ...pick(parsed, 'oppNumber', 'oppName', 'onBench'),
   };
 }
 

@@ -9,15 +9,20 @@ import {
   optionsFrom,
   PickerField,
   Row,
+  showToast,
 } from '../../design-system';
-import { EVENT_TYPES, isChange, isPeriodMarker } from '../../domain/eventKinds';
+import {
+  EVENT_TYPES,
+  isChange,
+  isPeriodMarker,
+  namesOpponent,
+} from '../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../domain/match';
 import type { Reach } from '../../engine/match/commands/corrections';
-import { isIntervalCard } from '../../engine/match/events';
 import { handoversOffered } from '../../engine/match/queries/effects';
 import { momentAt } from '../../engine/match/queries/reading';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { periodOptions } from '../../presenters/corrections';
+import { minutesSummary, periodOptions } from '../../presenters/corrections';
 import { eventName } from '../../presenters/events';
 import { usePeople, useRun } from '../../store/matchHooks';
 import { useSettings } from '../../store/settings';
@@ -33,11 +38,14 @@ import { resolverFor } from '../forms/resolverFor';
 import { PromptClock } from '../prompts/ClockToggle';
 import { deleteAction } from './deletion';
 import {
+  BLANK_PAIR,
   commandFor,
   eventAsTyped,
   eventFormSchema,
   rolesIn,
 } from './eventForm';
+import { EventToggles } from './EventToggles';
+import { OpponentFields } from './OpponentFields';
 import { PeopleFields } from './PeopleFields';
 
 const ADDABLE = EVENT_TYPES.filter(type => !isPeriodMarker({ type }));
@@ -87,6 +95,9 @@ export function EventEditor({ record, events, onClose }: Props) {
     const command = commandWith({ carriesOn, handovers: handovers.chosen });
     if (!command || (!refusal && acceptedOrTold(run(command)))) {
       onClose();
+      if (minutes.length > 0) {
+        showToast(minutesSummary(minutes, people));
+      }
     }
   });
   const remove = async () =>
@@ -142,9 +153,9 @@ export function EventEditor({ record, events, onClose }: Props) {
           value={type}
           onChange={(chosen = type) => {
             setValue('type', chosen);
-            setValue('pairs', [
-              { first: null, second: null, isTakenOut: false },
-            ]);
+            setValue('pairs', [BLANK_PAIR]);
+            setValue('oppNumber', '');
+            setValue('oppName', null);
           }}
         />
       )}
@@ -157,7 +168,6 @@ export function EventEditor({ record, events, onClose }: Props) {
               control={control}
               type={events[index]?.type ?? type}
               index={index}
-              mayBeFoul={!lead || !isIntervalCard(record.events, lead)}
               onTakeOut={
                 hasSeveralPairs
                   ? () =>
@@ -169,6 +179,15 @@ export function EventEditor({ record, events, onClose }: Props) {
             />
           ),
       )}
+      {namesOpponent({ type }) && (
+        <OpponentFields record={record} control={control} type={type} />
+      )}
+      <EventToggles
+        record={record}
+        control={control}
+        type={type}
+        events={events}
+      />
       <Row gap="sm" align="top">
         <FormPicker
           control={control}

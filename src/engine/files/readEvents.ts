@@ -1,8 +1,11 @@
 import countBy from 'lodash/countBy';
+import groupBy from 'lodash/groupBy';
 import {
+  cardIn,
   isChange,
   isPeriodMarker,
   kindOf,
+  namesOpponent,
   type EventType,
 } from '../../domain/eventKinds';
 import {
@@ -12,6 +15,7 @@ import {
   type MatchRecord,
 } from '../../domain/match';
 import { periodOf } from '../../domain/periods';
+import { offenderIn } from '../match/events';
 import { personIn } from '../match/queries/people';
 import { phaseOf } from '../match/queries/reading';
 import { replay } from '../match/replay';
@@ -47,10 +51,12 @@ export function readEvents(eventRows: FileRow[], players: MatchPlayer[]) {
     rows.filter(({ value }) => value.type === type);
   checkUnique(ofType('periodStart'), 'period');
   checkUnique(ofType('periodEnd'), 'period');
-  const yellows = countBy(ofType('yellow'), ({ value }) => value.playerId);
-  for (const { value: red } of ofType('red')) {
+  const named = rows.map(({ value }) => value).filter(offenderIn);
+  const cards = groupBy(named, cardIn);
+  const yellows = countBy(cards.yellow, offenderIn);
+  for (const red of cards.red ?? []) {
     // A second yellow and its red are one offence.
-    red.countsAsFoul &&= yellows[String(red.playerId)] !== 2;
+    red.countsAsFoul &&= yellows[offenderIn(red)!] !== 2;
   }
   return rows;
 }
@@ -99,7 +105,9 @@ export function checkPlayable(
     const row = obstacle && rows.find(({ value }) => value.id === event.id);
     if (row) {
       const { reason, personId } = obstacle;
-      const field = PEOPLE_FIELDS.find(each => event[each] === personId);
+      const field = namesOpponent(event)
+        ? 'oppNumber'
+        : PEOPLE_FIELDS.find(each => event[each] === personId);
       const who = personIn(record.players, personId);
       throw fault(row, field ?? 'slot', {
         code: 'impossible',

@@ -1,13 +1,29 @@
-import { isCard, kindOf } from '../../domain/eventKinds';
+import {
+  isCard,
+  isChange,
+  kindOf,
+  namesOpponent,
+} from '../../domain/eventKinds';
 import type { MatchEvent } from '../../domain/match';
 import { compareMoments, isSameMoment, type Moment } from '../../domain/time';
 import type { Context } from '../outcome';
+import { foldText } from '../text';
+
+/** One of their players, as an event names them. */
+export type NamedOpponent = Pick<MatchEvent, 'oppNumber' | 'oppName'>;
 
 /** What happened, without when. */
 export type Happening = Pick<
   MatchEvent,
-  'type' | 'playerId' | 'secondPlayerId' | 'slot' | 'ownGoal'
-> & { countsAsFoul?: boolean };
+  | 'type'
+  | 'playerId'
+  | 'secondPlayerId'
+  | 'slot'
+  | 'ownGoal'
+  | 'onBench'
+  | 'flying'
+> &
+  NamedOpponent & { countsAsFoul?: boolean };
 
 /** A substitution with nobody coming off, or a move with nobody to swap with. */
 export const fillsEmptySlot = ({ type, playerId, secondPlayerId }: Happening) =>
@@ -26,6 +42,16 @@ export function isIntervalCard(events: MatchEvent[], event: MatchEvent) {
 export const peopleIn = ({ playerId, secondPlayerId }: Happening) =>
   [playerId, secondPlayerId].filter(id => id !== undefined);
 
+/** Equal for events that name the same opponent: by number, or failing that by name. */
+export const opponentKey = ({ oppNumber, oppName }: NamedOpponent) =>
+  oppNumber === undefined
+    ? oppName && `their name ${foldText(oppName)}`
+    : `their number ${oppNumber}`;
+
+/** Whom a card is shown to, on either side. Undefined for an opponent who was not named. */
+export const offenderIn = (card: Happening) =>
+  card.playerId ?? opponentKey(card);
+
 /** By period, then clock; the sort is stable, so order of entry settles ties. */
 export const inMatchOrder = (events: MatchEvent[]) =>
   [...events].sort(compareMoments);
@@ -37,6 +63,11 @@ export const tidyEvent = (event: MatchEvent): MatchEvent => ({
   slot: fillsEmptySlot(event) ? event.slot : undefined,
   ownGoal:
     (event.type === 'goal' && !event.playerId && event.ownGoal) || undefined,
+  oppNumber: namesOpponent(event) ? event.oppNumber : undefined,
+  oppName: namesOpponent(event) ? event.oppName : undefined,
+  onBench:
+    (isCard(event) && namesOpponent(event) && event.onBench) || undefined,
+  flying: (isChange(event) && event.flying) || undefined,
 });
 
 /** The events of one action. Several share a group id. */

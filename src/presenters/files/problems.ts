@@ -35,6 +35,7 @@ const rowFaultText = sentenceFor<RowFault>({
       notOnCourt: t`${name} is not on court at that time`,
       alreadyOnCourt: t`${name} is already on court`,
       sentOff: t`${name} has already been sent off`,
+      opponentSentOff: t`that opponent has already been sent off`,
       slotTaken: t`${name} is still in that slot`,
       nobody: t`it is missing`,
     }[obstacle];

@@ -58,6 +58,7 @@ export const MATCH_REFUSALS: Sentences<MatchReason> = {
       notOnCourt: t`${name} would not be on court for the ${event} at ${minute}′. Choose another player or time.`,
       alreadyOnCourt: t`${name} would already be on court for the ${event} at ${minute}′. Choose another player or time.`,
       sentOff: t`${name} would already be sent off for the ${event} at ${minute}′. Correct or delete one of that player’s cards first.`,
+      opponentSentOff: t`That opponent would already be sent off for the card at ${minute}′. Choose another, or correct their cards first.`,
       slotTaken: t`There would be no empty slot for the ${event} at ${minute}′. Choose who made way.`,
       nobody: t`Choose a player for the ${event} at ${minute}′.`,
     }[obstacle];

@@ -71,7 +71,7 @@ describe('stints and rest', () => {
 });
 
 describe('on the edge of a period', () => {
-  const spells = match => match.played.spells.map(spell => spell.plusMinus);
+  const spells = match => match.played.spells.map(spell => spell.goals.for);
 
   test('a goal moved to its first instant counts for those who began it', () => {
     const match = liveMatch().goal(7).endPeriod().sub(9, 10).run(startPeriod);

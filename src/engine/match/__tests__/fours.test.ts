@@ -1,6 +1,6 @@
 import { buildTeam, LEO, liveMatch, ms } from '../../../../test/builders';
 import { removeFromMatch } from '../../guests/roster';
-import { offeredFours } from '../queries/fours';
+import { offeredFours, reportedFours } from '../queries/fours';
 import { onCourt } from '../lineup';
 
 /** With shirt numbers for defender, left wing, right wing and pivot. */
@@ -28,6 +28,16 @@ test('the fours half-way through a run of drags are not offered', () => {
   const match = liveMatch().at('2:00').sub(4, 2).at('2:02').sub(7, 5);
   match.at('2:04').sub(8, 6).at('2:06').sub(9, 10).at('4:00');
   expect(fours(match)).toEqual([[4, 7, 8, 9]]);
+});
+
+test('a report lists a passing four only if it had a goal', () => {
+  const match = liveMatch().at('2:00').sub(4, 2).at('2:02').sub(7, 5);
+  match.at('2:05').event('oppGoal').sub(8, 6).at('5:05');
+  expect(reportedFours(match.record)).toMatchObject([
+    { togetherMs: ms('3:00') },
+    { togetherMs: ms('2:00') },
+    { togetherMs: ms('0:03'), goals: { for: 0, against: 1 } },
+  ]);
 });
 
 test('a four sent on at once is offered though the clock never ran', () => {

@@ -18,6 +18,7 @@ import { momentOfEntry, phaseOf } from '../queries/reading';
 import { replay } from '../replay';
 import { NOT_IN_PLAY } from './clock';
 import { withCaches, type Command } from './command';
+import { withKeeperMarked } from './flyingGoalkeeper';
 import { refusalIfSentOff } from './recording';
 import { reviseEvents } from './revise';
 
@@ -49,11 +50,16 @@ export const changeLineup =
       phase === 'interval'
         ? { period: currentPeriod + 1, clockMs: 0 }
         : momentOfEntry(record, at, context.now);
+    const created = createEvents(id, moment, changes, context);
+    const change =
+      lineup.GK === replay(record).lineup.GK
+        ? created
+        : withKeeperMarked(record, created);
     return (
       refusalIfSentOff(record, onCourt(lineup)) ??
       reviseEvents(
         record,
-        [...record.events, ...createEvents(id, moment, changes, context)],
+        [...record.events, ...change],
         actionOf(changes),
         context,
       )

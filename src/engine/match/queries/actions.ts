@@ -1,4 +1,4 @@
-import { isChange, isGoal } from '../../../domain/eventKinds';
+import { cardIn, isChange, isGoal } from '../../../domain/eventKinds';
 import type { MatchEvent, MatchRecord } from '../../../domain/match';
 import { replay, type Entry } from '../replay';
 
@@ -10,7 +10,7 @@ const continues = ({ event, secondYellow }: Entry, previous: MatchEvent) =>
     ? isChange(previous) &&
       event.groupId !== undefined &&
       event.groupId === previous.groupId
-    : secondYellow && event.type === 'red' && previous.type === 'yellow';
+    : secondYellow && cardIn(event) === 'red' && cardIn(previous) === 'yellow';
 
 /** The replay's entries, with those of one action together. */
 export function actionsOf(record: MatchRecord) {

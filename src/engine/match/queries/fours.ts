@@ -1,12 +1,14 @@
+import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
 import pick from 'lodash/pick';
+import sumBy from 'lodash/sumBy';
 import uniqBy from 'lodash/uniqBy';
 import { isChange } from '../../../domain/eventKinds';
 import { SLOTS, type MatchRecord } from '../../../domain/match';
 import { SECOND } from '../../../domain/time';
 import { identified, isSamePerson } from '../../guests/identity';
-import type { Lineup } from '../lineup';
-import { replay, type Spell } from '../replay';
+import { onCourt, type Lineup } from '../lineup';
+import { replay, type Spell, type Tally } from '../replay';
 import { spanMs } from '../replay/figures';
 import { timePlayedMs } from './reading';
 
@@ -34,35 +36,64 @@ const wasSetAtOnce = (spell?: Spell) =>
   spell !== undefined &&
   (!spell.cause || (isChange(spell.cause) && Boolean(spell.cause.groupId)));
 
-function foursIn(record: MatchRecord, now: number, fromLastMatch: boolean) {
+/** A four's time together in one match, and the goals each way in that time. */
+export type PlayedFour = Pick<Four, 'lineup' | 'togetherMs'> & {
+  personIds: string[];
+  goals: Tally;
+  /** False for one that a line change only passed through. */
+  wasMeant: boolean;
+};
+
+/** Every full four that has been on court, most used first. `now` matters only while the clock runs. */
+export function foursOf(record: MatchRecord, now = 0): PlayedFour[] {
   const { spells } = replay(record);
   const playedMs = timePlayedMs(record, now);
-  const fours = new Map<string, Four>();
-  const meant = new Set<Four>();
-  spells.forEach((spell, index) => {
-    const { lineup } = spell;
-    const key = keyOf(lineup);
-    const four = fours.get(key) ?? {
-      lineup,
-      togetherMs: 0,
-      plusMinus: 0,
-      fromLastMatch,
-    };
+  const outings = spells.map((spell, index) => {
     const lengthMs = spanMs(spell, playedMs);
-    four.lineup = lineup;
-    four.togetherMs += lengthMs;
-    four.plusMinus += spell.plusMinus;
-    fours.set(key, four);
-    if (
+    const wasMeant =
       lengthMs >= PASSING_MS ||
       wasSetAtOnce(spell) ||
-      wasSetAtOnce(spells[index + 1])
-    ) {
-      meant.add(four);
-    }
+      wasSetAtOnce(spells[index + 1]);
+    return { lineup: spell.lineup, goals: spell.goals, lengthMs, wasMeant };
   });
-  return orderBy([...meant], 'togetherMs', 'desc');
+  const fours = Object.values(groupBy(outings, each => keyOf(each.lineup))).map(
+    own => {
+      const lineup = pick(own.at(-1)!.lineup, OUTFIELD);
+      return {
+        lineup,
+        personIds: onCourt(lineup),
+        togetherMs: sumBy(own, 'lengthMs'),
+        goals: {
+          for: sumBy(own, ({ goals }) => goals.for),
+          against: sumBy(own, ({ goals }) => goals.against),
+        },
+        wasMeant: own.some(({ wasMeant }) => wasMeant),
+      };
+    },
+  );
+  return orderBy(
+    fours.filter(({ personIds }) => personIds.length === OUTFIELD.length),
+    'togetherMs',
+    'desc',
+  );
 }
+
+/** The fours that a report lists: those that had a goal either way, or time that was meant. */
+export const reportedFours = (record: MatchRecord) =>
+  foursOf(record).filter(
+    ({ goals, togetherMs, wasMeant }) =>
+      goals.for + goals.against > 0 || (wasMeant && togetherMs > 0),
+  );
+
+const foursIn = (record: MatchRecord, now: number, fromLastMatch: boolean) =>
+  foursOf(record, now)
+    .filter(({ wasMeant }) => wasMeant)
+    .map(({ lineup, togetherMs, goals }): Four => ({
+      lineup,
+      togetherMs,
+      plusMinus: goals.for - goals.against,
+      fromLastMatch,
+    }));
 
 function foursCarriedOver(from: MatchRecord, to: MatchRecord, now: number) {
   const todays = identified(to.players);
@@ -101,10 +132,5 @@ export function offeredFours(
     ...foursIn(record, now, false),
     ...(lastMatch ? foursCarriedOver(lastMatch, record, now) : []),
   ];
-  return uniqBy(known.filter(canGoOn), four => keyOf(four.lineup)).map(
-    four => ({
-      ...four,
-      lineup: pick(four.lineup, OUTFIELD),
-    }),
-  );
+  return uniqBy(known.filter(canGoOn), four => keyOf(four.lineup));
 }

@@ -1,19 +1,42 @@
 import { addsFoul, isCard, isChange, sideOf } from '../../../domain/eventKinds';
 import type { MatchEvent } from '../../../domain/match';
-import { peopleIn } from '../events';
+import { opponentKey, peopleIn } from '../events';
 import { onCourt, slotOf } from '../lineup';
 import { endShortHanded } from './gaps';
 import type { Obstacle } from './obstacle';
+import {
+  cardsOfOpponent,
+  endLongestAbsence,
+  showCardToOpponent,
+} from './opposition';
 import { sendOff, substitute, swap } from './placement';
+import { situationsOf } from './situations';
 import { figuresOf, type PeriodFigures, type Replay } from './state';
 
-function countGoal(state: Replay, period: PeriodFigures, event: MatchEvent) {
+function countGoal(
+  state: Replay,
+  period: PeriodFigures,
+  event: MatchEvent,
+  playedMs: number,
+) {
   const side = sideOf(event);
+  const situations = situationsOf(state, state.opposition, playedMs);
   state.score = { ...state.score, [side]: state.score[side] + 1 };
-  period.goals[side] += 1;
-  const present = onCourt(state.lineup).map(id => figuresOf(state, id));
-  for (const holder of [...present, ...state.spells.slice(-1)]) {
-    holder.plusMinus += side === 'for' ? 1 : -1;
+  for (const goals of [
+    period.goals,
+    ...state.spells.slice(-1).map(spell => spell.goals),
+    ...situations.map(situation => state.unevenGoals[situation]),
+  ]) {
+    goals[side] += 1;
+  }
+  for (const id of onCourt(state.lineup)) {
+    figuresOf(state, id).plusMinus += side === 'for' ? 1 : -1;
+  }
+  // Only a goal by the side with more players gives the other one back.
+  if (side === 'for' && situations.includes('up')) {
+    endLongestAbsence(state.opposition, playedMs);
+  } else if (side === 'against' && situations.includes('short')) {
+    endShortHanded(state.gaps, playedMs);
   }
 }
 
@@ -55,13 +78,15 @@ function applyEvent(
     case 'yellow':
     case 'red':
       return showCard(state, event, playedMs);
+    case 'oppYellow':
+    case 'oppRed':
+      return showCardToOpponent(state.opposition, event, playedMs);
     case 'goal':
-      countGoal(state, period, event);
+      countGoal(state, period, event, playedMs);
       creditGoal(state, event);
       break;
     case 'oppGoal':
-      countGoal(state, period, event);
-      endShortHanded(state.gaps, playedMs);
+      countGoal(state, period, event, playedMs);
       break;
     case 'save':
       figuresOf(state, event.playerId).saves += 1;
@@ -92,6 +117,11 @@ function countFoul(state: Replay, period: PeriodFigures, event: MatchEvent) {
   return period.teamFouls[side];
 }
 
+const cardsOfOffender = (state: Replay, card: MatchEvent) =>
+  sideOf(card) === 'for'
+    ? figuresOf(state, card.playerId)
+    : cardsOfOpponent(state.opposition, opponentKey(card));
+
 /** Moves the players and the counts on by one event, and notes its entry. */
 export function countEvent(
   state: Replay,
@@ -101,6 +131,9 @@ export function countEvent(
 ) {
   const { lineup } = state;
   const obstacle = applyEvent(state, period, event, playedMs);
+  if (state.lineup.GK !== lineup.GK) {
+    state.isFlying = Boolean(state.lineup.GK && event.flying);
+  }
   const isFoul = !obstacle && addsFoul(event);
   // A card can be shown on the bench; anything else is done on court.
   const doers = isChange(event) || isCard(event) ? [] : peopleIn(event);
@@ -115,9 +148,7 @@ export function countEvent(
     teamFouls: isFoul ? countFoul(state, period, event) : undefined,
     offCourt: doers.filter(id => !slotOf(lineup, id)),
     secondYellow:
-      !obstacle &&
-      isCard(event) &&
-      figuresOf(state, event.playerId).yellows > 1,
+      !obstacle && isCard(event) && cardsOfOffender(state, event).yellows > 1,
     obstacle,
   });
 }

@@ -2,7 +2,7 @@ import takeRight from 'lodash/takeRight';
 import type { Slot } from '../../../domain/match';
 import { MINUTE } from '../../../domain/time';
 
-const SHORT_HANDED_MS = 2 * MINUTE;
+export const SHORT_HANDED_MS = 2 * MINUTE;
 
 /**
  * The empty slots, and the countdowns that reds have started. A countdown is the
@@ -39,7 +39,7 @@ export function moveGap(gaps: Gaps, from: Slot, to: Slot) {
   gaps.slots = gaps.slots.map(each => (each === from ? to : each));
 }
 
-/** A goal against ends one countdown: the one that has run longest. */
+/** Ends one countdown: the one that has run longest. */
 export function endShortHanded({ untilMs }: Gaps, playedMs: number) {
   const longest = untilMs.findIndex(ms => ms > playedMs);
   if (longest >= 0) {

@@ -1,7 +1,7 @@
 import { SLOTS, type MatchEvent } from '../../../domain/match';
 import type { PlayerFigures } from './figures';
 import { onCourt } from '../lineup';
-import { figuresOf, latestPeriod, type Replay } from './state';
+import { blankTally, figuresOf, latestPeriod, type Replay } from './state';
 
 function startStint(figures: PlayerFigures, atMs: number, mayResume: boolean) {
   const last = figures.stints.at(-1);
@@ -23,9 +23,9 @@ function endStint({ stints }: PlayerFigures, atMs: number) {
 
 /** A period starts, and with it a new stint for everyone on court. */
 export function takeCourt(state: Replay, atMs: number) {
-  const { lineup } = state;
+  const { lineup, isFlying } = state;
   onCourt(lineup).forEach(id => startStint(figuresOf(state, id), atMs, false));
-  state.spells.push({ fromMs: atMs, lineup, plusMinus: 0 });
+  state.spells.push({ fromMs: atMs, lineup, isFlying, goals: blankTally() });
 }
 
 export function leaveCourt(state: Replay, atMs: number) {
@@ -38,7 +38,7 @@ export function leaveCourt(state: Replay, atMs: number) {
 
 /** Brings stints and spells up to date, if this event has changed the line-up. */
 export function followLineup(state: Replay, atMs: number, cause: MatchEvent) {
-  const { lineup, spells } = state;
+  const { lineup, isFlying, spells } = state;
   const ending = spells.at(-1);
   if (!ending || ending.lineup === lineup) {
     return;
@@ -58,5 +58,5 @@ export function followLineup(state: Replay, atMs: number, cause: MatchEvent) {
   if (isSameAction && ending.fromMs === atMs) {
     spells.pop();
   }
-  spells.push({ fromMs: atMs, lineup, plusMinus: 0, cause });
+  spells.push({ fromMs: atMs, lineup, isFlying, goals: blankTally(), cause });
 }

@@ -3,7 +3,9 @@ import type { MatchEvent, MatchPlayer } from '../../../domain/match';
 import type { Lineup } from '../lineup';
 import { blankFigures, type PlayerFigures, type Span } from './figures';
 import type { Obstacle } from './obstacle';
+import { blankOpposition, type Opposition } from './opposition';
 import { kickOffPlacement, type Placement } from './placement';
+import type { Situation } from './situations';
 
 export type Tally = Record<Side, number>;
 
@@ -38,7 +40,8 @@ export type Entry = {
 /** A stretch with one line-up. */
 export type Spell = Span & {
   lineup: Lineup;
-  plusMinus: number;
+  isFlying: boolean;
+  goals: Tally;
   /** The event that brought the line-up about, unless a period began with it. */
   cause?: MatchEvent;
 };
@@ -47,6 +50,10 @@ export type Replay = Placement & {
   score: Tally;
   ownGoals: number;
   unknownGoals: number;
+  unevenGoals: Record<Situation, Tally>;
+  /** Whoever is in goal was marked as a flying goalkeeper. */
+  isFlying: boolean;
+  opposition: Opposition;
   /** The periods that have started. */
   periods: PeriodFigures[];
   figures: Map<string, PlayerFigures>;
@@ -55,7 +62,7 @@ export type Replay = Placement & {
   entries: Entry[];
 };
 
-const blankTally = (): Tally => ({ for: 0, against: 0 });
+export const blankTally = (): Tally => ({ for: 0, against: 0 });
 
 export const blankPeriod = (period: number, fromMs: number): PeriodFigures => ({
   period,
@@ -72,6 +79,9 @@ export const blankReplay = (players: MatchPlayer[]): Replay => ({
   score: blankTally(),
   ownGoals: 0,
   unknownGoals: 0,
+  unevenGoals: { flying: blankTally(), up: blankTally(), short: blankTally() },
+  isFlying: false,
+  opposition: blankOpposition(),
   periods: [],
   figures: new Map(players.map(({ id }) => [id, blankFigures()])),
   spells: [],

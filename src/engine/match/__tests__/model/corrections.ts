@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import { timeline } from '../../../../../test/words';
-import { isCard, isChange } from '../../../../domain/eventKinds';
+import { cardIn, isCard, isChange } from '../../../../domain/eventKinds';
 import { addEvent, deleteEvents, editEvents } from '../../commands/corrections';
 import { correctPeriodEnd } from '../../commands/periodLength';
 import { correctStints } from '../../commands/stints';
@@ -19,6 +19,8 @@ const PLAYERS_NAMED = {
   red: 1,
   oppGoal: 0,
   oppFoul: 0,
+  oppYellow: 0,
+  oppRed: 0,
   timeout: 0,
   oppTimeout: 0,
 };
@@ -62,7 +64,7 @@ function correct(bench, command, targets = []) {
     if (now === event || targets.includes(event)) {
       continue;
     }
-    if (event.type === 'yellow') {
+    if (cardIn(event) === 'yellow') {
       expect(now).toEqual({ ...event, groupId: now.groupId });
     } else if (secondYellow) {
       reach(now ? 'an automatic red moved' : 'an automatic red gone');

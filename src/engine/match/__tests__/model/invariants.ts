@@ -1,8 +1,16 @@
+import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
+import { SLOTS } from '../../../../domain/match';
 import { digestOf } from '../../../history/digest';
 import { spanMs, timeOnCourtMs } from '../../replay/figures';
 import { onCourt } from '../../lineup';
+import { shortHandedLeftMs } from '../../queries/advice';
+import { foursOf } from '../../queries/fours';
+import { opponentCountdownsMs } from '../../queries/opponents';
+import { sideCounts } from '../../queries/sides';
+import { unevenPlayOf } from '../../queries/unevenPlay';
 import { timePlayedMs } from '../../queries/reading';
 import { naiveCount } from './naiveCount';
 
@@ -31,8 +39,8 @@ function checkFigures({ record, played, now }, naive) {
     playersMs: sumBy(Object.values(lines), 'ms'),
     spellsMs: sumBy(played.spells, spell => spanMs(spell, playedMs)),
     spellsPlusMinus: record.players.map(({ id }) =>
-      sumBy(played.spells, ({ lineup, plusMinus }) =>
-        plusMinus && onCourt(lineup).includes(id) ? plusMinus : 0,
+      sumBy(played.spells, ({ lineup, goals }) =>
+        onCourt(lineup).includes(id) ? goals.for - goals.against : 0,
       ),
     ),
     sentOff: played.sentOff,
@@ -47,6 +55,51 @@ function checkFigures({ record, played, now }, naive) {
     spellsPlusMinus: record.players.map(({ id }) => naive.lines[id].plusMinus),
     sentOff: [...naive.sentOff],
   });
+}
+
+const used = rows => pickBy(rows, row => row.ms + row.for + row.against > 0);
+const running = watches => sortBy(watches.filter(ms => ms > 0));
+
+function checkBothSides({ record, now }, naive) {
+  const overPeriods = count => ({
+    for: sumBy(naive.periods, `${count}.for`),
+    against: sumBy(naive.periods, `${count}.against`),
+  });
+  const ours = count => sumBy(Object.values(naive.lines), count);
+  expect({
+    counts: sideCounts(record),
+    uneven: Object.fromEntries(
+      unevenPlayOf(record, now).map(({ situation, playedMs, goals }) => [
+        situation,
+        { ms: playedMs, ...goals },
+      ]),
+    ),
+    fours: used(
+      Object.fromEntries(
+        foursOf(record, now).map(({ personIds, togetherMs, goals }) => [
+          sortBy(personIds).join(),
+          { ms: togetherMs, ...goals },
+        ]),
+      ),
+    ),
+    theirCountdowns: opponentCountdownsMs(record, now),
+  }).toEqual({
+    counts: {
+      fouls: overPeriods('fouls'),
+      timeouts: overPeriods('timeouts'),
+      yellows: { for: ours('yellows'), against: naive.theirTotals.oppYellow },
+      reds: { for: ours('reds'), against: naive.theirTotals.oppRed },
+    },
+    uneven: used(naive.uneven),
+    fours: used(naive.fours),
+    theirCountdowns: running(naive.theirWatches),
+  });
+  // The laws do not say what becomes of a countdown that a team has ignored.
+  if (!naive.hasRefilledEarly && naive.isInPlay) {
+    expect(
+      running(SLOTS.map(slot => shortHandedLeftMs(record, slot, now))),
+    ).toEqual(running(naive.ourWatches));
+  }
 }
 
 const isUnique = list => new Set(list).size === list.length;
@@ -81,6 +134,9 @@ function rulesKept({ record, played, rules }, naive) {
     'two yellows make one red': Object.values(naive.lines).every(
       ({ yellows, reds }) => yellows < 2 || (yellows === 2 && reds === 1),
     ),
+    'two yellows for an opponent make one red': Object.values(
+      naive.theirCards,
+    ).every(cards => cards[1] !== 'oppYellow' || cards[2] === 'oppRed'),
     'a second yellow and its red are one offence': events.every(
       (event, index) =>
         event.type === 'red'
@@ -105,6 +161,7 @@ function rulesKept({ record, played, rules }, naive) {
 export function checkInvariants(match) {
   const naive = naiveCount(match.record, match.clockMs);
   checkFigures(match, naive);
+  checkBothSides(match, naive);
   const kept = rulesKept(match, naive);
   expect(Object.keys(kept).filter(rule => !kept[rule])).toEqual([]);
 }

@@ -1,4 +1,6 @@
 import clamp from 'lodash/clamp';
+import isEmpty from 'lodash/isEmpty';
+import isMatch from 'lodash/isMatch';
 import { SLOTS } from '../../../../domain/match';
 import {
   addGuest,
@@ -8,6 +10,8 @@ import {
 } from '../../../guests/roster';
 import { hasTimeoutLeft } from '../../queries/advice';
 import { adjustClock, pauseClock, startClock } from '../../commands/clock';
+import { markFlying } from '../../commands/flyingGoalkeeper';
+import { turnsInGoal } from '../../queries/goalkeeping';
 import { offeredFours } from '../../queries/fours';
 import { exchange, onCourt } from '../../lineup';
 import {
@@ -143,6 +147,46 @@ export const liveMoves = {
       if (inPlans.includes(playerId) && bench.isSentOff(playerId)) {
         bench.reach('a red at the interval for someone in the planned changes');
       }
+    }
+  },
+
+  opponentCard(bench, dice) {
+    const who = dice.pick([
+      {},
+      { oppNumber: 7 },
+      { oppNumber: 9 },
+      { oppName: 'Rui' },
+    ]);
+    const redsOfTheirs = () =>
+      bench.match
+        .eventsOf('oppRed')
+        .filter(red => !isEmpty(who) && isMatch(red, who));
+    const card = {
+      ...who,
+      type: dice.pick(['oppYellow', 'oppYellow', 'oppRed']),
+      onBench: dice.oneIn(5),
+      countsAsFoul: dice.oneIn(2),
+    };
+    const isAllowed =
+      ['playing', 'interval'].includes(bench.phase) &&
+      redsOfTheirs().length === 0;
+    if (enter(bench, dice, card, isAllowed)) {
+      if (card.type === 'oppYellow' && redsOfTheirs().length > 0) {
+        bench.reach('a second yellow for an opponent');
+      }
+      if (card.type === 'oppRed' && bench.match.played.sentOff.length > 0) {
+        bench.reach('a red each');
+      }
+    }
+  },
+
+  markKeeper(bench, dice) {
+    const turn = dice.pick(turnsInGoal(bench.match.record));
+    if (turn) {
+      expect(bench.attempt(markFlying(turn.event.id, !turn.event.flying))).toBe(
+        true,
+      );
+      bench.reach('a flying goalkeeper marked');
     }
   },
 

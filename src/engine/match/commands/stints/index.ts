@@ -6,6 +6,7 @@ import { onCourt, withStarters } from '../../lineup';
 import type { Handover } from '../../queries/effects';
 import { replay } from '../../replay';
 import type { Command } from '../command';
+import { withMarksKept } from '../flyingGoalkeeper';
 import { reviseEvents } from '../revise';
 import { eventsFor } from './rewrite';
 import type { Plan, Step } from './steps';
@@ -46,8 +47,12 @@ export const correctStints =
     ) {
       return refuse({ code: 'personGone' });
     }
-    const events = eventsFor(record, steps, context);
     const players = withStarters(record.players, steps[0]!.lineup);
+    const events = withMarksKept(record, {
+      ...record,
+      players,
+      events: eventsFor(record, steps, context),
+    });
     return players === record.players && isEqual(events, record.events)
       ? accept(record)
       : reviseEvents(record, events, action, context, players);
