@@ -36,7 +36,11 @@ export type RootParams = {
   /** Setup's draft, which need not be stored, or a result that has been entered before. */
   EnterResult: { record: MatchRecord };
   /** Live, the interval or the summary, as the match stands. */
-  Match: { matchId: string };
+  Match: {
+    matchId: string;
+    /** Leaving returns to the page that listed it, and not to Matches. */
+    fromList?: boolean;
+  };
 };
 
 export type RootScreenProps<Name extends keyof RootParams> =

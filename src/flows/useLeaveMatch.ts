@@ -1,13 +1,14 @@
 import {
   CommonActions,
   StackActions,
-  useFocusEffect,
   useNavigation,
+  useRoute,
   type NavigationState,
   type PartialState,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { BackHandler } from 'react-native';
+import type { RootScreenProps } from '../routes';
+import { useSystemBack } from './useSystemBack';
 
 export const TO_MATCHES = StackActions.popTo('Tabs', { screen: 'Matches' });
 
@@ -22,21 +23,15 @@ export const toMatchAlone =
       ] as PartialState<NavigationState>['routes'],
     });
 
-/** Leaves a match for the Matches tab, also when the app opened straight into it. */
+/** Leaves a match for the list that opened it, or else for Matches, also when the app opened straight into it. */
 export function useLeaveMatch() {
   const navigation = useNavigation();
+  const { fromList } = useRoute<RootScreenProps<'Match'>['route']>().params;
   const leave = useCallback(
-    () => navigation.dispatch(TO_MATCHES),
-    [navigation],
+    () =>
+      navigation.dispatch(fromList ? StackActions.popTo('Tabs') : TO_MATCHES),
+    [navigation, fromList],
   );
-  useFocusEffect(
-    useCallback(() => {
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        leave();
-        return true;
-      });
-      return () => back.remove();
-    }, [leave]),
-  );
+  useSystemBack(leave);
   return leave;
 }

@@ -9,7 +9,7 @@ export function useOpenMatch() {
     ({ id, status }: Match) =>
       status === 'setup'
         ? navigation.navigate('MatchSetup', { draftId: id })
-        : navigation.navigate('Match', { matchId: id }),
+        : navigation.navigate('Match', { matchId: id, fromList: true }),
     [navigation],
   );
 }

@@ -13,6 +13,8 @@ type Props = {
   /** Tags that follow the title. */
   tags?: ReactNode;
   detail?: string;
+  /** Cuts the detail short where it would wrap. */
+  oneLine?: boolean;
   warning?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -40,7 +42,11 @@ export function ListRow(props: Props) {
           {props.tags}
         </Row>
         {detail ? (
-          <Text variant="caption" color="textSecond" numberOfLines={3}>
+          <Text
+            variant="caption"
+            color="textSecond"
+            numberOfLines={props.oneLine ? 1 : 3}
+          >
             {detail}
           </Text>
         ) : null}

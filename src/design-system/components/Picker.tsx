@@ -139,13 +139,19 @@ export function PickerField<Value extends string>({
 }
 
 /** A picker as a filter: it shows its label until something is chosen. */
-export function PickerChip<Value extends string>(props: Props<Value>) {
+export function PickerChip<Value extends string>({
+  usual,
+  ...props
+}: Props<Value> & {
+  /** A choice that does not stand out. */
+  usual?: Value;
+}) {
   const chosen = labelOf(props);
   return (
     <Picker {...props}>
       <ChipFace
         label={chosen ?? props.label}
-        selected={Boolean(chosen)}
+        selected={Boolean(chosen) && props.value !== usual}
         endIcon="expand"
       />
     </Picker>

@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { makeStyles } from '../themes/theme';
 import { useOpenQuestion } from './confirmation';
 import { ConfirmationDialog } from './ConfirmationDialog';
+import { ShowDialog } from './hostedDialog';
 import { useToast } from './toast';
 import { ToastView } from './ToastView';
 import { useIsOverlayOpen } from './useOverlay';
@@ -25,12 +26,16 @@ function Underlay({ children }: { children: ReactNode }) {
 export function OverlayHost({ children }: { children: ReactNode }) {
   const question = useOpenQuestion(state => state.question);
   const toast = useToast(state => state.toast);
+  const [dialog, showDialog] = useState<ReactNode>();
   return (
-    <Portal.Host>
-      <Underlay>{children}</Underlay>
-      {question && <ConfirmationDialog {...question} />}
-      {toast && <ToastView key={toast.id} {...toast} />}
-    </Portal.Host>
+    <ShowDialog value={showDialog}>
+      <Portal.Host>
+        <Underlay>{children}</Underlay>
+        {dialog}
+        {question && <ConfirmationDialog {...question} />}
+        {toast && <ToastView key={toast.id} {...toast} />}
+      </Portal.Host>
+    </ShowDialog>
   );
 }
 

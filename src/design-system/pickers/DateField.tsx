@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { use } from 'react';
 import { formatDate } from '../../i18n/dates';
 import { Field, FieldFace, type FieldProps } from '../components/Field';
+import { ShowDialog } from '../overlays/hostedDialog';
 import { Touchable } from '../primitives/Touchable';
 import { DateDialog } from './DateDialog';
 import { TimeDialog } from './TimeDialog';
@@ -21,20 +22,20 @@ export function DateField({
   blank = t`Not set`,
   ...dialog
 }: Props) {
-  const [isOpen, setOpen] = useState(false);
+  const show = use(ShowDialog);
   const { label, value } = dialog;
   const Dialog = mode === 'date' ? DateDialog : TimeDialog;
   const text = value ? formatDate(value, mode) : blank;
+  const open = () => show(<Dialog {...dialog} onClose={() => show(null)} />);
   return (
     <Field label={label} error={error} style={style}>
-      <Touchable label={`${label}, ${text}`} onPress={() => setOpen(true)}>
+      <Touchable label={`${label}, ${text}`} onPress={open}>
         <FieldFace
           text={text}
           isBlank={!value}
           icon={mode === 'date' ? 'calendar' : 'clock'}
         />
       </Touchable>
-      {isOpen && <Dialog {...dialog} onClose={() => setOpen(false)} />}
     </Field>
   );
 }

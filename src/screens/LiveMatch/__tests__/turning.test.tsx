@@ -1,17 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { liveMatch } from '../../../../test/builders';
 import { pickUp } from '../../../../test/dragOnBoard';
 import { press } from '../../../../test/hands';
 import { renderApp } from '../../../../test/renderApp';
+import { resize } from '../../../../test/turn';
 import { replay } from '../../../engine/match/replay';
 
 const match = liveMatch().at('1:00').sub(9, 10).at('2:00');
-
-const resize = (width, height) =>
-  act(async () =>
-    Dimensions.set({ window: { ...Dimensions.get('window'), width, height } }),
-  );
 
 async function openAt(width, height) {
   await resize(width, height);
