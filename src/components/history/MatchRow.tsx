@@ -3,6 +3,7 @@ import { Crest, ListRow } from '../../design-system';
 import type { Match } from '../../domain/match';
 import { dotted, spokenList } from '../../i18n/phrases';
 import { standingInWords } from '../../presenters/meetings';
+import type { TeamIdentity } from '../../presenters/teamIdentity';
 import { useTeamIdentity } from '../../store/teams';
 import { MatchStanding } from './MatchStanding';
 import { useMatchInView } from './useMatchInView';
@@ -15,20 +16,23 @@ type Props = {
   title?: string;
   /** Marks that follow the title. */
   tags?: ReactNode;
+  /** Whose match it is, in a list of several teams'. */
+  team?: TeamIdentity;
+  oneLine?: boolean;
   selected?: boolean;
   onPress?: (match: Match) => void;
   testID?: string;
 };
 
-function StillRow({ match, facts, title, onPress, ...row }: Props) {
+function StillRow({ match, facts, title, team, onPress, ...row }: Props) {
   const opponent = useTeamIdentity(match.opponentId);
   const heading = title ?? opponent.name;
   return (
     <ListRow
       {...row}
       title={heading}
-      detail={dotted(...facts)}
-      label={spokenList(heading, standingInWords(match), ...facts)}
+      detail={dotted(team?.code, ...facts)}
+      label={spokenList(heading, standingInWords(match), team?.name, ...facts)}
       onPress={onPress && (() => onPress(match))}
       leading={title === undefined && <Crest team={opponent} />}
       trailing={<MatchStanding match={match} />}

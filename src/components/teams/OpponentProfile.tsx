@@ -5,16 +5,14 @@ import { FlatList, StyleSheet } from 'react-native';
 import {
   LinkButton,
   ListCardSlice,
-  PickerChip,
   Section,
   space,
   Stack,
 } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import { meetingsWith } from '../../engine/history/meetings';
-import { identityOf } from '../../presenters/teamIdentity';
 import { useHistory } from '../../store/history';
-import { useTeams } from '../../store/teams';
+import { TeamFilter } from '../history/TeamFilter';
 import { useOpenMatch } from '../history/useOpenMatch';
 import { MeetingRow } from './MeetingRow';
 import type { ProfileProps } from './profileProps';
@@ -26,28 +24,6 @@ import { TeamNotes } from './TeamNotes';
 
 const MATCHES_AT_FIRST = 5;
 const NO_MATCHES: MatchDigest[] = [];
-
-type TeamFilterProps = {
-  teamIds: string[];
-  value: string | undefined;
-  onChange: (teamId?: string) => void;
-};
-
-function TeamFilter({ teamIds, ...choice }: TeamFilterProps) {
-  const teams = useTeams(state => state.teams);
-  const options = teamIds.map(value => ({
-    value,
-    label: identityOf(teams.get(value)?.team).name,
-  }));
-  return (
-    <PickerChip
-      label={t`Team`}
-      blank={t`All teams`}
-      options={options}
-      {...choice}
-    />
-  );
-}
 
 /** The record against an opponent, the notes on them and those matches; then their people. */
 export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {

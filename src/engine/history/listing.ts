@@ -21,7 +21,8 @@ export function listMatches(history: MatchDigest[], filter: MatchFilter) {
   })
     .map(([key, data]) => ({ key, data }))
     .filter(({ data }) => data.length > 0);
-  return { live: matchesIn(history, 'live'), groups, results };
+  const teamIds = [...new Set(history.map(({ match }) => match.teamId))];
+  return { live: matchesIn(history, 'live'), groups, results, teamIds };
 }
 
 export type MatchListing = ReturnType<typeof listMatches>;
@@ -36,4 +37,10 @@ export function hidesSavedMatch(
     ({ match }) => match.status !== 'live',
   );
   return matching(saved, filter).length < saved.length;
+}
+
+/** A match that has been finished between two states of the history. */
+export function newResult(before: MatchDigest[], after: MatchDigest[]) {
+  const known = new Set(matchesIn(before, 'finished').map(({ id }) => id));
+  return matchesIn(after, 'finished').find(({ id }) => !known.has(id));
 }

@@ -31,9 +31,10 @@ export const ListedMatch = memo(
               match.status === 'setup' ? 'dayAndTime' : 'day',
             ),
             homeAwayName(match.homeAway),
-            namesTeam && team.name,
             match.competition,
           ]}
+          team={namesTeam ? team : undefined}
+          oneLine
           selected={isSelected}
           onPress={onPress}
         />

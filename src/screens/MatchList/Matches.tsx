@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { memo } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
+import { TeamFilter } from '../../components/history/TeamFilter';
 import { TextFilter } from '../../components/history/TextFilter';
 import {
   Button,
@@ -36,15 +37,20 @@ type Props = {
 
 export const Matches = memo((props: Props) => {
   const { history, filter, onFilter, selectedId, onPress } = props;
-  const { live, groups } = props.listing;
+  const { live, groups, teamIds } = props.listing;
   const { height } = useLayout();
   const filtering = { history, filter, onChange: onFilter };
-  const namesTeam = history.some(
-    ({ match }) => match.teamId !== history[0]?.match.teamId,
-  );
+  const namesTeam = teamIds.length > 1 && !filter.teamId;
   return (
     <>
       <Row gap="sm" wrap style={styles.filters}>
+        {(namesTeam || filter.teamId) && (
+          <TeamFilter
+            teamIds={teamIds}
+            value={filter.teamId}
+            onChange={teamId => onFilter({ ...filter, teamId })}
+          />
+        )}
         <TextFilter by="season" {...filtering} />
         <TextFilter by="competition" {...filtering} />
       </Row>

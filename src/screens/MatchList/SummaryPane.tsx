@@ -1,38 +1,92 @@
 import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useOpenMatch } from '../../components/history/useOpenMatch';
+import { MatchSlab } from '../../components/MatchReport/MatchSlab';
 import { IsNarrowPane } from '../../components/MatchReport/useReportLayout';
 import { useSummary } from '../../components/MatchReport/useSummary';
 import {
+  Button,
   EmptyState,
   IconButton,
   Row,
   space,
   Stack,
   Text,
+  useIsOverlayOpen,
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { useSystemBack } from '../../flows/useSystemBack';
 import { useMatch } from '../../store/matchHooks';
 
-function Summary({ record }: { record: MatchRecord }) {
+type Use = {
+  /** The list has made way for the pane. */
+  isAlone: boolean;
+  onUse: (isInUse: boolean) => void;
+};
+
+type HeadingProps = Use & { title: string; children?: ReactNode };
+
+function Heading({ title, isAlone, onUse, children }: HeadingProps) {
+  const isCovered = useIsOverlayOpen();
+  useEffect(() => {
+    if (isCovered) {
+      onUse(true);
+    }
+  }, [isCovered, onUse]);
+  const leave = useCallback(() => onUse(false), [onUse]);
+  useSystemBack(isAlone && !isCovered ? leave : undefined);
+  return (
+    <Row gap="sm" style={styles.heading}>
+      {isAlone && <IconButton icon="back" label={t`Back`} onPress={leave} />}
+      <Text
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </Text>
+      {children}
+    </Row>
+  );
+}
+
+/** The match's end has been undone, or it has been reopened. */
+function LiveAgain({ record, ...use }: Use & { record: MatchRecord }) {
+  const openMatch = useOpenMatch();
+  return (
+    <>
+      <Heading {...use} title={t`Live again`}>
+        <Button
+          label={t`Open the match`}
+          icon="play"
+          onPress={() => openMatch(record.match)}
+        />
+      </Heading>
+      <Stack style={styles.content}>
+        <MatchSlab record={record} />
+        <Text
+          color="textSecond"
+          align="center"
+        >{t`It leaves Stats until it is ended again`}</Text>
+      </Stack>
+    </>
+  );
+}
+
+function Summary({ record, ...use }: Use & { record: MatchRecord }) {
   const { title, onMore, slab, segments, pane, mainButton, panels } =
     useSummary(record);
   const isNarrow = !useLayout().isVeryWide;
   return (
     <IsNarrowPane value={isNarrow}>
-      <Row gap="sm" style={styles.heading}>
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          style={styles.title}
-        >
-          {isNarrow ? t`Summary` : title}
-        </Text>
+      <Heading {...use} title={isNarrow ? t`Summary` : title}>
         <Stack style={styles.buttons}>{mainButton}</Stack>
         <IconButton icon="more" label={t`More`} onPress={onMore} />
-      </Row>
+      </Heading>
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         {slab}
         {segments}
@@ -44,12 +98,16 @@ function Summary({ record }: { record: MatchRecord }) {
 }
 
 /** The chosen result, beside the list. It is empty while out of view, since its match may be played on. */
-export function SummaryPane({ matchId }: { matchId?: string }) {
+export function SummaryPane({ matchId, ...use }: Use & { matchId?: string }) {
   const isInView = useIsFocused();
   const record = useMatch(isInView ? matchId : undefined);
+  const Shown = record?.match.status === 'live' ? LiveAgain : Summary;
   return (
     <Stack fill>
-      {record && <Summary key={matchId} record={record} />}
+      {record && <Shown key={matchId} record={record} {...use} />}
+      {!record && isInView && use.isAlone && (
+        <Heading {...use} title={t`Summary`} />
+      )}
       {!matchId && (
         <EmptyState
           title={t`No result to show`}
