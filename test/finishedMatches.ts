@@ -53,6 +53,28 @@ export function highScoring(ours, theirs, rules) {
   return match.finish();
 }
 
+/** 3–1: one goal at 5:00, and three in a second half whose clock was never started. */
+export function halfWithoutClock(endsAt) {
+  const match = liveMatch().at('5:00').goal(9).nextPeriod();
+  return match
+    .goal(7)
+    .event('oppGoal')
+    .goal(8)
+    .run(endMatch(ms(endsAt)));
+}
+
+/** 4–3, with a red for each side and a flying goalkeeper for the last 3:10. */
+export function unevenMatch(options) {
+  const match = atHalfTime(options).lineUp([1, 2, 5, 8, 10]).run(startPeriod);
+  const theirSeven = { oppNumber: 7 };
+  match.at('2:00').event('oppYellow', undefined, theirSeven);
+  match.at('5:00').event('oppYellow', undefined, theirSeven);
+  match.at('6:12').goal(10, 5).at('8:00').lineUp([1, 4, 7, 20, 9]);
+  match.at('11:00').event('red', 4).at('11:45').event('oppGoal');
+  match.lineUp([1, 3, 7, 20, 9]).at('15:00').event('oppGoal');
+  return match.at('16:50').sub(1, 5).at('19:20').goal(9, 20).finish();
+}
+
 /** 1–2 with the clock never started, and both halves ended at `endsAt`. */
 export function withoutClock(endsAt = '0:00') {
   const match = liveMatch({ guests: [LEO] })

@@ -74,7 +74,7 @@ export const fileSystem = {
 
 /** Stands in for react-native-share, with Android's rules for paths. */
 export const shareSheet = {
-  async open({ url, type, failOnCancel = true }) {
+  async open({ url, message, type, failOnCancel = true }) {
     if (phone.shareSheet === 'fails') {
       throw new Error('not_available');
     }
@@ -88,8 +88,8 @@ export const shareSheet = {
       }
       return { success: false, dismissedAction: true, message: '' };
     }
-    if (!url.startsWith('file://')) {
-      phone.shared.push({ type: 'text/plain', text: url });
+    if (!url?.startsWith('file://')) {
+      phone.shared.push({ type: 'text/plain', text: url ?? message });
     } else if (url.startsWith(`file://${CACHE}/`)) {
       const name = url.split('/').at(-1);
       phone.shared.push({ name, type, text: bytesOf(url).toString() });

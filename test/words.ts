@@ -20,10 +20,11 @@ export function parsed(schema, input) {
     : { output };
 }
 
+export const castOf = ({ record, team, opponent }) => ({
+  people: peopleOf(record.players),
+  teamName: team.team.name,
+  opponentName: opponent.team.name,
+});
+
 /** The rows of a scripted match's timeline. */
-export const timeline = ({ record, team, opponent }) =>
-  timelineOf(record, {
-    people: peopleOf(record.players),
-    teamName: team.team.name,
-    opponentName: opponent.team.name,
-  });
+export const timeline = match => timelineOf(match.record, castOf(match));

@@ -23,17 +23,34 @@ export const sentenceFor =
 export const ordinal = (place: number) =>
   selectOrdinal(place, { one: '#st', two: '#nd', few: '#rd', other: '#th' });
 
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
+const [LEFT_TO_RIGHT_MARK, ISOLATE, END_ISOLATE] = [
+  '\u200e',
+  '\u2068',
+  '\u2069',
+];
+
+/**
+ * Keeps a name in Arabic or Hebrew from reordering the words and figures around it.
+ * The mark is for a line that starts with it, which would otherwise run leftward.
+ */
+export const isolated = (name: string) =>
+  RIGHT_TO_LEFT.test(name) && !name.includes(ISOLATE)
+    ? LEFT_TO_RIGHT_MARK + ISOLATE + name + END_ISOLATE
+    : name;
+
 /** "a", "a and b", "a, b and c". */
 export function listInWords(items: string[]) {
-  const others = items.slice(0, -1).join(', ');
-  const last = items.at(-1) ?? '';
+  const others = items.slice(0, -1).map(isolated).join(', ');
+  const last = isolated(items.at(-1) ?? '');
   return others ? t`${others} and ${last}` : last;
 }
 
 type Part = string | false | undefined;
 
 /** Separate facts on one line. */
-export const dotted = (...parts: Part[]) => compact(parts).join(' · ');
+export const dotted = (...parts: Part[]) =>
+  compact(parts).map(isolated).join(' · ');
 
 /** Separate facts for a screen reader. */
 export const spokenList = (...parts: Part[]) => compact(parts).join(', ');

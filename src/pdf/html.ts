@@ -1,4 +1,5 @@
 import escape from 'lodash/escape';
+import { isolated } from '../i18n/phrases';
 
 /** Markup that is safe as it stands. */
 export type Html = { markup: string };
@@ -12,7 +13,9 @@ function markupOf(part: Part): string {
   if (typeof part === 'object') {
     return part.markup;
   }
-  return part === false || part === undefined ? '' : escape(String(part));
+  return part === false || part === undefined
+    ? ''
+    : escape(isolated(String(part)));
 }
 
 /** A template tag that escapes whatever is put into it, so that a name can only ever be text. */

@@ -30,6 +30,14 @@ export async function shareFile({ path, type }: CachedFile): Promise<boolean> {
   return success;
 }
 
+/** Hands a message on, and says where it went. */
+export async function shareText(
+  message: string,
+): Promise<'sheet' | 'clipboard'> {
+  await Share.open({ message, failOnCancel: false });
+  return 'sheet';
+}
+
 /** Opens the system's "save as". False if it is cancelled. */
 export async function saveToFolder({ path, type }: CachedFile) {
   try {

@@ -16,6 +16,20 @@ export const shareFile: typeof native.shareFile = async ({ path, type }) => {
   return true;
 };
 
+export const shareText: typeof native.shareText = async text => {
+  // Most desktop browsers have no share sheet.
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(text);
+    return 'clipboard';
+  }
+  await navigator.share({ text }).catch((error: Error) => {
+    if (error.name !== 'AbortError') {
+      throw error;
+    }
+  });
+  return 'sheet';
+};
+
 export const saveToFolder: typeof native.saveToFolder = file => shareFile(file);
 
 export const isSharingConfirmed: typeof native.isSharingConfirmed = () => true;

@@ -5,7 +5,7 @@ import type { MatchGroup } from '../engine/history/listing';
 import { goalsOf } from '../engine/match/queries/actions';
 import { replay } from '../engine/match/replay';
 import { formatDate, type DateStyle } from '../i18n/dates';
-import { dotted } from '../i18n/phrases';
+import { dotted, isolated } from '../i18n/phrases';
 import { formatScore } from './figures';
 import { homeAwayName } from './names';
 import { periodName } from './periods';
@@ -19,6 +19,10 @@ export function periodScores(record: MatchRecord) {
     score: formatScore(goals),
   }));
 }
+
+/** "Atlético Norte 4–2 Unión Sur". */
+export const scoreLine = (record: MatchRecord, cast: Cast) =>
+  `${isolated(cast.teamName)} ${formatScore(replay(record).score)} ${isolated(cast.opponentName)}`;
 
 /** Both sides' goals, in order. */
 export const goalRows = (record: MatchRecord, cast: Cast) =>

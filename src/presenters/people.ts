@@ -3,19 +3,20 @@ import type { CardColour } from '../design-system';
 import type { NamedOpponent } from '../engine/match/events';
 import type { Person } from '../engine/match/queries/people';
 import { figuresOf, type Replay } from '../engine/match/replay';
-import { spokenList } from '../i18n/phrases';
+import { isolated, spokenList } from '../i18n/phrases';
 
 /** A name for running text, where there is no room for the Guest tag. */
 export function nameInText(person: Person | undefined) {
   if (!person) {
     return t`Unknown`;
   }
-  return person.isGuest ? t`${person.shortName} (Guest)` : person.shortName;
+  const name = isolated(person.shortName);
+  return person.isGuest ? t`${name} (Guest)` : name;
 }
 
 /** "7 Iker", or the name alone. */
 export const numbered = (number: number | undefined, name: string) =>
-  [number, name].join(' ').trim();
+  [number, isolated(name)].join(' ').trim();
 
 /** "7 Pedro", or "No. 7". Undefined for an opponent who was not named. */
 export function opponentInText({ oppNumber, oppName }: NamedOpponent) {

@@ -11,7 +11,7 @@ import { matchMinute } from '../domain/periods';
 import { actionsOf, type ActionEntries } from '../engine/match/queries/actions';
 import type { People, Person } from '../engine/match/queries/people';
 import { replay, type Entry, type Tally } from '../engine/match/replay';
-import { dotted, wordsFor } from '../i18n/phrases';
+import { dotted, isolated, wordsFor } from '../i18n/phrases';
 import { eventName } from './events';
 import { formatElapsed } from './figures';
 import { nameInText, opponentInText } from './people';
@@ -91,7 +91,7 @@ function wordEvent(
   const assistant = cast.people.get(event.secondPlayerId ?? '');
   const team = sideOf(event) === 'for' ? cast.teamName : cast.opponentName;
   const by = (detail: string, nobody = team): Wording => ({
-    title: person?.shortName ?? nobody,
+    title: isolated(person?.shortName ?? nobody),
     person,
     detail,
   });

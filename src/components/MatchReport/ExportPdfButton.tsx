@@ -13,7 +13,9 @@ const failureText = wordsFor<PdfFailure['code']>({
   notWritten: msg`The file was not written. The device may be full.`,
 });
 
-export function ExportPdfButton({ record }: { record: MatchRecord }) {
+type Props = { record: MatchRecord; isRoomy: boolean };
+
+export function ExportPdfButton({ record, isRoomy }: Props) {
   const people = usePeople(record);
   const team = useTeamIdentity(record.match.teamId);
   const opponent = useTeamIdentity(record.match.opponentId);
@@ -39,7 +41,8 @@ export function ExportPdfButton({ record }: { record: MatchRecord }) {
     <Button
       label={isBusy ? t`Exporting PDF…` : t`Export PDF`}
       tone="primary"
-      icon="share"
+      text={isBusy && !isRoomy ? t`PDF` : undefined}
+      icon={isRoomy ? 'share' : undefined}
       busy={isBusy}
       onPress={exportPdf}
     />

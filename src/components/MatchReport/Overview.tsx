@@ -14,14 +14,17 @@ import {
 import type { MatchRecord } from '../../domain/match';
 import { startingLineup } from '../../engine/match/lineup';
 import { goalRows } from '../../presenters/matchFacts';
+import { fourRows, unevenRows } from '../../presenters/matchFigures';
 import { slotName } from '../../presenters/names';
 import type { Cast } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
 import { useFollowFlag } from '../corrections/useFollowFlag';
+import { SpellList } from '../SpellList';
 import { EventRow } from '../Timeline/EventRow';
 import { Details } from './Details';
 import { GoalsChart } from './GoalsChart';
 import { RotationChart } from './RotationChart';
+import { UsAndThem } from './UsAndThem';
 import { useReportLayout } from './useReportLayout';
 
 const FIRST_GOALS = 12;
@@ -88,11 +91,22 @@ export function Overview({ record }: { record: MatchRecord }) {
     <>
       <GoalsChart record={record} cast={cast} />
       <RotationChart record={record} people={cast.people} />
+      <SpellList
+        title={t`Fours`}
+        rows={fourRows(record, cast.people)}
+        rowTestID="four-row"
+      />
+      <SpellList
+        title={t`Uneven play`}
+        rows={unevenRows(record)}
+        rowTestID="uneven-row"
+      />
     </>
   );
   const lists = (
     <>
       <Goals record={record} cast={cast} />
+      <UsAndThem record={record} />
       <StartingFive record={record} cast={cast} />
       <Details match={record.match} />
     </>

@@ -11,6 +11,7 @@ import {
   useLayout,
 } from '../../design-system';
 import { useLeaveMatch } from '../../flows/useLeaveMatch';
+import { ReportScroll } from './ReportScroll';
 import { useReportLayout } from './useReportLayout';
 
 /** On a screen lower than this, blocks stand closer together. */
@@ -21,6 +22,7 @@ type Props = {
   onMore: () => void;
   slab: ReactNode;
   segments: ReactNode;
+  heading?: ReactNode;
   /** The chosen pane. */
   children: ReactNode;
   /** Follows the pane, or stands beside it on a phone on its side. */
@@ -31,10 +33,7 @@ type Props = {
 /** The page that the summary and the interval share. */
 export function ReportPage(props: Props) {
   const { title, onMore, slab, segments, children, aside, mainButton } = props;
-  const column = [
-    styles.column,
-    useLayout().height < ROOMY_HEIGHT && styles.tight,
-  ];
+  const gap = useLayout().height < ROOMY_HEIGHT ? space.sm : space.md;
   const header = (
     <Header
       title={title}
@@ -51,22 +50,27 @@ export function ReportPage(props: Props) {
       footer={!isSideways && <View style={styles.readable}>{mainButton}</View>}
     >
       <Row fill align="stretch">
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          style={styles.pane}
-          contentContainerStyle={column}
+        <ReportScroll
+          gap={gap}
+          top={
+            <>
+              {!isSideways && slab}
+              <View style={styles.readable}>{segments}</View>
+            </>
+          }
+          heading={props.heading}
         >
-          {!isSideways && slab}
-          <View style={styles.readable}>{segments}</View>
           {children}
           {!isSideways && aside}
-        </ScrollView>
+        </ReportScroll>
         {isSideways && (
           <View style={styles.side}>
             <ScrollView
               tabIndex={0}
-              contentContainerStyle={[column, styles.flush]}
+              contentContainerStyle={[
+                styles.sideContent,
+                { gap, paddingVertical: gap },
+              ]}
             >
               {slab}
               {aside}
@@ -80,16 +84,8 @@ export function ReportPage(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  column: {
-    flexGrow: 1,
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  tight: { gap: space.sm, paddingVertical: space.sm },
   readable: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
-  pane: { flex: 1 },
   side: { width: '45%' },
-  flush: { paddingLeft: 0 },
+  sideContent: { flexGrow: 1, paddingRight: space.lg },
   sideButton: { paddingRight: space.lg, paddingBottom: space.md },
 });

@@ -7,7 +7,7 @@ import { Timeline } from '../Timeline';
 import { UndoButton } from '../UndoButton';
 import { GoalsChart } from './GoalsChart';
 import { Overview } from './Overview';
-import { PlayerTable } from './PlayerTable';
+import { PlayerTable, PlayerTableHeading } from './PlayerTable';
 import { ResultOverview } from './ResultOverview';
 import { RotationChart } from './RotationChart';
 import { useReportLayout } from './useReportLayout';
@@ -54,6 +54,10 @@ const PANES = { overview: Overview, players: PlayerTable, timeline: Story };
 const RESULT_PANES = { ...PANES, overview: ResultOverview };
 
 type Props = { record: MatchRecord; pane: ReportPaneName };
+
+/** The part of a pane that stays in view. */
+export const PaneHeading = ({ record, pane }: Props) =>
+  pane === 'players' && <PlayerTableHeading record={record} />;
 
 export const ReportPane = memo(({ record, pane }: Props) => {
   const Pane = (record.match.untimed ? RESULT_PANES : PANES)[pane];

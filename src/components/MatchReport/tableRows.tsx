@@ -75,21 +75,20 @@ function Cells({ counts, layout }: { counts: Counts; layout: Layout }) {
   });
 }
 
+/** Each row speaks its columns' names, so a screen reader skips these. */
 export function HeadingRow({ layout, children }: RowProps) {
   const styles = useStyles();
   return (
-    <Row role="row" style={[styles.row, styles.heading]}>
-      <Stack fill role="columnheader">
+    <Row
+      aria-hidden
+      testID="player-headings"
+      style={[styles.row, styles.heading]}
+    >
+      <Stack fill>
         <Text variant="eyebrow" color="textSecond">{t`Player`}</Text>
       </Stack>
       {layout.columns.map(column => (
-        <View
-          key={column.key}
-          accessible
-          role="columnheader"
-          aria-label={column.name}
-          style={[column.style, styles.centred]}
-        >
+        <View key={column.key} style={[column.style, styles.centred]}>
           {column.card ? (
             <CardMark card={column.card} />
           ) : (
@@ -136,7 +135,7 @@ export function PlayerRow(
           {person.number ?? '–'}
         </Text>
         <Stack fill>
-          <Text variant="name" numberOfLines={layout.isRoomy ? 2 : 1}>
+          <Text variant="name" numberOfLines={2}>
             {layout.isRoomy ? person.name : person.shortName}
           </Text>
           <Row wrap style={styles.tags}>
@@ -181,7 +180,12 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: space.xs,
   },
   across: { flexDirection: 'row', alignItems: 'center' },
-  heading: { minHeight: 36, backgroundColor: colors.inset },
+  heading: {
+    minHeight: 36,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.inset,
+  },
   total: { borderTopWidth: 1, borderColor: colors.frame },
   centred: { alignItems: 'center' },
   number: { minWidth: 20 },

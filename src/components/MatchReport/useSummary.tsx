@@ -3,7 +3,12 @@ import { useState } from 'react';
 import { Segments } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { MatchSlab } from './MatchSlab';
-import { ReportPane, reportPanes, type ReportPaneName } from './ReportPane';
+import {
+  PaneHeading,
+  ReportPane,
+  reportPanes,
+  type ReportPaneName,
+} from './ReportPane';
 import { SummaryButtons } from './SummaryButtons';
 import { SummaryPanels, type SummaryPanel } from './SummaryPanels';
 
@@ -23,6 +28,7 @@ export function useSummary(record: MatchRecord) {
         onChange={setPane}
       />
     ),
+    heading: <PaneHeading record={record} pane={pane} />,
     pane: <ReportPane record={record} pane={pane} />,
     mainButton: <SummaryButtons record={record} />,
     panels: <SummaryPanels record={record} panel={panel} onChange={setPanel} />,

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import differenceBy from 'lodash/differenceBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import {
@@ -48,6 +49,16 @@ export function Timeline({ record, as, action, scrolls }: Props) {
   );
   const addStint = useFollowFlag(record);
   const all = useMemo(() => timelineOf(record, cast), [record, cast]);
+  // A substitution that a correction has just added must not stay hidden.
+  const [known, setKnown] = useState(all);
+  if (known !== all) {
+    setKnown(all);
+    const [added] = differenceBy(all, known, 'key').filter(isChangeRow);
+    if (added && as === 'story') {
+      setShowsChanges(true);
+      setLimit(Math.max(limit, all.indexOf(added) + 1));
+    }
+  }
   const rows = all.filter(row => showsChanges || !isChangeRow(row));
   if (as === 'log') {
     rows.reverse();

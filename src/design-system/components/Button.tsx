@@ -11,6 +11,8 @@ import { TONES, useBlockStyles, type Tone } from './tones';
 
 type Props = {
   label: string;
+  /** What is printed on it, where that is shorter than its spoken name. */
+  text?: string;
   onPress: () => void;
   tone?: Tone;
   icon?: IconName;
@@ -26,6 +28,7 @@ type Props = {
 
 export function Button({
   label,
+  text = label,
   onPress,
   tone = 'plain',
   icon,
@@ -66,7 +69,7 @@ export function Button({
         contentStyle={styles.content}
         labelStyle={[styles.label, { color: colors[ink] }]}
       >
-        {note ? `${label} · ${note}` : label}
+        {note ? `${text} · ${note}` : text}
       </PaperButton>
     </View>
   );

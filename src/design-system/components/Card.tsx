@@ -12,10 +12,18 @@ export function Card({ style, ...props }: ViewProps) {
 type ListProps = ViewProps & {
   /** Fills its space, and scrolls inside its frame. */
   scrolls?: boolean;
+  /** Goes on from a ListCardSlice above it. */
+  continues?: boolean;
 };
 
 /** One framed card with a hairline between its rows. */
-export function ListCard({ style, scrolls, children, ...props }: ListProps) {
+export function ListCard({
+  style,
+  scrolls,
+  continues,
+  children,
+  ...props
+}: ListProps) {
   const styles = useStyles();
   const rows = Children.toArray(children).map((row, index) => (
     <Fragment key={isValidElement(row) ? row.key : index}>
@@ -24,7 +32,15 @@ export function ListCard({ style, scrolls, children, ...props }: ListProps) {
     </Fragment>
   ));
   return (
-    <View {...props} style={[styles.card, scrolls && styles.fill, style]}>
+    <View
+      {...props}
+      style={[
+        styles.card,
+        scrolls && styles.fill,
+        continues && styles.openTop,
+        style,
+      ]}
+    >
       {scrolls ? <ScrollView tabIndex={0}>{rows}</ScrollView> : rows}
     </View>
   );

@@ -3,10 +3,9 @@ import range from 'lodash/range';
 import { sideOf, type Side } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import { goalsOf } from '../../engine/match/queries/actions';
-import { timePlayedMs } from '../../engine/match/queries/reading';
-import { replay, type Entry } from '../../engine/match/replay';
-import { formatScore } from '../figures';
-import { periodScores } from '../matchFacts';
+import { replay } from '../../engine/match/replay';
+import { isolated, listInWords } from '../../i18n/phrases';
+import { periodScores, scoreLine } from '../matchFacts';
 import { periodName } from '../periods';
 import type { Cast } from '../timeline';
 import {
@@ -20,7 +19,7 @@ import {
   type Point,
   type Shape,
 } from './drawing';
-import { timeAxis } from './timeAxis';
+import { goalsAxis, periodsWithoutClock } from './goalsAxis';
 
 const MARGIN = { left: 24, right: 8, top: 10, foot: 24 };
 const MOST_GRID_STEPS = 5;
@@ -38,45 +37,6 @@ const PENS = {
     mark: { fill: 'card', stroke: 'textSecond', strokeWidth: 2 },
   },
 } as const;
-
-function hasGoalTimes(record: MatchRecord) {
-  const goals = goalsOf(record);
-  return goals.length > 0
-    ? goals.some(({ event }) => event.clockMs > 0)
-    : timePlayedMs(record) > 0;
-}
-
-function byTime(record: MatchRecord, left: number, right: number) {
-  const { xOf, labels } = timeAxis(record, left, right);
-  return {
-    xOfGoal: ({ playedMs }: Entry) => xOf(playedMs),
-    periodStarts: replay(record).periods.map(({ fromMs }) => xOf(fromMs)),
-    labels,
-  };
-}
-
-/** Without a clock, periods get equal room and their goals are spaced evenly. */
-function byOrder(record: MatchRecord, left: number, right: number) {
-  const { periods } = replay(record);
-  const goals = goalsOf(record);
-  const xOf = (period: number, share: number) =>
-    left + ((right - left) * (period - 1 + share)) / periods.length;
-  return {
-    xOfGoal(goal: Entry) {
-      const { period } = goal.event;
-      const peers = goals.filter(({ event }) => event.period === period);
-      return xOf(period, (peers.indexOf(goal) + 1) / (peers.length + 1));
-    },
-    periodStarts: periods.map(({ period }) => xOf(period, 0)),
-    labels: (y: number) =>
-      periods.map(({ period }): Label => ({
-        x: xOf(period, 0.5),
-        y,
-        text: periodName(period, record.match),
-        anchor: 'middle',
-      })),
-  };
-}
 
 /** Round counts from zero, the last of which is no less than `most`. */
 function gridCounts(most: number) {
@@ -111,7 +71,7 @@ export function goalsChart(
   const counts = gridCounts(Math.max(final.for, final.against));
   const yOf = (count: number) =>
     foot - ((foot - top) * count) / Math.max(...counts);
-  const axis = (hasGoalTimes(record) ? byTime : byOrder)(record, left, right);
+  const axis = goalsAxis(record, left, right);
   const goals = goalsOf(record).map(goal => {
     const side = sideOf(goal.event);
     const y = yOf(goal.score[side]) + NUDGE[side];
@@ -131,7 +91,7 @@ export function goalsChart(
           : '',
       )
       .join('');
-  function scoreLine(side: Side) {
+  function steppedLine(side: Side) {
     const own = goals.filter(goal => goal.side === side);
     const steps = own.map(({ x, y }) => path`H${x}V${y}`).join('');
     return series(
@@ -150,8 +110,8 @@ export function goalsChart(
     { d: lead(-1), fill: 'redTint' },
     { d: grid.join(''), stroke: 'hairline' },
     { d: intervals.join(''), stroke: 'textSecond', dashes: '2 3' },
-    ...scoreLine('against'),
-    ...scoreLine('for'),
+    ...steppedLine('against'),
+    ...steppedLine('for'),
   ];
   const countLabels = counts.map((count): Label => ({
     x: left - 7,
@@ -166,10 +126,14 @@ export function goalsChart(
 }
 
 /** Says so when the chart is not drawn to time. */
-export const goalsCaveat = (record: MatchRecord) =>
-  goalsOf(record).length > 0 && !hasGoalTimes(record)
-    ? t`The clock was not running, so goals are shown in order.`
+export function goalsCaveat(record: MatchRecord) {
+  const names = periodsWithoutClock(record).map(({ period }) =>
+    periodName(period, record.match),
+  );
+  return names.length > 0
+    ? t`${listInWords(names)}: the clock was not running, so goals are shown in order.`
     : undefined;
+}
 
 /** The chart's facts in words. */
 export function goalsSummary(record: MatchRecord, cast: Cast) {
@@ -180,9 +144,9 @@ export function goalsSummary(record: MatchRecord, cast: Cast) {
   const led = (name: string, most: number) =>
     most > 0 ? t`${name} led by up to ${most}.` : t`${name} never led.`;
   return [
-    `${cast.teamName} ${formatScore(replay(record).score)} ${cast.opponentName}.`,
+    `${scoreLine(record, cast)}.`,
     ...periodScores(record).map(({ name, score }) => `${name}: ${score}.`),
-    led(cast.teamName, Math.max(...leads)),
-    led(cast.opponentName, -Math.min(...leads)),
+    led(isolated(cast.teamName), Math.max(...leads)),
+    led(isolated(cast.opponentName), -Math.min(...leads)),
   ].join(' ');
 }

@@ -18,14 +18,21 @@ const LABEL_PITCH = 30;
 const CHARACTER_WIDTH = 6;
 
 /**
- * Time played, laid out from `left` to `right`. Time that was not played takes
+ * The periods' time, laid out from `left` to `right`. Time that was not played takes
  * no room, and labels keep the timeline's minutes: a second half starts at 20′.
  */
-export function timeAxis(record: MatchRecord, left: number, right: number) {
-  const played = replay(record);
+export function timeAxis(
+  record: MatchRecord,
+  left: number,
+  right: number,
+  periods = replay(record).periods,
+) {
   const totalMs = timePlayedMs(record);
+  const last = periods.at(-1) ?? latestPeriod(replay(record));
+  const startMs = periods[0]?.fromMs ?? 0;
+  const lengthMs = Math.max((last.toMs ?? totalMs) - startMs, 1);
   const xOf = (playedMs: number) =>
-    left + ((right - left) * playedMs) / Math.max(totalMs, 1);
+    left + ((right - left) * (playedMs - startMs)) / lengthMs;
 
   function tick({ period, fromMs }: PeriodFigures, clockMs: number) {
     const time = formatElapsed(
@@ -35,7 +42,6 @@ export function timeAxis(record: MatchRecord, left: number, right: number) {
   }
 
   function labels(y: number): Label[] {
-    const last = latestPeriod(played);
     const end = tick(last, spanMs(last, totalMs));
     const endOverhang = Math.max(end.text.length - 3, 0) * CHARACTER_WIDTH;
     const pitch = Math.max(LABEL_PITCH, (right - left) / MOST_STEPS);
@@ -43,8 +49,8 @@ export function timeAxis(record: MatchRecord, left: number, right: number) {
       STEPS_MS.find(step => xOf(step) - left >= pitch) ?? Math.max(...STEPS_MS);
     // The starts of periods come first, so that they are the ones kept in a crowd.
     const candidates = [
-      ...played.periods.map(period => tick(period, 0)),
-      ...played.periods.flatMap(period =>
+      ...periods.map(period => tick(period, 0)),
+      ...periods.flatMap(period =>
         range(stepMs, spanMs(period, totalMs), stepMs).map(clockMs =>
           tick(period, clockMs),
         ),

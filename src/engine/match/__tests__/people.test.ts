@@ -21,6 +21,10 @@ test.each([
     ['Dani Castro', 'Dani Cano'],
   ],
   [
+    ['Alejandro Mora Gil', 'Alejandro Muñoz Paz', 'Alejandro Muñoz Rey'],
+    ['A. Mora', 'A. Muñoz Paz', 'A. Muñoz Rey'],
+  ],
+  [
     ['Álex de la Cruz', 'alex ruiz'],
     ['Álex C.', 'alex r.'],
   ],

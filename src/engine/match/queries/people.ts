@@ -37,16 +37,24 @@ function needsNextWord(word = '') {
   return letters.length < 2 || EPITHETS.has(letters);
 }
 
-/** "Dani", "Dani C.", "Dani Castro". */
+/** A longer first name would leave no room for the surname, which is what differs. */
+const LONGEST_BESIDE_SURNAME = 5;
+
+/** "Dani", "Dani C.", "Dani Castro"; or "Alejandro", "Alejandro M.", "A. Mora", "A. Mora Gil". */
 function nameForms(name: string) {
   const rest = name.split(/\s+/);
   const first = rest.splice(0, needsNextWord(rest[0]) ? 2 : 1).join(' ');
   // "Dani de la Cruz" is Dani C.
   const surname = rest.find(word => word !== word.toLowerCase()) ?? rest[0];
   const hasInitial = surname && LETTER.test(surname.charAt(0));
+  const bySurname =
+    hasInitial && first.length > LONGEST_BESIDE_SURNAME
+      ? [surname, rest.join(' ')]
+      : [];
   return [
     first,
     hasInitial ? `${first} ${firstLetters(surname, 1)}.` : first,
+    ...bySurname.map(part => `${firstLetters(first, 1)}. ${part}`),
     name,
   ];
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { liveMatch, ms } from '../../../../test/builders';
 import {
   atHalfTime,
+  halfWithoutClock,
   highScoring,
   withoutClock,
   wonMatch,
@@ -79,6 +80,7 @@ describe.each([
     () => liveMatch().goal(9).at('20:00').goal(9).finish(),
   ],
   ['half-time', atHalfTime],
+  ['one half without a clock', () => halfWithoutClock('20:00')],
   ['a clock that never ran', () => withoutClock()],
   ['full halves counted with no clock', () => withoutClock('20:00')],
 ])('with %s', (_, play) => {
@@ -186,6 +188,20 @@ describe('goals over time', () => {
       ]);
       expect(texts(chart.labels).slice(-2)).toEqual(['1st half', '2nd half']);
       expect(goalsCaveat(match.record)).toMatch('shown in order');
+    },
+  );
+
+  test.each(['0:00', '20:00'])(
+    'keeps one half’s times, and spaces out the goals of the other, whose clock never ran and which ended at %s',
+    endsAt => {
+      const match = halfWithoutClock(endsAt);
+      const chart = chartOf(match);
+      const marks = [...filled(chart, 'action'), ...filled(chart, 'card')];
+      expect(marks.map(([corner]) => minuteAt(corner))).toEqual([
+        5, 25, 35, 30,
+      ]);
+      expect(texts(chart.labels).slice(-2)).toEqual(['20′', '2nd half']);
+      expect(goalsCaveat(match.record)).toMatch(/^2nd half: the clock/);
     },
   );
 
