@@ -9,26 +9,8 @@ import {
 import { wonMatch } from '../test/finishedMatches';
 import { expect, test } from './support/app';
 import { openMatch } from './support/matches';
+import { showExport } from './support/printing';
 import { openSummary } from './support/summary';
-
-test.beforeEach(({ page }) =>
-  page.addInitScript(() => {
-    window.print = () => {
-      const { srcdoc, title } = window.frameElement;
-      window.top.printed = { html: srcdoc, name: title };
-    };
-  }),
-);
-
-/** Taps Export PDF, then closes the app and shows what went to the print dialog. Returns its name. */
-async function showExport(app) {
-  await app.tap('Export PDF');
-  const printed = await app.page.waitForFunction(() => window.printed);
-  const { html, name } = await printed.jsonValue();
-  await app.write([]);
-  await app.page.setContent(html);
-  return name;
-}
 
 const section = (page, name) =>
   page.locator('section', {

@@ -70,6 +70,17 @@ export const typedShirtNumber = v.pipe(
   v.optional(shirtNumber),
 );
 
+/** A count as typed in a form. It cannot be left blank. */
+export const typedCount = (most: number) =>
+  v.pipe(
+    v.string(),
+    v.normalize('NFKC'),
+    v.trim(),
+    v.digits(asMessage({ code: 'countUpTo', most })),
+    v.transform(Number),
+    v.maxValue(most, asMessage({ code: 'countUpTo', most })),
+  );
+
 const realDate = v.check<string, string>(
   text => isValid(parseISO(text)),
   asMessage({ code: 'noSuchDate' }),

@@ -6,6 +6,8 @@ export const LIMITS = {
   listBytes: 1024 * 1024,
   squad: 99,
   events: 2000,
+  /** In a shoot-out. */
+  kicksEach: 99,
   name: 80,
   notes: 2000,
   shirtNumber: 99,

@@ -2,13 +2,21 @@ import * as v from 'valibot';
 import { actionSchema } from './actions';
 import { EVENT_TYPES } from './eventKinds';
 import * as field from './fields';
-import { matchRulesSchema, RULE_RANGES } from './settings';
+import {
+  EXTRA_TIME_RANGES,
+  extraTimeSchema,
+  matchRulesSchema,
+  RULE_RANGES,
+} from './settings';
+import { shootoutSchema } from './shootout';
 import { positionSchema } from './team';
 
 export const SLOTS = ['GK', 'DEF', 'LW', 'RW', 'PIV'] as const;
 
+const MOST_PERIODS = RULE_RANGES.periods[1] + EXTRA_TIME_RANGES.periods[1];
+
 const slot = v.picklist(SLOTS);
-const period = field.wholeNumber(...RULE_RANGES.periods);
+const period = field.wholeNumber(1, MOST_PERIODS);
 const count = v.pipe(v.number(), v.integer(), v.minValue(0));
 
 export const matchSchema = v.object({
@@ -20,8 +28,9 @@ export const matchSchema = v.object({
   dateTime: field.instant,
   homeAway: v.picklist(['home', 'away']),
   venue: field.optional(field.shortText),
+  notes: field.optional(field.notes),
   status: v.picklist(['setup', 'live', 'finished']),
-  currentPeriod: field.wholeNumber(0, RULE_RANGES.periods[1]),
+  currentPeriod: field.wholeNumber(0, MOST_PERIODS),
   clockMs: count,
   clockRunning: v.boolean(),
   clockStartedAt: field.optional(field.instant),
@@ -30,6 +39,9 @@ export const matchSchema = v.object({
   settingsSnapshot: matchRulesSchema,
   /** The snapshot's format is this match's own, so kick-off does not take it from Settings. */
   ownFormat: field.optional(v.boolean()),
+  /** Set when the match goes on to extra time. */
+  extraTime: field.optional(extraTimeSchema),
+  shootout: field.optional(shootoutSchema),
   /** A draft for which no date has been chosen. It takes the time of kick-off. */
   undated: field.optional(v.boolean()),
   /** Entered from memory: its people are those who played, and its events have no times. */
@@ -92,6 +104,14 @@ const listPatch = <Row extends v.GenericSchema>(row: Row) =>
     restore: v.array(v.object({ index: count, row })),
   });
 
+/** The fields of a match that say how it is played and settled, and that Undo restores. */
+const courseSchema = v.pick(matchSchema, [
+  'settingsSnapshot',
+  'ownFormat',
+  'extraTime',
+  'shootout',
+]);
+
 /** What it takes to put a match back as it was before one action. */
 const journalEntrySchema = v.object({
   action: actionSchema,
@@ -105,6 +125,7 @@ const journalEntrySchema = v.object({
       'clockStartedAt',
     ]),
   ),
+  course: v.optional(courseSchema),
   clockShiftMs: v.optional(v.number()),
 });
 
@@ -120,6 +141,7 @@ export const matchRecordSchema = v.object({
 
 export type Slot = (typeof SLOTS)[number];
 export type Match = v.InferOutput<typeof matchSchema>;
+export type Course = v.InferOutput<typeof courseSchema>;
 export type MatchPlayer = v.InferOutput<typeof matchPlayerSchema>;
 export type MatchEvent = v.InferOutput<typeof matchEventSchema>;
 export type JournalEntry = v.InferOutput<typeof journalEntrySchema>;

@@ -4,9 +4,7 @@ import type { Match } from './match';
 import { MINUTE, type Moment } from './time';
 
 /** What decides a match's periods. */
-export type Format = Pick<Match, 'settingsSnapshot'> & {
-  extraTime?: { periods: number; periodMin: number };
-};
+export type Format = Pick<Match, 'settingsSnapshot' | 'extraTime'>;
 
 export type Period = {
   /** From 1. */
@@ -51,6 +49,10 @@ export function periodOf(format: Format, number: number) {
 
 export const currentPeriodOf = (match: Match) =>
   periodOf(match, match.currentPeriod);
+
+/** The match's extra time, once it has kicked off. */
+export const startedExtraTime = (match: Match) =>
+  currentPeriodOf(match).isExtra ? match.extraTime : undefined;
 
 /** What follows a period: the next one, or nothing when it ends the match. */
 export const periodAfter = (

@@ -10,6 +10,16 @@ export const RULE_RANGES = {
   foulThreshold: [1, 10],
 } as const;
 
+export const EXTRA_TIME_RANGES = {
+  periodMin: [1, 15],
+  periods: [1, 2],
+} as const;
+
+export const extraTimeSchema = v.object({
+  periodMin: field.wholeNumber(...EXTRA_TIME_RANGES.periodMin),
+  periods: field.wholeNumber(...EXTRA_TIME_RANGES.periods),
+});
+
 /** The settings that a match takes a snapshot of at kick-off. */
 export const matchRulesSchema = v.object({
   periodMin: field.wholeNumber(...RULE_RANGES.periodMin),
@@ -30,6 +40,7 @@ export const settingsSchema = v.object({
   resultsAtExport: field.optional(v.number()),
 });
 
+export type ExtraTime = v.InferOutput<typeof extraTimeSchema>;
 export type MatchRules = v.InferOutput<typeof matchRulesSchema>;
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
@@ -43,3 +54,5 @@ export const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   schemaVersion: SCHEMA_VERSION,
 };
+
+export const DEFAULT_EXTRA_TIME: ExtraTime = { periodMin: 5, periods: 2 };

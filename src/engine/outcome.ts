@@ -2,10 +2,16 @@ import type { RosterReason } from './guests/reasons';
 import type { ListReason } from './lists/reasons';
 import type { MatchReason } from './match/reasons';
 import type { ResultReason } from './results/reasons';
+import type { ShootoutReason } from './shootout/reasons';
 import type { TeamReason } from './teams/reasons';
 
 export type Reason =
-  ListReason | MatchReason | ResultReason | RosterReason | TeamReason;
+  | ListReason
+  | MatchReason
+  | ResultReason
+  | RosterReason
+  | ShootoutReason
+  | TeamReason;
 
 /** Why a command was not carried out. */
 export type Refusal<Why extends Reason = Reason> = { ok: false; reason: Why };

@@ -1,17 +1,24 @@
 import { t } from '@lingui/core/macro';
 import { ask } from '../design-system';
+import type { Question } from '../design-system/overlays/confirmation';
 import type { MatchRecord } from '../domain/match';
 import { currentPeriodOf, isLastPeriod } from '../domain/periods';
 import { wholeSecondsMs } from '../domain/time';
 import { endMatch, endPeriod } from '../engine/match/commands/periods';
+import {
+  goOnTo,
+  tiebreaksOf,
+  type Tiebreak,
+} from '../engine/match/commands/tiebreak';
 import {
   hasClockRun,
   isTimeUp,
   phaseOf,
   readClock,
 } from '../engine/match/queries/reading';
-import { storedScore } from '../engine/match/queries/result';
+import { resultOf, storedScore } from '../engine/match/queries/result';
 import { formatElapsed, formatScore } from '../presenters/figures';
+import { shootoutEnding, tiebreakName } from '../presenters/penalties';
 import { periodName } from '../presenters/periods';
 import { deviceTime, matchRecord, runOnMatch } from '../store/matches';
 import { acceptedOrTold } from './acceptedOrTold';
@@ -41,7 +48,9 @@ function endingOf(
   const { lengthMs } = currentPeriodOf(match);
   if (phaseOf(record) !== 'playing' || isTimeUp(record, now)) {
     return {
-      message: t`${period} is over, at ${formatScore(storedScore(match))}.`,
+      message: match.shootout
+        ? shootoutEnding(match)
+        : t`${period} is over, at ${formatScore(storedScore(match))}.`,
       confirm: { label: endLabel(endsMatch), lengthMs: playedMs },
       cancel: t`Not yet`,
     };
@@ -71,7 +80,46 @@ const askingMatchIds = new Set<string>();
 
 export const isAskingToEnd = (matchId: string) => askingMatchIds.has(matchId);
 
-/** Asks, then ends the period or the match. Ending early offers the time played or the full length. */
+/** The length that the coach gives the period. Undefined if they back out. */
+async function askForLength(
+  { confirm, alternative, ...words }: Ending,
+  question: Pick<Question, 'title' | 'instead'>,
+) {
+  const answer = await ask({
+    ...words,
+    ...question,
+    confirm: confirm.label,
+    alternative: alternative?.label,
+  });
+  return answer && (answer === 'confirm' ? confirm : alternative)?.lengthMs;
+}
+
+/** Goes on to extra time or penalties. It asks only if the clock stands part-way through the period. */
+export async function askToGoOn(matchId: string, tiebreak: Tiebreak) {
+  const now = deviceTime();
+  const record = matchRecord(matchId);
+  if (!record) {
+    return false;
+  }
+  const ending = endingOf(record, false, now);
+  const title = {
+    extraTime: t`Go to extra time?`,
+    penalties: t`Go to penalties?`,
+  }[tiebreak];
+  const lengthMs =
+    ending.alternative && hasClockRun(record)
+      ? await askForLength(ending, { title })
+      : ending.confirm.lengthMs;
+  return (
+    lengthMs !== undefined &&
+    acceptedOrTold(runOnMatch(matchId, goOnTo(tiebreak, lengthMs)))
+  );
+}
+
+/**
+ * Asks, then ends the period or the match. Ending early offers the time played or the
+ * full length, and a level match is offered what could settle it.
+ */
 export async function askToEnd(matchId: string, what: 'period' | 'match') {
   const now = deviceTime();
   const record = matchRecord(matchId);
@@ -79,18 +127,18 @@ export async function askToEnd(matchId: string, what: 'period' | 'match') {
     return;
   }
   const endsMatch = what === 'match' || isLastPeriod(record.match);
-  const { confirm, alternative, ...words } = endingOf(record, endsMatch, now);
+  const endsLevel = endsMatch && resultOf(storedScore(record.match)) === 'draw';
   askingMatchIds.add(matchId);
-  const answer = await ask({
-    ...words,
+  const lengthMs = await askForLength(endingOf(record, endsMatch, now), {
     title: endsMatch ? t`End the match?` : t`End the period?`,
-    confirm: confirm.label,
-    alternative: alternative?.label,
+    instead: (endsLevel ? tiebreaksOf(record) : []).map(tiebreak => ({
+      label: tiebreakName(tiebreak),
+      onPress: () => askToGoOn(matchId, tiebreak),
+    })),
   });
   askingMatchIds.delete(matchId);
-  const choice = answer && (answer === 'confirm' ? confirm : alternative);
-  if (choice) {
+  if (lengthMs !== undefined) {
     const end = endsMatch ? endMatch : endPeriod;
-    acceptedOrTold(runOnMatch(matchId, end(choice.lengthMs)));
+    acceptedOrTold(runOnMatch(matchId, end(lengthMs)));
   }
 }

@@ -9,6 +9,7 @@ import type { RootScreenProps } from '../routes';
 import { Interval } from '../screens/Interval';
 import { LiveMatch } from '../screens/LiveMatch';
 import { MatchSummary } from '../screens/MatchSummary';
+import { Shootout } from '../screens/Shootout';
 import { useMatch } from '../store/matchHooks';
 import { useReopenInto } from './useReopenInto';
 
@@ -23,7 +24,7 @@ function MissingMatch() {
   );
 }
 
-/** One route follows a match through play, the interval and the summary, and back on Undo. */
+/** One route follows a match through play, the interval, a shoot-out and the summary, and back on Undo. */
 export function MatchRoute({ route }: RootScreenProps<'Match'>) {
   const { matchId } = route.params;
   const record = useMatch(matchId);
@@ -46,6 +47,8 @@ export function MatchRoute({ route }: RootScreenProps<'Match'>) {
       return <LiveMatch key={matchId} record={record} />;
     case 'interval':
       return <Interval key={matchId} record={record} />;
+    case 'shootout':
+      return <Shootout key={matchId} record={record} />;
     case 'finished':
       return <MatchSummary key={matchId} record={record} />;
   }

@@ -6,7 +6,6 @@ import type { MatchRecord } from '../domain/match';
 import { dayAsWritten } from '../engine/dates';
 import type { People } from '../engine/match/queries/people';
 import { playerLines } from '../engine/match/queries/playerLines';
-import { finalResult } from '../engine/match/queries/result';
 import { replay } from '../engine/match/replay';
 import type { Paper } from '../platform/pdf';
 import { formatScore } from '../presenters/figures';
@@ -17,17 +16,19 @@ import {
   matchFacts,
   periodScores,
 } from '../presenters/matchFacts';
-import { homeAwayName, resultName } from '../presenters/names';
+import { homeAwayName } from '../presenters/names';
 import { untimedNote } from '../presenters/results';
 import type { TeamIdentity } from '../presenters/teamIdentity';
 import { timelineOf } from '../presenters/timeline';
+import { verdictOf } from '../presenters/verdict';
 import { goalsOverTime, rotation } from './charts';
 import { html } from './html';
+import { kickList } from './kicks';
 import { crest, ROMBO_MARK } from './marks';
 import { styleSheet } from './styleSheet';
 import { eventList, playerTable } from './tables';
 
-/** All that the report knows. It is given no squad, so it cannot show birth dates or notes. */
+/** All that the report knows. It is given no squad, so it cannot show players' birth dates or notes. */
 export type ReportedMatch = {
   record: MatchRecord;
   people: People;
@@ -37,7 +38,7 @@ export type ReportedMatch = {
 
 function slab({ record, team, opponent }: ReportedMatch) {
   const { score } = replay(record);
-  const result = finalResult(record);
+  const verdict = verdictOf(record);
   const side = (identity: TeamIdentity) =>
     html`<div class="side">${crest(identity)}<b>${identity.name}</b></div>`;
   const periods = periodScores(record).map(
@@ -50,8 +51,8 @@ function slab({ record, team, opponent }: ReportedMatch) {
     ${side(team)}
     <div class="result">
       <p class="eyebrow">
-        ${t`Full time`} ·
-        <span class="${result}">${result && resultName(result)}</span>
+        ${verdict?.when} ·
+        <span class="outcome ${verdict?.tone}">${verdict?.outcome}</span>
       </p>
       <p class="score">${formatScore(score, 'wide')}</p>
       <p class="periods eyebrow">${periods}</p>
@@ -86,6 +87,7 @@ export function matchReport(match: ReportedMatch, paper: Paper) {
     : [
         goalsOverTime(record, cast),
         eventList(t`Goals`, goalRows(record, cast)),
+        kickList(record.match, cast),
         rotation(record, lines),
         playerTable(record, lines),
         eventList(t`Timeline`, keyEvents),

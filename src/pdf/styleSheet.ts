@@ -49,6 +49,7 @@ header .eyebrow { font-size: 15px; }
 .slab { display: flex; align-items: center; padding: 12px 16px; border-radius: 8px; text-align: center; color: ${colors.onSlab}; background: ${colors.slab}; }
 .slab .eyebrow { font-size: 13px; color: ${colors.onSlabSecond}; }
 .slab .figure, .draw { color: ${colors.onSlab}; }
+.outcome { display: inline-block; }
 .win { color: ${colors.actionOnSlab}; }
 .loss { color: ${colors.alarm}; }
 .side { flex: 1; font-size: 17px; line-height: 20px; }

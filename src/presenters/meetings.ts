@@ -9,6 +9,7 @@ import type { TeamTotals } from '../engine/stats/totals';
 import { dotted, spokenList } from '../i18n/phrases';
 import { formatScore } from './figures';
 import { resultName } from './names';
+import { penaltiesLine } from './penalties';
 
 /** "3 wins · 1 draw · 2 losses", less whatever has not happened. */
 export const recordInWords = ({ wins, draws, losses }: TeamTotals) =>
@@ -40,11 +41,12 @@ export const meetingsLine = ({ results }: TeamTotals) =>
 /** How a match stands, as a screen reader says it: "Win 4–2". */
 export function standingInWords(match: Match) {
   const score = formatScore(storedScore(match));
-  return {
+  const standing = {
     setup: t`Draft`,
     live: t`Live ${score}`,
     finished: `${resultName(resultOf(storedScore(match)))} ${score}`,
   }[match.status];
+  return spokenList(standing, penaltiesLine(match));
 }
 
 export function formInWords(form: Result[]) {

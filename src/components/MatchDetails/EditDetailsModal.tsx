@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { FormProvider } from 'react-hook-form';
 import { Button, FormModal } from '../../design-system';
 import type { Match } from '../../domain/match';
 import type { RunCommand } from '../../engine/match/commands/command';
@@ -6,6 +7,7 @@ import { editDetails } from '../../engine/match/commands/setup';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { useRun } from '../../store/matchHooks';
 import { dropMistypedOpponent } from '../../store/opponents';
+import { NotesField } from '../forms/NotesField';
 import { DetailsFields, OpponentField } from './DetailsFields';
 import { useDetailsForm } from './detailsForm';
 
@@ -36,6 +38,9 @@ export function EditDetailsModal({ match, run, onClose }: Props) {
     >
       <OpponentField details={details} />
       <DetailsFields details={details} />
+      <FormProvider {...details.form}>
+        <NotesField />
+      </FormProvider>
     </FormModal>
   );
 }

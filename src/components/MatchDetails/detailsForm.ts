@@ -12,7 +12,7 @@ import { saveOpponent } from '../../store/opponents';
 import { useAllTeams, useTeam } from '../../store/teams';
 import { resolverFor } from '../forms/resolverFor';
 
-const { season, competition, dateTime, undated, homeAway, venue } =
+const { season, competition, dateTime, undated, homeAway, venue, notes } =
   matchSchema.entries;
 
 const detailsSchema = v.object({
@@ -23,6 +23,7 @@ const detailsSchema = v.object({
   undated,
   homeAway,
   venue,
+  notes,
 });
 
 /** The form for a match's details, in setup or afterwards. */
@@ -38,6 +39,7 @@ export function useDetailsForm(match: Match) {
       undated: match.undated ?? null,
       homeAway: match.homeAway,
       venue: match.venue ?? '',
+      notes: match.notes ?? '',
     },
   });
   const others = (useHistory() ?? []).filter(

@@ -1,6 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
-import { ListCard, Row, Section, size, space, Text } from '../../design-system';
+import {
+  ListCard,
+  Row,
+  Section,
+  size,
+  space,
+  Stack,
+  Text,
+} from '../../design-system';
 import type { Match } from '../../domain/match';
 import { matchFacts } from '../../presenters/matchFacts';
 
@@ -18,6 +26,12 @@ export function Details({ match }: { match: Match }) {
             </Text>
           </Row>
         ))}
+        {match.notes ? (
+          <Stack gap="xs" style={styles.fact}>
+            <Text variant="label" color="textSecond">{t`Notes`}</Text>
+            <Text selectable>{match.notes}</Text>
+          </Stack>
+        ) : null}
       </ListCard>
     </Section>
   );

@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import compact from 'lodash/compact';
 import { StyleSheet, View } from 'react-native';
 import {
   Crest,
@@ -10,12 +11,12 @@ import {
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { finalResult } from '../../engine/match/queries/result';
 import { replay } from '../../engine/match/replay';
+import { penaltiesOf } from '../../engine/shootout/standing';
 import { formatScore } from '../../presenters/figures';
 import { fixtureLine, periodScores } from '../../presenters/matchFacts';
-import { resultName } from '../../presenters/names';
 import { periodName } from '../../presenters/periods';
+import { verdictOf } from '../../presenters/verdict';
 import { useTeamIdentity } from '../../store/teams';
 
 const RESULT_INKS = {
@@ -30,10 +31,18 @@ const MOST_IN_LINE = 3;
 type Props = { record: MatchRecord };
 
 function PeriodScores({ record }: Props) {
-  const periods = periodScores(record);
+  const shootout = penaltiesOf(record.match);
+  const periods = compact<{ name: string; score: string; testID?: string }>([
+    ...periodScores(record),
+    shootout && {
+      name: t`Penalties`,
+      score: formatScore(shootout.score),
+      testID: 'penalties',
+    },
+  ]);
   return periods.length > 0 ? (
     <Row wrap testID="period-scores" style={styles.periods}>
-      {periods.map(({ name, score }) => (
+      {periods.map(({ name, score, testID }) => (
         <View
           key={name}
           style={periods.length > MOST_IN_LINE ? styles.stacked : styles.inLine}
@@ -41,7 +50,7 @@ function PeriodScores({ record }: Props) {
           <Text variant="tag" color="onSlabSecond">
             {name}
           </Text>
-          <Text variant="figureSmall" color="onSlab">
+          <Text variant="figureSmall" color="onSlab" testID={testID}>
             {score}
           </Text>
         </View>
@@ -53,22 +62,22 @@ function PeriodScores({ record }: Props) {
 /** The score of a match that is finished or at an interval. */
 export function MatchSlab({ record }: Props) {
   const { match } = record;
-  const result = finalResult(record);
+  const verdict = verdictOf(record);
   return (
     <ScoreSlab
       heading={
-        result ? (
+        verdict ? (
           <>
-            {t`Full time`} ·{' '}
-            <Text variant="eyebrow" color={RESULT_INKS[result]}>
-              {resultName(result)}
+            {verdict.when} ·{' '}
+            <Text variant="eyebrow" color={RESULT_INKS[verdict.tone]}>
+              {verdict.outcome}
             </Text>
           </>
         ) : (
           t`${periodName(match.currentPeriod, match)} over`
         )
       }
-      isLive={!result}
+      isLive={!verdict}
       team={useTeamIdentity(match.teamId)}
       opponent={useTeamIdentity(match.opponentId)}
       score={formatScore(replay(record).score, 'wide')}

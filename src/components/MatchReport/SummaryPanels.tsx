@@ -8,6 +8,7 @@ import { useDeleteMatch } from '../../flows/useDeleteMatch';
 import { useRun } from '../../store/matchHooks';
 import { GuestModal } from '../guests/GuestModal';
 import { EditDetailsModal } from '../MatchDetails/EditDetailsModal';
+import { formatItem, tiebreakItems } from '../MatchFormat/menuItems';
 
 export type SummaryPanel = 'menu' | 'details' | 'guests';
 
@@ -23,6 +24,7 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
   const run = useRun(match.id);
   const navigation = useNavigation();
   const askToDelete = useDeleteMatch(record);
+  const openLive = () => navigation.navigate('Match', { matchId: match.id });
   const close = () => onChange(undefined);
 
   switch (panel) {
@@ -46,7 +48,7 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
             },
             {
               label: t`Edit details`,
-              detail: t`Opponent, season, competition, date and venue`,
+              detail: t`Opponent, season, competition, date, venue and notes`,
               icon: 'edit',
               onPress: () => onChange('details'),
             },
@@ -56,13 +58,13 @@ export function SummaryPanels({ record, panel, onChange }: Props) {
               icon: 'addPerson',
               onPress: () => onChange('guests'),
             },
+            !match.untimed && formatItem(record),
+            ...tiebreakItems(record, openLive),
             !match.untimed && {
               label: t`Reopen match`,
               detail: t`It leaves Stats until it is ended again`,
               icon: 'reopen',
-              onPress: () =>
-                acceptedOrTold(run(reopenMatch)) &&
-                navigation.navigate('Match', { matchId: match.id }),
+              onPress: () => acceptedOrTold(run(reopenMatch)) && openLive(),
             },
             {
               label: t`Delete`,

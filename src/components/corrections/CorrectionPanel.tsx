@@ -1,5 +1,7 @@
+import { runOnMatch } from '../../store/matches';
 import { useMatch } from '../../store/matchHooks';
 import { EventEditor } from '../EventEditor';
+import { FormatForm } from '../MatchFormat/FormatForm';
 import { MinutesList } from '../stints/MinutesList';
 import { StintEditor } from '../stints/StintEditor';
 import { StintList } from '../stints/StintList';
@@ -21,6 +23,13 @@ export function CorrectionPanel({
   switch (correction.of) {
     case 'event':
       return <EventEditor {...panel} events={correction.events} />;
+    case 'format':
+      return (
+        <FormatForm
+          {...panel}
+          run={command => runOnMatch(record.match.id, command)}
+        />
+      );
     case 'minutes':
       return <MinutesList {...panel} />;
     case 'player':

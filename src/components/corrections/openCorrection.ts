@@ -5,6 +5,7 @@ import type { Stint, Times } from '../../engine/match/queries/stints';
 export type Correction =
   /** The events of one action, or none to add a missed one. */
   | { of: 'event'; events: MatchEvent[] }
+  | { of: 'format' }
   | { of: 'minutes' }
   | { of: 'player'; personId: string }
   | { of: 'stint'; stint: Stint }

@@ -5,7 +5,7 @@ import { Dialog, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../components/Button';
 import { LinkButton } from '../components/LinkButton';
-import { Stack } from '../primitives/Stack';
+import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { useLayout } from '../themes/useLayout';
@@ -36,6 +36,7 @@ export function ConfirmationDialog({
   alternative,
   destructiveAlternative,
   third,
+  instead = [],
   cancel = t`Cancel`,
   answer,
 }: OpenQuestion) {
@@ -91,6 +92,22 @@ export function ConfirmationDialog({
             {third ? (
               <Button label={third} onPress={() => answer('third')} />
             ) : null}
+            {instead.length > 0 && (
+              <Row gap="md">
+                {instead.map(({ label, onPress }) => (
+                  <Button
+                    key={label}
+                    label={label}
+                    tone="quiet"
+                    style={styles.sharing}
+                    onPress={() => {
+                      dismiss();
+                      onPress();
+                    }}
+                  />
+                ))}
+              </Row>
+            )}
             {cancel ? (
               <LinkButton
                 label={cancel}
@@ -119,5 +136,6 @@ const useStyles = makeStyles(colors => ({
   scroller: { flexGrow: 0 },
   words: { gap: space.sm },
   buttonRow: { flexDirection: 'row-reverse', flexWrap: 'wrap' },
+  sharing: { flexGrow: 1, flexShrink: 1 },
   cancel: { marginVertical: -space.xs, paddingHorizontal: space.sm },
 }));

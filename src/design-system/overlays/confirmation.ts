@@ -14,6 +14,8 @@ export type Question = {
   destructiveAlternative?: boolean;
   /** A third way ahead. */
   third?: string;
+  /** Other things to do, side by side. Each cancels the question. */
+  instead?: { label: string; onPress: () => void }[];
   /** Null for a notice that can only be acknowledged. */
   cancel?: string | null;
 };

@@ -13,6 +13,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import CircleStar from 'lucide-react-native/icons/circle-star';
 import Clock from 'lucide-react-native/icons/clock';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
 import Cross from 'lucide-react-native/icons/cross';
 import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
@@ -36,6 +37,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Square from 'lucide-react-native/icons/square';
 import Table from 'lucide-react-native/icons/table';
+import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -61,6 +63,7 @@ export const icons = {
   down: ArrowDown,
   edit: Pencil,
   expand: ChevronDown,
+  extraTime: ClockPlus,
   filters: SlidersHorizontal,
   forward: ChevronRight,
   foul: Flag,
@@ -73,6 +76,7 @@ export const icons = {
   more: EllipsisVertical,
   notes: NotebookText,
   pause: Pause,
+  penalties: Target,
   pickFile: FileUp,
   play: Play,
   privacy: ShieldCheck,

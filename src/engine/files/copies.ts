@@ -80,6 +80,7 @@ function matchCopy(record: MatchRecord, numbers: Map<string, number>) {
       id: matchId,
       teamId: inCopyOf(match.teamId, match.teamId),
       opponentId: inCopyOf(match.opponentId, match.opponentId),
+      shootout: withIds(match.shootout, renewed),
       leftOut: match.leftOut?.map(id => inCopyOf(match.teamId, id)),
     },
     players: players.map(player => ({

@@ -24,6 +24,9 @@ export type RowFault =
   | { code: 'guestInSquad' }
   | { code: 'namelessGuest' }
   | { code: 'timedResult' }
+  | { code: 'shootoutInPlay' }
+  | { code: 'noWinner' }
+  | { code: 'strayKick' | 'badTaker'; kick: number }
   | { code: 'sixthStarter' }
   | { code: 'slotOnBench' };
 

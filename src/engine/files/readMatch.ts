@@ -5,6 +5,7 @@ import type { Team, TeamRecord } from '../../domain/team';
 import { withAutomaticReds } from '../match/commands/automaticReds';
 import { pausedAt, withClockPaused } from '../match/commands/clock';
 import { withCaches } from '../match/commands/command';
+import { checkShootout } from './checkShootout';
 import { checkUntimed } from './checkUntimed';
 import { idsFrom } from './derivedIds';
 import { checkPlayable, readEvents } from './readEvents';
@@ -41,12 +42,14 @@ function checkPeriod(row: FileRow<Match>) {
   }
 }
 
-/** The end of the last period is the end of the match. */
+/** The end of the last period is the end of the match, unless a shoot-out follows. */
 function statusAfter(match: Match, events: MatchEvent[]) {
   const isOver = events.some(
     ({ type, period }) => type === 'periodEnd' && !periodAfter(match, period),
   );
-  return match.status === 'live' && isOver ? 'finished' : match.status;
+  return match.status === 'live' && isOver && !match.shootout
+    ? 'finished'
+    : match.status;
 }
 
 /** One match as the app itself would have stored it, paused at the time of the export. */
@@ -75,6 +78,7 @@ export function readMatch(
     }),
   };
   checkUntimed(row, record);
+  checkShootout(row, record);
   checkPlayable(record, eventRows);
   const cached = withCaches(record);
   const clockMs = Math.min(

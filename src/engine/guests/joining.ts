@@ -4,6 +4,7 @@ import type { Player } from '../../domain/team';
 import { commit, type Command } from '../match/commands/command';
 import { peopleIn } from '../match/events';
 import { accept, refuse } from '../outcome';
+import { tookKick } from '../shootout/standing';
 import type { TeamCommand } from '../teams/editing';
 import {
   identityOfPlayer,
@@ -55,12 +56,17 @@ export const noteAsJoined =
       ),
     });
 
-/** Whether a squad player started, or is named by an event. Then no guest can have been them. */
-export const tookPart = ({ players, events }: MatchRecord, player: Player) =>
+/** Whether a squad player started, or is named by an event or a kick. Then no guest can have been them. */
+export const tookPart = (
+  { match, players, events }: MatchRecord,
+  player: Player,
+) =>
   players.some(
     ({ id, playerId, startSlot }) =>
       playerId === player.id &&
-      (startSlot || events.some(event => peopleIn(event).includes(id))),
+      (startSlot ||
+        tookKick(match, id) ||
+        events.some(event => peopleIn(event).includes(id))),
   );
 
 /** A guest turns out to be a squad player, who takes over their slot and their events. */

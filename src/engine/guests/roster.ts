@@ -9,6 +9,7 @@ import { inMatchOrder, peopleIn } from '../match/events';
 import { peopleOf, personIn, storedName } from '../match/queries/people';
 import { refuse } from '../outcome';
 import { numberClash } from '../shirtNumbers';
+import { tookKick } from '../shootout/standing';
 import { byShirtNumber } from '../teams/squad';
 import {
   identified,
@@ -178,6 +179,9 @@ export const removeFromMatch =
     if (event) {
       const minute = matchMinute(event, match);
       return refuse({ code: 'namedInEvent', who, type: event.type, minute });
+    }
+    if (tookKick(match, personId)) {
+      return refuse({ code: 'tookKick', who });
     }
     const others = players.filter(({ id }) => id !== personId);
     return commit(record, { players: others }, { code: 'removal' });

@@ -36,6 +36,16 @@ export type MatchReason =
   | { code: 'periodNotOver' }
   | { code: 'periodTooLong'; lengthMs: number }
   | { code: 'periodTooShort'; type: EventType; clockMs: number }
+  | { code: 'periodHasStarted'; format: Format; period: number }
+  | {
+      code: 'eventCutOff';
+      format: Format;
+      period: number;
+      type: EventType;
+      clockMs: number;
+    }
+  | { code: 'timeoutsTaken'; format: Format; period: number; taken: number }
+  | { code: 'noTiebreak' }
   | { code: 'stintBackwards' }
   | { code: 'restUnplayed' }
   | {

@@ -4,6 +4,7 @@ import {
   liveMatch,
   SQUAD,
 } from '../../../test/builders';
+import { lostTie } from '../../../test/cupTie';
 import {
   highScoring,
   withoutClock,
@@ -71,4 +72,12 @@ test.each([
 test('a goal by someone who was off court is flagged', () => {
   const { html } = reportOf(liveMatch().at('3:00').goal(10).finish());
   expect(html).toContain('Not on court: Mateo');
+});
+
+test('a cup tie has its extra time and every kick, and never the coach’s note', () => {
+  const { html } = reportOf(lostTie({ details: { notes: 'They press high' } }));
+  const words = html.split('<body>')[1].replace(/(<[^>]*>|\s)+/g, ' ');
+  expect(words).toContain('After extra time · Lost 3–4 on penalties 4 – 4');
+  expect(words).toContain('3 Leo Guest Scored 3–3 4 Unión Sur Scored 3–4');
+  expect(html).not.toContain('They press high');
 });

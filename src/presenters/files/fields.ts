@@ -3,6 +3,7 @@ import { msg, t } from '@lingui/core/macro';
 import lowerCase from 'lodash/lowerCase';
 import upperFirst from 'lodash/upperFirst';
 import { validate as isUuid } from 'uuid';
+import type { Kick, Shootout } from '../../domain/shootout';
 import { listInWords } from '../../i18n/phrases';
 import { eventName } from '../events';
 import { formatElapsed, formatScore } from '../figures';
@@ -13,6 +14,8 @@ import {
   positionName,
   slotName,
 } from '../names';
+import { kickOutcome, kicksFirst, penaltiesLine } from '../penalties';
+import { periodsInWords } from '../periods';
 import { colourChoices } from '../teamIdentity';
 import { footName } from '../teams';
 
@@ -65,6 +68,15 @@ const FIELD_NAMES: Record<string, MessageDescriptor> = {
   onBench: msg`On the bench`,
   flying: msg`Flying goalkeeper`,
   order: msg`Order of events`,
+  extraTime: msg`Extra time`,
+  shootout: msg`Penalties`,
+  totals: msg`Penalties`,
+  kicks: msg`Kicks`,
+  kicksEach: msg`Kicks before sudden death`,
+  first: msg`Order of kicks`,
+  for: msg`Our penalties`,
+  against: msg`Their penalties`,
+  ownFormat: msg`A format of its own`,
   periodMin: msg`Period length`,
   periods: msg`Periods`,
   timeouts: msg`Timeouts`,
@@ -108,6 +120,13 @@ const VALUE_WORDS: Record<string, (value: never) => string | undefined> = {
   homeAway: homeAwayName,
   type: eventName,
   score: formatScore,
+  extraTime: periodsInWords,
+  shootout: (shootout: Shootout) =>
+    penaltiesLine({ shootout }) ?? t`No kick yet`,
+  totals: formatScore,
+  kicks: (kicks: Kick[]) =>
+    listInWords(kicks.map(({ scored }) => kickOutcome(scored))),
+  first: kicksFirst,
   clockMs: formatElapsed,
   status: choiceName,
   role: choiceName,

@@ -45,6 +45,12 @@ const rowFaultText = sentenceFor<RowFault>({
   sixthStarter: () => t`the match already has five starters`,
   timedResult: () =>
     t`an untimed match is finished, and has no line-up, times or events but goals and cards`,
+  shootoutInPlay: () => t`a shoot-out follows the end of play`,
+  noWinner: () => t`they must give one side more than the other`,
+  strayKick: ({ kick }) =>
+    t`kick ${kick} comes after the shoot-out is over, or before anyone kicks first`,
+  badTaker: ({ kick }) =>
+    t`kick ${kick} names someone who cannot have taken it`,
   slotOnBench: () => t`a player on the bench has no slot`,
 });
 

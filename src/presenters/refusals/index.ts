@@ -4,6 +4,7 @@ import { LIST_REFUSALS } from './lists';
 import { MATCH_REFUSALS } from './match';
 import { RESULT_REFUSALS } from './results';
 import { ROSTER_REFUSALS } from './roster';
+import { SHOOTOUT_REFUSALS } from './shootout';
 import { TEAM_REFUSALS } from './teams';
 
 const reasonText = sentenceFor<Reason>({
@@ -11,6 +12,7 @@ const reasonText = sentenceFor<Reason>({
   ...MATCH_REFUSALS,
   ...RESULT_REFUSALS,
   ...ROSTER_REFUSALS,
+  ...SHOOTOUT_REFUSALS,
   ...TEAM_REFUSALS,
 });
 

@@ -42,6 +42,18 @@ export const MATCH_REFUSALS: Sentences<MatchReason> = {
     t`Enter ${formatElapsed(lengthMs)} or less, the period’s full length.`,
   periodTooShort: ({ type, clockMs }) =>
     t`The ${eventNoun(type)} at ${formatElapsed(clockMs)} would come after the end. Enter a later time, or move that event first.`,
+  periodHasStarted: ({ period, format }) =>
+    t`${periodName(period, format)} has already started, so the match cannot have that number of periods.`,
+  eventCutOff: ({ type, clockMs, period, format }) =>
+    t`That would cut off the ${eventNoun(type)} at ${formatElapsed(clockMs)} (${periodName(period, format)}). Choose a longer period, or move that event first.`,
+  timeoutsTaken: ({ taken, period, format }) => {
+    const name = periodName(period, format);
+    return plural(taken, {
+      one: `A team has already taken # timeout (${name}). Allow more, or delete it first.`,
+      other: `A team has already taken # timeouts (${name}). Allow more, or delete one first.`,
+    });
+  },
+  noTiebreak: () => t`Extra time and penalties follow the last period.`,
   stintBackwards: () => t`Enter an end that comes after the start.`,
   restUnplayed: () => t`Choose who played the rest of the stint.`,
   onCourtThen: ({ who, format, period, clockMs }) =>

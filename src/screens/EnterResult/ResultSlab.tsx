@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
-import { Row, ScoreSlab } from '../../design-system';
+import { LinkButton, Row, ScoreSlab, space } from '../../design-system';
 import {
   scoreOf,
   stepScore,
@@ -9,12 +9,17 @@ import {
 } from '../../engine/results/scoresheet';
 import { formatScore } from '../../presenters/figures';
 import { fixtureLine } from '../../presenters/matchFacts';
+import { penaltiesLine } from '../../presenters/penalties';
 import { useTeamIdentity } from '../../store/teams';
 import { Counter } from './Counter';
 
-type Props = { sheet: Scoresheet; onChange: (change: SheetChange) => void };
+type Props = {
+  sheet: Scoresheet;
+  onChange: (change: SheetChange) => void;
+  onPenalties: () => void;
+};
 
-export function ResultSlab({ sheet, onChange }: Props) {
+export function ResultSlab({ sheet, onChange, onPenalties }: Props) {
   const { match } = sheet.draft;
   const score = scoreOf(sheet);
   const sides = {
@@ -44,8 +49,18 @@ export function ResultSlab({ sheet, onChange }: Props) {
           );
         })}
       </Row>
+      <LinkButton
+        label={penaltiesLine(match) ?? t`Penalties`}
+        icon={match.shootout ? 'edit' : 'add'}
+        color={match.shootout ? 'signal' : 'onSlabSecond'}
+        onPress={onPenalties}
+        style={styles.penalties}
+      />
     </ScoreSlab>
   );
 }
 
-const styles = StyleSheet.create({ counters: { justifyContent: 'center' } });
+const styles = StyleSheet.create({
+  counters: { justifyContent: 'center' },
+  penalties: { marginTop: -space.sm, marginBottom: -space.md },
+});

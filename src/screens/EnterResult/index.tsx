@@ -6,6 +6,7 @@ import { GuestModal } from '../../components/guests/GuestModal';
 import { LeadAndList } from '../../components/LeadAndList';
 import { EditDetailsModal } from '../../components/MatchDetails/EditDetailsModal';
 import { Details } from '../../components/MatchReport/Details';
+import { TotalsForm } from '../../components/penalties/TotalsForm';
 import {
   Button,
   Header,
@@ -15,6 +16,7 @@ import {
   Stack,
   useLayout,
 } from '../../design-system';
+import { removePenalties } from '../../engine/match/commands/tiebreak';
 import { matchFrom } from '../../engine/results/asMatch';
 import { attendeesOf, togglePlayed } from '../../engine/results/attendance';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
@@ -39,7 +41,7 @@ export function EnterResult({
   const { sheet, isChanged, change, run } = useScoresheet(record);
   const release = useLeaveGuard(isChanged);
   const [counted, setCounted] = useState<Counted>('goals');
-  const [panel, setPanel] = useState<'details' | 'guests'>();
+  const [panel, setPanel] = useState<'details' | 'guests' | 'penalties'>();
   const { isTablet, isLandscape } = useLayout();
   const close = () => setPanel(undefined);
 
@@ -58,7 +60,11 @@ export function EnterResult({
 
   const scoreAndSegments = (
     <Stack gap="md">
-      <ResultSlab sheet={sheet} onChange={change} />
+      <ResultSlab
+        sheet={sheet}
+        onChange={change}
+        onPenalties={() => setPanel('penalties')}
+      />
       <Segments
         label={t`What to count`}
         options={[
@@ -109,6 +115,17 @@ export function EnterResult({
       </LeadAndList>
       {panel === 'guests' && (
         <GuestModal record={sheet.draft} run={run} onClose={close} />
+      )}
+      {panel === 'penalties' && (
+        <TotalsForm
+          match={sheet.draft.match}
+          run={run}
+          onRemove={
+            sheet.draft.match.shootout &&
+            (() => run(removePenalties).ok && close())
+          }
+          onClose={close}
+        />
       )}
       {panel === 'details' && (
         <EditDetailsModal match={sheet.draft.match} run={run} onClose={close} />

@@ -6,6 +6,10 @@ import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
 import { BoardCourt } from '../../components/LineupBoard/BoardCourt';
 import {
+  formatItem,
+  tiebreakItems,
+} from '../../components/MatchFormat/menuItems';
+import {
   LowMatchSlab,
   MatchSlab,
 } from '../../components/MatchReport/MatchSlab';
@@ -29,10 +33,15 @@ import {
   useLayout,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { startedExtraTime } from '../../domain/periods';
 import { startPeriod } from '../../engine/match/commands/periods';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { askToEnd } from '../../flows/askToEnd';
-import { intervalName } from '../../presenters/periods';
+import {
+  intervalName,
+  periodsInWords,
+  startLabel,
+} from '../../presenters/periods';
 import { useRun } from '../../store/matchHooks';
 import { BesideRotation } from './BesideRotation';
 
@@ -47,6 +56,9 @@ export function Interval({ record }: { record: MatchRecord }) {
   const [pane, setPane] = useState<ReportPaneName | 'lineup'>('lineup');
   const [panel, setPanel] = useState<'menu' | 'guests'>();
   const close = () => setPanel(undefined);
+  const comingExtraTime = startedExtraTime(record.match)
+    ? undefined
+    : record.match.extraTime;
   const isLineup = pane === 'lineup';
   const hasChartBeside = isTablet && isLandscape;
   // The slab changes with the pane only where that moves nothing else.
@@ -95,7 +107,8 @@ export function Interval({ record }: { record: MatchRecord }) {
         aside={isLineup && !hasChartBeside && bench}
         mainButton={
           <Button
-            label={t`Start period ${currentPeriod + 1}`}
+            label={startLabel(currentPeriod + 1, record.match)}
+            note={comingExtraTime && periodsInWords(comingExtraTime)}
             tone="primary"
             icon="play"
             onPress={() => acceptedOrTold(run(startPeriod))}
@@ -118,6 +131,8 @@ export function Interval({ record }: { record: MatchRecord }) {
               icon: 'addPerson',
               onPress: () => setPanel('guests'),
             },
+            formatItem(record),
+            ...tiebreakItems(record),
             {
               label: t`End match`,
               icon: 'stop',

@@ -1,6 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { openCorrection } from '../../components/corrections/openCorrection';
+import {
+  formatItem,
+  tiebreakItems,
+} from '../../components/MatchFormat/menuItems';
 import { PromptClock } from '../../components/prompts/ClockToggle';
 import { Menu } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
@@ -73,6 +77,8 @@ export function LiveMenu({ record, onOpen, onClose }: Props) {
           icon: 'stop',
           onPress: () => askToEnd(matchId, 'match'),
         },
+        ...tiebreakItems(record),
+        formatItem(record),
         {
           label: t`Edit details`,
           icon: 'edit',

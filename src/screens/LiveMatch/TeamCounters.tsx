@@ -9,6 +9,7 @@ import {
   type ColorRole,
 } from '../../design-system';
 import type { Side } from '../../domain/eventKinds';
+import { currentPeriodOf } from '../../domain/periods';
 import { foulLevel, type FoulLevel } from '../../engine/match/queries/advice';
 import { latestPeriod, replay } from '../../engine/match/replay';
 import { useMatchValue } from '../../store/matchHooks';
@@ -28,7 +29,7 @@ export function TeamCounters({ matchId, side }: Props) {
   const fouls =
     useMatchValue(
       matchId,
-      record => latestPeriod(replay(record)).fouls[side],
+      record => latestPeriod(replay(record)).teamFouls[side],
     ) ?? 0;
   const level =
     useMatchValue(matchId, record => foulLevel(record, side)) ?? 'below';
@@ -41,7 +42,7 @@ export function TeamCounters({ matchId, side }: Props) {
     useMatchValue(
       matchId,
       record =>
-        `${latestPeriod(replay(record)).timeouts[side]}/${record.match.settingsSnapshot.timeouts}`,
+        `${latestPeriod(replay(record)).timeouts[side]}/${currentPeriodOf(record.match).timeouts}`,
     ) ?? '';
   const { isLandscape, isWide } = useLayout();
   const hasRoomForPips = isWide || !isLandscape;

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useMatchInView } from '../../components/history/useMatchInView';
 import { MatchClock } from '../../components/MatchClock';
 import {
   Icon,
@@ -18,10 +19,10 @@ import { phaseOf } from '../../engine/match/queries/reading';
 import { storedScore } from '../../engine/match/queries/result';
 import { replay } from '../../engine/match/replay';
 import { formatScore } from '../../presenters/figures';
+import { penaltiesLine } from '../../presenters/penalties';
 import { intervalName, periodName } from '../../presenters/periods';
 import { useClockTicks } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
-import { useMatchInView } from '../../components/history/useMatchInView';
 
 function TickingClock({ record }: { record: MatchRecord }) {
   useClockTicks(record);
@@ -37,6 +38,9 @@ function TickingClock({ record }: { record: MatchRecord }) {
 function Progress({ record }: { record: MatchRecord }) {
   const isInView = useIsFocused();
   const { match } = record;
+  if (phaseOf(record) === 'shootout') {
+    return ` · ${penaltiesLine(match) ?? t`Penalties`}`;
+  }
   if (phaseOf(record) === 'interval') {
     return ` · ${intervalName(match.currentPeriod, match)}`;
   }

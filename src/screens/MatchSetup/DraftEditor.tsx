@@ -32,6 +32,7 @@ import { SetupPage } from './SetupPage';
 import { SetupPanels, type SetupPanel } from './SetupPanels';
 import { useDraft } from './useDraft';
 import { useFinishSetup } from './useFinishSetup';
+import { useFormatOffer } from './useFormatOffer';
 import { useSetupLayout } from './useSetupLayout';
 import { useSquadNotes } from './useSquadNotes';
 
@@ -48,6 +49,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
   });
   const details = useDetailsForm(record.match);
   const { notes, warnings, hasPlayedToday } = useSquadNotes(record, details);
+  const formatOffer = useFormatOffer(draft, details);
   const [panel, show] = useState<SetupPanel>();
   const finish = useFinishSetup(draft, details, () => show('details'));
   const problem = lineupProblem(record);
@@ -92,6 +94,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
             onChangeTeam={draft.chooseTeam}
           >
             {!isCompact && detailsLine}
+            {formatOffer}
           </Fixture>
         }
         courtHeading={

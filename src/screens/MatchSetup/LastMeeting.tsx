@@ -22,6 +22,7 @@ import { teamTotals } from '../../engine/stats/totals';
 import { spokenList } from '../../i18n/phrases';
 import { formatAsWritten } from '../../presenters/matchFacts';
 import { standingInWords } from '../../presenters/meetings';
+import { penaltiesLine } from '../../presenters/penalties';
 import { useHistory } from '../../store/history';
 
 const MEETINGS_SHOWN = 3;
@@ -66,7 +67,7 @@ export function LastMeeting({ opponent, teamId }: Props) {
             <Icon name="notes" size={14} color="action" />
           ) : null}
           <Text variant="tag" color="action" maxFontSizeMultiplier={1}>
-            {last ? t`Last time` : t`Notes`}
+            {last ? (penaltiesLine(last) ?? t`Last time`) : t`Notes`}
           </Text>
         </Row>
         {last && <MatchStanding match={last} />}

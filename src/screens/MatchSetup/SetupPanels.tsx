@@ -2,8 +2,12 @@ import { t } from '@lingui/core/macro';
 import { GuestModal } from '../../components/guests/GuestModal';
 import { DetailsFields } from '../../components/MatchDetails/DetailsFields';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
+import { FormatForm } from '../../components/MatchFormat/FormatForm';
 import { Button, FormModal, Menu } from '../../design-system';
+import { rulesAtKickOff } from '../../engine/match/commands/setup';
+import { formatInFull } from '../../presenters/periods';
 import { usePeople } from '../../store/matchHooks';
+import { useSettings } from '../../store/settings';
 import { LeaveOutModal } from './LeaveOutModal';
 import { MatchNumberModal } from './MatchNumberModal';
 import type { Draft } from './useDraft';
@@ -11,7 +15,7 @@ import { useSetupLayout } from './useSetupLayout';
 
 /** The last is the form for someone in the match, or for a new guest. */
 export type SetupPanel =
-  'menu' | 'details' | 'leaveOut' | { personId?: string };
+  'menu' | 'details' | 'format' | 'leaveOut' | { personId?: string };
 
 type Props = {
   draft: Draft;
@@ -33,6 +37,7 @@ export function SetupPanels({
   onChange,
 }: Props) {
   const people = usePeople(record);
+  const settings = useSettings();
   const { showsDetails } = useSetupLayout();
   const onClose = () => onChange(undefined);
   const form = { record, run, onClose };
@@ -54,6 +59,12 @@ export function SetupPanels({
               detail: t`Competition, season, date and venue`,
               icon: 'edit',
               onPress: () => onChange('details'),
+            },
+            {
+              label: t`Format`,
+              detail: formatInFull(rulesAtKickOff(record.match, settings)),
+              icon: 'filters',
+              onPress: () => onChange('format'),
             },
             record.players.length > 0 && {
               label: t`Leave out several`,
@@ -88,6 +99,8 @@ export function SetupPanels({
           <DetailsFields details={details} />
         </FormModal>
       );
+    case 'format':
+      return <FormatForm {...form} />;
     case 'leaveOut':
       return <LeaveOutModal {...form} />;
     default: {

@@ -18,6 +18,7 @@ import { dotted } from '../../i18n/phrases';
 import { formatScore } from '../../presenters/figures';
 import { counted } from '../../presenters/files/counts';
 import { formatAsWritten } from '../../presenters/matchFacts';
+import { penaltiesLine } from '../../presenters/penalties';
 import { identityOf } from '../../presenters/teamIdentity';
 import { daysLeft, type DeletedItem } from '../../storage/recentlyDeleted';
 import { useRecentlyDeleted } from '../../store/recentlyDeleted';
@@ -61,7 +62,12 @@ function useWords({ key, keys }: DeletedItem) {
   return {
     crest: opponent,
     name: t`The match against ${opponent.name} on ${date}`,
-    detail: dotted(status === 'setup' ? t`Draft` : t`Match`, date, own?.name),
+    detail: dotted(
+      status === 'setup' ? t`Draft` : t`Match`,
+      date,
+      own?.name,
+      penaltiesLine(copy.match),
+    ),
     score: status !== 'setup' && formatScore(storedScore(copy.match)),
   };
 }

@@ -55,3 +55,12 @@ test('an opponent that this match created stays once another match is against it
   await edit('Opponent', 'Ribera');
   expect(await opponentsOn(device)).toEqual(['Ribera', 'Unión Sur']);
 });
+
+test('a note is kept with the match, and shows in its summary', async () => {
+  const { device } = await renderMatch(liveMatch().finish());
+  await edit('Notes', 'They press high.');
+  expect(screen.getByText('They press high.')).toBeOnTheScreen();
+  expect((await dataOn(device)).matches[0].match.notes).toBe(
+    'They press high.',
+  );
+});

@@ -1,12 +1,15 @@
+import isEqual from 'lodash/isEqual';
 import takeRightWhile from 'lodash/takeRightWhile';
 import type { Action } from '../../../domain/actions';
 import { LIMITS } from '../../../domain/limits';
-import type { JournalEntry, MatchRecord } from '../../../domain/match';
+import type { Course, JournalEntry, MatchRecord } from '../../../domain/match';
 
 /** A match is stored as one value. This is what its players and details leave of it. */
 const ROOM_BYTES = LIMITS.storedBytes - 70_000;
 const EVENT_BYTES = 360;
 const RESTORED_ROW_BYTES = 420;
+const COURSE_BYTES = 300;
+const KICK_BYTES = 45;
 
 type Identified = { id: string };
 type ListPatch<Row> = {
@@ -52,15 +55,25 @@ export function applyPatch<Row extends Identified>(
   return patched;
 }
 
+/** Every field is there, so that spreading it over a match also clears those that were absent. */
+export const courseOf = ({
+  settingsSnapshot,
+  ownFormat,
+  extraTime,
+  shootout,
+}: Course): Course => ({ settingsSnapshot, ownFormat, extraTime, shootout });
+
 export function journalEntry(
   action: Action,
   before: MatchRecord,
   after: MatchRecord,
 ): JournalEntry {
+  const course = courseOf(before.match);
   return {
     action,
     events: patchBack(before.events, after.events),
     players: patchBack(before.players, after.players),
+    ...(!isEqual(course, courseOf(after.match)) && { course }),
   };
 }
 
@@ -69,9 +82,13 @@ export function trimJournal(journal: JournalEntry[], eventCount: number) {
   let roomBytes = ROOM_BYTES - eventCount * EVENT_BYTES;
   return takeRightWhile(
     journal.slice(-LIMITS.journal),
-    ({ events, players }) => {
+    ({ events, players, course }) => {
       roomBytes -=
         (events.restore.length + players.restore.length) * RESTORED_ROW_BYTES;
+      if (course) {
+        roomBytes -=
+          COURSE_BYTES + (course.shootout?.kicks.length ?? 0) * KICK_BYTES;
+      }
       return roomBytes >= 0;
     },
   );

@@ -1,13 +1,51 @@
 import findLast from 'lodash/findLast';
 import partition from 'lodash/partition';
 import pick from 'lodash/pick';
+import type { MatchRecord } from '../../../domain/match';
 import { periodOf } from '../../../domain/periods';
 import { wholeSecondsMs, type Moment } from '../../../domain/time';
-import { refuse } from '../../outcome';
+import { refuse, type Context } from '../../outcome';
 import { createEvents, inMatchOrder, isIntervalCard } from '../events';
 import { endOfPeriod } from '../queries/stints';
 import { pulledBackTo } from './clock';
 import { commit, type Command } from './command';
+
+/** A period's whistle with the cards shown after it, and all other events. */
+const splitAtWhistle = ({ events }: MatchRecord, period: number) =>
+  partition(
+    events,
+    event =>
+      event.period === period &&
+      (event.type === 'periodEnd' || isIntervalCard(events, event)),
+  );
+
+/** The period's last event in play, if it falls in a later second than this one. */
+export function eventAfter(record: MatchRecord, { period, clockMs }: Moment) {
+  const [, others] = splitAtWhistle(record, period);
+  const last = findLast(inMatchOrder(others), { period });
+  return last && wholeSecondsMs(last.clockMs) > clockMs ? last : undefined;
+}
+
+/** The events, with a finished period's end moved to this moment. */
+export function eventsEndingAt(
+  record: MatchRecord,
+  at: Moment,
+  context: Context,
+) {
+  const [closing, others] = splitAtWhistle(record, at.period);
+  const [earlier, later] = partition(
+    others,
+    event => event.period <= at.period,
+  );
+  return [
+    ...pulledBackTo(at, earlier),
+    // A file from elsewhere may have no period markers.
+    ...(closing.length > 0
+      ? closing.map(event => ({ ...event, ...at }))
+      : createEvents(record.match.id, at, [{ type: 'periodEnd' }], context)),
+    ...later,
+  ];
+}
 
 /** Moves the end of a finished period. Those on court at the whistle gain or lose the time. */
 export const correctPeriodEnd =
@@ -21,31 +59,15 @@ export const correctPeriodEnd =
     if (clockMs > lengthMs) {
       return refuse({ code: 'periodTooLong', lengthMs });
     }
-    const [closing, others] = partition(
-      record.events,
-      event =>
-        event.period === period &&
-        (event.type === 'periodEnd' || isIntervalCard(record.events, event)),
-    );
-    const last = findLast(inMatchOrder(others), { period });
-    if (last && wholeSecondsMs(last.clockMs) > clockMs) {
+    const at = { period, clockMs };
+    const late = eventAfter(record, at);
+    if (late) {
       return refuse({
         code: 'periodTooShort',
-        ...pick(last, 'type', 'clockMs'),
+        ...pick(late, 'type', 'clockMs'),
       });
     }
-    const at = { period, clockMs };
-    const events = [
-      ...pulledBackTo(
-        at,
-        others.filter(event => event.period <= period),
-      ),
-      // A file from elsewhere may have no period markers.
-      ...(closing.length > 0
-        ? closing.map(event => ({ ...event, clockMs }))
-        : createEvents(match.id, at, [{ type: 'periodEnd' }], context)),
-      ...others.filter(event => event.period > period),
-    ];
+    const events = eventsEndingAt(record, at, context);
     const action = { code: 'periodLength' } as const;
     return period === match.currentPeriod
       ? commit(record, { events, match: { ...match, clockMs } }, action, {

@@ -1,16 +1,24 @@
 import clamp from 'lodash/clamp';
 import type { Action } from '../../../domain/actions';
 import type { Match, MatchEvent, MatchRecord } from '../../../domain/match';
-import { currentPeriodOf, isLastPeriod } from '../../../domain/periods';
+import {
+  currentPeriodOf,
+  isLastPeriod,
+  startedExtraTime,
+} from '../../../domain/periods';
 import { wholeSecondsMs } from '../../../domain/time';
 import { refuse, type Context } from '../../outcome';
+import { penaltiesOf } from '../../shootout/standing';
 import { createEvents } from '../events';
 import { isTimeUp, phaseOf, readClock } from '../queries/reading';
 import { latestPeriod, replay } from '../replay';
 import { NOT_IN_PLAY, pausedAt, pulledBackTo } from './clock';
 import { commit, type Command } from './command';
 
-type Progress = Pick<Match, 'status' | 'currentPeriod' | 'clockMs'>;
+type Progress = Pick<
+  Match,
+  'status' | 'currentPeriod' | 'clockMs' | 'extraTime' | 'shootout'
+>;
 
 function moveOn(
   record: MatchRecord,
@@ -26,53 +34,61 @@ function moveOn(
   return commit(record, { match, events }, action, { progress: before });
 }
 
-const close =
-  (atMs: number, status: Match['status']): Command =>
+const latestWhistle = ({ match, events }: MatchRecord) =>
+  events.find(
+    ({ type, period }) =>
+      type === 'periodEnd' && period === match.currentPeriod,
+  );
+
+/** Ends the period at this clock time, or on the second of its last event, unless it is over already. */
+export const stopPlay =
+  (atMs: number, action: Action, next: Partial<Progress>): Command =>
   (record, context) => {
-    if (phaseOf(record) !== 'playing') {
-      return NOT_IN_PLAY;
-    }
     const { id, currentPeriod: period } = record.match;
+    if (latestWhistle(record)) {
+      // Changes made for a period that never starts never happened.
+      const played = record.events.filter(event => event.period <= period);
+      return moveOn(record, context, action, next, played);
+    }
     const clockMs = clamp(
       atMs,
       wholeSecondsMs(latestPeriod(replay(record)).lastEventMs),
       currentPeriodOf(record.match).lengthMs,
     );
     const at = { period, clockMs };
-    const code = status === 'finished' ? 'matchEnd' : 'periodEnd';
-    return moveOn(record, context, { code }, { status, clockMs }, [
+    return moveOn(record, context, action, { ...next, clockMs }, [
       // An event at 18:40.6 must not turn "Count 18:40 played" into 18:41.
       ...pulledBackTo(at, record.events),
       ...createEvents(id, at, [{ type: 'periodEnd' }], context),
     ]);
   };
 
-/** Ends the period at this clock time, or on the second of its last event. The last period ends the match. */
-export const endPeriod =
-  (atMs: number): Command =>
-  (record, context) =>
-    close(atMs, isLastPeriod(record.match) ? 'finished' : 'live')(
-      record,
-      context,
-    );
-
+/** Extra time that has not started, and a shoot-out with no kick, are dropped. */
 export const endMatch =
   (atMs: number): Command =>
   (record, context) => {
-    if (phaseOf(record) !== 'interval') {
-      return close(atMs, 'finished')(record, context);
+    const { match } = record;
+    const finished = {
+      status: 'finished',
+      extraTime: startedExtraTime(match),
+      shootout: penaltiesOf(match) && match.shootout,
+    } as const;
+    return match.status === 'live'
+      ? stopPlay(atMs, { code: 'matchEnd' }, finished)(record, context)
+      : NOT_IN_PLAY;
+  };
+
+/** The last period ends the match. */
+export const endPeriod =
+  (atMs: number): Command =>
+  (record, context) => {
+    if (phaseOf(record) !== 'playing') {
+      return NOT_IN_PLAY;
     }
-    // Changes made for a period that never starts never happened.
-    const played = record.events.filter(
-      ({ period }) => period <= record.match.currentPeriod,
-    );
-    return moveOn(
-      record,
-      context,
-      { code: 'matchEnd' },
-      { status: 'finished' },
-      played,
-    );
+    const end = isLastPeriod(record.match)
+      ? endMatch(atMs)
+      : stopPlay(atMs, { code: 'periodEnd' }, {});
+    return end(record, context);
   };
 
 export const startPeriod: Command = (record, context) => {
@@ -87,35 +103,37 @@ export const startPeriod: Command = (record, context) => {
   ]);
 };
 
-/** Goes back to the interval if the match ended there, else into its last period, paused. */
+/** Goes back to the interval if play stopped there, else into the last period, paused. */
+export const resumePlay =
+  (action: Action, next: Partial<Progress>): Command =>
+  (record, context) => {
+    const whistle = latestWhistle(record);
+    const wasCutShort =
+      !isTimeUp(record, context.now) &&
+      record.journal.some(
+        entry =>
+          entry.action.code === 'matchEnd' &&
+          entry.events.remove.some(id => id === whistle?.id),
+      );
+    const events =
+      isLastPeriod(record.match) || wasCutShort
+        ? record.events.filter(event => event !== whistle)
+        : record.events;
+    return moveOn(record, context, action, next, events);
+  };
+
+/** A match that ended in a shoot-out goes back into that. */
 export const reopenMatch: Command = (record, context) => {
-  const { match, events } = record;
+  const { match } = record;
   if (match.status !== 'finished') {
     return refuse({ code: 'notFinished' });
   }
   if (match.untimed) {
     return refuse({ code: 'untimed' });
   }
-  const whistle = events.find(
-    ({ type, period }) =>
-      type === 'periodEnd' && period === match.currentPeriod,
-  );
-  const wasCutShort =
-    !isTimeUp(record, context.now) &&
-    record.journal.some(
-      entry =>
-        entry.action.code === 'matchEnd' &&
-        entry.events.remove.some(id => id === whistle?.id),
-    );
-  const kept =
-    isLastPeriod(match) || wasCutShort
-      ? events.filter(event => event !== whistle)
-      : events;
-  return moveOn(
-    record,
-    context,
-    { code: 'reopening' },
-    { status: 'live' },
-    kept,
-  );
+  const action = { code: 'reopening' } as const;
+  const live = { status: 'live' } as const;
+  return match.shootout
+    ? stopPlay(match.clockMs, action, live)(record, context)
+    : resumePlay(action, live)(record, context);
 };

@@ -10,6 +10,10 @@ import { commit } from './command';
 import { withChangesFollowingReds } from './followingReds';
 
 export const NO_TIMEOUTS_LEFT = refuse({ code: 'noTimeoutsLeft' });
+export const TOO_MANY_EVENTS = refuse({
+  code: 'tooManyEvents',
+  limit: LIMITS.events,
+});
 
 function addsTimeoutOverLimit(before: MatchRecord, after: MatchRecord) {
   const earlier = replay(before).periods;
@@ -23,7 +27,7 @@ function addsTimeoutOverLimit(before: MatchRecord, after: MatchRecord) {
 }
 
 /** Room is kept for every period marker, so that a full match can still be ended. */
-const isOverfull = ({ events, match }: MatchRecord) =>
+export const isOverfull = ({ events, match }: MatchRecord) =>
   events.filter(event => !isPeriodMarker(event)).length >
   LIMITS.events - 2 * periodsOf(match).length;
 
@@ -44,7 +48,7 @@ export function reviseEvents(
     return NO_TIMEOUTS_LEFT;
   }
   if (after.events.length > before.events.length && isOverfull(after)) {
-    return refuse({ code: 'tooManyEvents', limit: LIMITS.events });
+    return TOO_MANY_EVENTS;
   }
   return commit(before, { events: after.events, players }, action);
 }

@@ -33,6 +33,7 @@ export type MatchDetails = Pick<
   | 'undated'
   | 'homeAway'
   | 'venue'
+  | 'notes'
 >;
 
 /** A match with the available players on the bench. It needs an opponent before it is stored. */

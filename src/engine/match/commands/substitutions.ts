@@ -38,7 +38,7 @@ export const changeLineup =
       const players = withStarters(record.players, lineup);
       return accept(withCaches({ ...record, players }));
     }
-    if (phase === 'finished') {
+    if (phase === 'finished' || phase === 'shootout') {
       return NOT_IN_PLAY;
     }
     const changes = changesBetween(replay(record).lineup, lineup);

@@ -1,7 +1,7 @@
 import { accept, refuse } from '../../outcome';
 import { shiftedClock } from './clock';
 import { withCaches, type Command } from './command';
-import { applyPatch } from './journal';
+import { applyPatch, courseOf } from './journal';
 
 /** Takes back the last action, whole. */
 export const undo: Command = (record, { now }) => {
@@ -16,6 +16,9 @@ export const undo: Command = (record, { now }) => {
     match = { ...match, ...entry.progress, clockRunning, clockStartedAt };
   } else if (entry.clockShiftMs) {
     match = shiftedClock(record, entry.clockShiftMs, now);
+  }
+  if (entry.course) {
+    match = { ...match, ...courseOf(entry.course) };
   }
   return accept(
     withCaches({

@@ -7,6 +7,7 @@ import {
   type Side,
 } from '../../../domain/eventKinds';
 import type { MatchRecord, Slot } from '../../../domain/match';
+import { currentPeriodOf } from '../../../domain/periods';
 import { instantMs, MINUTE, SECOND } from '../../../domain/time';
 import { onCourt } from '../lineup';
 import { latestPeriod, replay } from '../replay';
@@ -20,7 +21,7 @@ const FEWEST_PLAYERS = 3;
 export type FoulLevel = 'below' | 'at' | 'above';
 
 export function foulLevel(record: MatchRecord, side: Side): FoulLevel {
-  const count = latestPeriod(replay(record)).fouls[side];
+  const count = latestPeriod(replay(record)).teamFouls[side];
   const { foulThreshold } = record.match.settingsSnapshot;
   if (count === foulThreshold) {
     return 'at';
@@ -50,7 +51,7 @@ export function freeKickAdvice(record: MatchRecord, side: Side, now: number) {
 
 export const hasTimeoutLeft = (record: MatchRecord, side: Side) =>
   latestPeriod(replay(record)).timeouts[side] <
-  record.match.settingsSnapshot.timeouts;
+  currentPeriodOf(record.match).timeouts;
 
 /** What is left of a timeout's minute, until the clock starts again. */
 export function timeoutLeftMs(record: MatchRecord, now: number) {

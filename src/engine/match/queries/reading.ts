@@ -5,15 +5,16 @@ import { currentPeriodOf } from '../../../domain/periods';
 import { instantMs, type Moment } from '../../../domain/time';
 import { latestPeriod, replay } from '../replay';
 
-export type Phase = 'setup' | 'playing' | 'interval' | 'finished';
+export type Phase = 'setup' | 'playing' | 'interval' | 'shootout' | 'finished';
 
 export function phaseOf(record: MatchRecord): Phase {
   if (record.match.status !== 'live') {
     return record.match.status;
   }
-  return latestPeriod(replay(record)).toMs === undefined
-    ? 'playing'
-    : 'interval';
+  if (latestPeriod(replay(record)).toMs === undefined) {
+    return 'playing';
+  }
+  return record.match.shootout ? 'shootout' : 'interval';
 }
 
 /** Every time on screen asks for this at every tick. */

@@ -91,6 +91,7 @@ function replayFromKickOff({ match, players, events }: MatchRecord): Replay {
 const playsOutAlike = (a: MatchRecord, b: MatchRecord) =>
   a.players === b.players &&
   a.match.settingsSnapshot === b.match.settingsSnapshot &&
+  a.match.extraTime === b.match.extraTime &&
   a.match.currentPeriod === b.match.currentPeriod &&
   a.match.status === b.match.status &&
   (a.match.status !== 'finished' || a.match.clockMs === b.match.clockMs);

@@ -1,0 +1,23 @@
+import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
+import { RULE_RANGES, type MatchRules } from '../../domain/settings';
+import { foldText } from '../text';
+import { earlierMatches } from './history';
+
+const FORMAT_RULES = Object.keys(RULE_RANGES) as (keyof typeof RULE_RANGES)[];
+
+/** The format last set by hand for this team and competition, unless the draft has it already. */
+export function formatToOffer(
+  history: MatchDigest[],
+  draft: Pick<Match, 'id' | 'teamId' | 'competition'>,
+  current: MatchRules,
+) {
+  const competition = foldText(draft.competition ?? '');
+  const earlier = earlierMatches(history, draft).find(
+    ({ match }) =>
+      match.ownFormat && foldText(match.competition ?? '') === competition,
+  )?.match.settingsSnapshot;
+  return earlier && FORMAT_RULES.some(rule => earlier[rule] !== current[rule])
+    ? earlier
+    : undefined;
+}

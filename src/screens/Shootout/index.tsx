@@ -1,0 +1,164 @@
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { RedoButton } from '../../components/RedoButton';
+import { UndoButton } from '../../components/UndoButton';
+import { Button, LinkButton, Stack, Text } from '../../design-system';
+import type { MatchRecord } from '../../domain/match';
+import { NO_KICKS_YET } from '../../domain/shootout';
+import type { RunCommand } from '../../engine/match/commands/command';
+import { takeKick } from '../../engine/shootout/kicks';
+import {
+  decidingOutcome,
+  penaltiesOf,
+  standingOf,
+} from '../../engine/shootout/standing';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { askToEnd } from '../../flows/askToEnd';
+import { dotted } from '../../i18n/phrases';
+import { atStake, penaltiesLine, turnName } from '../../presenters/penalties';
+import { runOnMatch } from '../../store/matches';
+import { useTeamIdentity } from '../../store/teams';
+import { KickBoard } from './KickBoard';
+import { KickKeys } from './KickKeys';
+import { ShootoutPage } from './ShootoutPage';
+import { ShootoutPanels, type ShootoutPanel } from './ShootoutPanels';
+import { Spotlight } from './Spotlight';
+import { Takers } from './Takers';
+import { useOrderChoice } from './useOrderChoice';
+
+export function Shootout({ record }: { record: MatchRecord }) {
+  const { match } = record;
+  const shootout = match.shootout ?? NO_KICKS_YET;
+  const standing = standingOf(shootout);
+  const { next, winner } = standing;
+  const opponent = useTeamIdentity(match.opponentId);
+  const [panel, open] = useState<ShootoutPanel>();
+  // A taker is chosen for one turn, so a kick or an Undo lets go of them.
+  const [choice, setChoice] = useState<{ turn?: number; id?: string }>({});
+  const playerId = choice.turn === next?.index ? choice.id : undefined;
+
+  const run: RunCommand = command => {
+    const outcome = runOnMatch(match.id, command);
+    if (outcome.ok && !winner && penaltiesOf(outcome.value.match)?.winner) {
+      askToEnd(match.id, 'match');
+    }
+    return outcome;
+  };
+  const order = useOrderChoice(shootout, command =>
+    acceptedOrTold(run(command)),
+  );
+
+  function stage() {
+    if (winner) {
+      return {
+        title: t`Decided`,
+        body: (
+          <Spotlight
+            teamId={match.teamId}
+            title={penaltiesLine(match) ?? ''}
+            message={
+              shootout.totals
+                ? t`The totals can be changed under More.`
+                : t`Tap a kick to correct it.`
+            }
+          />
+        ),
+        keys: (
+          <Button
+            label={t`End match`}
+            tone="primary"
+            onPress={() => askToEnd(match.id, 'match')}
+          />
+        ),
+      };
+    }
+    if (!next) {
+      return {
+        title: t`Order of kicks`,
+        body: (
+          <Stack gap="sm">
+            {order.body}
+            <LinkButton
+              label={t`Type the totals instead`}
+              icon="edit"
+              onPress={() => open('totals')}
+            />
+          </Stack>
+        ),
+        keys: order.keys,
+      };
+    }
+    const stake = atStake(next, decidingOutcome(shootout));
+    return {
+      title: dotted(
+        turnName(next),
+        next.round > shootout.kicksEach && t`Sudden death`,
+      ),
+      hint: next.side === 'for' && (stake ?? t`Tap the taker, or leave it out`),
+      body:
+        next.side === 'for' ? (
+          <Takers
+            record={record}
+            chosenId={playerId}
+            onChoose={id => setChoice({ turn: next.index, id })}
+          />
+        ) : (
+          <Spotlight
+            teamId={match.opponentId}
+            title={opponent.name}
+            message={stake ?? t`Did they score?`}
+          />
+        ),
+      keys: (
+        <KickKeys
+          onKick={scored => acceptedOrTold(run(takeKick({ scored, playerId })))}
+        />
+      ),
+    };
+  }
+  const { title, hint, body, keys } = stage();
+
+  return (
+    <>
+      <ShootoutPage
+        onMore={() => open('menu')}
+        board={
+          <KickBoard
+            record={record}
+            standing={standing}
+            kicksEach={shootout.kicksEach}
+            onCorrect={kickIndex => open({ kickIndex })}
+          />
+        }
+        strip={
+          <>
+            <Stack fill aria-live="polite">
+              <Text variant="button" role="heading" numberOfLines={1}>
+                {title}
+              </Text>
+              {hint ? (
+                <Text variant="caption" color="textSecond" numberOfLines={1}>
+                  {hint}
+                </Text>
+              ) : null}
+            </Stack>
+            <RedoButton record={record} />
+            <UndoButton matchId={match.id} />
+          </>
+        }
+        keys={keys}
+      >
+        {body}
+      </ShootoutPage>
+      {panel && (
+        <ShootoutPanels
+          record={record}
+          shootout={shootout}
+          run={run}
+          panel={panel}
+          onChange={open}
+        />
+      )}
+    </>
+  );
+}

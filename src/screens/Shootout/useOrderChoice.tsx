@@ -1,0 +1,51 @@
+import { t } from '@lingui/core/macro';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Key, Row, Segments, Stack, Text } from '../../design-system';
+import type { Side } from '../../domain/eventKinds';
+import type { Shootout } from '../../domain/shootout';
+import type { Command } from '../../engine/match/commands/command';
+import { setOrder } from '../../engine/shootout/kicks';
+import { kicksFirst } from '../../presenters/penalties';
+
+/** How many kicks each, and the two keys that say who goes first. */
+export function useOrderChoice(
+  shootout: Shootout,
+  onChoose: (command: Command) => void,
+) {
+  const [chosen, choose] = useState<Shootout['kicksEach']>();
+  const kicksEach = chosen ?? shootout.kicksEach;
+  const key = (first: Side) => (
+    <Key
+      label={kicksFirst(first)}
+      onPress={() => onChoose(setOrder({ first, kicksEach }))}
+      style={styles.key}
+    />
+  );
+  return {
+    body: (
+      <Stack gap="md">
+        <Segments
+          label={t`Kicks before sudden death`}
+          options={[
+            { value: '5', label: t`Five each` },
+            { value: '3', label: t`Three each` },
+          ]}
+          value={String(kicksEach)}
+          onChange={value => choose(value === '3' ? 3 : 5)}
+        />
+        <Text color="textSecond" align="center">
+          {t`If it is still level after those, it goes to sudden death.`}
+        </Text>
+      </Stack>
+    ),
+    keys: (
+      <Row gap="md">
+        {key('for')}
+        {key('against')}
+      </Row>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({ key: { flex: 1, minHeight: 58 } });
