@@ -1,7 +1,9 @@
 import chunk from 'lodash/chunk';
+import compact from 'lodash/compact';
 import noop from 'lodash/noop';
 import type { MatchRecord } from '../domain/match';
 import type { TeamRecord } from '../domain/team';
+import { differencesIn } from '../engine/files/differences';
 import { mergedTeam } from '../engine/merging/mergedTeam';
 import {
   hasSignedFrom,
@@ -40,17 +42,32 @@ async function readMatchesFor(move: Move) {
   return records;
 }
 
-/** Puts the team that goes in Recently deleted with its matches, as they were. Says whether there was room. */
-async function keepAsItWas(going: TeamRecord, matches: MatchRecord[]) {
-  const { keys, written } = keepCopies(repository(), 'deleted', [
-    going,
-    ...matches.filter(({ match }) => isPlayedBy(match, going.team.id)),
-  ]);
+/** Puts in Recently deleted what it would take to undo the merge. Says whether there was room. */
+async function keepAsTheyWere(
+  merged: TeamRecord,
+  move: Move,
+  matches: MatchRecord[],
+) {
+  const { teams } = useTeams.getState();
+  const [staying, going] = [move.intoId, move.teamId].map(id => teams.get(id));
+  const changes =
+    staying && differencesIn({ ours: staying, theirs: merged }).length > 0;
+  const copies = [
+    keepCopies(repository(), 'replaced', changes ? [staying] : []),
+    keepCopies(
+      repository(),
+      'deleted',
+      compact([
+        going,
+        ...matches.filter(({ match }) => isPlayedBy(match, move.teamId)),
+      ]),
+    ),
+  ];
   try {
-    await written;
+    await Promise.all(copies.map(({ written }) => written));
     return true;
   } catch {
-    await removeForGood(keys);
+    await removeForGood(copies.flatMap(({ keys }) => keys));
     return false;
   }
 }
@@ -71,8 +88,7 @@ export async function mergeTeams(
   await onProgress(0);
   const { teams } = useTeams.getState();
   const matches = await readMatchesFor(move).catch(noop);
-  const stored = teams.get(move.teamId) ?? going;
-  if (!matches || !(await keepAsItWas(stored, matches))) {
+  if (!matches || !(await keepAsTheyWere(record, move, matches))) {
     return refuse({ code: 'mergeNotStarted' });
   }
   const saved = saveChange(record, accept);

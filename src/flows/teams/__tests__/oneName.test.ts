@@ -102,6 +102,10 @@ test('a retyped team is merged with its backup, nobody’s figures are split, an
   await importing(await backupWith(retyped), 'Keep mine');
   expect(names()).toEqual(['Atlético Norte', 'Unión Sur']);
   expect(await scorers(next)).toEqual(await scorers(device));
+  await importing(backup, 'Keep both');
+  expect(
+    teamsOfKind(teams(), 'own').map(({ team }) => team.merges?.length),
+  ).toEqual([1, undefined]);
 });
 
 test('a merge that is cut off at any write loses nothing, and can be finished', async () => {
@@ -169,6 +173,22 @@ test('a live match follows its team with the clock running', async () => {
 });
 
 describe('Recently deleted', () => {
+  test('undoes a merge of two squads', async () => {
+    const { old, retyped } = seasons();
+    const device = await start({
+      teams: [...old.teams, ...retyped.teams],
+      matches: [...old.matches, ...retyped.matches],
+    });
+    const before = await dataOn(device);
+    await answering(() => askToMerge(old.teams[0], retyped.teams[0]), 'Merge');
+    for (const item of await loadRecentlyDeleted()) {
+      await putBackItem(item);
+    }
+    const after = await dataOn(device);
+    expect(after.matches).toEqual(before.matches);
+    expect(after.teams).toEqual(expect.arrayContaining(before.teams));
+  });
+
   async function mergedOpponents(before) {
     const { old, retyped } = seasons();
     const device = await start({

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildOpponent,
   buildTeam,
@@ -93,6 +93,23 @@ test('an opponent’s row and page give the record against them, and each match 
 
   await fireEvent.press(screen.getByTestId('meeting-row'));
   expect(await screen.findByTestId('score')).toHaveTextContent('0 – 1');
+});
+
+test('a long run of meetings starts with the last five, and is then drawn as it comes into view', async () => {
+  const sides = { team: buildTeam(), opponent: buildOpponent() };
+  const matches = Array.from(
+    { length: 60 },
+    () => liveMatch(sides).finish().record,
+  );
+  await renderApp({ teams: Object.values(sides), matches });
+  await press('Opponents', 'tab');
+  await openFirst('team-row');
+  expect(await screen.findAllByTestId('meeting-row')).toHaveLength(5);
+  await press('Show all 60 matches');
+  await waitFor(() =>
+    expect(screen.getAllByTestId('meeting-row').length).toBeGreaterThan(5),
+  );
+  expect(screen.getAllByTestId('meeting-row').length).toBeLessThan(30);
 });
 
 test('an own team shows its form, and its live, next and last matches', async () => {
