@@ -25,6 +25,8 @@ const JOBS = [
   ]),
   ['Unión SurGoal', tap('Opp. goal')],
   ['Unión Sur6th team foul', tap('Opp. foul')],
+  [/Unión Sur.*\+1 team foul/, tap('Yellow'), tap('Opponent')],
+  [/Unión Sur.*\+1 team foul/, tap('Red'), tap('Opponent')],
   ['Unión SurTimeout', tap('Opp. timeout')],
   ['Mateo for Dani', drag('player-10', 'slot-PIV')],
   ['Mateo for Dani', drag('player-9', 'player-10')],

@@ -52,6 +52,18 @@ for (const [size, viewport] of Object.entries(SIZES)) {
         await app.advance(ms('0:50'));
         await expect.poll(() => framesOfButtons(page)).toEqual(frames);
       }
+
+      for (const count of [1, 2]) {
+        await app.tap('Red', 'Opponent');
+        await expect(app.id('opp-countdown')).toHaveCount(count);
+        const countdown = await app
+          .id('opp-countdown')
+          .last()
+          .evaluate(each => each.getBoundingClientRect().toJSON());
+        const now = await framesOfButtons(page);
+        expect(now.slice(0, 3)).toEqual(frames.slice(0, 3));
+        expect(now.filter(frame => overlap(frame, countdown))).toEqual([]);
+      }
     });
   });
 }

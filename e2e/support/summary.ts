@@ -1,3 +1,8 @@
+export const scrollTo = (app, name) =>
+  app.page
+    .getByRole('heading', { name, exact: true })
+    .evaluate(heading => heading.scrollIntoView());
+
 /** Opens a finished match from the Matches tab. */
 export async function openSummary(app, { data, now }) {
   const settings = { ...data.settings, openMatchId: undefined };

@@ -5,17 +5,13 @@ import {
 import { liveMatch, ms } from '../../test/builders';
 import {
   atHalfTime,
+  halfWithoutClock,
   highScoring,
   withoutClock,
   wonMatch,
 } from '../../test/finishedMatches';
 import { openMatch, withLongNames } from '../support/matches';
-import { openSummary } from '../support/summary';
-
-const scrollTo = (app, name) =>
-  app.page
-    .getByRole('heading', { name, exact: true })
-    .evaluate(heading => heading.scrollIntoView());
+import { openSummary, scrollTo } from '../support/summary';
 
 export async function summary(app, stop) {
   await openSummary(app, wonMatch());
@@ -68,6 +64,9 @@ export const summaryManyGoals = chartsOf('many-goals', () =>
 );
 export const summaryFourPeriods = chartsOf('four-periods', () =>
   highScoring(89, 65, { periods: 4, periodMin: 10 }),
+);
+export const summaryHalfClock = chartsOf('half-clock', () =>
+  halfWithoutClock('20:00'),
 );
 export const summaryWithoutClock = chartsOf('no-clock', withoutClock);
 

@@ -26,21 +26,28 @@ export function opponentInText({ oppNumber, oppName }: NamedOpponent) {
   return oppNumber === undefined ? undefined : t`No. ${oppNumber}`;
 }
 
-/** The worst card that someone has been shown. */
-export function cardOf(
-  played: Replay,
-  personId?: string,
-): CardColour | undefined {
-  const { yellows, reds } = figuresOf(played, personId);
+export function worstCard({
+  yellows,
+  reds,
+}: Record<'yellows' | 'reds', number>): CardColour | undefined {
   if (reds > 0) {
     return 'red';
   }
   return yellows > 0 ? 'yellow' : undefined;
 }
 
+/** The worst card that someone has been shown. */
+export const cardOf = (played: Replay, personId?: string) =>
+  worstCard(figuresOf(played, personId));
+
 /** All that a token shows, for a screen reader. */
 export const spokenPerson = (
-  { number, shortName, isGuest, captain }: Person,
+  {
+    number,
+    shortName,
+    isGuest,
+    captain,
+  }: Pick<Person, 'number' | 'shortName' | 'isGuest' | 'captain'>,
   card: CardColour | undefined,
   ...more: (string | false | undefined)[]
 ) =>

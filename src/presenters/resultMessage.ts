@@ -5,6 +5,7 @@ import type { MatchRecord } from '../domain/match';
 import { playerLines } from '../engine/match/queries/playerLines';
 import { replay } from '../engine/match/replay';
 import { scoreLine } from './matchFacts';
+import { penaltiesLine } from './penalties';
 import { nameInText } from './people';
 import type { Cast } from './timeline';
 
@@ -21,6 +22,8 @@ export function resultMessage(record: MatchRecord, cast: Cast) {
   ]).join(', ');
   return compact([
     scoreLine(record, cast),
+    penaltiesLine(record.match) ??
+      (record.match.extraTime && t`After extra time`),
     record.match.competition,
     scorers && t`Scorers: ${scorers}`,
   ]).join('\n');

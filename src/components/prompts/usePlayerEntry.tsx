@@ -1,5 +1,6 @@
 import { msg, t } from '@lingui/core/macro';
 import { useState } from 'react';
+import type { EventType } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import type { Moment } from '../../domain/time';
 import {
@@ -13,6 +14,7 @@ import { wordsFor } from '../../i18n/phrases';
 import { formatClock } from '../../presenters/figures';
 import { deviceTime, matchRecord, runOnMatch } from '../../store/matches';
 import { useSettings } from '../../store/settings';
+import { OpponentPrompt } from './OpponentPrompt';
 import { PlayerPrompt, type PlayerQuestion } from './PlayerPrompt';
 
 const questionTitle = wordsFor({
@@ -25,7 +27,8 @@ const questionTitle = wordsFor({
 
 export type PlayerEventType = Parameters<typeof questionTitle>[0];
 
-type Step = { type: PlayerEventType; at: Moment } | { scorerId: string };
+type OurStep = { type: PlayerEventType; at: Moment } | { scorerId: string };
+type Step = OurStep | { theirCard: EventType; at: Moment };
 
 /** An event's time is taken at the first tap. */
 export function momentNow(matchId: string) {
@@ -62,7 +65,10 @@ export function usePlayerEntry(record: MatchRecord) {
     return acceptedOrTold(outcome);
   }
 
-  function questionFor(current: Step): PlayerQuestion {
+  const noteOf = (at: Moment) =>
+    phaseOf(record) === 'playing' ? clockNote(record, at) : t`at the interval`;
+
+  function questionFor(current: OurStep): PlayerQuestion {
     if ('scorerId' in current) {
       return {
         title: t`Who assisted?`,
@@ -79,30 +85,40 @@ export function usePlayerEntry(record: MatchRecord) {
       label: t`Own goal`,
       onPress: () => enter({ type, ownGoal: true }, at),
     };
+    const toOpponent = (theirCard: EventType) => [
+      { label: t`Opponent`, onPress: () => enter({ type: theirCard }, at) },
+      { label: t`Opp. number…`, onPress: () => setStep({ theirCard, at }) },
+    ];
     return {
       title: questionTitle(type),
-      note:
-        phaseOf(record) === 'playing'
-          ? clockNote(record, at)
-          : t`at the interval`,
+      note: noteOf(at),
       keeperFirst: type === 'save',
       others: {
         goal: [ownGoal, unknown],
         foul: [unknown],
         save: [],
-        yellow: [],
-        red: [],
+        yellow: toOpponent('oppYellow'),
+        red: toOpponent('oppRed'),
       }[type],
       onPick: (playerId: string) => enter({ type, playerId }, at),
     };
   }
 
-  const prompt = step && (
-    <PlayerPrompt
-      record={record}
-      question={questionFor(step)}
-      onClose={close}
-    />
-  );
+  const prompt =
+    step &&
+    ('theirCard' in step ? (
+      <OpponentPrompt
+        record={record}
+        note={noteOf(step.at)}
+        onPick={who => enter({ type: step.theirCard, ...who }, step.at)}
+        onClose={close}
+      />
+    ) : (
+      <PlayerPrompt
+        record={record}
+        question={questionFor(step)}
+        onClose={close}
+      />
+    ));
   return { ask, enter, prompt };
 }

@@ -1,4 +1,5 @@
 import { buildOpponent, liveMatch } from '../../../test/builders';
+import { lostTie } from '../../../test/cupTie';
 import { unevenMatch, wonMatch } from '../../../test/finishedMatches';
 import { castOf, timeline } from '../../../test/words';
 import { formatScore } from '../figures';
@@ -35,6 +36,7 @@ test.each([
     unevenMatch,
     'Atlético Norte 4–3 Unión Sur\nLeague\nScorers: Dani ×2, Iker, Mateo',
   ],
+  [lostTie, expect.stringMatching(/ 4–4 .*\nLost 3–4 on penalties\n/)],
   [
     wonMatch,
     'Atlético Norte 4–2 Unión Sur\nLeague\nScorers: Iker, Dani, Leo (Guest), 1 own goal',
@@ -43,7 +45,7 @@ test.each([
 ])(
   'a shared result has the teams, score, competition and scorers, and no more: %#',
   (play, text) => {
-    expect(message(play())).toBe(text);
+    expect(message(play())).toEqual(text);
   },
 );
 

@@ -15,6 +15,7 @@ import {
 } from '../../components/MatchReport/MatchSlab';
 import { ReportPage } from '../../components/MatchReport/ReportPage';
 import {
+  PaneHeading,
   ReportPane,
   reportPanes,
   type ReportPaneName,
@@ -104,6 +105,7 @@ export function Interval({ record }: { record: MatchRecord }) {
             onChange={setPane}
           />
         }
+        heading={!isLineup && <PaneHeading record={record} pane={pane} />}
         aside={isLineup && !hasChartBeside && bench}
         mainButton={
           <Button

@@ -13,6 +13,7 @@ import { startClock } from '../../engine/match/commands/clock';
 import { actionsOf } from '../../engine/match/queries/actions';
 import { hasClockRun } from '../../engine/match/queries/reading';
 import { spokenList } from '../../i18n/phrases';
+import { opponentInText } from '../../presenters/people';
 import { actionRow, type TimelineRow } from '../../presenters/timeline';
 import { runOnMatch } from '../../store/matches';
 import { useCast } from '../../store/matchHooks';
@@ -37,9 +38,10 @@ function useLatestRow(record: MatchRecord) {
 }
 
 /** A narrow strip cuts the detail short, so a sending-off is told in the title. */
-function headline({ kind, minute, title, detail }: TimelineRow) {
+function headline({ kind, minute, title, detail, events }: TimelineRow) {
+  const name = opponentInText(events[0] ?? {}) ?? title;
   return kind === 'secondYellow'
-    ? { title: t`${title} sent off`, detail: t`Second yellow` }
+    ? { title: t`${name} sent off`, detail: t`Second yellow` }
     : { title: `${minute}′ ${title}`, detail };
 }
 

@@ -17,15 +17,29 @@ import type { Side } from '../../domain/eventKinds';
 import { periodName } from '../../presenters/periods';
 import { useMatchValue } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
+import { OpponentCountdowns } from './OpponentCountdowns';
 import { Score } from './Score';
 import { TeamCounters } from './TeamCounters';
 
 export type Fixture = { matchId: string; teamId: string; opponentId: string };
 
-function TeamBadge({ teamId, side }: { teamId: string; side: Side }) {
+type BadgeProps = { matchId: string; teamId: string; side: Side };
+
+function TeamBadge({ matchId, teamId, side }: BadgeProps) {
   const styles = useStyles();
   const team = useTeamIdentity(teamId);
   const { isTablet, isLandscape } = useLayout();
+  const name = (
+    <Text
+      variant="title"
+      color="onSlab"
+      numberOfLines={1}
+      maxFontSizeMultiplier={1}
+      style={!isTablet && styles.code}
+    >
+      {isTablet && !isLandscape ? team.name : team.code}
+    </Text>
+  );
   return (
     <Row
       fill
@@ -33,15 +47,11 @@ function TeamBadge({ teamId, side }: { teamId: string; side: Side }) {
       style={[styles.badge, side === 'against' && styles.mirrored]}
     >
       <Crest team={team} size={isTablet ? 44 : 32} onSlab />
-      <Text
-        variant="title"
-        color="onSlab"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1}
-        style={!isTablet && styles.code}
-      >
-        {isTablet && !isLandscape ? team.name : team.code}
-      </Text>
+      {side === 'against' ? (
+        <OpponentCountdowns matchId={matchId}>{name}</OpponentCountdowns>
+      ) : (
+        name
+      )}
     </Row>
   );
 }
@@ -120,9 +130,9 @@ export function Scoreboard({
           onPress={onBack}
         />
         <Row fill gap="sm">
-          <TeamBadge teamId={teamId} side="for" />
+          <TeamBadge matchId={matchId} teamId={teamId} side="for" />
           <Score matchId={matchId} />
-          <TeamBadge teamId={opponentId} side="against" />
+          <TeamBadge matchId={matchId} teamId={opponentId} side="against" />
         </Row>
         <IconButton
           icon="more"

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
+import { openCorrection } from '../../components/corrections/openCorrection';
 import { useFollowFlag } from '../../components/corrections/useFollowFlag';
 import type { Offer } from '../../components/OfferButton';
 import { useRedoOffer } from '../../components/RedoButton';
-import { isCard } from '../../domain/eventKinds';
+import { isCard, namesOpponent } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import {
   canMakeStartingFive,
@@ -11,6 +12,9 @@ import {
 } from '../../engine/match/commands/beforeKickOff';
 import type { Command } from '../../engine/match/commands/command';
 import { editEvents } from '../../engine/match/commands/corrections';
+import { markFlying } from '../../engine/match/commands/flyingGoalkeeper';
+import { opponentKey } from '../../engine/match/events';
+import { markableTurn } from '../../engine/match/queries/goalkeeping';
 import { foulBehind } from '../../engine/match/queries/tackles';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import type { TimelineRow } from '../../presenters/timeline';
@@ -66,8 +70,43 @@ const cardsFoul: Offering = ({ record, row, run }) => {
   );
 };
 
+const flyingGoalkeeper: Offering = ({ record, row, run }) => {
+  const change = markableTurn(record, row.events)?.event;
+  if (!change) {
+    return undefined;
+  }
+  const take = () => run(markFlying(change.id, !change.flying));
+  return change.flying
+    ? {
+        label: t`Not flying`,
+        note: t`Flying keeper`,
+        hint: t`Counts this as ordinary time in goal`,
+        take,
+      }
+    : {
+        label: t`Mark as flying keeper`,
+        hint: t`Counts this time as played with a flying goalkeeper`,
+        take,
+      };
+};
+
+const opponentsNumber: Offering = ({ record, row: { events } }) =>
+  events.some(
+    event => isCard(event) && namesOpponent(event) && !opponentKey(event),
+  ) && {
+    label: t`Add number`,
+    hint: t`Says which of their players it was`,
+    take: () => openCorrection(record.match.id, { of: 'event', events }),
+  };
+
 /** Most pressing first. */
-const OFFERINGS = [missedStint, startingFive, cardsFoul];
+const OFFERINGS = [
+  missedStint,
+  startingFive,
+  flyingGoalkeeper,
+  cardsFoul,
+  opponentsNumber,
+];
 
 /** What one tap would put right about the latest entry. The strip shows the first, and its sheet all. */
 export function useOffers(record: MatchRecord, row: TimelineRow | undefined) {

@@ -1,9 +1,10 @@
 import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOpenMatch } from '../../components/history/useOpenMatch';
 import { MatchSlab } from '../../components/MatchReport/MatchSlab';
+import { ReportScroll } from '../../components/MatchReport/ReportScroll';
 import { IsNarrowPane } from '../../components/MatchReport/useReportLayout';
 import { useSummary } from '../../components/MatchReport/useSummary';
 import {
@@ -78,7 +79,7 @@ function LiveAgain({ record, ...use }: Use & { record: MatchRecord }) {
 }
 
 function Summary({ record, ...use }: Use & { record: MatchRecord }) {
-  const { title, onMore, slab, segments, pane, mainButton, panels } =
+  const { title, onMore, slab, segments, heading, pane, mainButton, panels } =
     useSummary(record);
   const isNarrow = !useLayout().isVeryWide;
   return (
@@ -87,11 +88,18 @@ function Summary({ record, ...use }: Use & { record: MatchRecord }) {
         <Stack style={styles.buttons}>{mainButton}</Stack>
         <IconButton icon="more" label={t`More`} onPress={onMore} />
       </Heading>
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {slab}
-        {segments}
+      <ReportScroll
+        gap={space.md}
+        top={
+          <>
+            {slab}
+            {segments}
+          </>
+        }
+        heading={heading}
+      >
         {pane}
-      </ScrollView>
+      </ReportScroll>
       {panels}
     </IsNarrowPane>
   );
@@ -128,9 +136,9 @@ const styles = StyleSheet.create({
   heading: {
     paddingLeft: space.lg,
     paddingRight: space.sm,
-    paddingVertical: space.md,
+    paddingTop: space.md,
   },
   title: { flex: 1 },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.md },
   buttons: { width: 268 },
-  content: { gap: space.md, padding: space.lg, paddingTop: 0 },
 });

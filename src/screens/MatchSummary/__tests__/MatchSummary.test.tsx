@@ -5,14 +5,17 @@ import {
   waitFor,
   within,
 } from '@testing-library/react-native';
-import { buildTeam, SQUAD } from '../../../../test/builders';
-import { withoutClock, wonMatch } from '../../../../test/finishedMatches';
+import { buildTeam, liveMatch, SQUAD } from '../../../../test/builders';
+import {
+  atHalfTime,
+  unevenMatch,
+  withoutClock,
+  wonMatch,
+} from '../../../../test/finishedMatches';
+import { pick, press, type } from '../../../../test/hands';
 import { printer } from '../../../../test/htmlToPdf';
 import { phone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 async function openSummary({ data, record }) {
   const { repository } = await renderApp(data);
@@ -54,6 +57,45 @@ test('a match lost with no clock says so, and still has its plus-minus', async (
   expect(await screen.findByText(/The clock never ran/)).toBeOnTheScreen();
   await press('Players', 'tab');
   expect(figures(line(9))).toBe('0:00 1 0 0 0 0 0 −1');
+});
+
+test('the summary has both sides, fours and uneven play, and shares its result as text', async () => {
+  await openSummary(unevenMatch());
+  expect(screen.getByLabelText('Yellows: us 1, them 2')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('four-row')[0]).toHaveTextContent(
+    'Marcos, Iker, Dani, Leo (Guest)14:00 together2–1',
+  );
+  expect(screen.getAllByTestId('uneven-row')[0]).toHaveTextContent(
+    'Flying goalkeeper3:101–0',
+  );
+  await press('Share result');
+  expect(phone.shared).toEqual([
+    { type: 'text/plain', text: expect.stringMatching(/^Atlético Norte 4–3/) },
+  ]);
+  phone.shareSheet = 'fails';
+  await press('Share result');
+  expect(await screen.findByText(/could not be shared/)).toBeOnTheScreen();
+});
+
+test('the interval has both sides and the fours, and no uneven play until there is some', async () => {
+  await renderApp(atHalfTime().data);
+  await press('Overview', 'tab');
+  expect(screen.getByLabelText('Fouls: us 2, them 1')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('four-row')).toHaveLength(3);
+  expect(screen.queryByText('Uneven play')).toBeNull();
+});
+
+test('a substitution added in Timeline shows there, with whose minutes changed', async () => {
+  await openSummary(liveMatch().finish());
+  await press('Timeline', 'tab');
+  await press('Add event');
+  await pick('Event', 'Substitution');
+  await pick('Off', '9 Dani');
+  await pick('On', '10 Mateo');
+  await type('Minutes', '15');
+  await press('Add to log');
+  expect(await screen.findByText('Mateo for Dani')).toBeOnTheScreen();
+  expect(screen.getByText(/Mateo.*5:00/)).toBeOnTheScreen();
 });
 
 test('editing the venue changes nothing else', async () => {
