@@ -28,9 +28,9 @@ test('a yellow adds a team foul only while the setting is on', async ({
 });
 
 test('one tap takes the foul off a card', async ({ app }) => {
-  await openMatch(app, liveMatch().event('foul', 7).event('yellow', 7));
+  await openMatch(app, liveMatch().event('foul', 4).event('yellow', 7));
   await expect(app.id('fouls-for')).toHaveText('2');
-  await app.tap(app.button(/\+1 team foul/));
+  await app.tap('Not a foul');
   await expect(app.id('fouls-for')).toHaveText('1');
   await expect(app.button(/^7 Iker, booked/)).toBeVisible();
 });
@@ -167,6 +167,6 @@ test.describe('a double tap', () => {
     await expect(app.id('score')).toHaveText('0 – 1');
     await app.tap(app.id('clock'));
     await app.doubleTap(app.button('−10 s'));
-    await expect(app.id('clock')).toHaveText('19:40');
+    await expect(app.field('Clock')).toHaveValue('19:40');
   });
 });

@@ -12,7 +12,7 @@ type Props = {
   /** For the part in view. */
   measured: ReturnType<typeof useSize>['measured'];
   layout: ReturnType<typeof benchLayout>;
-  /** A long bench moves by a button, and not by a swipe. */
+  /** A long bench moves by a button, and a swipe from a player is a drag. */
   isPaged?: boolean;
   children: ReactNode;
 };
@@ -44,7 +44,6 @@ export function BenchWindow({ measured, layout, isPaged, children }: Props) {
           <ScrollView
             ref={scroller}
             horizontal
-            scrollEnabled={!isPaged}
             showsHorizontalScrollIndicator={false}
             style={styles.scroller}
           >

@@ -4,7 +4,7 @@ const COLUMNS = 5;
 const MOST_COLUMNS_IN_VIEW = 6;
 export const SEAT_GAP = 6;
 /** A seat's marks stand in this. */
-const ROW_GAP = 9;
+const ROW_GAP = 8;
 
 type Bench = {
   seats: number;

@@ -81,7 +81,7 @@ export function Court({ renderSlot, Slots = Fragment, style }: Props) {
 const useStyles = makeStyles(colors => ({
   court: {
     ...inkFrame(colors),
-    minHeight: 162,
+    minHeight: 150,
     borderRadius: radius.card,
     backgroundColor: colors.court,
   },

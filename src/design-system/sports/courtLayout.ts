@@ -20,12 +20,13 @@ export function courtLayout(court: Size): Record<Slot, Box> {
     lineInset(court) + size.shadow + 4,
     Math.min(court.width * 0.1 - 20, 44),
   );
-  const pivotTop = Math.max(edge, 10);
   const keeperTop = court.height - edge - height;
+  // The pivot's marks need room above, unless the court is too low to give it.
+  const pivotTop = Math.max(edge, Math.min(10, keeperTop - 2 * (height + GAP)));
   const step = (keeperTop - pivotTop) / 3;
   // On a low court the wings sit beside the pivot and the defender, so each gets a third of the width.
   const isLow = step < height + GAP;
-  const defenderTop = keeperTop - Math.max(step, height + GAP);
+  const defenderTop = keeperTop - clamp(height + GAP, step, 1.5 * step);
   const widest = isLow
     ? (court.width - 2 * side - 2 * (size.shadow + 1)) / 3
     : court.width * 0.4;

@@ -87,9 +87,9 @@ export function CourtNotices({ matchId, teamId, opponentId }: Fixture) {
       <View style={[styles.corner, styles.right]}>
         {(isUnstarted || isForgotten) && (
           <Notice>
-            {isUnstarted
-              ? t`The clock has not started`
-              : t`The clock is stopped`}
+            {isForgotten
+              ? t`The clock is stopped`
+              : t`The clock has not started`}
           </Notice>
         )}
         <FreeKick matchId={matchId} side="against" takersId={teamId} />

@@ -29,7 +29,7 @@ export function useLiveMeasures() {
     ? {
         seatHeight: size.touch,
         keyHeight: size.touch,
-        gap: 7,
+        gap: 6,
         margin: space.sm + 2,
       }
     : { seatHeight: 54, keyHeight: 54, gap: space.sm, margin: space.md };

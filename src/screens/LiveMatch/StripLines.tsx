@@ -75,5 +75,5 @@ export function StripLines(props: Props) {
 const styles = StyleSheet.create({
   lines: { flex: 1, height: size.touch, justifyContent: 'center' },
   title: { fontSize: 15, lineHeight: 18 },
-  detail: { flex: 1 },
+  detail: { flex: 1, minWidth: 10 },
 });

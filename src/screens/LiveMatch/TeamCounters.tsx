@@ -45,7 +45,7 @@ export function TeamCounters({ matchId, side }: Props) {
         `${latestPeriod(replay(record)).timeouts[side]}/${currentPeriodOf(record.match).timeouts}`,
     ) ?? '';
   const { isLandscape, isWide } = useLayout();
-  const hasRoomForPips = isWide || !isLandscape;
+  const isRoomy = isWide || !isLandscape;
   const color = LEVEL_COLORS[level];
   const ink = useTheme().colors[color];
   return (
@@ -65,7 +65,7 @@ export function TeamCounters({ matchId, side }: Props) {
           {fouls}
         </Text>
         <Row wrap style={styles.pips}>
-          {range(hasRoomForPips ? threshold : 0).map(pip => (
+          {range(isRoomy ? threshold : 0).map(pip => (
             <View
               key={pip}
               style={[
@@ -77,7 +77,12 @@ export function TeamCounters({ matchId, side }: Props) {
           ))}
         </Row>
       </Row>
-      <Text variant="eyebrow" color="onSlabSecond" maxFontSizeMultiplier={1.1}>
+      <Text
+        variant={isRoomy ? 'eyebrow' : 'time'}
+        color="onSlabSecond"
+        align={side === 'against' ? 'right' : undefined}
+        maxFontSizeMultiplier={1.1}
+      >
         {t`Timeouts ${timeouts}`}
       </Text>
     </View>
