@@ -6,7 +6,8 @@ import {
   SQUAD,
   TIAGO,
 } from '../test/builders';
-import { wonMatch } from '../test/finishedMatches';
+import { lostTie } from '../test/cupTie';
+import { highScoring, unevenMatch, wonMatch } from '../test/finishedMatches';
 import { expect, test } from './support/app';
 import { openMatch } from './support/matches';
 import { showExport } from './support/printing';
@@ -23,7 +24,7 @@ const expectWords = (locator, words) =>
     ignoreCase: true,
   });
 
-test('the report has the score, goals, charts, players and timeline, on two A4 pages in the app’s type', async ({
+test('the report has the score, goals, charts, players and timeline, on three A4 pages in the app’s type', async ({
   app,
   page,
 }) => {
@@ -52,13 +53,19 @@ test('the report has the score, goals, charts, players and timeline, on two A4 p
     section(page, 'Players'),
     '7 Iker Muñoz Started 17:00 1 1 0 2 2 1 +2',
   );
+  await expectWords(section(page, 'Us and them'), '4 Fouls 1');
+  await expectWords(section(page, 'Uneven play'), 'A player short 2:00 0–0');
+  await expectWords(
+    section(page, 'Fours'),
+    'Marcos, Iker, Dani, Leo (Guest) 17:00 together 3–1',
+  );
   await expectWords(section(page, 'Timeline'), 'Iker Second yellow, sent off');
   await expect(
     section(page, 'Substitutions').getByRole('listitem'),
   ).toHaveCount(6);
 
   const pdf = (await page.pdf({ preferCSSPageSize: true })).toString('latin1');
-  expect(pdf.match(/MediaBox \[0 0 59[45]\S* 84[12]\S*\]/g)).toHaveLength(2);
+  expect(pdf.match(/MediaBox \[0 0 59[45]\S* 84[12]\S*\]/g)).toHaveLength(3);
   expect(new Set(pdf.match(/(?<=FontName \/\w+\+)\S+/g))).toEqual(
     new Set([
       'Barlow-Medium',
@@ -100,6 +107,61 @@ test('a guest who scores before a restart is marked in the summary and the PDF, 
   await expectWords(section(page, 'Players'), 'Team 20:00 1 1');
   await expectWords(section(page, 'Substitutions'), 'Leo (Guest) for Dani');
 });
+
+const everyoneCalled = name => ({
+  team: buildTeam({
+    name: name(0),
+    players: SQUAD.map(player => ({ ...player, name: name(player.number) })),
+  }),
+  opponent: buildOpponent(name(14)),
+  guests: [{ ...LEO, name: name(15) }],
+  details: { competition: name(16), venue: name(17) },
+});
+
+/** The smaller of the two phones' pages, in CSS pixels. */
+const IOS_PAGE = { width: 664, height: 972 };
+
+for (const [name, play] of Object.entries({
+  'a red each': unevenMatch,
+  'a cup tie': lostTie,
+  'many goals': () => highScoring(89, 65, { periods: 4, periodMin: 10 }),
+  'the longest names': () =>
+    unevenMatch(
+      everyoneCalled(index => `Name${index}`.padEnd(80, 'Wolfeschlegel')),
+    ),
+  'Arabic names': () =>
+    unevenMatch(
+      everyoneCalled(
+        index => `${'محمدعبداللهيوسفخالدحسن'.substr(index, 4)} الأهلي`,
+      ),
+    ),
+})) {
+  test(`with ${name}, every page has the match and its number, and holds all that is on it`, async ({
+    app,
+    page,
+  }, testInfo) => {
+    await openSummary(app, play());
+    await showExport(app);
+    await page.setViewportSize(IOS_PAGE);
+    await page.evaluate(() => document.fonts.ready);
+    const sheets = await page.getByRole('article').all();
+    for (const [index, sheet] of sheets.entries()) {
+      await expectWords(sheet.locator('header'), await page.title());
+      await expectWords(sheet, `Page ${index + 1} of ${sheets.length}`);
+      const [width, height] = await sheet.evaluate(each => [
+        each.scrollWidth,
+        each.scrollHeight,
+      ]);
+      expect(width).toBe(IOS_PAGE.width);
+      expect(height).toBeLessThan(IOS_PAGE.height);
+    }
+    const path = testInfo.outputPath('report.pdf');
+    const pdf = await page.pdf({ path, preferCSSPageSize: true });
+    expect(pdf.toString('latin1').match(/MediaBox/g)).toHaveLength(
+      sheets.length,
+    );
+  });
+}
 
 test('names are printed as they were typed, with the number worn on the day', async ({
   app,

@@ -1,9 +1,35 @@
+import { buildTeam, SQUAD } from '../test/builders';
 import { wonMatch } from '../test/finishedMatches';
 import { expect, SIZES, test } from './support/app';
 import { openSummary } from './support/summary';
 
 const cell = (app, number, name) => app.id(`line-${number}`).getByTestId(name);
 const eventRow = (app, hasText) => app.id('event-row').filter({ hasText });
+
+test('on a small phone three Alejandros are told apart, under headings that stay while the players scroll', async ({
+  app,
+  page,
+}) => {
+  const surnames = { 9: 'Martínez', 10: 'Moreno', 11: 'Muñoz' };
+  const players = SQUAD.map(({ name, ...player }) => ({
+    ...player,
+    name: surnames[player.number]
+      ? `Alejandro ${surnames[player.number]}`
+      : name,
+  }));
+  await page.setViewportSize(SIZES.small);
+  await openSummary(app, wonMatch({ team: buildTeam({ players }) }));
+  await app.tap(app.tab('Players'));
+  for (const [number, surname] of Object.entries(surnames)) {
+    const name = app.id(`line-${number}`).getByText(`A. ${surname}`);
+    expect(
+      await name.evaluate(text => text.scrollWidth - text.clientWidth),
+    ).toBe(0);
+  }
+  await app.id('line-21').scrollIntoViewIfNeeded();
+  await expect(app.id('line-1')).not.toBeInViewport();
+  await expect(app.id('player-headings')).toBeInViewport({ ratio: 1 });
+});
 
 test('a finished match is corrected from its timeline, and every figure follows', async ({
   app,

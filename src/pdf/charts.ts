@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import type { Side } from '../domain/eventKinds';
 import type { MatchRecord } from '../domain/match';
 import type { PlayerLine } from '../engine/match/queries/playerLines';
 import { timePlayedMs } from '../engine/match/queries/reading';
@@ -16,13 +17,26 @@ import {
   rotationLegend,
 } from '../presenters/charts/rotationChart';
 import { formatDuration } from '../presenters/figures';
+import { sideRows } from '../presenters/matchFigures';
+import { nameInText } from '../presenters/people';
 import { partPlayed } from '../presenters/playerTable';
 import type { Cast } from '../presenters/timeline';
+import {
+  footnote,
+  HEADING_HEIGHT,
+  linesOf,
+  whole,
+  type Block,
+  type Sized,
+} from './blocks';
 import { html } from './html';
 import { chartSvg, guestTag } from './marks';
 
 const GOALS_SIZE = [670, 150] as const;
 const TRACK_WIDTH = 440;
+const TRACK_HEIGHT = 20;
+const NAME_WIDTH = 105;
+const FRAMED_HEIGHT = HEADING_HEIGHT + 16;
 
 const heading = (title: string, legend: Legend) =>
   html`<div class="heading">
@@ -33,41 +47,81 @@ const heading = (title: string, legend: Legend) =>
     )}
   </div>`;
 
-export const goalsOverTime = (record: MatchRecord, cast: Cast) =>
-  html`<section class="whole">
-    ${heading(t`Goals over time`, goalsLegend(cast))}
-    <div class="frame padded">
-      ${chartSvg(goalsChart(record, ...GOALS_SIZE))}
-    </div>
-    <p class="note">${goalsSummary(record, cast)} ${goalsCaveat(record)}</p>
-  </section>`;
+export function goalsOverTime(record: MatchRecord, cast: Cast) {
+  const note = footnote(goalsSummary(record, cast), goalsCaveat(record));
+  return whole(
+    FRAMED_HEIGHT + GOALS_SIZE[1] + note.height,
+    html`<section>
+      ${heading(t`Goals over time`, goalsLegend(cast))}
+      <div class="frame padded">
+        ${chartSvg(goalsChart(record, ...GOALS_SIZE))}
+      </div>
+      ${note.html}
+    </section>`,
+  );
+}
 
-export function rotation(record: MatchRecord, lines: PlayerLine[]) {
+export function usAndThem(record: MatchRecord) {
+  const rows = sideRows(record).map(({ name, tally, percent }) => {
+    const bar = (side: Side) =>
+      html`<td class="bar">
+        <div class="${side}" style="width: ${percent[side]}%"></div>
+      </td>`;
+    return html`<tr>
+      <td class="figure">${tally.for}</td>
+      ${bar('for')}
+      <td class="eyebrow">${name}</td>
+      ${bar('against')}
+      <td class="figure">${tally.against}</td>
+    </tr>`;
+  });
+  return whole(
+    FRAMED_HEIGHT + rows.length * TRACK_HEIGHT,
+    html`<section>
+      <h2>${t`Us and them`}</h2>
+      <div class="frame padded">
+        <table class="sides">
+          ${rows}
+        </table>
+      </div>
+    </section>`,
+  );
+}
+
+export function rotation(record: MatchRecord, lines: PlayerLine[]): Block {
   const hasMinutes = timePlayedMs(record) > 0;
   const { scale, trackOf } = rotationChart(record, TRACK_WIDTH);
-  const rows = inOrderOfPlay(lines).map(
-    line =>
-      html`<tr>
-        <td class="number">${line.person.number}</td>
-        <th>${line.person.shortName} ${guestTag(line.person)}</th>
-        <td>${chartSvg(trackOf(line))}</td>
-        <td class="figure right">${formatDuration(line.playedMs)}</td>
-        <td class="stints right">
-          ${line.appeared ? plural(line.stints.length, { one: '# stint', other: '# stints' }) : partPlayed(line)}
-        </td>
-      </tr>`,
-  );
-  const table = html`<table class="rotation">
-    <thead>
-      <tr>
-        <td colspan="2"></td>
-        <td class="track">${chartSvg(scale)}</td>
-      </tr>
-    </thead>
-    ${rows}
-  </table>`;
-  return html`<section class="whole">
-    ${heading(t`Rotation and minutes`, hasMinutes ? rotationLegend() : [])}
-    <div class="frame padded">${hasMinutes ? table : noMinutesNote()}</div>
-  </section>`;
+  const rows = inOrderOfPlay(lines).map(line => ({
+    html: html`<tr>
+      <td class="number">${line.person.number}</td>
+      <th>${line.person.shortName} ${guestTag(line.person)}</th>
+      <td>${chartSvg(trackOf(line))}</td>
+      <td class="figure right">${formatDuration(line.playedMs)}</td>
+      <td class="stints right">
+        ${line.appeared ? plural(line.stints.length, { one: '# stint', other: '# stints' }) : partPlayed(line)}
+      </td>
+    </tr>`,
+    height: TRACK_HEIGHT * linesOf(nameInText(line.person), 12, NAME_WIDTH),
+  }));
+  const table = (own: Sized[]) =>
+    html`<table class="rotation">
+      <thead>
+        <tr>
+          <td colspan="2"></td>
+          <td class="track">${chartSvg(scale)}</td>
+        </tr>
+      </thead>
+      ${own.map(row => row.html)}
+    </table>`;
+  return {
+    height: FRAMED_HEIGHT + TRACK_HEIGHT,
+    rows: hasMinutes ? rows : [],
+    draw: own =>
+      html`<section>
+        ${heading(t`Rotation and minutes`, hasMinutes ? rotationLegend() : [])}
+        <div class="frame padded">
+          ${hasMinutes ? table(own) : noMinutesNote()}
+        </div>
+      </section>`,
+  };
 }

@@ -3,6 +3,7 @@ import Color from 'color';
 import { crestFontSize } from '../design-system/sports/crestFontSize';
 import { crestInk } from '../design-system/sports/crestInk';
 import { lightColors as colors } from '../design-system/tokens/colors';
+import type { Side } from '../domain/eventKinds';
 import type { Person } from '../engine/match/queries/people';
 import { LABEL_SIZE, type Drawing } from '../presenters/charts/drawing';
 import type { TeamIdentity } from '../presenters/teamIdentity';
@@ -10,6 +11,9 @@ import { html } from './html';
 
 export const guestTag = (person?: Person) =>
   person?.isGuest && html`<span class="tag guest">${t`Guest`}</span>`;
+
+export const goalMark = (side: Side) =>
+  html`<span class="goal ${side === 'for' && 'ours'}"></span>`;
 
 export const cardMark = (card: 'yellow' | 'red') =>
   html`<span class="card ${card}"

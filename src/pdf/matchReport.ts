@@ -1,4 +1,3 @@
-import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
 import { isChange } from '../domain/eventKinds';
@@ -7,6 +6,7 @@ import { dayAsWritten } from '../engine/dates';
 import type { People } from '../engine/match/queries/people';
 import { playerLines } from '../engine/match/queries/playerLines';
 import { replay } from '../engine/match/replay';
+import { dotted } from '../i18n/phrases';
 import type { Paper } from '../platform/pdf';
 import { formatScore } from '../presenters/figures';
 import { fileSlug } from '../presenters/fileName';
@@ -15,18 +15,22 @@ import {
   goalRows,
   matchFacts,
   periodScores,
+  scoreLine,
 } from '../presenters/matchFacts';
+import { fourRows, unevenRows } from '../presenters/matchFigures';
 import { homeAwayName } from '../presenters/names';
 import { untimedNote } from '../presenters/results';
 import type { TeamIdentity } from '../presenters/teamIdentity';
 import { timelineOf } from '../presenters/timeline';
 import { verdictOf } from '../presenters/verdict';
-import { goalsOverTime, rotation } from './charts';
+import { linesOf, PAGE_WIDTH, whole } from './blocks';
+import { goalsOverTime, rotation, usAndThem } from './charts';
 import { html } from './html';
 import { kickList } from './kicks';
-import { crest, ROMBO_MARK } from './marks';
-import { styleSheet } from './styleSheet';
-import { eventList, playerTable } from './tables';
+import { eventList, spellList } from './lists';
+import { crest } from './marks';
+import { pdfPages } from './page';
+import { playerTable } from './tables';
 
 /** All that the report knows. It is given no squad, so it cannot show players' birth dates or notes. */
 export type ReportedMatch = {
@@ -35,6 +39,10 @@ export type ReportedMatch = {
   team: TeamIdentity;
   opponent: TeamIdentity;
 };
+
+const TEAM_NAME_WIDTH = 196;
+/** What the rules and narrowest columns of the details leave for their values. */
+const DETAILS_WIDTH = PAGE_WIDTH - 160;
 
 function slab({ record, team, opponent }: ReportedMatch) {
   const { score } = replay(record);
@@ -47,7 +55,10 @@ function slab({ record, team, opponent }: ReportedMatch) {
         >${period.name} <span class="figure">${period.score}</span></span
       > `,
   );
-  return html`<div class="slab">
+  const nameLines = [team, opponent].map(({ name }) =>
+    linesOf(name, 17, TEAM_NAME_WIDTH),
+  );
+  const content = html`<div class="slab">
     ${side(team)}
     <div class="result">
       <p class="eyebrow">
@@ -59,6 +70,12 @@ function slab({ record, team, opponent }: ReportedMatch) {
     </div>
     ${side(opponent)}
   </div>`;
+  const resultHeight =
+    132 + (periods.length > 2 || record.match.shootout ? 50 : 0);
+  return whole(
+    Math.max(resultHeight, 98 + 20 * Math.max(...nameLines)),
+    content,
+  );
 }
 
 function details({ match }: MatchRecord) {
@@ -69,7 +86,9 @@ function details({ match }: MatchRecord) {
         <dd><b>${value}</b></dd>
       </div>`,
   );
-  return html`<dl>${facts}</dl>`;
+  const values = matchFacts(match).map(({ value }) => value);
+  const lines = linesOf(values.join(' '), 13, DETAILS_WIDTH);
+  return whole(44 * (2 * lines - 1), html`<dl>${facts}</dl>`);
 }
 
 /** A finished match as an A4 page of HTML. */
@@ -83,42 +102,30 @@ export function matchReport(match: ReportedMatch, paper: Paper) {
   );
   const { dateTime, untimed } = record.match;
   const sections = untimed
-    ? [playerTable(record, lines), html`<p class="note">${untimedNote()}</p>`]
+    ? [playerTable(record, lines, untimedNote())]
     : [
         goalsOverTime(record, cast),
         eventList(t`Goals`, goalRows(record, cast)),
         kickList(record.match, cast),
+        usAndThem(record),
+        spellList(t`Uneven play`, unevenRows(record)),
         rotation(record, lines),
         playerTable(record, lines),
+        spellList(t`Fours`, fourRows(record, people)),
         eventList(t`Timeline`, keyEvents),
         eventList(t`Substitutions`, changes),
       ];
-  const title = `${team.name} ${formatScore(replay(record).score)} ${opponent.name}`;
-  const page = html`<!doctype html>
-    <html lang="${i18n.locale}">
-      <head>
-        <meta charset="utf-8" />
-        <meta
-          http-equiv="Content-Security-Policy"
-          content="script-src 'none'"
-        />
-        <title>${title}</title>
-        ${styleSheet(paper)}
-      </head>
-      <body>
-        <header>
-          ${ROMBO_MARK}
-          <h1>${t`Match report`}</h1>
-          <p class="eyebrow">
-            ${homeAwayName(record.match.homeAway)} ·
-            ${formatAsWritten(dateTime, 'longDate')}
-          </p>
-        </header>
-        ${[slab(match), details(record), ...sections]}
-      </body>
-    </html>`;
   return {
-    html: page.markup,
+    html: pdfPages({
+      heading: t`Match report`,
+      title: scoreLine(record, cast),
+      note: dotted(
+        homeAwayName(record.match.homeAway),
+        formatAsWritten(dateTime, 'longDate'),
+      ),
+      paper,
+      blocks: [slab(match), details(record), ...sections],
+    }),
     name: `${dayAsWritten(dateTime)}-${fileSlug(team.name)}-v-${fileSlug(opponent.name)}`,
   };
 }

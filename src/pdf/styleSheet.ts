@@ -26,7 +26,7 @@ const BASE = `
 * { margin: 0; padding: 0; box-sizing: border-box; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body { ${font('reading')} font-size: 12px; line-height: 16px; color: ${colors.text}; font-variant-numeric: tabular-nums; }
-b, th, .note { word-break: break-word; }
+b, th, .words, .note { word-break: break-word; }
 b, th { ${font('bold')} text-align: left; }
 h1, h2, .score, .figure, .tag, .card, .crest { ${font('heavy')} }
 h1, h2, .tag, .eyebrow { text-transform: uppercase; letter-spacing: 0.03em; }
@@ -42,28 +42,30 @@ h1, h2, .tag, .eyebrow { text-transform: uppercase; letter-spacing: 0.03em; }
 .red { background: ${colors.alarm}; }`;
 
 const HEAD = `
-header { display: flex; align-items: center; margin-bottom: 10px; }
-h1 { flex: 1; margin-left: 8px; font-size: 26px; line-height: 30px; }
-header .eyebrow { font-size: 15px; }
-.rombo { width: 30px; height: 30px; }
-.slab { display: flex; align-items: center; padding: 12px 16px; border-radius: 8px; text-align: center; color: ${colors.onSlab}; background: ${colors.slab}; }
+article + article { page-break-before: always; }
+header { display: flex; align-items: center; height: 36px; }
+h1 { margin: 0 24px 0 8px; font-size: 26px; line-height: 30px; white-space: nowrap; }
+.subject { flex: 1; min-width: 0; font-size: 13px; }
+.subject > * { display: block; overflow: hidden; text-align: right; white-space: nowrap; text-overflow: ellipsis; }
+.rombo { flex: none; width: 30px; height: 30px; }
+.slab { display: flex; align-items: center; margin-top: 8px; padding: 12px 16px; border-radius: 8px; text-align: center; color: ${colors.onSlab}; background: ${colors.slab}; }
 .slab .eyebrow { font-size: 13px; color: ${colors.onSlabSecond}; }
 .slab .figure, .draw { color: ${colors.onSlab}; }
 .outcome { display: inline-block; }
 .win { color: ${colors.actionOnSlab}; }
 .loss { color: ${colors.alarm}; }
-.side { flex: 1; font-size: 17px; line-height: 20px; }
+.side { flex: 1; min-width: 0; font-size: 17px; line-height: 20px; }
 .crest { display: block; width: 60px; height: 60px; margin: 0 auto 4px; }
 .result { width: 240px; }
 .score { font-size: 64px; line-height: 66px; white-space: nowrap; }
 .periods > span { margin: 0 6px; white-space: nowrap; }
-dl { display: flex; margin-top: 10px; }
-dl div { flex: auto; min-width: 82px; padding: 0 8px; border-left: 2px solid ${colors.ink}; }
+dl { display: flex; flex-wrap: wrap; }
+dl div { flex: auto; min-width: 82px; margin-top: 10px; padding: 0 8px; border-left: 2px solid ${colors.ink}; }
 dd { font-size: 13px; }`;
 
 const SECTIONS = `
 section { padding-top: 16px; }
-.whole, tr, li { page-break-inside: avoid; }
+tr, li { page-break-inside: avoid; }
 h2 { padding-bottom: 5px; font-size: 17px; line-height: 20px; white-space: nowrap; page-break-after: avoid; }
 .ruled { border-bottom: 2px solid ${colors.frame}; }
 .heading { display: flex; align-items: baseline; }
@@ -78,6 +80,11 @@ th { padding-right: 6px; }
 table { width: 100%; border-collapse: collapse; }
 .number { width: 20px; font-size: 14px; }
 .rotation td { padding: 2px 0; }
+.sides td { padding: 2px 0; text-align: center; }
+.sides .figure { width: 6%; }
+.bar { width: 35%; }
+.bar div { height: 9px; background: ${colors.textSecond}; }
+.bar .for { margin-left: auto; background: ${colors.action}; }
 .track { width: 64%; }
 .rotation .right { width: 46px; white-space: nowrap; }
 .players td { padding: 4px 0; text-align: center; }
@@ -89,7 +96,8 @@ table { width: 100%; border-collapse: collapse; }
 .players tr.total { border-top: 2px solid ${colors.frame}; }`;
 
 const EVENTS = `
-ol { columns: 2; column-gap: 24px; }
+.columns { display: flex; justify-content: space-between; }
+ol { width: 48.2%; }
 li { display: flex; align-items: center; padding: 4px 0; border-bottom: 1px solid ${colors.hairline}; }
 .period { justify-content: center; background: ${colors.inset}; }
 .minute { width: 26px; }
@@ -97,8 +105,9 @@ li { display: flex; align-items: center; padding: 4px 0; border-bottom: 1px soli
 .words { flex: 1; padding: 0 6px; }
 .words .second::before { content: '· '; }
 .flag { display: block; color: ${colors.danger}; }
-[data-kind='sub'] .second { display: block; }
-[data-kind='sub'] .second::before { content: none; }
+.words:first-child { padding-left: 0; }
+.stacked .second { display: block; }
+.stacked .second::before { content: none; }
 .goal { width: 9px; height: 9px; border: 2px solid ${colors.textSecond}; transform: rotate(45deg); }
 .ours { border-color: ${colors.action}; background: ${colors.action}; }`;
 

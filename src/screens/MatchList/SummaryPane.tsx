@@ -85,7 +85,9 @@ function Summary({ record, ...use }: Use & { record: MatchRecord }) {
   return (
     <IsNarrowPane value={isNarrow}>
       <Heading {...use} title={isNarrow ? t`Summary` : title}>
-        <Stack style={styles.buttons}>{mainButton}</Stack>
+        <Stack style={isNarrow ? styles.shortButtons : styles.buttons}>
+          {mainButton}
+        </Stack>
         <IconButton icon="more" label={t`More`} onPress={onMore} />
       </Heading>
       <ReportScroll
@@ -140,5 +142,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.md },
-  buttons: { width: 268 },
+  buttons: { width: 440 },
+  shortButtons: { width: 316 },
 });
