@@ -74,11 +74,15 @@ export function Interval({ record }: { record: MatchRecord }) {
         seatHeight={isTablet ? TABLET_SEAT_HEIGHT : size.control}
         onAddGuest={() => setPanel('guests')}
       />
-      <Row gap="md">
-        <PlayerEventKey {...entry} type="yellow" />
-        <PlayerEventKey {...entry} type="red" />
-        <RedoButton record={record} />
-        <UndoButton matchId={matchId} />
+      <Row wrap gap="sm" style={styles.actions}>
+        <Row gap="sm" style={styles.cards}>
+          <PlayerEventKey {...entry} type="yellow" />
+          <PlayerEventKey {...entry} type="red" />
+        </Row>
+        <Row gap="xs">
+          <RedoButton record={record} />
+          <UndoButton matchId={matchId} />
+        </Row>
       </Row>
     </Stack>
   );
@@ -147,4 +151,8 @@ export function Interval({ record }: { record: MatchRecord }) {
   );
 }
 
-const styles = StyleSheet.create({ court: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  court: { flexGrow: 1 },
+  actions: { justifyContent: 'flex-end' },
+  cards: { flexGrow: 1, flexBasis: 176 },
+});

@@ -28,7 +28,8 @@ type BadgeProps = { matchId: string; teamId: string; side: Side };
 function TeamBadge({ matchId, teamId, side }: BadgeProps) {
   const styles = useStyles();
   const team = useTeamIdentity(teamId);
-  const { isTablet, isLandscape } = useLayout();
+  const { isTablet, isLandscape, isWide } = useLayout();
+  const hasRoomForCrest = isWide || !isLandscape;
   const name = (
     <Text
       variant="title"
@@ -46,7 +47,9 @@ function TeamBadge({ matchId, teamId, side }: BadgeProps) {
       gap="xs"
       style={[styles.badge, side === 'against' && styles.mirrored]}
     >
-      <Crest team={team} size={isTablet ? 44 : 32} onSlab />
+      {hasRoomForCrest && (
+        <Crest team={team} size={isTablet ? 44 : 32} onSlab />
+      )}
       {side === 'against' ? (
         <OpponentCountdowns matchId={matchId}>{name}</OpponentCountdowns>
       ) : (
