@@ -43,7 +43,11 @@ const withEveryText = text =>
   });
 
 test('whatever is typed into a name or a detail adds no markup', () => {
-  const tagsWith = text => reportOf(withEveryText(text)).html.match(/<[^>]*>/g);
+  // A crest's letters are sized by how many there are.
+  const tagsWith = text =>
+    reportOf(withEveryText(text))
+      .html.replace(/font-size="[\d.]+"/g, '')
+      .match(/<[^>]*>/g);
   expect(tagsWith('</title><b class="x">Tom & \'Co\'</b>')).toEqual(
     tagsWith('Tom'),
   );

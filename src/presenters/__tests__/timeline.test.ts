@@ -26,7 +26,11 @@ test('goals carry the score, and each period ends with it', () => {
 });
 
 test('fouls are numbered for each side, and a card says if it added one', () => {
-  const match = liveMatch().event('foul', 4).event('yellow', 4).event('foul');
+  const match = liveMatch()
+    .event('foul', 4)
+    .at('0:30')
+    .event('yellow', 4)
+    .event('foul');
   match.event('oppFoul').event('red', 7, { countsAsFoul: false });
   match.event('yellow', 4).event('save', 1).event('oppTimeout');
   expect(told(match)).toEqual([
