@@ -1,5 +1,8 @@
 import { t } from '@lingui/core/macro';
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
 import type { Match, MatchRecord } from '../domain/match';
+import { periodOf } from '../domain/periods';
 import { asWritten } from '../engine/dates';
 import type { MatchGroup } from '../engine/history/listing';
 import { goalsOf } from '../engine/match/queries/actions';
@@ -8,15 +11,23 @@ import { formatDate, type DateStyle } from '../i18n/dates';
 import { dotted, isolated } from '../i18n/phrases';
 import { formatScore } from './figures';
 import { homeAwayName } from './names';
-import { periodName } from './periods';
+import { periodName, periodsInWords } from './periods';
 import { actionRow, type Cast } from './timeline';
 
-/** Each period's own score. A lone period has none: it would repeat the match's. */
+/** Each period's own score, with extra time as one. A lone period has none: it would repeat the match's. */
 export function periodScores(record: MatchRecord) {
   const { periods } = replay(record);
-  return (periods.length > 1 ? periods : []).map(({ period, goals }) => ({
-    name: periodName(period, record.match),
-    score: formatScore(goals),
+  const parts = groupBy(periods.length > 1 ? periods : [], ({ period }) =>
+    periodOf(record.match, period).isExtra
+      ? t`Extra time`
+      : periodName(period, record.match),
+  );
+  return Object.entries(parts).map(([name, part]) => ({
+    name,
+    score: formatScore({
+      for: sumBy(part, ({ goals }) => goals.for),
+      against: sumBy(part, ({ goals }) => goals.against),
+    }),
   }));
 }
 
@@ -42,7 +53,6 @@ export const fixtureLine = ({ competition, homeAway, dateTime }: Match) =>
 
 /** The details that have been entered. */
 export function matchFacts(match: Match) {
-  const { periods, periodMin } = match.settingsSnapshot;
   return [
     match.untimed
       ? { label: t`Date`, value: formatAsWritten(match.dateTime, 'longDate') }
@@ -55,7 +65,11 @@ export function matchFacts(match: Match) {
     { label: t`Venue`, value: match.venue },
     {
       label: t`Periods`,
-      value: match.untimed ? undefined : t`${periods} × ${periodMin} min`,
+      value: match.untimed ? undefined : periodsInWords(match.settingsSnapshot),
+    },
+    {
+      label: t`Extra time`,
+      value: match.extraTime && periodsInWords(match.extraTime),
     },
   ].filter(({ value }) => value);
 }

@@ -3,7 +3,12 @@ import type { Side } from '../domain/eventKinds';
 import type { Match } from '../domain/match';
 import type { Kick } from '../domain/shootout';
 import type { Tiebreak } from '../engine/match/commands/tiebreak';
-import { penaltiesOf, type Turn } from '../engine/shootout/standing';
+import type { People } from '../engine/match/queries/people';
+import {
+  penaltiesOf,
+  type Standing,
+  type Turn,
+} from '../engine/shootout/standing';
 import { wordsFor } from '../i18n/phrases';
 import { formatScore } from './figures';
 
@@ -71,3 +76,18 @@ export const kickOutcome = (scored: boolean) =>
 
 export const kicksFirst = (side: Side) =>
   side === 'for' ? t`We kick first` : t`They kick first`;
+
+export const kickedFirst = ({ taken: [first] }: Standing) =>
+  first && (first.side === 'for' ? t`We kicked first` : t`They kicked first`);
+
+/** The kicks in pairs, with our taker if one was named. The last round may have only one. */
+export function kickRounds({ taken }: Standing, people: People) {
+  const rounds = [...new Set(taken.map(({ round }) => round))];
+  return rounds.map(round => {
+    const by = (side: Side) =>
+      taken.find(kick => kick.round === round && kick.side === side);
+    const ours = by('for');
+    const taker = people.get(ours?.playerId ?? '');
+    return { round, ours, taker, theirs: by('against') };
+  });
+}

@@ -19,6 +19,7 @@ import { slotName } from '../../presenters/names';
 import type { Cast } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
 import { useFollowFlag } from '../corrections/useFollowFlag';
+import { KickList } from '../penalties/KickList';
 import { SpellList } from '../SpellList';
 import { EventRow } from '../Timeline/EventRow';
 import { Details } from './Details';
@@ -89,6 +90,7 @@ export function Overview({ record }: { record: MatchRecord }) {
 
   const charts = (
     <>
+      <KickList match={record.match} cast={cast} />
       <GoalsChart record={record} cast={cast} />
       <RotationChart record={record} people={cast.people} />
       <SpellList

@@ -3,6 +3,7 @@ import { Crest, ListRow } from '../../design-system';
 import type { Match } from '../../domain/match';
 import { dotted, spokenList } from '../../i18n/phrases';
 import { standingInWords } from '../../presenters/meetings';
+import { penaltiesLine } from '../../presenters/penalties';
 import type { TeamIdentity } from '../../presenters/teamIdentity';
 import { useTeamIdentity } from '../../store/teams';
 import { MatchStanding } from './MatchStanding';
@@ -31,7 +32,7 @@ function StillRow({ match, facts, title, team, onPress, ...row }: Props) {
     <ListRow
       {...row}
       title={heading}
-      detail={dotted(team?.code, ...facts)}
+      detail={dotted(penaltiesLine(match), team?.code, ...facts)}
       label={spokenList(heading, standingInWords(match), team?.name, ...facts)}
       onPress={onPress && (() => onPress(match))}
       leading={title === undefined && <Crest team={opponent} />}

@@ -33,7 +33,7 @@ export function Shootout({ record }: { record: MatchRecord }) {
   const { next, winner } = standing;
   const opponent = useTeamIdentity(match.opponentId);
   const [panel, open] = useState<ShootoutPanel>();
-  // A taker is chosen for one turn, so a kick or an Undo lets go of them.
+  // A taker is chosen for one turn, and is still chosen if Undo goes back to it.
   const [choice, setChoice] = useState<{ turn?: number; id?: string }>({});
   const playerId = choice.turn === next?.index ? choice.id : undefined;
 
@@ -94,7 +94,7 @@ export function Shootout({ record }: { record: MatchRecord }) {
         turnName(next),
         next.round > shootout.kicksEach && t`Sudden death`,
       ),
-      hint: next.side === 'for' && (stake ?? t`Tap the taker, or leave it out`),
+      hint: next.side === 'for' && (stake ?? t`Who takes it? (optional)`),
       body:
         next.side === 'for' ? (
           <Takers
