@@ -72,6 +72,7 @@ test('a profile is filled in, the captaincy moves, and a birth date can be clear
   await openTeam(app);
   await app.tap(
     row(app, 'Iker'),
+    'Edit player',
     page.getByRole('switch', { name: 'Captain' }),
   );
   await app.picker('Position').selectOption('Pivot');
@@ -84,14 +85,18 @@ test('a profile is filled in, the captaincy moves, and a birth date can be clear
   await expect(app.text('Enter a date that exists')).toBeVisible();
   await app.field('Day').fill('3');
   await app.tap('Save');
+  await expect(app.text('Captain · Pivot · Left foot')).toBeVisible();
+  await app.tap('Back');
   await expect(app.button(/, captain/)).toHaveAccessibleName(
     '7 Iker Muñoz, captain, Pivot, Injured, Left foot, 25 years',
   );
 
-  await app.tap(row(app, 'Iker'));
+  await app.tap(row(app, 'Iker'), 'Edit player');
   await expect(app.field('Notes')).toHaveValue('Back in March');
   await app.picker('Dominant foot').selectOption('Not set');
   await app.tap('Clear date', 'Save');
+  await expect(app.button('Edit player')).toBeVisible();
+  await app.tap('Back');
   await expect(row(app, 'Iker')).toHaveAccessibleName(
     '7 Iker Muñoz, captain, Pivot, Injured',
   );
@@ -147,10 +152,10 @@ test('a live match protects its players, and its team offers Archive before it g
   const [{ players }] = data.teams;
   players.push({ ...players[0], id: 'late', name: 'Gael', number: 12 });
   await openTeam(app, data);
-  await app.tap(row(app, 'Iker'), 'Delete player');
+  await app.tap(row(app, 'Iker'), 'Edit player', 'Delete player');
   await expect(app.text('in a match that is being played')).toBeVisible();
-  await app.tap('OK', 'Back', row(app, 'Gael'), 'Delete player');
-  await app.tap(app.id('confirm'));
+  await app.tap('OK', 'Back', 'Back', row(app, 'Gael'), 'Edit player');
+  await app.tap('Delete player', app.id('confirm'));
   await expect(app.id('squad-row')).toHaveCount(12);
 
   await app.tap('Edit team', 'Delete team');

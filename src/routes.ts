@@ -3,7 +3,19 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MatchRecord } from './domain/match';
 import type { Player, Team } from './domain/team';
 
-export type TeamsStackParams = {
+/** In Teams and in Stats. */
+export type PlayerPageParams = {
+  Player: {
+    teamId: string;
+    playerId: string;
+    season?: string;
+    competition?: string;
+  };
+};
+
+export type StatsStackParams = PlayerPageParams & { StatsHome: undefined };
+
+export type TeamsStackParams = PlayerPageParams & {
   TeamList: undefined;
   TeamDetail: { teamId: string };
 };

@@ -44,6 +44,25 @@ export async function historyOfASeason(app, stop) {
   await stop('stats-reversed');
 }
 
+export async function historyInDepth(app, stop) {
+  await app.open(demoSeason({ now: KICK_OFF }));
+  await app.tap(app.tab('Stats'), app.tab('Fours'));
+  await scrollTo(app.id('season-four').last());
+  await stop('stats-fours');
+  await app.tap(app.tab('Goals'));
+  await scrollTo(app.id('goal-band').nth(5));
+  await stop('stats-goals');
+  await app.tap('Export');
+  await expect(app.button('Players as CSV')).toBeVisible();
+  await stop('stats-export');
+  await app.tap('Close', app.tab('Rankings'), app.id('scorer').first());
+  await expect(app.id('total-goals')).toBeVisible();
+  await stop('player-page');
+  await app.tap('Back', app.id('rank-row').filter({ hasText: 'Álex' }));
+  await expect(app.id('total-saves')).toBeVisible();
+  await stop('player-page-goalkeeper');
+}
+
 export async function historyWithLongNames(app, stop) {
   const options = {
     ...withLongNames(),
@@ -75,4 +94,7 @@ export async function historyWithLongNames(app, stop) {
   await stop('stats-long');
   await scrollTo(app.id('rank-row').nth(1));
   await stop('stats-long-table');
+  await app.tap(app.id('rank-row').filter({ hasText: 'Former player' }));
+  await expect(app.id('appearance')).toBeVisible();
+  await stop('player-page-former');
 }

@@ -44,7 +44,7 @@ export async function teamsInUse(app, stop) {
   await stop('team');
   await app.text('Training on Tuesdays').scrollIntoViewIfNeeded();
   await stop('team-staff');
-  await app.tap(app.id('squad-row').nth(8));
+  await app.tap(app.id('squad-row').nth(8), 'Edit player');
   await expect(app.field('Name')).toHaveValue('Dani Castro');
   await stop('player');
   await app.field('Day').fill('31');
@@ -52,7 +52,7 @@ export async function teamsInUse(app, stop) {
   await app.tap('Save');
   await app.field('Number').fill('7');
   await stop('player-errors');
-  await app.tap('Back', 'Discard', 'Edit team');
+  await app.tap('Back', 'Discard', 'Back', 'Edit team');
   await expect(app.field('Name')).toHaveValue('Atlético Norte');
   await stop('team-edit');
   await app.tap('Delete team');

@@ -4,13 +4,19 @@ import { LinkButton, ListCard, ListRow, Section, Text } from '../design-system';
 import { formatScore } from '../presenters/figures';
 import type { SpellRow } from '../presenters/matchFigures';
 
-const FIRST_ROWS = 4;
+/** A season can have hundreds of fours. */
+const MOST_ADDED = 30;
 
-type Props = { title: string; rows: SpellRow[]; rowTestID: string };
+type Props = {
+  title: string;
+  rows: SpellRow[];
+  rowTestID: string;
+  firstRows?: number;
+};
 
 /** Fours or uneven play: the time, and the goals each way. Nothing at all for no rows. */
-export function SpellList({ title, rows, rowTestID }: Props) {
-  const [limit, setLimit] = useState(FIRST_ROWS);
+export function SpellList({ title, rows, rowTestID, firstRows = 4 }: Props) {
+  const [limit, setLimit] = useState(firstRows);
   if (rows.length === 0) {
     return null;
   }
@@ -27,9 +33,13 @@ export function SpellList({ title, rows, rowTestID }: Props) {
         ))}
         {rows.length > limit && (
           <LinkButton
-            label={t`Show all ${rows.length}`}
+            label={
+              rows.length > limit + MOST_ADDED
+                ? t`Show more`
+                : t`Show all ${rows.length}`
+            }
             icon="expand"
-            onPress={() => setLimit(Infinity)}
+            onPress={() => setLimit(limit + MOST_ADDED)}
           />
         )}
       </ListCard>

@@ -6,11 +6,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ImportPreview } from '../components/ImportPreview';
 import type {
   SettingsStackParams,
+  StatsStackParams,
   TabParams,
   TeamsStackParams,
 } from '../routes';
 import { Info } from '../screens/Info';
 import { MatchList } from '../screens/MatchList';
+import { PlayerPage } from '../screens/PlayerPage';
 import { RecentlyDeleted } from '../screens/RecentlyDeleted';
 import { Settings } from '../screens/Settings';
 import { Stats } from '../screens/Stats';
@@ -22,13 +24,22 @@ const NO_HEADER = { headerShown: false };
 
 const Tab = createBottomTabNavigator<TabParams>();
 const TeamPages = createNativeStackNavigator<TeamsStackParams>();
+const StatsPages = createNativeStackNavigator<StatsStackParams>();
 const SettingsPages = createNativeStackNavigator<SettingsStackParams>();
 
 const TeamsStack = () => (
   <TeamPages.Navigator screenOptions={NO_HEADER}>
     <TeamPages.Screen name="TeamList" getComponent={() => TeamList} />
     <TeamPages.Screen name="TeamDetail" getComponent={() => TeamDetail} />
+    <TeamPages.Screen name="Player" getComponent={() => PlayerPage} />
   </TeamPages.Navigator>
+);
+
+const StatsStack = () => (
+  <StatsPages.Navigator screenOptions={NO_HEADER}>
+    <StatsPages.Screen name="StatsHome" getComponent={() => Stats} />
+    <StatsPages.Screen name="Player" getComponent={() => PlayerPage} />
+  </StatsPages.Navigator>
 );
 
 const SettingsStack = () => (
@@ -49,7 +60,7 @@ export const Tabs = () => (
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
       <Tab.Screen name="Teams" component={TeamsStack} />
       <Tab.Screen name="Matches" getComponent={() => MatchList} />
-      <Tab.Screen name="Stats" getComponent={() => Stats} />
+      <Tab.Screen name="Stats" component={StatsStack} />
       <Tab.Screen name="Settings" component={SettingsStack} />
     </Tab.Navigator>
     <ImportPreview />

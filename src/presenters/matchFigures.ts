@@ -51,7 +51,7 @@ export const fourRows = (record: MatchRecord, people: People) =>
     goals,
   }));
 
-const situationName = wordsFor<Situation>({
+export const situationName = wordsFor<Situation>({
   flying: msg`Flying goalkeeper`,
   up: msg`A player up`,
   short: msg`A player short`,

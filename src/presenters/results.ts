@@ -3,7 +3,6 @@ import orderBy from 'lodash/orderBy';
 import type { MatchRecord } from '../domain/match';
 import type { People, Person } from '../engine/match/queries/people';
 import { playerLines, teamLine } from '../engine/match/queries/playerLines';
-import type { TeamTotals } from '../engine/stats/totals';
 
 export type CreditRow = { title: string; person?: Person; count: number };
 
@@ -35,11 +34,11 @@ export const untimedNote = () =>
   t`Entered as a result. Nobody timed this match, so it has no minutes.`;
 
 /** Says how many matches the figures that need a clock come from, unless it is all of them. */
-export function coverageNote({ results, timed }: TeamTotals) {
-  if (timed === results.length) {
+export function coverageNote(timed: number, matches: number) {
+  if (timed === matches) {
     return undefined;
   }
-  return plural(results.length, {
+  return plural(matches, {
     one: `Minutes, saves and fouls cover ${timed} of # match: a result that was only entered has none.`,
     other: `Minutes, saves and fouls cover ${timed} of # matches: a result that was only entered has none.`,
   });

@@ -1,7 +1,8 @@
-import { msg, plural, t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
-import type { Measure, Ranked } from '../engine/stats/rankings';
-import { listInWords, wordsFor } from '../i18n/phrases';
+import type { Measure } from '../engine/stats/rankings';
+import { listInWords } from '../i18n/phrases';
+import { signed } from './figures';
 
 export const figureInWords = (count: number, measure: Measure) =>
   FIGURES[measure](count);
@@ -16,30 +17,10 @@ const FIGURES: Record<Measure, (count: number) => string> = {
   reds: count => plural(count, { one: '# red card', other: '# red cards' }),
   minutes: count => plural(count, { one: '# minute', other: '# minutes' }),
   matches: count => plural(count, { one: '# match', other: '# matches' }),
+  plusMinus: count => t`plus-minus ${signed(count)}`,
+  minutesPerMatch: count =>
+    plural(count, { one: '# minute per match', other: '# minutes per match' }),
 };
-
-export const measureNoun = wordsFor<Measure>({
-  goals: msg`goals`,
-  assists: msg`assists`,
-  saves: msg`saves`,
-  fouls: msg`fouls`,
-  yellows: msg`yellow cards`,
-  reds: msg`red cards`,
-  minutes: msg`minutes`,
-  matches: msg`matches`,
-});
-
-export function scorersInWords(ranked: Ranked[]) {
-  const scorers = listInWords(
-    ranked.map(({ player: { name, goals } }) =>
-      plural(goals, {
-        one: `${name} with # goal`,
-        other: `${name} with # goals`,
-      }),
-    ),
-  );
-  return t`Top scorers: ${scorers}.`;
-}
 
 /** Explains the goals that are in the team's total and in no player's line. */
 export function unrankedGoalsNote({

@@ -16,6 +16,7 @@ import { fullSquad } from '../../engine/teams/players';
 import { byShirtNumber } from '../../engine/teams/squad';
 import { showRefusal } from '../../flows/acceptedOrTold';
 import { wordsFor } from '../../i18n/phrases';
+import { useOpenPlayer } from '../history/useOpenPlayer';
 import { PlayerRow } from './PlayerRow';
 
 const firstPlayerHint = wordsFor({
@@ -27,6 +28,12 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
   const navigation = useNavigation();
   const edit = (playerId?: string) =>
     navigation.navigate('PlayerEditor', { teamId: team.id, playerId });
+  const openPlayer = useOpenPlayer();
+  // Only the coach's own players have figures.
+  const show = (playerId: string) =>
+    team.kind === 'own'
+      ? openPlayer({ teamId: team.id, playerId })
+      : edit(playerId);
   const ifRoom = (open: () => void) => () => {
     const refusal = fullSquad(players);
     return refusal ? showRefusal(refusal) : open();
@@ -81,7 +88,7 @@ export function Squad({ record: { team, players } }: { record: TeamRecord }) {
             <PlayerRow
               key={player.id}
               player={player}
-              onPress={() => edit(player.id)}
+              onPress={() => show(player.id)}
             />
           ))}
         </ListCard>

@@ -1,15 +1,40 @@
+import partition from 'lodash/partition';
 import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import { DIGEST_VERSION, type MatchDigest } from '../../domain/digest';
 import type { MatchRecord } from '../../domain/match';
 import { identified } from '../guests/identity';
 import { withCaches } from '../match/commands/command';
+import { foursOf } from '../match/queries/fours';
+import { unevenPlayOf } from '../match/queries/unevenPlay';
 import { storedName } from '../match/queries/people';
 import { teamLine } from '../match/queries/playerLines';
-import { figuresOf, replay } from '../match/replay';
+import { goalTimesOf } from '../match/queries/goalTimes';
+import { figuresOf, replay, type Replay, type Tally } from '../match/replay';
 import { timeOnCourtMs } from '../match/replay/figures';
 
 const LISTING = ['guestIdentity', 'name', 'number', 'startSlot'] as const;
+
+const asPair = (goals: Tally): [number, number] => [goals.for, goals.against];
+
+function concededBy(personId: string, { spells }: Replay) {
+  const inGoal = spells.filter(({ lineup }) => lineup.GK === personId);
+  return (
+    inGoal.length > 0 && {
+      conceded: sumBy(inGoal, ({ goals }) => goals.against),
+    }
+  );
+}
+
+function foursAmong(squadIds: string[], record: MatchRecord) {
+  return foursOf(record).flatMap(({ personIds, togetherMs, goals }) => {
+    const places = personIds.map(id => squadIds.indexOf(id));
+    const hasPlayed = togetherMs + goals.for + goals.against > 0;
+    return hasPlayed && !places.includes(-1)
+      ? [[togetherMs, ...asPair(goals), ...places]]
+      : [];
+  }) as MatchDigest['fours'];
+}
 
 /** Guests count in the totals, and have no line of their own. */
 export function digestOf(record: MatchRecord): MatchDigest {
@@ -20,28 +45,42 @@ export function digestOf(record: MatchRecord): MatchDigest {
     name: storedName(player),
     figures: figuresOf(played, player.id),
   }));
-  const guests = everyone.filter(({ isGuest }) => isGuest);
+  const [guests, squad] = partition(everyone, ({ isGuest }) => isGuest);
+  const { bands, extraTime } = goalTimesOf(record);
   return {
     version: DIGEST_VERSION,
     match: withCaches(record).match,
     totals: {
       ...pick(team, 'fouls', 'yellows', 'reds', 'ownGoals', 'unknownGoals'),
+      playedMs: team.playedMs,
       guestGoals: sumBy(guests, ({ figures }) => figures.goals),
     },
-    squad: everyone
-      .filter(({ isGuest }) => !isGuest)
-      .map(({ id, playerId = id, figures, ...player }) => ({
-        playerId,
-        ...pick(player, LISTING),
-        appeared: figures.appeared,
-        playedMs: timeOnCourtMs(figures, team.playedMs),
-        goals: figures.goals,
-        assists: figures.assists,
-        saves: figures.saves,
-        fouls: figures.fouls,
-        yellows: figures.yellows,
-        reds: figures.reds,
-      })),
+    squad: squad.map(({ id, playerId = id, figures, ...player }) => ({
+      playerId,
+      ...pick(player, LISTING),
+      appeared: figures.appeared,
+      playedMs: timeOnCourtMs(figures, team.playedMs),
+      goals: figures.goals,
+      assists: figures.assists,
+      saves: figures.saves,
+      fouls: figures.fouls,
+      yellows: figures.yellows,
+      reds: figures.reds,
+      plusMinus: figures.plusMinus,
+      ...concededBy(id, played),
+    })),
+    fours: foursAmong(
+      squad.map(({ id }) => id),
+      record,
+    ),
+    uneven: Object.fromEntries(
+      unevenPlayOf(record).map(({ situation, playedMs, goals }) => [
+        situation,
+        [playedMs, ...asPair(goals)],
+      ]),
+    ),
+    bands: bands.map(asPair),
+    ...(extraTime && { extraTime: asPair(extraTime) }),
     guests: guests.map(guest => pick(guest, ...LISTING, 'position')),
   };
 }

@@ -4,6 +4,8 @@ import type { TeamRecord } from '../../domain/team';
 import { matching, type MatchFilter } from '../history/filter';
 import { withStatus } from '../history/history';
 import { foldText } from '../text';
+import { rosterOf } from './roster';
+import { enoughTimeMs } from './rankings';
 import { playerTotals, teamTotals } from './totals';
 
 type Teams = ReadonlyMap<string, TeamRecord>;
@@ -33,6 +35,7 @@ export function statsOverview(
   asked: MatchFilter,
 ) {
   const finished = withStatus(history, 'finished');
+  const live = withStatus(history, 'live');
   const ownTeams = teamChoices(
     [
       ...finished.map(({ match }) => match.teamId),
@@ -44,22 +47,37 @@ export function statsOverview(
   );
   const teamId =
     ownTeams.find(({ id }) => id === asked.teamId)?.id ??
-    finished[0]?.match.teamId ??
+    (finished[0] ?? live[0])?.match.teamId ??
     ownTeams[0]?.id;
   const played = matching(finished, { teamId });
-  // An opponent who was chosen for another team stays chosen, and so stays on offer.
+  // An opponent who was chosen for another team stays on offer, unless they have been deleted.
   const opponents = teamChoices(
-    played.map(({ match }) => match.opponentId).concat(asked.opponentId ?? []),
+    played
+      .map(({ match }) => match.opponentId)
+      .concat(teams.get(asked.opponentId ?? '')?.team.id ?? []),
     teams,
   );
-  const counted = matching(played, { ...asked, teamId });
+  const opponentId = opponents.find(({ id }) => id === asked.opponentId)?.id;
+  const filter: MatchFilter = { ...asked, teamId, opponentId };
+  const counted = matching(played, filter);
+  const squad = teams.get(teamId ?? '')?.players ?? [];
+  const roster = rosterOf(played, squad);
   return {
-    teamId,
+    /** What was asked, as far as it can still be answered. */
+    filter,
     ownTeams,
     opponents,
     played,
+    counted,
+    /** Those that would count if they had been ended. */
+    unended: matching(live, filter).map(({ match }) => match),
+    roster,
+    enoughMs: enoughTimeMs(counted),
     record: teamTotals(counted),
-    players: playerTotals(counted, teams.get(teamId ?? '')?.players ?? []),
+    players: playerTotals(counted, squad).map(totals => ({
+      ...totals,
+      ...roster.get(totals.playerId)!,
+    })),
   };
 }
 

@@ -1,45 +1,93 @@
 import orderBy from 'lodash/orderBy';
+import sumBy from 'lodash/sumBy';
+import type { MatchDigest } from '../../domain/digest';
 import { MINUTE } from '../../domain/time';
 import { foldText } from '../text';
-import type { PlayerTotals } from './totals';
+import type { Member } from './roster';
+import type { Totals } from './totals';
 
 /** What players are ranked by, in the table's order. */
 export const MEASURES = [
   'goals',
   'assists',
+  'matches',
+  'minutes',
+  'plusMinus',
+  'minutesPerMatch',
   'saves',
   'fouls',
   'yellows',
   'reds',
-  'minutes',
-  'matches',
 ] as const;
 
 export type Measure = (typeof MEASURES)[number];
 
-export const figureOf = (player: PlayerTotals, measure: Measure) =>
-  measure === 'minutes'
-    ? Math.round(player.playedMs / MINUTE)
-    : player[measure];
+export type SeasonLine = Member & Totals;
 
-export type Ranked = { rank: number; player: PlayerTotals };
+/** Undefined where a figure needs a clock, and none of the player's matches had one. */
+export function figureOf(totals: Totals, measure: Measure) {
+  const { matches, timedMatches, playedMs } = totals;
+  switch (measure) {
+    case 'minutes':
+      return matches > 0 && timedMatches === 0
+        ? undefined
+        : Math.round(playedMs / MINUTE);
+    case 'minutesPerMatch':
+      return timedMatches > 0
+        ? Math.round(playedMs / timedMatches / MINUTE)
+        : undefined;
+    case 'plusMinus':
+      return timedMatches > 0 ? totals.plusMinus : undefined;
+    default:
+      return totals[measure];
+  }
+}
 
-/** Highest first. Those who show the same figure share a rank, and sort by name. */
-export function rankPlayers(players: PlayerTotals[], by: Measure): Ranked[] {
+/** Less time on court than this says too little to be ranked: a tenth of the time played, or 20 minutes at most. */
+export const enoughTimeMs = (counted: MatchDigest[]) =>
+  Math.min(sumBy(counted, ({ totals }) => totals.playedMs) / 10, 20 * MINUTE);
+
+const needsTime = (measure: Measure) =>
+  measure === 'plusMinus' || measure === 'minutesPerMatch';
+
+export type Ranked = {
+  player: SeasonLine;
+  /** None for nothing, or for a figure from little time. */
+  rank?: number;
+  hasLittleTime: boolean;
+};
+
+/** Highest first, and then those without a rank. Those who show the same figure share a rank, and sort by name. */
+export function rankPlayers(
+  players: SeasonLine[],
+  by: Measure,
+  enoughMs = 0,
+): Ranked[] {
+  // A plus-minus of zero is a place in the order, once anybody has another.
+  const ranksZero =
+    by === 'plusMinus' && players.some(({ plusMinus }) => plusMinus !== 0);
   const ordered = orderBy(
-    players,
-    [player => figureOf(player, by), ({ name }) => foldText(name), 'number'],
-    ['desc'],
+    players.map(player => {
+      const figure = figureOf(player, by);
+      const isKnown = figure !== undefined;
+      const hasLittleTime =
+        isKnown && needsTime(by) && player.playedMs < enoughMs;
+      const isRanked = isKnown && !hasLittleTime && (figure !== 0 || ranksZero);
+      return { player, figure: figure ?? -Infinity, hasLittleTime, isRanked };
+    }),
+    ['isRanked', 'figure', ({ player }) => foldText(player.name)],
+    ['desc', 'desc'],
   );
-  const figures = ordered.map(player => figureOf(player, by));
-  return ordered.map(player => ({
+  const figures = ordered.map(({ figure }) => figure);
+  return ordered.map(({ player, figure, hasLittleTime, isRanked }) => ({
     player,
-    rank: figures.indexOf(figureOf(player, by)) + 1,
+    hasLittleTime,
+    rank: isRanked ? figures.indexOf(figure) + 1 : undefined,
   }));
 }
 
 /** The scorers down to `lastRank`, so that a tie is never cut in two. */
-export const topScorers = (players: PlayerTotals[], lastRank: number) =>
-  rankPlayers(players, 'goals').filter(
-    ({ rank, player }) => player.goals > 0 && rank <= lastRank,
-  );
+export const topScorers = (players: SeasonLine[], lastRank: number) =>
+  rankPlayers(players, 'goals')
+    .filter(({ rank = Infinity }) => rank <= lastRank)
+    .map(({ player }) => player);

@@ -1,6 +1,6 @@
-import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
 import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { withStatus } from '../history/history';
 import { resultOf, storedScore, type Result } from '../match/queries/result';
@@ -36,27 +36,62 @@ export type TeamTotals = ReturnType<typeof teamTotals>;
 export const recentForm = ({ results }: TeamTotals) =>
   results.slice(0, 5).reverse();
 
-/** One line per squad player, under today's name. `digests` is newest first. */
-export function playerTotals(digests: MatchDigest[], squad: Player[]) {
-  const lines = withStatus(digests, 'finished').flatMap(digest => digest.squad);
-  return Object.entries(groupBy(lines, 'playerId')).map(([playerId, own]) => {
-    const player = squad.find(({ id }) => id === playerId);
-    const known = player ?? own[0];
-    return {
-      playerId,
-      name: known?.name ?? '',
-      number: known?.number,
-      isFormer: !player,
-      matches: own.filter(({ appeared }) => appeared).length,
-      playedMs: sumBy(own, 'playedMs'),
-      goals: sumBy(own, 'goals'),
-      assists: sumBy(own, 'assists'),
-      saves: sumBy(own, 'saves'),
-      fouls: sumBy(own, 'fouls'),
-      yellows: sumBy(own, 'yellows'),
-      reds: sumBy(own, 'reds'),
-    };
-  });
+export type SquadLine = MatchDigest['squad'][number];
+
+export const blankTotals = () => ({
+  matches: 0,
+  /** Those of their matches that had a clock. */
+  timedMatches: 0,
+  starts: 0,
+  playedMs: 0,
+  goals: 0,
+  assists: 0,
+  saves: 0,
+  fouls: 0,
+  yellows: 0,
+  reds: 0,
+  plusMinus: 0,
+  /** Undefined for someone who has not been in goal. */
+  conceded: undefined as number | undefined,
+});
+
+export type Totals = ReturnType<typeof blankTotals>;
+
+export function addLine(totals: Totals, line: SquadLine, { untimed }: Match) {
+  totals.matches += Number(line.appeared);
+  totals.timedMatches += Number(line.appeared && !untimed);
+  totals.starts += Number(line.startSlot !== undefined);
+  totals.playedMs += line.playedMs;
+  totals.goals += line.goals;
+  totals.assists += line.assists;
+  totals.saves += line.saves;
+  totals.fouls += line.fouls;
+  totals.yellows += line.yellows;
+  totals.reds += line.reds;
+  totals.plusMinus += line.plusMinus;
+  if (line.conceded !== undefined) {
+    totals.conceded = (totals.conceded ?? 0) + line.conceded;
+  }
+  return totals;
 }
 
-export type PlayerTotals = ReturnType<typeof playerTotals>[number];
+export type PlayerTotals = Totals &
+  Pick<SquadLine, 'playerId' | 'name' | 'number'> & { isFormer: boolean };
+
+/** One line per squad player, under today's name. `digests` is newest first. */
+export function playerTotals(digests: MatchDigest[], squad: Player[]) {
+  const players = new Map<string, PlayerTotals>();
+  for (const { match, squad: lines } of withStatus(digests, 'finished')) {
+    for (const line of lines) {
+      const { playerId } = line;
+      if (!players.has(playerId)) {
+        const player = squad.find(({ id }) => id === playerId);
+        const { name, number } = player ?? line;
+        const who = { playerId, name, number, isFormer: !player };
+        players.set(playerId, { ...who, ...blankTotals() });
+      }
+      addLine(players.get(playerId)!, line, match);
+    }
+  }
+  return [...players.values()];
+}

@@ -25,7 +25,7 @@ type Props = {
 
 const toOption = ({ id, name = identityOf().name, archived }: TeamChoice) => ({
   value: id,
-  label: archived ? `${name} (archived)` : name,
+  label: archived ? t`${name} (archived)` : name,
 });
 
 export function Filters({ overview, filter, onChange }: Props) {
@@ -49,7 +49,7 @@ export function Filters({ overview, filter, onChange }: Props) {
           <PickerChip
             label={t`Team`}
             options={overview.ownTeams.map(toOption)}
-            value={overview.teamId}
+            value={overview.filter.teamId}
             onChange={teamId => change({ teamId })}
           />
           <TextFilter by="season" {...filtering} />

@@ -4,8 +4,8 @@ import { Button, EmptyState } from '../../design-system';
 import type { StatsOverview } from '../../engine/stats/overview';
 
 export function NoMatches({ overview }: { overview: StatsOverview }) {
-  const { teamId, played } = overview;
-  const hasPlayed = played.length > 0;
+  const { teamId } = overview.filter;
+  const hasPlayed = overview.played.length > 0;
   const navigation = useNavigation();
   return (
     <EmptyState

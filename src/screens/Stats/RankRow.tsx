@@ -1,126 +1,146 @@
 import { t } from '@lingui/core/macro';
+import kebabCase from 'lodash/kebabCase';
 import { memo } from 'react';
 import { View } from 'react-native';
 import {
   makeStyles,
   radius,
-  size,
-  space,
   Stack,
   Text,
+  Touchable,
 } from '../../design-system';
 import {
-  figureOf,
   MEASURES,
   type Measure,
   type Ranked,
 } from '../../engine/stats/rankings';
-import { ordinal } from '../../i18n/phrases';
-import { figureInWords } from '../../presenters/stats';
+import type { Member } from '../../engine/stats/roster';
+import { ordinal, spokenList } from '../../i18n/phrases';
+import { formatDuration } from '../../presenters/figures';
+import { figuresInWords, figureText } from '../../presenters/season/rankings';
 import { useTableStyles, type TableLayout } from './tableStyles';
 
-/** Figures from here up are set smaller, and do not grow with the system's text, to stay inside their column. */
-const LONG_FIGURE = 1000;
-const COLUMN_PERCENT = 100 / MEASURES.length;
+/** Longer figures are set smaller, and do not grow with the system's text, to stay inside their column. */
+const MOST_DIGITS = 3;
+const TEST_IDS = Object.fromEntries(
+  MEASURES.map(each => [each, kebabCase(each)]),
+);
+const RANK_WIDTH = 32;
+const LETTER_WIDTH = 7.2;
+const USUAL_NAME_LETTERS = 13;
 
-type CellProps = { measure: Measure; figure: number; isSorted: boolean };
+/** A name in full where it fits. Where few would, everyone goes by their short name. */
+function nameWithin(width: number, { name, shortName }: Member) {
+  const letters = (width - RANK_WIDTH) / LETTER_WIDTH;
+  return Math.max(name.length, USUAL_NAME_LETTERS) <= letters
+    ? name
+    : shortName;
+}
 
-const Cell = memo(({ measure, figure, isSorted }: CellProps) => {
+type CellProps = { measure: Measure; text: string; isSorted: boolean };
+
+const Cell = memo(({ measure, text, isSorted }: CellProps) => {
+  const table = useTableStyles();
   const styles = useStyles();
-  const isLong = figure >= LONG_FIGURE;
-  return (
+  const isLong = text.length > MOST_DIGITS;
+  const figure = (
     <Text
-      testID={measure}
+      testID={TEST_IDS[measure]}
       variant={isSorted ? 'figureSmall' : 'time'}
-      color={figure > 0 ? 'text' : 'textSecond'}
+      color={text === '0' ? 'textSecond' : 'text'}
       align="center"
       allowFontScaling={!isLong}
-      style={[styles.figure, isLong && styles.longFigure]}
+      style={[!isSorted && styles.figure, isLong && styles.longFigure]}
     >
-      {figure}
+      {text}
     </Text>
+  );
+  return isSorted ? (
+    <View style={[table.column, table.sorted]}>{figure}</View>
+  ) : (
+    figure
   );
 });
 
-type Props = Ranked & TableLayout & { sortedBy: Measure };
+type Props = Ranked & TableLayout & { onOpen: (playerId: string) => void };
 
-export function RankRow({ rank, player, sortedBy, isStacked }: Props) {
+export function RankRow({
+  rank,
+  player,
+  hasLittleTime,
+  measures,
+  sortedBy,
+  nameWidth,
+  onOpen,
+}: Props) {
   const table = useTableStyles();
   const styles = useStyles();
-  const leads = rank === 1 && figureOf(player, sortedBy) > 0;
-  const left = `${MEASURES.indexOf(sortedBy) * COLUMN_PERCENT}%` as const;
-  const spoken = [
-    ordinal(rank),
-    player.isFormer ? t`${player.name}, former player` : player.name,
-    ...MEASURES.map(each => figureInWords(figureOf(player, each), each)),
+  const time = formatDuration(player.playedMs);
+  const remarks = [
+    hasLittleTime && t`Only ${time}`,
+    player.isFormer && t`Former player`,
   ];
+  const remark = remarks.find(Boolean);
   return (
-    <View
+    <Touchable
       testID="rank-row"
-      accessible
-      role="group"
-      aria-label={spoken.join(', ')}
-      style={isStacked ? styles.stacked : [table.line, styles.line]}
+      label={spokenList(
+        rank !== undefined && ordinal(rank),
+        player.name,
+        ...remarks,
+        ...figuresInWords(player, measures),
+      )}
+      onPress={() => onOpen(player.playerId)}
+      style={table.line}
     >
-      <View style={[table.who, !isStacked && table.whoBeside]}>
+      <View style={[table.who, { width: nameWidth }]}>
         <Text
+          testID="rank"
           variant="figureSmall"
-          color={leads ? 'ink' : 'textSecond'}
+          color={rank === 1 ? 'ink' : 'textSecond'}
           align="center"
-          style={[styles.rank, leads && styles.leader]}
+          allowFontScaling={false}
+          style={[styles.rank, rank === 1 && styles.leader]}
         >
-          {ordinal(rank)}
+          {rank}
         </Text>
         <Stack fill>
-          <Text variant="name" numberOfLines={2} testID="name">
-            {player.name}
+          <Text
+            variant="nameSmall"
+            numberOfLines={2}
+            testID="name"
+            style={styles.name}
+          >
+            {nameWithin(nameWidth, player)}
           </Text>
-          {player.isFormer && (
-            <Text variant="tag" color="textSecond">{t`Former player`}</Text>
+          {remark && (
+            <Text variant="time" color="textSecond" numberOfLines={1}>
+              {remark}
+            </Text>
           )}
         </Stack>
       </View>
-      <View style={[table.figures, !isStacked && table.figuresBeside]}>
-        <View
-          style={[
-            styles.band,
-            isStacked && styles.pill,
-            table.sorted,
-            { left },
-          ]}
+      {measures.map(measure => (
+        <Cell
+          key={measure}
+          measure={measure}
+          text={figureText(player, measure)}
+          isSorted={measure === sortedBy}
         />
-        {MEASURES.map(measure => (
-          <Cell
-            key={measure}
-            measure={measure}
-            figure={figureOf(player, measure)}
-            isSorted={measure === sortedBy}
-          />
-        ))}
-      </View>
-    </View>
+      ))}
+    </Touchable>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  line: { minHeight: size.control },
-  stacked: { gap: 2, paddingTop: space.sm, paddingBottom: space.xs + 2 },
   rank: {
-    minWidth: 30,
-    paddingHorizontal: 2,
-    flexShrink: 0,
-    fontSize: 14,
+    width: 20,
+    fontSize: 15,
     borderRadius: radius.tag,
     overflow: 'hidden',
   },
-  band: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: `${COLUMN_PERCENT}%`,
-  },
-  pill: { transform: [{ scaleX: 0.86 }], borderRadius: radius.control },
   leader: { backgroundColor: colors.signal },
-  figure: { flex: 1, fontSize: 17, lineHeight: 26 },
+  name: { fontSize: 14, lineHeight: 18 },
+  figure: { flex: 1, alignSelf: 'center', fontSize: 17, lineHeight: 22 },
   longFigure: { fontSize: 15 },
 }));

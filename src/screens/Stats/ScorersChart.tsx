@@ -1,82 +1,49 @@
 import { t } from '@lingui/core/macro';
-import range from 'lodash/range';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 import {
   Card,
-  Row,
   Section,
+  size,
   space,
   Text,
-  useSize,
-  useTheme,
+  Touchable,
 } from '../../design-system';
-import { topScorers, type Ranked } from '../../engine/stats/rankings';
-import type { PlayerTotals } from '../../engine/stats/totals';
-import { scorersInWords } from '../../presenters/stats';
+import { topScorers, type SeasonLine } from '../../engine/stats/rankings';
+import { spokenList } from '../../i18n/phrases';
+import { figureInWords } from '../../presenters/stats';
+import { Bar } from './Bar';
 
-const BAR_HEIGHT = 16;
-/** Up to this many goals, a bar is notched once for each. */
-const MOST_NOTCHES = 20;
+type Props = {
+  players: SeasonLine[];
+  places: number;
+  onOpen: (playerId: string) => void;
+};
 
-type BarProps = { goals: number; most: number; width: number };
-
-function Bar({ goals, most, width }: BarProps) {
-  const { colors } = useTheme();
-  // A point at each end leaves room for the outline.
-  const lengthOf = (count: number) => ((width - 2) * count) / most;
-  const notches = (most <= MOST_NOTCHES ? range(1, goals) : []).map(
-    count => `M${1 + lengthOf(count)} 1V${BAR_HEIGHT - 1}`,
-  );
-  return (
-    <Svg width={width} height={BAR_HEIGHT}>
-      <Rect width={width} height={BAR_HEIGHT} rx={3} fill={colors.inset} />
-      <Path
-        d={`M1 1h${lengthOf(goals)}V${BAR_HEIGHT - 1}H1Z${notches.join('')}`}
-        fill={goals === most ? colors.signal : colors.action}
-        stroke={colors.ink}
-        strokeWidth={1.25}
-        strokeLinejoin="round"
-      />
-    </Svg>
-  );
-}
-
-function Bars({ scorers, most }: { scorers: Ranked[]; most: number }) {
-  const { size, measured } = useSize({ width: 0, height: 0 });
-  return (
-    <>
-      <View {...measured} />
-      {scorers.map(({ player }, place) => (
-        <View key={place}>
-          <Row gap="sm" style={styles.caption}>
-            <Text variant="label" numberOfLines={1}>
-              {player.name}
-            </Text>
-            <Text variant="figureSmall">{player.goals}</Text>
-          </Row>
-          <Bar goals={player.goals} most={most} width={size.width} />
-        </View>
-      ))}
-    </>
-  );
-}
-
-type Props = { players: PlayerTotals[]; places: number };
-
-export function ScorersChart({ players, places }: Props) {
+export function ScorersChart({ players, places, onOpen }: Props) {
   const scorers = topScorers(players, places);
-  const most = scorers[0]?.player.goals;
+  const most = scorers[0]?.goals;
   return (
     <Section title={t`Top scorers`}>
       {most ? (
-        <Card
-          accessible
-          role="img"
-          aria-label={scorersInWords(scorers)}
-          style={styles.chart}
-        >
-          <Bars scorers={scorers} most={most} />
+        <Card style={styles.chart}>
+          {scorers.map(({ playerId, name, shortName, goals }, place) => (
+            <Touchable
+              key={place}
+              testID="scorer"
+              label={spokenList(name, figureInWords(goals, 'goals'))}
+              onPress={() => onOpen(playerId)}
+              style={styles.row}
+            >
+              <Text variant="label" numberOfLines={2} style={styles.name}>
+                {shortName}
+              </Text>
+              <Bar
+                count={goals}
+                most={most}
+                color={goals === most ? 'signal' : 'action'}
+              />
+            </Touchable>
+          ))}
         </Card>
       ) : (
         <Card>
@@ -88,6 +55,12 @@ export function ScorersChart({ players, places }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chart: { gap: space.xs, paddingTop: space.xs },
-  caption: { justifyContent: 'space-between', paddingHorizontal: 1 },
+  chart: { paddingVertical: 2 },
+  row: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  name: { width: 88 },
 });

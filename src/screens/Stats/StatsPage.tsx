@@ -1,76 +1,122 @@
-import { memo, useMemo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { msg, t } from '@lingui/core/macro';
+import { memo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Row, space, Stack, useLayout } from '../../design-system';
-import type { MatchDigest } from '../../domain/digest';
-import { statsOverview } from '../../engine/stats/overview';
-import { coverageNote } from '../../presenters/results';
-import { useTeams } from '../../store/teams';
+import useLatestCallback from 'use-latest-callback';
+import { useOpenPlayer } from '../../components/history/useOpenPlayer';
+import {
+  optionsFrom,
+  Row,
+  Segments,
+  space,
+  Stack,
+  useLayout,
+} from '../../design-system';
+import type { StatsOverview } from '../../engine/stats/overview';
+import { wordsFor } from '../../i18n/phrases';
 import { Filters, type StatsFilter } from './Filters';
+import { Fours } from './Fours';
+import { Goals } from './Goals';
 import { NoMatches } from './NoMatches';
-import { Rankings } from './Rankings';
-import { ScorersChart } from './ScorersChart';
 import { RecordSlab } from './RecordSlab';
+import { ScorersChart } from './ScorersChart';
+import { Unended } from './Unended';
+import { useRankings } from './useRankings';
 
-/** The least that holds the chart beside the table. */
-const TWO_PANES = 700;
+const PANES = ['rankings', 'fours', 'goals'] as const;
+const paneName = wordsFor({
+  rankings: msg`Rankings`,
+  fours: msg`Fours`,
+  goals: msg`Goals`,
+});
+
+const SIDE_SHARE = 0.36;
+const TABLE_HEAD = [1];
 
 type Props = {
-  history: MatchDigest[];
+  overview: StatsOverview;
   filter: StatsFilter;
   onFilter: (filter: StatsFilter) => void;
 };
 
-export const StatsPage = memo(({ history, filter, onFilter }: Props) => {
-  const teams = useTeams(state => state.teams);
-  const overview = useMemo(
-    () => statsOverview(history, teams, filter),
-    [history, teams, filter],
-  );
+/** The record, and one pane of figures: under it, or beside it on a tablet on its side. */
+export const StatsPage = memo(({ overview, filter, onFilter }: Props) => {
   const { isTablet, isLandscape, width: windowWidth } = useLayout();
   const { left, right } = useSafeAreaInsets();
+  const hasResults = overview.counted.length > 0;
+  const hasSide = hasResults && isTablet && isLandscape;
   const width = windowWidth - left - right;
+  const sideWidth = hasSide ? Math.round(width * SIDE_SHARE) : 0;
 
-  const { players } = overview;
-  const note = coverageNote(overview.record);
+  const [chosenPane, setPane] = useState<(typeof PANES)[number]>('rankings');
+  const hasPanes = overview.record.timed > 0;
+  const pane = hasPanes ? chosenPane : 'rankings';
+  const hasTable = pane === 'rankings' && overview.players.length > 0;
+  const openPlayer = useOpenPlayer();
+  const onOpen = useLatestCallback((playerId: string) => {
+    const { teamId = '', season, competition } = filter;
+    openPlayer({ teamId, playerId, season, competition });
+  });
+  const table = useRankings(overview, width - sideWidth - 2 * space.lg, onOpen);
+
   const filters = (
     <Filters overview={overview} filter={filter} onChange={onFilter} />
   );
-  const record = <RecordSlab totals={overview.record} />;
-  const chart = <ScorersChart players={players} places={isTablet ? 10 : 5} />;
-  const nothing = overview.record.results.length === 0 && (
-    <NoMatches overview={overview} />
+  const record = (
+    <>
+      {hasResults && <RecordSlab totals={overview.record} />}
+      <Unended matches={overview.unended} />
+    </>
+  );
+  const chart = (
+    <ScorersChart
+      players={overview.players}
+      places={hasSide ? 10 : 3}
+      onOpen={onOpen}
+    />
   );
 
-  if (!isTablet || width < TWO_PANES) {
-    return (
-      <Rankings players={players} note={note} width={width}>
-        {filters}
-        {nothing || record}
-        {!nothing && chart}
-      </Rankings>
-    );
-  }
-  const side = Math.round(width * (isLandscape ? 0.36 : 0.3));
   return (
     <Stack fill>
-      <Stack gap="md" style={styles.top}>
-        {filters}
-        {!nothing && !isLandscape && record}
-      </Stack>
-      {nothing || (
-        <Row fill align="stretch">
+      {isTablet && <View style={styles.top}>{filters}</View>}
+      <Row fill align="stretch">
+        {hasSide && (
           <ScrollView
             tabIndex={0}
-            style={[styles.side, { width: side }]}
+            style={[styles.side, { width: sideWidth }]}
             contentContainerStyle={styles.sideContent}
           >
-            {isLandscape && record}
+            {record}
             {chart}
           </ScrollView>
-          <Rankings players={players} note={note} width={width - side} />
-        </Row>
-      )}
+        )}
+        <ScrollView
+          tabIndex={0}
+          stickyHeaderIndices={TABLE_HEAD}
+          style={styles.page}
+          contentContainerStyle={styles.content}
+        >
+          <Stack gap="md" style={!hasResults && styles.alone}>
+            {!isTablet && filters}
+            {!hasSide && record}
+            {!hasResults && <NoMatches overview={overview} />}
+            {hasPanes && (
+              <Segments
+                label={t`Stats`}
+                options={optionsFrom(PANES, paneName)}
+                value={pane}
+                onChange={setPane}
+              />
+            )}
+            {pane === 'fours' && <Fours overview={overview} />}
+            {pane === 'goals' && <Goals overview={overview} />}
+            {hasTable && !hasSide && chart}
+            {hasTable && table.title}
+          </Stack>
+          <View>{hasTable && table.head}</View>
+          {hasTable && table.body}
+        </ScrollView>
+      </Row>
     </Stack>
   );
 });
@@ -84,4 +130,7 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingBottom: space.lg,
   },
+  page: { flex: 1 },
+  content: { flexGrow: 1, padding: space.lg, paddingTop: space.sm },
+  alone: { flexGrow: 1 },
 });

@@ -1,25 +1,23 @@
 import { makeStyles, size, space } from '../../design-system';
-import { MEASURES } from '../../engine/stats/rankings';
-
-/** Each column is as wide as a thumb, since its heading sorts the table. */
-export const FIGURES_WIDTH = MEASURES.length * size.touch;
+import type { Measure } from '../../engine/stats/rankings';
 
 export type TableLayout = {
-  /** Too narrow for a name beside the figures: each name has a line of its own. */
-  isStacked: boolean;
+  measures: readonly Measure[];
+  sortedBy: Measure;
+  /** For the rank and the name. The columns share the rest. */
+  nameWidth: number;
 };
 
 /** What the heading and the rows share, so that their columns line up. */
 export const useTableStyles = makeStyles(colors => ({
-  line: { flexDirection: 'row' },
+  line: { flexDirection: 'row', minHeight: size.touch },
   who: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs + 2,
-    paddingHorizontal: space.sm,
+    gap: space.xs,
+    paddingLeft: space.xs + 2,
+    paddingRight: 2,
   },
-  whoBeside: { flex: 2, minWidth: 0, paddingVertical: space.xs },
-  figures: { flexDirection: 'row', alignItems: 'center' },
-  figuresBeside: { flex: 3, minWidth: FIGURES_WIDTH },
+  column: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   sorted: { backgroundColor: colors.actionTint },
 }));

@@ -73,6 +73,9 @@ function note(sheet, period, event) {
     add(second, 'assists');
     openRows(sheet).forEach(row => (row[side] += 1));
   }
+  if (type === 'oppGoal') {
+    sheet.beatenKeepers.push(sheet.keeper);
+  }
   if (type === 'goal' && court.size > theirNumbers(sheet)) {
     sheet.theirWatches = stopLongest(sheet.theirWatches);
   }
@@ -175,6 +178,7 @@ export function naiveCount({ match, players, events }, clockMs) {
     theirTotals: { oppYellow: 0, oppRed: 0 },
     uneven: { flying: blankRow(), up: blankRow(), short: blankRow() },
     fours: {},
+    beatenKeepers: [],
     lines: {},
     periods: [],
     playedMs: 0,

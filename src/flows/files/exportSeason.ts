@@ -1,0 +1,36 @@
+import { t } from '@lingui/core/macro';
+import { showToast } from '../../design-system';
+import type { StatsOverview } from '../../engine/stats/overview';
+import { fileSlug } from '../../presenters/fileName';
+import { matchesCsv, playersCsv } from '../../presenters/season/csv';
+import { fileStem, type Season } from '../../presenters/season/season';
+import { identityOf } from '../../presenters/teamIdentity';
+import { useTeams } from '../../store/teams';
+import { sendFile } from './sendFile';
+
+const seasonOf = (overview: StatsOverview): Season => ({
+  overview,
+  teamOf: (teamId = '') =>
+    identityOf(useTeams.getState().teams.get(teamId)?.team),
+});
+
+export async function exportTable(
+  table: 'players' | 'matches',
+  overview: StatsOverview,
+) {
+  const season = seasonOf(overview);
+  const { title, noun, csvOf } = {
+    players: { title: t`Players as CSV`, noun: t`Players`, csvOf: playersCsv },
+    matches: { title: t`Matches as CSV`, noun: t`Matches`, csvOf: matchesCsv },
+  }[table];
+  const isSent = await sendFile({
+    title,
+    name: `${fileStem(season)}-${fileSlug(noun)}.csv`,
+    type: 'text/csv',
+    text: csvOf(season),
+    purpose: 'send',
+  });
+  if (isSent) {
+    showToast(t`Figures exported`);
+  }
+}

@@ -1,0 +1,49 @@
+import { t } from '@lingui/core/macro';
+import { memo } from 'react';
+import { MatchRow } from '../../components/history/MatchRow';
+import { CardMark } from '../../design-system';
+import type { Match } from '../../domain/match';
+import type { Appearance } from '../../engine/stats/career';
+import { formatAsWritten } from '../../presenters/matchFacts';
+import {
+  concededInWords,
+  figuresInWords,
+  figureText,
+} from '../../presenters/season/rankings';
+import { addLine, blankTotals } from '../../engine/stats/totals';
+
+const DEEDS = ['goals', 'assists', 'saves'] as const;
+const CARDS = ['yellows', 'reds'] as const;
+
+type Props = Appearance & {
+  keepsGoal: boolean;
+  namesYear: boolean;
+  onPress: (match: Match) => void;
+};
+
+export const AppearanceRow = memo(
+  ({ match, line, keepsGoal, namesYear, onPress }: Props) => {
+    const totals = addLine(blankTotals(), line, match);
+    const minutes = figureText(totals, 'minutes');
+    return (
+      <MatchRow
+        testID="appearance"
+        match={match}
+        facts={[
+          formatAsWritten(match.dateTime, namesYear ? 'date' : 'day'),
+          !match.untimed && (line.appeared ? t`${minutes} min` : t`Unused`),
+          ...figuresInWords(totals, DEEDS),
+          keepsGoal && concededInWords(line),
+          ...figuresInWords(totals, CARDS),
+        ]}
+        tags={
+          <>
+            {line.yellows > 0 && <CardMark card="yellow" />}
+            {line.reds > 0 && <CardMark card="red" />}
+          </>
+        }
+        onPress={onPress}
+      />
+    );
+  },
+);

@@ -1,0 +1,138 @@
+import { t } from '@lingui/core/macro';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { TextFilter } from '../../components/history/TextFilter';
+import { useOpenMatch } from '../../components/history/useOpenMatch';
+import { LeadAndList } from '../../components/LeadAndList';
+import {
+  Card,
+  ListCardSlice,
+  optionsFrom,
+  PickerChip,
+  Row,
+  Section,
+  size,
+  space,
+  Stack,
+  Text,
+  useLayout,
+} from '../../design-system';
+import { AVAILABILITIES, type Player } from '../../domain/team';
+import type { MatchFilter } from '../../engine/history/filter';
+import { appearancesIn, type Career } from '../../engine/stats/career';
+import { putPlayer } from '../../engine/teams/players';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { availabilityName } from '../../presenters/names';
+import { runOnTeam } from '../../store/teams';
+import { AppearanceRow } from './AppearanceRow';
+import { MinutesChart } from './MinutesChart';
+import { PlayerBanner } from './PlayerBanner';
+
+/** About what the banner, the chips and the chart take, with the page's own bars. */
+const LEAD_HEIGHT = 480;
+
+const Availability = ({ player }: { player: Player }) => (
+  <PickerChip
+    label={t`Availability`}
+    options={optionsFrom(AVAILABILITIES, availabilityName)}
+    value={player.availability}
+    usual="available"
+    onChange={(availability = 'available') =>
+      acceptedOrTold(
+        runOnTeam(player.teamId, putPlayer({ ...player, availability })),
+      )
+    }
+  />
+);
+
+type Props = {
+  career: Career;
+  /** A former player has none. */
+  player: Player | undefined;
+  initialFilter: MatchFilter;
+};
+
+export function Profile({ career, player, initialFilter }: Props) {
+  const [filter, setFilter] = useState(initialFilter);
+  const { appearances, totals } = useMemo(
+    () => appearancesIn(career, filter),
+    [career, filter],
+  );
+  const openMatch = useOpenMatch();
+  const { height } = useLayout();
+  const hasPlayed = career.digests.length > 0;
+  const filtering = { history: career.digests, filter, onChange: setFilter };
+
+  const figures = (
+    <Stack gap="md">
+      <PlayerBanner
+        career={career}
+        player={player}
+        totals={hasPlayed ? totals : undefined}
+      />
+      <Row gap="sm" wrap>
+        {hasPlayed && <TextFilter by="season" {...filtering} />}
+        {hasPlayed && <TextFilter by="competition" {...filtering} />}
+        {player && <Availability player={player} />}
+      </Row>
+      <MinutesChart appearances={appearances} />
+      {player?.notes ? (
+        <Section title={t`Notes`}>
+          <Card>
+            <Text>{player.notes}</Text>
+          </Card>
+        </Section>
+      ) : null}
+    </Stack>
+  );
+
+  return (
+    <LeadAndList lead={figures}>
+      {(scrolling, lead) => (
+        <FlatList
+          {...scrolling}
+          data={appearances}
+          // A filter then redraws the rows that are there.
+          keyExtractor={(_, index) => String(index)}
+          initialNumToRender={Math.max(
+            1,
+            Math.ceil((height - (lead ? LEAD_HEIGHT : 0)) / size.row),
+          )}
+          windowSize={3}
+          ListHeaderComponent={
+            <Stack gap="md" style={styles.above}>
+              {lead}
+              <Section title={t`Matches`} />
+            </Stack>
+          }
+          ListEmptyComponent={
+            <Card>
+              <Text color="textSecond">
+                {hasPlayed
+                  ? t`Try another season or competition.`
+                  : t`No matches yet. Their minutes, goals and assists start here with the first that they play.`}
+              </Text>
+            </Card>
+          }
+          renderItem={({ item, index }) => (
+            <ListCardSlice
+              isFirst={index === 0}
+              isLast={index === appearances.length - 1}
+            >
+              <AppearanceRow
+                {...item}
+                keepsGoal={career.keepsGoal}
+                namesYear={
+                  item.match.season !== career.digests[0]?.match.season
+                }
+                onPress={openMatch}
+              />
+            </ListCardSlice>
+          )}
+        />
+      )}
+    </LeadAndList>
+  );
+}
+
+const styles = StyleSheet.create({ above: { paddingBottom: space.sm } });

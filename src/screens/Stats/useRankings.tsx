@@ -1,0 +1,103 @@
+import { t } from '@lingui/core/macro';
+import chunk from 'lodash/chunk';
+import clamp from 'lodash/clamp';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  LinkButton,
+  ListCardSlice,
+  Section,
+  size,
+  space,
+  Stack,
+} from '../../design-system';
+import type { StatsOverview } from '../../engine/stats/overview';
+import {
+  MEASURES,
+  rankPlayers,
+  type Measure,
+} from '../../engine/stats/rankings';
+import { coverageNote } from '../../presenters/results';
+import {
+  littleTimeNote,
+  measureNoun,
+  measuresKey,
+} from '../../presenters/season/rankings';
+import { Note } from './Note';
+import { RankingHead } from './RankingHead';
+import { RankRow } from './RankRow';
+
+/** What a rank and a name take before the columns grow wider than a thumb. */
+const NAME_WIDTH = 170;
+const WIDEST_COLUMN = 56;
+const WHOLE = [MEASURES];
+const HALVES = chunk(MEASURES, MEASURES.length / 2);
+
+/**
+ * The parts of the player table, for a page that keeps its head in view.
+ * Where the columns do not all fit, it shows the half that holds the chosen one.
+ */
+export function useRankings(
+  { players, record, enoughMs }: StatsOverview,
+  width: number,
+  onOpen: (playerId: string) => void,
+) {
+  const [sortedBy, setSortedBy] = useState<Measure>('goals');
+  const room = width - 2 * size.frame;
+  const sets: (readonly Measure[])[] =
+    room - NAME_WIDTH < MEASURES.length * size.touch ? HALVES : WHOLE;
+  const measures = sets.find(set => set.includes(sortedBy))!;
+  const hidden = sets.find(set => set !== measures)?.[0];
+  const figuresWidth =
+    measures.length *
+    clamp(
+      Math.floor((room - NAME_WIDTH) / measures.length),
+      size.touch,
+      WIDEST_COLUMN,
+    );
+  const layout = { measures, sortedBy, nameWidth: room - figuresWidth };
+  const rows = rankPlayers(players, sortedBy, enoughMs);
+
+  return {
+    title: (
+      <Section
+        title={t`Ranked by ${measureNoun(sortedBy)}`}
+        action={
+          hidden ? (
+            <LinkButton
+              label={t`Other figures`}
+              icon="swap"
+              repeatable
+              onPress={() => setSortedBy(hidden)}
+            />
+          ) : (
+            <Note text={t`Tap a column to sort`} />
+          )
+        }
+      />
+    ),
+    head: <RankingHead {...layout} onSort={setSortedBy} />,
+    body: (
+      <View>
+        {rows.map((ranked, index) => (
+          <ListCardSlice
+            key={index}
+            isFirst={false}
+            isLast={index === rows.length - 1}
+          >
+            <RankRow {...ranked} {...layout} onOpen={onOpen} />
+          </ListCardSlice>
+        ))}
+        <Stack gap="xs" style={styles.notes}>
+          {rows.some(({ hasLittleTime }) => hasLittleTime) && (
+            <Note text={littleTimeNote(enoughMs)} />
+          )}
+          <Note text={coverageNote(record.timed, record.results.length)} />
+          <Note text={measuresKey(measures)} />
+        </Stack>
+      </View>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({ notes: { paddingTop: space.sm } });
