@@ -1,10 +1,11 @@
 import { useCallback, useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
-import type { Match, MatchRecord } from '../domain/match';
-import type { RunCommand } from '../engine/match/commands/command';
-import { peopleOf } from '../engine/match/queries/people';
-import { readClock } from '../engine/match/queries/reading';
+import type { Match, MatchPlayer, MatchRecord } from '../domain/match';
+import type { Player } from '../domain/team';
 import { SECOND } from '../domain/time';
+import type { RunCommand } from '../engine/match/commands/command';
+import { peopleOf, type People } from '../engine/match/queries/people';
+import { readClock } from '../engine/match/queries/reading';
 import type { Cast } from '../presenters/timeline';
 import { useLastMatchId } from './history';
 import {
@@ -72,10 +73,19 @@ export function useClockTicks({ match }: MatchRecord) {
   }, [id, clockStartedAt]);
 }
 
-export function usePeople({ match, players }: MatchRecord) {
-  const squad = useSquad(match.teamId);
-  return useMemo(() => peopleOf(players, squad), [players, squad]);
+const named = new WeakMap<MatchPlayer[], { squad: Player[]; people: People }>();
+
+/** Short names are worked out once for a match's list, not again by each prompt that opens. */
+function sharedPeople(players: MatchPlayer[], squad: Player[]) {
+  const known = named.get(players);
+  const people =
+    known?.squad === squad ? known.people : peopleOf(players, squad);
+  named.set(players, { squad, people });
+  return people;
 }
+
+export const usePeople = ({ match, players }: MatchRecord) =>
+  sharedPeople(players, useSquad(match.teamId));
 
 /** The names that a match's timeline is told with. */
 export function useCast(record: MatchRecord): Cast {
