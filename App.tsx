@@ -3,15 +3,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/design-system';
 import { warnOfStorageProblems } from './src/flows/storageWarnings';
-import { activateLanguage } from './src/i18n/language';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ErrorBoundary, NewerStore, Stalled } from './src/screens/Recovery';
 import { deviceRepository } from './src/storage/deviceRepository';
 import type { Repository } from './src/storage/repository';
 import { useSettings } from './src/store/settings';
 import { useStartup } from './src/store/startup';
-
-activateLanguage();
 
 type Props = { repository?: Repository };
 

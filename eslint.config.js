@@ -1,6 +1,7 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const lingui = require('eslint-plugin-lingui');
 const globals = require('globals');
+const strayWords = require('./scripts/strayWords');
 
 const MILLISECONDS = /^now$|Ms$/;
 
@@ -27,7 +28,7 @@ module.exports = [
   {
     files: [
       'src/{screens,components,flows,navigation,presenters,pdf}/**',
-      'src/design-system/{components,overlays,primitives,sports}/**',
+      'src/design-system/{components,overlays,pickers,primitives,sports}/**',
     ],
     ignores: [
       '**/__tests__/**',
@@ -60,6 +61,16 @@ module.exports = [
       ],
       'react/jsx-no-literals': ['error', { allowedStrings: ['·', '′', '%'] }],
     },
+  },
+  {
+    files: ['App.tsx', 'src/**/*.{ts,tsx}'],
+    ignores: [
+      '**/__tests__/**',
+      'src/{engine,domain}/**',
+      'src/design-system/{tokens/**,components/tones.ts}',
+    ],
+    plugins: { rombo: { rules: { 'stray-words': strayWords } } },
+    rules: { 'rombo/stray-words': 'error' },
   },
   {
     // Date reads text differently on each JavaScript engine, and not as the schemas check it.

@@ -2,7 +2,7 @@ const { formatter } = require('@lingui/format-po');
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: ['en', 'es', 'pt-BR', 'pt-PT'],
   catalogs: [
     {
       path: '<rootDir>/src/i18n/locales/{locale}',

@@ -24,7 +24,8 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e' },
+    { name: 'e2e', testDir: 'e2e', grepInvert: /@thorough/ },
+    { name: 'languages', testDir: 'e2e', testMatch: 'languages.spec.ts' },
     {
       name: 'screens',
       testDir: 'dev/screens',

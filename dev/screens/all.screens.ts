@@ -11,10 +11,18 @@ const INSETS = {
   'tablet-landscape': { top: 24, bottom: 20 },
 };
 
+const LOOKS = {
+  light: {},
+  dark: { colorScheme: 'dark' },
+  'large-text': {},
+  // The longest language, unless another is asked for.
+  translated: { locale: process.env.ROMBO_LANGUAGE ?? 'es' },
+};
+
 for (const [size, viewport] of Object.entries(SIZES)) {
-  for (const look of ['light', 'dark', 'large-text']) {
+  for (const [look, options] of Object.entries(LOOKS)) {
     test.describe(`[${size} ${look}]`, () => {
-      test.use({ viewport, colorScheme: look === 'dark' ? 'dark' : 'light' });
+      test.use({ viewport, ...options });
 
       for (const [name, tour] of TOURS) {
         test(name, async ({ app, page }) => {

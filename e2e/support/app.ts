@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test';
+import { LANGUAGES } from '../../src/domain/languages';
 import { KICK_OFF } from '../../test/builders';
 import { deviceWith } from '../../test/storeData';
+import { catalogueOf } from './catalogue';
 import {
   comeToRest,
   controlDate,
@@ -20,6 +22,7 @@ export const SIZES = {
 };
 
 const DRAG_STEPS = 10;
+const AS_GIVEN = { name: name => name, text: text => text };
 
 export async function centreOf(locator) {
   await expect(locator).toBeVisible();
@@ -33,8 +36,10 @@ export class App {
   gestures = 0;
   errors = [];
 
-  constructor(page) {
+  /** With a language, the English names that a test gives are looked up in its catalogue. */
+  constructor(page, language) {
     this.page = page;
+    this.language = language;
     this.prepared = Promise.all(
       [controlTouchTime, watchWrites].map(script => page.addInitScript(script)),
     );
@@ -108,12 +113,19 @@ export class App {
     await this.page.goto('./');
   }
 
-  button = name => this.page.getByRole('button', { name, exact: true });
-  tab = name => this.page.getByRole('tab', { name, exact: true });
-  field = name => this.page.getByRole('textbox', { name, exact: true });
-  picker = name => this.page.getByRole('combobox', { name, exact: true });
+  get words() {
+    return this.language ? catalogueOf(this.language) : AS_GIVEN;
+  }
+
+  role = (role, name) =>
+    this.page.getByRole(role, { name: this.words.name(name), exact: true });
+  button = name => this.role('button', name);
+  tab = name => this.role('tab', name);
+  field = name => this.role('textbox', name);
+  picker = name => this.role('combobox', name);
   id = testID => this.page.getByTestId(testID).filter({ visible: true });
-  text = words => this.page.getByText(words).filter({ visible: true });
+  text = words =>
+    this.page.getByText(this.words.text(words)).filter({ visible: true });
 
   /** Lets a second pass for the finger, so that the next tap is not half of a double tap. */
   pause() {
@@ -174,8 +186,11 @@ export class App {
 
 /** Every test fails if the app logs an error. */
 export const test = base.extend({
-  app: async ({ page }, provide) => {
-    const app = new App(page);
+  app: async ({ page, locale }, provide) => {
+    const app = new App(
+      page,
+      LANGUAGES.find(language => language === locale),
+    );
     await provide(app);
     expect(app.errors).toEqual([]);
   },

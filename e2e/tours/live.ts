@@ -115,7 +115,7 @@ export async function setup(app, stop) {
   await app.tap('Cancel', app.button(/^Date,/));
   await expect(app.button('Next month')).toBeVisible();
   await stop('setup-date');
-  await app.page.getByRole('textbox', { name: 'Date' }).fill('12/25/2026');
+  await app.field('Date').fill('12/25/2026');
   await app.tap('Done');
   await stop('setup-date-refused');
 }

@@ -26,7 +26,7 @@ export async function enteringAResult(app, stop) {
   );
   await expect(app.text('1 goal has no scorer')).toBeVisible();
   await stop('result-goals');
-  const card = name => app.page.getByRole('checkbox', { name, exact: true });
+  const card = name => app.role('checkbox', name);
   await app.tap(
     app.tab('Assists'),
     'One assist more for Álex',

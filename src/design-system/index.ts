@@ -1,6 +1,6 @@
 export { Button } from './components/Button';
 export { Card, ListCard, ListCardSlice } from './components/Card';
-export { Chip } from './components/Chip';
+export { Chip, ChipFace } from './components/Chip';
 export { ComboField } from './components/ComboField';
 export type { Suggestions } from './components/ComboField';
 export { EmptyState } from './components/EmptyState';

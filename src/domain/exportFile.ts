@@ -8,8 +8,9 @@ export const FILE_VERSIONS = { 'futsal-team': 1, 'futsal-backup': 2 } as const;
 
 export type FileFormat = keyof typeof FILE_VERSIONS;
 
-/** The open match and the record of the last export belong to the device. */
+/** The language, the open match and the record of the last export belong to the device. */
 export const exportedSettingsSchema = v.omit(settingsSchema, [
+  'language',
   'openMatchId',
   'lastExportAt',
   'resultsAtExport',

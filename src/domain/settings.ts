@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import * as field from './fields';
+import { LANGUAGES } from './languages';
 
 export const SCHEMA_VERSION = 2;
 
@@ -33,6 +34,8 @@ export const settingsSchema = v.object({
   ...matchRulesSchema.entries,
   clockDirection: v.picklist(['up', 'down']),
   theme: v.nullish(v.picklist(['system', 'light', 'dark']), 'system'),
+  /** With none, the device's. */
+  language: v.fallback(v.optional(v.picklist(LANGUAGES)), undefined),
   schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)),
   openMatchId: field.optional(field.id),
   lastExportAt: field.optional(field.instant),

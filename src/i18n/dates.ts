@@ -1,19 +1,14 @@
-import { i18n } from '@lingui/core';
 import { msg } from '@lingui/core/macro';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
-import type { Locale } from 'date-fns/locale';
-import { enGB } from 'date-fns/locale/en-GB';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import chunk from 'lodash/chunk';
 import times from 'lodash/times';
+import { activeCalendar } from './language';
 import { wordsFor } from './phrases';
 
-/** Each language's names of months and days, and the day that starts its week. */
-const CALENDARS: Record<string, Locale> = { en: enGB };
-
-const inLanguage = () => ({ locale: CALENDARS[i18n.locale] });
+const inLanguage = () => ({ locale: activeCalendar() });
 
 export const patternOf = wordsFor({
   weekday: msg({ message: 'EEEEEE', context: 'date-fns pattern' }),

@@ -3,15 +3,17 @@ import {
   DefaultTheme,
   NavigationContainer,
   useNavigationContainerRef,
+  type InitialState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CorrectionHost } from '../components/corrections/CorrectionHost';
 import { MergeTeams } from '../components/MergeTeams';
 import { ProgressDialog } from '../components/ProgressDialog';
 import { UnsavedMark } from '../components/UnsavedMark';
 import { OverlayHost, showToastsOn, useTheme } from '../design-system';
+import { useLanguage } from '../i18n/language';
 import type { RootParams } from '../routes';
 import { AddList } from '../screens/AddList';
 import { EnterResult } from '../screens/EnterResult';
@@ -36,9 +38,26 @@ function resumedState() {
     : undefined;
 }
 
+/** A navigator's params name the screen that it was once sent to, and would send it there again. */
+const withoutOldDirections = (state?: InitialState): InitialState | undefined =>
+  state && {
+    ...state,
+    routes: state.routes.map(route =>
+      route.state
+        ? {
+            ...route,
+            params: undefined,
+            state: withoutOldDirections(route.state),
+          }
+        : route,
+    ),
+  };
+
 export function RootNavigator() {
   const { isDark, colors } = useTheme();
-  const [initialState] = useState(resumedState);
+  // A change of language mounts every screen again, from the place that was reached.
+  const language = useLanguage();
+  const place = useRef<InitialState>(resumedState());
   const animation = useReducedMotion() ? 'none' : 'default';
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
@@ -49,11 +68,15 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer
+      key={language}
       ref={container}
       onReady={bringToasts}
-      onStateChange={bringToasts}
+      onStateChange={state => {
+        place.current = state;
+        bringToasts();
+      }}
       theme={theme}
-      initialState={initialState}
+      initialState={withoutOldDirections(place.current)}
       documentTitle={{ enabled: false }}
     >
       <OverlayHost>

@@ -1,9 +1,11 @@
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import { create } from 'zustand';
+import type { Language } from '../domain/languages';
 import type { Match } from '../domain/match';
 import { DEFAULT_SETTINGS, type Settings } from '../domain/settings';
 import { toDateTime } from '../engine/dates';
+import { activateLanguage } from '../i18n/language';
 import { DamagedError, NewerStoreError } from '../storage/errors';
 import {
   noteUnreadable,
@@ -19,14 +21,19 @@ let changedUnread: Partial<Settings> | undefined;
 
 export async function loadSettings() {
   changedUnread = undefined;
+  let error: unknown;
+  let settings = DEFAULT_SETTINGS;
   try {
-    useSettings.setState(await repository().open(), true);
-  } catch (error) {
-    useSettings.setState(DEFAULT_SETTINGS, true);
-    if (error instanceof NewerStoreError) {
-      usePersistence.setState({ launch: 'newerStore' });
-      return;
-    }
+    settings = await repository().open();
+  } catch (thrown) {
+    error = thrown;
+  }
+  useSettings.setState(settings, true);
+  // First, since a warning needs its words.
+  await activateLanguage(settings.language);
+  if (error instanceof NewerStoreError) {
+    usePersistence.setState({ launch: 'newerStore' });
+  } else if (error) {
     // Damaged settings have been copied aside, and start afresh.
     changedUnread = error instanceof DamagedError ? undefined : {};
     noteUnreadable('settings', error);
@@ -46,6 +53,12 @@ export function updateSettings(changes: Partial<Settings>) {
   if (!changedUnread || !isEmpty(omit(changedUnread, 'openMatchId'))) {
     persist(repository().save('settings', useSettings.getState(), layOver));
   }
+}
+
+/** With none, the app follows the device. */
+export function chooseLanguage(language?: Language) {
+  updateSettings({ language });
+  return activateLanguage(language);
 }
 
 /** Remembers a backup of these matches, unless the store could not be opened. */

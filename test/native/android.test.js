@@ -3,6 +3,7 @@ import { displayName, name } from '../../app.json';
 import { version } from '../../package.json';
 import { darkColors, lightColors } from '../../src/design-system/tokens/colors';
 import { fonts } from '../../src/design-system/tokens/typography';
+import { LANGUAGES } from '../../src/domain/languages';
 import { captures, filesUnder, inProject, read } from './project';
 
 const MAIN = 'android/app/src/main';
@@ -17,6 +18,12 @@ test('has the name, id and version of the app', () => {
   expect(activity).toContain(`getMainComponentName(): String = "${name}"`);
   expect(gradle).toContain('applicationId "app.rombo.coach"');
   expect(gradle).toContain(`versionName "${version}"`);
+});
+
+test('declares every language', () => {
+  const locales = read(MAIN, 'res/xml/locales_config.xml');
+  expect(manifest).toContain('android:localeConfig="@xml/locales_config"');
+  expect(captures(locales, /android:name="(.*?)"/g)).toEqual(LANGUAGES);
 });
 
 test('turns to any orientation without restarting', () => {

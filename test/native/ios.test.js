@@ -3,6 +3,7 @@ import { displayName, name } from '../../app.json';
 import { version } from '../../package.json';
 import { darkColors, lightColors } from '../../src/design-system/tokens/colors';
 import { fonts } from '../../src/design-system/tokens/typography';
+import { LANGUAGES } from '../../src/domain/languages';
 import { captures, inProject, plistStrings, read } from './project';
 
 const CATALOG = 'ios/Rombo/Images.xcassets';
@@ -34,6 +35,12 @@ test('has the name, id and version of the app', () => {
     version,
     version,
   ]);
+});
+
+test('declares every language', () => {
+  const [regions] = captures(project, /knownRegions = \(([^)]*)/g);
+  expect(plistStrings(info, 'CFBundleLocalizations')).toEqual(LANGUAGES);
+  expect(regions.match(/[\w-]+/g)).toEqual(expect.arrayContaining(LANGUAGES));
 });
 
 test('turns to all four orientations', () => {

@@ -21,6 +21,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
+import Languages from 'lucide-react-native/icons/languages';
 import List from 'lucide-react-native/icons/list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Merge from 'lucide-react-native/icons/merge';
@@ -70,6 +71,7 @@ export const icons = {
   goal: CircleStar,
   import: Download,
   info: Info,
+  language: Languages,
   injury: Cross,
   log: List,
   merge: Merge,

@@ -22,10 +22,12 @@ export const DATE = new RegExp(
   'gi',
 );
 
+const toISO = (timeMs: number) => new Date(timeMs).toISOString();
+
 /** A spreadsheet's cell that has lost its format shows a count of days, or bare digits. */
 const punctuated = (text: string) =>
   /^\d{5}([.,]0+)?$/.test(text)
-    ? new Date(SPREADSHEET_EPOCH + parseInt(text, 10) * DAY_MS).toISOString()
+    ? toISO(SPREADSHEET_EPOCH + parseInt(text, 10) * DAY_MS)
     : text.replace(/^((?:19|20)\d\d)([01]\d)(\d\d)$/, '$1-$2-$3');
 
 function partsOf(written: string, order: DateOrder) {

@@ -11,7 +11,7 @@ const BASE = new Date(2027, 0, 31, 19, 30);
 const inWords = ({ date, problem }) =>
   problem ?? formatDate(date, 'dateAndTime');
 
-afterEach(activateLanguage);
+afterEach(() => activateLanguage('en'));
 
 test.each([
   '15/03/2026',

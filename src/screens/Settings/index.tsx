@@ -15,6 +15,7 @@ import {
 import { wordsFor } from '../../i18n/phrases';
 import type { SettingsStackParams } from '../../routes';
 import { updateSettings, useSettings } from '../../store/settings';
+import { LanguageChoice } from './LanguageChoice';
 import { MatchRules } from './MatchRules';
 import { YourData } from './YourData';
 
@@ -56,7 +57,10 @@ export function Settings({
 }: NativeStackScreenProps<SettingsStackParams, 'SettingsHome'>) {
   const { isWide } = useLayout();
   return (
-    <Screen aboveTabs header={<Header title={t`Settings`} />}>
+    <Screen
+      aboveTabs
+      header={<Header title={t`Settings`} actions={<LanguageChoice />} />}
+    >
       <Columns
         beside={isWide}
         first={

@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'es', 'pt-BR', 'pt-PT'] as const;
+
+export type Language = (typeof LANGUAGES)[number];

@@ -1,0 +1,2 @@
+export { es as calendar } from 'date-fns/locale/es';
+export { messages } from './es.po';

@@ -1,0 +1,2 @@
+export { ptBR as calendar } from 'date-fns/locale/pt-BR';
+export { messages } from './pt-BR.po';
