@@ -142,7 +142,9 @@ for (const [name, play] of Object.entries({
   }, testInfo) => {
     await openSummary(app, play());
     await showExport(app);
-    await page.setViewportSize(IOS_PAGE);
+    await page.addStyleTag({
+      content: `@media screen { body { width: ${IOS_PAGE.width}px } }`,
+    });
     await page.evaluate(() => document.fonts.ready);
     const sheets = await page.getByRole('article').all();
     for (const [index, sheet] of sheets.entries()) {

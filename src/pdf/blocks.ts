@@ -11,7 +11,7 @@ export const PAGE_WIDTH = 664;
 /** A section's heading, with the space above it and the rule or frame below. */
 export const HEADING_HEIGHT = 46;
 /** A block up to this height goes to the next page whole. */
-const TALLEST_KEPT_WHOLE = 300;
+const TALLEST_KEPT_WHOLE = 560;
 const FEWEST_ROWS_AT_FOOT = 6;
 
 export type Sized = { html: Html; height: number };
