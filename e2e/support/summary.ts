@@ -1,7 +1,5 @@
 export const scrollTo = (app, name) =>
-  app.page
-    .getByRole('heading', { name, exact: true })
-    .evaluate(heading => heading.scrollIntoView());
+  app.role('heading', name).evaluate(heading => heading.scrollIntoView());
 
 /** Opens a finished match from the Matches tab. */
 export async function openSummary(app, { data, now }) {

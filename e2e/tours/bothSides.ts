@@ -24,7 +24,7 @@ export async function theirCards(app, stop) {
   await app.tap(app.id('opp-4'));
   await stop('their-countdown');
   await app.advance(25_000);
-  await app.tap('Red', 'Opponent', app.button(/It was earlier/), 'Add number');
+  await app.tap('Red', 'Opponent', app.text('It was earlier…'), 'Add number');
   await app.field('Number').waitFor();
   await stop('their-card-editor');
   await app.tap('Close', app.id('player-5'), app.id('player-1'));

@@ -33,6 +33,9 @@ export const whole = (height: number, content: Html): Block => ({
 
 /** In ems. */
 function widthOf(letter: string) {
+  if (/[\u200e\u2068\u2069]/.test(letter)) {
+    return 0;
+  }
   if (/[ .,·'fijlrtíI()-]/.test(letter)) {
     return 0.36;
   }

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import partition from 'lodash/partition';
+import truncate from 'lodash/truncate';
 import { isChange } from '../domain/eventKinds';
 import type { MatchRecord } from '../domain/match';
 import { dayAsWritten } from '../engine/dates';
@@ -40,6 +41,8 @@ export type ReportedMatch = {
   opponent: TeamIdentity;
 };
 
+/** So that a page's head has room for both teams and the score. */
+const NAME_IN_HEAD = { length: 32, omission: '…' };
 const TEAM_NAME_WIDTH = 196;
 /** What the rules and narrowest columns of the details leave for their values. */
 const DETAILS_WIDTH = PAGE_WIDTH - 160;
@@ -91,7 +94,7 @@ function details({ match }: MatchRecord) {
   return whole(44 * (2 * lines - 1), html`<dl>${facts}</dl>`);
 }
 
-/** A finished match as an A4 page of HTML. */
+/** A finished match as A4 pages of HTML. */
 export function matchReport(match: ReportedMatch, paper: Paper) {
   const { record, people, team, opponent } = match;
   const cast = { people, teamName: team.name, opponentName: opponent.name };
@@ -118,7 +121,10 @@ export function matchReport(match: ReportedMatch, paper: Paper) {
   return {
     html: pdfPages({
       heading: t`Match report`,
-      title: scoreLine(record, cast),
+      title: scoreLine(record, {
+        teamName: truncate(team.name, NAME_IN_HEAD),
+        opponentName: truncate(opponent.name, NAME_IN_HEAD),
+      }),
       note: dotted(
         homeAwayName(record.match.homeAway),
         formatAsWritten(dateTime, 'longDate'),

@@ -32,7 +32,7 @@ export function periodScores(record: MatchRecord) {
 }
 
 /** "Atlético Norte 4–2 Unión Sur". */
-export const scoreLine = (record: MatchRecord, cast: Cast) =>
+export const scoreLine = (record: MatchRecord, cast: Omit<Cast, 'people'>) =>
   `${isolated(cast.teamName)} ${formatScore(replay(record).score)} ${isolated(cast.opponentName)}`;
 
 /** Both sides' goals, in order. */

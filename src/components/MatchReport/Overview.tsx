@@ -93,6 +93,10 @@ export function Overview({ record }: { record: MatchRecord }) {
       <KickList match={record.match} cast={cast} />
       <GoalsChart record={record} cast={cast} />
       <RotationChart record={record} people={cast.people} />
+    </>
+  );
+  const spells = (
+    <>
       <SpellList
         title={t`Fours`}
         rows={fourRows(record, cast.people)}
@@ -105,10 +109,14 @@ export function Overview({ record }: { record: MatchRecord }) {
       />
     </>
   );
-  const lists = (
+  const events = (
     <>
       <Goals record={record} cast={cast} />
       <UsAndThem record={record} />
+    </>
+  );
+  const background = (
+    <>
       <StartingFive record={record} cast={cast} />
       <Details match={record.match} />
     </>
@@ -117,15 +125,19 @@ export function Overview({ record }: { record: MatchRecord }) {
     <Row gap="lg" align="top">
       <Stack fill gap="md">
         {charts}
+        {spells}
       </Stack>
       <Stack fill gap="md">
-        {lists}
+        {events}
+        {background}
       </Stack>
     </Row>
   ) : (
     <Stack gap="md">
       {charts}
-      {lists}
+      {events}
+      {spells}
+      {background}
     </Stack>
   );
 }

@@ -27,6 +27,7 @@ export function SummaryButtons({ record }: { record: MatchRecord }) {
       <Button
         label={t`Share result`}
         text={isRoomy ? undefined : t`Share`}
+        icon={isRoomy ? 'message' : undefined}
         onPress={() => shareResult(record, cast)}
         style={styles.grows}
       />

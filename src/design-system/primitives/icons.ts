@@ -25,6 +25,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import List from 'lucide-react-native/icons/list';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Merge from 'lucide-react-native/icons/merge';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pause from 'lucide-react-native/icons/pause';
@@ -75,6 +76,7 @@ export const icons = {
   injury: Cross,
   log: List,
   merge: Merge,
+  message: MessageSquare,
   more: EllipsisVertical,
   notes: NotebookText,
   pause: Pause,

@@ -32,7 +32,7 @@ const steps = () => [
   },
   {
     title: t`Finish and share`,
-    text: t`End period and End match are under More. The summary has everyone’s minutes, and Export PDF sends it on.`,
+    text: t`End period and End match are under More. The summary has everyone’s minutes. Share its result with your group chat, or export it all as a PDF.`,
   },
 ];
 

@@ -78,7 +78,7 @@ const flyingGoalkeeper: Offering = ({ record, row, run }) => {
   const take = () => run(markFlying(change.id, !change.flying));
   return change.flying
     ? {
-        label: t`Not flying`,
+        label: t`Unmark`,
         note: t`Flying keeper`,
         hint: t`Counts this as ordinary time in goal`,
         take,

@@ -139,9 +139,10 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.sm,
     paddingTop: space.md,
+    paddingBottom: space.sm,
   },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.md },
-  buttons: { width: 440 },
+  buttons: { width: 460 },
   shortButtons: { width: 316 },
 });

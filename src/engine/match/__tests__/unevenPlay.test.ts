@@ -65,6 +65,15 @@ describe('a change in goal', () => {
     expect(turnOf(inPlay().sub(1, 13))).toBeUndefined();
   });
 
+  test.each([1, 5])(
+    'loses its mark if %i turns out to have been sent off before',
+    number => {
+      const match = inPlay().sub(1, 5);
+      expect(match.add('red', [number], '9:00').ok).toBe(true);
+      expect(match.eventsOf('sub')).toMatchObject([{ flying: undefined }]);
+    },
+  );
+
   test('stops flying when that player is sent off', () => {
     const match = inPlay().sub(1, 5).at('11:00').event('red', 5).at('11:20');
     expect(uneven(match)).toEqual(['flying 1:00 0–0', 'short 0:20 0–0']);

@@ -35,12 +35,13 @@ function mendRefill({ event, lineup }: Entry, was: Lineup) {
 }
 
 /** A change goes on without a player who can no longer take part in it. */
-function mendWithout(personId: string, { event, lineup }: Entry, was: Lineup) {
+function mendWithout(personId: string, entry: Entry, was: Lineup) {
+  const event = { ...entry.event, flying: undefined };
   const otherId = peopleIn(event).find(id => id !== personId);
   if (event.type === 'sub' && event.secondPlayerId === personId) {
     return naming(event, otherId);
   }
-  const [standInId] = reprievedIn(lineup, was);
+  const [standInId] = reprievedIn(entry.lineup, was);
   return event.type === 'sub'
     ? naming(event, standInId, otherId)
     : naming(event, otherId, standInId);

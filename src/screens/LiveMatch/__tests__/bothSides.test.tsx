@@ -70,7 +70,7 @@ test('the event editor names their scorer, by name or by number', async () => {
 
 test('one tap in the strip unmarks a flying goalkeeper, and another marks them again', async () => {
   const latest = await open(liveMatch().at('5:00').sub(1, 5));
-  await press('Not flying');
+  await press('Unmark');
   expect((await latest()).flying).toBeUndefined();
   await press('Mark as flying keeper');
   expect((await latest()).flying).toBe(true);
