@@ -4,6 +4,7 @@ import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import type { Size } from '../primitives/useSize';
 import { makeStyles } from '../themes/theme';
 import { radius, size } from '../tokens/measures';
 import { ShirtMarks, type CardColour, type Deeds, type Shirt } from './marks';
@@ -17,8 +18,8 @@ type Props = TouchableProps &
     chosen?: boolean;
     /** Has played least. */
     owed?: boolean;
-    /** Its cell's height, if that is fixed. The type follows it. */
-    height?: number;
+    /** Its cell's size, if that is fixed. The type follows it. */
+    cell?: Size;
     /** Whole minutes played, beside the number. */
     minutes?: number;
     /** A line under the name. */
@@ -48,16 +49,17 @@ const TYPE = {
 };
 
 const ROOMY_HEIGHT = 60;
-const THREE_LINE_HEIGHT = 52;
+/** The least that holds three lines, with the number clear of the minutes. */
+const USUAL_CELL = { width: 55, height: 52 };
 
-function typeFor(height: number, hasFoot: boolean) {
+function typeFor({ width, height }: Size, hasFoot: boolean) {
+  if (width < USUAL_CELL.width || (hasFoot && height < USUAL_CELL.height)) {
+    return TYPE.tight;
+  }
   if (height >= ROOMY_HEIGHT) {
     return TYPE.roomy;
   }
-  if (!hasFoot) {
-    return TYPE.twoLines;
-  }
-  return height < THREE_LINE_HEIGHT ? TYPE.tight : TYPE.threeLines;
+  return hasFoot ? TYPE.threeLines : TYPE.twoLines;
 }
 
 /** A player on the bench or in a prompt's grid. It fills its cell. */
@@ -69,7 +71,7 @@ export function BenchTile({
   greyed,
   chosen,
   owed,
-  height,
+  cell = USUAL_CELL,
   minutes,
   foot,
   children,
@@ -77,7 +79,7 @@ export function BenchTile({
   ...touch
 }: Props) {
   const styles = useStyles();
-  const type = typeFor(height ?? THREE_LINE_HEIGHT, Boolean(foot));
+  const type = typeFor(cell, Boolean(foot));
   const isRoomy = type === TYPE.roomy;
   const isOut = greyed || card === 'red';
   const second = chosen ? 'ink' : 'textSecond';

@@ -38,11 +38,11 @@ function useLatestRow(record: MatchRecord) {
 }
 
 /** A narrow strip cuts the detail short, so a sending-off is told in the title. */
-function headline({ kind, minute, title, detail, events }: TimelineRow) {
+function headline({ kind, title, detail, events }: TimelineRow) {
   const name = opponentInText(events[0] ?? {}) ?? title;
   return kind === 'secondYellow'
     ? { title: t`${name} sent off`, detail: t`Second yellow` }
-    : { title: `${minute}′ ${title}`, detail };
+    : { title, detail };
 }
 
 type Props = { record: MatchRecord; onEditGuest: (guestId: string) => void };
@@ -85,6 +85,7 @@ export function LatestAction({ record, onEditGuest }: Props) {
           {...headline(row)}
           {...link}
           kind={row.kind}
+          minute={row.minute}
           isGuest={row.person?.isGuest}
           isBesideOffer={Boolean(offer)}
         />

@@ -15,10 +15,12 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
 
 type Props = {
   kind?: TimelineRow['kind'];
+  minute?: number;
   title: string;
   isGuest?: boolean;
-  /** Takes what room the title leaves, which on a phone is none beside an offer. */
+  /** Takes what room the title leaves. */
   detail?: string;
+  /** A phone then has room for the title alone. */
   isBesideOffer?: boolean;
   /** The second line: what a tap here does, or else what to do next. */
   link?: string;
@@ -29,17 +31,17 @@ type Props = {
 
 /** The two lines at the start of the strip. */
 export function StripLines(props: Props) {
-  const { kind, title, isGuest, detail, link, advice, onPress } = props;
-  const { isTablet } = useLayout();
+  const { kind, minute, title, isGuest, detail, link, advice, onPress } = props;
+  const isRoomy = useLayout().isTablet || !props.isBesideOffer;
   const lines = (
     <>
       <Row gap="xs">
         {kind && <EventMark kind={kind} />}
         <Text {...ONE_LINE} variant="name" style={styles.title}>
-          {title}
+          {minute && isRoomy ? `${minute}′ ${title}` : title}
         </Text>
         {isGuest && <GuestTag />}
-        {detail && (isTablet || !props.isBesideOffer) ? (
+        {detail && isRoomy ? (
           <Text
             {...ONE_LINE}
             variant="time"

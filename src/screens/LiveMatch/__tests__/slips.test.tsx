@@ -2,6 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { LEO, liveMatch, ms } from '../../../../test/builders';
 import { press, type } from '../../../../test/hands';
 import { renderApp } from '../../../../test/renderApp';
+import { resize } from '../../../../test/turn';
 import { startClock } from '../../../engine/match/commands/clock';
 import { matchRecord, tick } from '../../../store/matches';
 
@@ -178,4 +179,17 @@ test('while short, a four says that it fills the red’s slot, above a bench wit
   );
   expect(id('pick-9')).toHaveTextContent('94′Danirest 0:36');
   expect(id('pick-3')).toHaveAccessibleName(/has played least/);
+});
+
+test('only a tablet’s tokens show goals and fouls, on court and on the bench', async () => {
+  await resize(820, 1180);
+  await open(liveMatch().goal(7).goal(7).event('foul', 9).sub(9, 10));
+  expect(within(id('player-7')).getByTestId('goal-count')).toHaveTextContent(
+    '2',
+  );
+  expect(within(id('player-9')).getByTestId('foul-count')).toHaveTextContent(
+    '1',
+  );
+  await resize(390, 844);
+  expect(screen.queryByTestId(/^(goal|foul)-count$/)).toBeNull();
 });
