@@ -27,6 +27,10 @@ const LINES = [
   [3, 6, 21, 11],
 ];
 
+const GUESTS = [20, 21];
+/** In most second halves, these take turns in the guests' places. */
+const STAND_INS = [5, 8, 10, 2];
+
 /** The same numbers between 0 and 1 for the same seed. */
 function randomFrom(seed: number) {
   let state = (seed + 1) * 7919;
@@ -55,10 +59,14 @@ export function playMatch(
     record = outcome.ok ? outcome.value : record;
   };
   let changes = 0;
+  const orStandIn = (number: number) =>
+    plan.seed > 1 && record.match.currentPeriod > 1 && GUESTS.includes(number)
+      ? STAND_INS[(changes + plan.seed) % STAND_INS.length]
+      : number;
   function changeLine() {
     const [GK, DEF, LW, RW, PIV] = [
       1,
-      ...(LINES[[0, 1, 0, 1, 2][changes % 5] ?? 0] ?? []),
+      ...(LINES[[0, 1, 0, 1, 2][changes % 5] ?? 0] ?? []).map(orStandIn),
     ].map(
       number => record.players.find(player => player.number === number)?.id,
     );

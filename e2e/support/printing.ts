@@ -1,5 +1,5 @@
-/** Taps Export PDF, then closes the app and shows what went to the print dialog. Returns its name. */
-export async function showExport(app) {
+/** Taps its way to a PDF, then closes the app and shows what went to the print dialog. Returns its name. */
+export async function showExport(app, taps = ['Export PDF']) {
   // The report is printed from a new frame, which runs this first.
   await app.page.addInitScript(() => {
     window.print = () => {
@@ -7,7 +7,7 @@ export async function showExport(app) {
       window.top.printed = { html: srcdoc, name: title };
     };
   });
-  await app.tap('Export PDF');
+  await app.tap(...taps);
   const printed = await app.page.waitForFunction(() => window.printed);
   const { html, name } = await printed.jsonValue();
   await app.write([]);

@@ -3,6 +3,7 @@ import type { Side } from '../domain/eventKinds';
 import type { MatchRecord } from '../domain/match';
 import type { PlayerLine } from '../engine/match/queries/playerLines';
 import { timePlayedMs } from '../engine/match/queries/reading';
+import type { Tally } from '../engine/match/replay';
 import type { Legend } from '../presenters/charts/drawing';
 import {
   goalsCaveat,
@@ -61,32 +62,41 @@ export function goalsOverTime(record: MatchRecord, cast: Cast) {
   );
 }
 
-export function usAndThem(record: MatchRecord) {
-  const rows = sideRows(record).map(({ name, tally, percent }) => {
+type Bars = { name: string; tally: Tally; percent: Tally };
+
+/** Ours to the left of each name, and theirs to the right. */
+export function twoSidedBars(title: string, bars: Bars[]): Block {
+  const rows = bars.map(({ name, tally, percent }) => {
     const bar = (side: Side) =>
       html`<td class="bar">
         <div class="${side}" style="width: ${percent[side]}%"></div>
       </td>`;
-    return html`<tr>
+    const row = html`<tr>
       <td class="figure">${tally.for}</td>
       ${bar('for')}
       <td class="eyebrow">${name}</td>
       ${bar('against')}
       <td class="figure">${tally.against}</td>
     </tr>`;
+    return { html: row, height: TRACK_HEIGHT };
   });
-  return whole(
-    FRAMED_HEIGHT + rows.length * TRACK_HEIGHT,
-    html`<section>
-      <h2>${t`Us and them`}</h2>
-      <div class="frame padded">
-        <table class="sides">
-          ${rows}
-        </table>
-      </div>
-    </section>`,
-  );
+  return {
+    height: FRAMED_HEIGHT,
+    rows,
+    draw: own =>
+      html`<section>
+        <h2>${title}</h2>
+        <div class="frame padded">
+          <table class="sides">
+            ${own.map(row => row.html)}
+          </table>
+        </div>
+      </section>`,
+  };
 }
+
+export const usAndThem = (record: MatchRecord) =>
+  twoSidedBars(t`Us and them`, sideRows(record));
 
 export function rotation(record: MatchRecord, lines: PlayerLine[]): Block {
   const hasMinutes = timePlayedMs(record) > 0;

@@ -57,6 +57,9 @@ h1 { margin: 0 24px 0 8px; font-size: 26px; line-height: 30px; white-space: nowr
 .side { flex: 1; min-width: 0; font-size: 17px; line-height: 20px; }
 .crest { display: block; width: 60px; height: 60px; margin: 0 auto 4px; }
 .result { width: 240px; }
+.record { width: 430px; }
+.record .columns { justify-content: space-around; margin-bottom: 8px; }
+.record .figure { font-size: 42px; line-height: 46px; }
 .score { font-size: 64px; line-height: 66px; white-space: nowrap; }
 .periods > span { margin: 0 6px; white-space: nowrap; }
 dl { display: flex; flex-wrap: wrap; }

@@ -1,17 +1,11 @@
-import { msg, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { ask, Button } from '../../design-system';
+import { Button } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import { wordsFor } from '../../i18n/phrases';
+import { sendPdf } from '../../flows/files/sendPdf';
 import { exportReport } from '../../pdf/exportReport';
-import { PdfFailure } from '../../platform/PdfFailure';
 import { usePeople } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
-
-const failureText = wordsFor<PdfFailure['code']>({
-  tooSlow: msg`It took too long.`,
-  notWritten: msg`The file was not written. The device may be full.`,
-});
 
 type Props = { record: MatchRecord; isRoomy: boolean };
 
@@ -21,21 +15,8 @@ export function ExportPdfButton({ record, isRoomy }: Props) {
   const opponent = useTeamIdentity(record.match.opponentId);
   const [isBusy, setBusy] = useState(false);
 
-  async function exportPdf() {
-    setBusy(true);
-    try {
-      await exportReport({ record, people, team, opponent });
-    } catch (error) {
-      ask({
-        title: t`The PDF could not be exported`,
-        message:
-          error instanceof PdfFailure ? failureText(error.code) : undefined,
-        confirm: t`Try again`,
-      }).then(answer => answer && exportPdf());
-    } finally {
-      setBusy(false);
-    }
-  }
+  const exportPdf = () =>
+    sendPdf(() => exportReport({ record, people, team, opponent }), setBusy);
 
   return (
     <Button

@@ -1,12 +1,15 @@
 import { t } from '@lingui/core/macro';
 import { showToast } from '../../design-system';
 import type { StatsOverview } from '../../engine/stats/overview';
+import { seasonReport } from '../../pdf/seasonReport';
+import { exportPdf, PAPER } from '../../platform/pdf';
 import { fileSlug } from '../../presenters/fileName';
 import { matchesCsv, playersCsv } from '../../presenters/season/csv';
 import { fileStem, type Season } from '../../presenters/season/season';
 import { identityOf } from '../../presenters/teamIdentity';
 import { useTeams } from '../../store/teams';
 import { sendFile } from './sendFile';
+import { sendPdf } from './sendPdf';
 
 const seasonOf = (overview: StatsOverview): Season => ({
   overview,
@@ -34,3 +37,9 @@ export async function exportTable(
     showToast(t`Figures exported`);
   }
 }
+
+export const exportSeasonPdf = (
+  overview: StatsOverview,
+  showBusy: (isBusy: boolean) => void,
+) =>
+  sendPdf(() => exportPdf(seasonReport(seasonOf(overview), PAPER)), showBusy);

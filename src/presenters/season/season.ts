@@ -1,6 +1,9 @@
+import { t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
 import type { StatsOverview } from '../../engine/stats/overview';
+import { dotted, isolated } from '../../i18n/phrases';
 import { fileSlug } from '../fileName';
+import { formatAsWritten } from '../matchFacts';
 import type { TeamIdentity } from '../teamIdentity';
 
 /** All that an export from Stats knows. It is given no squad, so it cannot show birth dates or notes. */
@@ -8,6 +11,22 @@ export type Season = {
   overview: StatsOverview;
   teamOf: (teamId?: string) => TeamIdentity;
 };
+
+/** "2026/27 · League · Against Unión Sur". */
+export function filterInWords({ overview: { filter }, teamOf }: Season) {
+  const [from, to] = [filter.from, filter.to].map(
+    day => day && formatAsWritten(day, 'date'),
+  );
+  const opponent =
+    filter.opponentId && isolated(teamOf(filter.opponentId).name);
+  return dotted(
+    filter.season ?? (!from && !to && t`All seasons`),
+    filter.competition,
+    opponent && t`Against ${opponent}`,
+    from && t`From ${from}`,
+    to && t`To ${to}`,
+  );
+}
 
 /** "atletico-norte-2026-27-league". */
 export function fileStem({ overview: { filter }, teamOf }: Season) {

@@ -15,6 +15,10 @@ import { addLine, blankTotals } from '../../engine/stats/totals';
 const DEEDS = ['goals', 'assists', 'saves'] as const;
 const CARDS = ['yellows', 'reds'] as const;
 
+/** A line may wrap between facts, and not inside one. */
+const unbroken = (fact: string | false) =>
+  fact && fact.replaceAll(' ', '\u00A0');
+
 type Props = Appearance & {
   keepsGoal: boolean;
   namesYear: boolean;
@@ -33,9 +37,12 @@ export const AppearanceRow = memo(
           formatAsWritten(match.dateTime, namesYear ? 'date' : 'day'),
           !match.untimed && (line.appeared ? t`${minutes} min` : t`Unused`),
           ...figuresInWords(totals, DEEDS),
-          keepsGoal && concededInWords(line),
+          // The score says it already, unless they shared the goal.
+          keepsGoal &&
+            line.conceded !== match.scoreAgainst &&
+            concededInWords(line),
           ...figuresInWords(totals, CARDS),
-        ]}
+        ].map(unbroken)}
         tags={
           <>
             {line.yellows > 0 && <CardMark card="yellow" />}

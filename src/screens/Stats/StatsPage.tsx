@@ -71,7 +71,7 @@ export const StatsPage = memo(({ overview, filter, onFilter }: Props) => {
   const chart = (
     <ScorersChart
       players={overview.players}
-      places={hasSide ? 10 : 3}
+      places={hasSide ? 10 : 4}
       onOpen={onOpen}
     />
   );

@@ -13,6 +13,7 @@ import {
 } from '../../../../test/builders';
 import { Platform } from 'react-native';
 import { pick, press } from '../../../../test/hands';
+import { printer } from '../../../../test/htmlToPdf';
 import { phone } from '../../../../test/phone';
 import { renderApp } from '../../../../test/renderApp';
 import { resize } from '../../../../test/turn';
@@ -120,4 +121,13 @@ test('an export follows the filters', async () => {
       },
     ]),
   );
+
+  await press('Export');
+  await press('Season PDF');
+  await waitFor(() =>
+    expect(phone.shared[1]).toMatchObject({
+      name: 'atletico-norte-cup-season-report.pdf',
+    }),
+  );
+  expect(printer.jobs[0].html).toMatch(/1–0.*Dani #7.*Dani #9/s);
 });
