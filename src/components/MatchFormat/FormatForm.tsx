@@ -1,22 +1,17 @@
 import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
-import {
-  Button,
-  FieldError,
-  FormModal,
-  ListCard,
-  Section,
-  Text,
-} from '../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Button, FieldError, FormModal, ListCard, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { changeFormat } from '../../engine/match/commands/format';
 import { rulesAtKickOff } from '../../engine/match/commands/setup';
+import { timePlayedMs } from '../../engine/match/queries/reading';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { formatElapsed } from '../../presenters/figures';
 import { refusalText } from '../../presenters/refusals';
 import { useSettings } from '../../store/settings';
-import { Effects } from '../corrections/Effects';
 import { rehearse } from '../corrections/rehearse';
 import { PromptClock } from '../prompts/ClockToggle';
 import { extraTimeSteppers, formatSteppers } from './steppers';
@@ -35,10 +30,12 @@ export function FormatForm({ record, run, onClose }: Props) {
   const [extraTime, setExtraTime] = useState(match.extraTime);
   const isChanged = !isEqual([rules, extraTime], [recorded, match.extraTime]);
   const command = changeFormat({ settingsSnapshot: rules, extraTime });
-  const { minutes, refusal } = rehearse(
+  const { after, minutes, refusal } = rehearse(
     record,
     isChanged ? command : undefined,
   );
+  const played = formatElapsed(timePlayedMs(record, Date.now()));
+ const playedAfter = formatElapsed(timePlayedMs(after, Date.now()));
   const save = () => (!isChanged || acceptedOrTold(run(command))) && onClose();
 
   return (
@@ -49,7 +46,14 @@ export function FormatForm({ record, run, onClose }: Props) {
       onClose={onClose}
       footer={
         <>
-          <FieldError message={refusal && refusalText(refusal)} />
+          <View style={styles.outcome}>
+{refusal ? <FieldError message={refusalText(refusal)} /> : (
+<Text variant="label" color="textSecond" aria-live="polite">
+{minutes.length > 0
+ ? t`${played} played becomes ${playedAfter}. Those on court at the end of a period gain or lose the difference.`
+ : t`For this match only. Settings stay as they are.`}
+</Text>)}
+</View>
           <Button
             label={t`Save`}
             tone="primary"
@@ -69,16 +73,11 @@ export function FormatForm({ record, run, onClose }: Props) {
       <ListCard>
         {formatSteppers(rules, changes => setRules({ ...rules, ...changes }))}
       </ListCard>
-      <Text variant="caption" color="textSecond">
-        {minutes.length > 0
-          ? t`A period that ran to its end takes the new length. Those on court at the whistle gain or lose the difference.`
-          : t`For this match only. Settings stay as they are.`}
-      </Text>
-      {minutes.length > 0 && (
-        <Section title={t`Minutes`}>
-          <Effects record={record} minutes={minutes} />
-        </Section>
-      )}
     </FormModal>
   );
 }
+
+const styles = StyleSheet.create({
+  // Room for three lines, so that a message does not move the steppers under the finger.
+  outcome: { minHeight: 54, justifyContent: 'center' },
+});

@@ -38,12 +38,11 @@ export function TeamCounters({ matchId, side }: Props) {
       matchId,
       ({ match }) => match.settingsSnapshot.foulThreshold,
     ) ?? 0;
-  const timeouts =
-    useMatchValue(
-      matchId,
-      record =>
-        `${latestPeriod(replay(record)).timeouts[side]}/${currentPeriodOf(record.match).timeouts}`,
-    ) ?? '';
+  const timeouts = useMatchValue(matchId, record => {
+    const taken = latestPeriod(replay(record)).timeouts[side];
+    const allowed = currentPeriodOf(record.match).timeouts;
+    return allowed > 0 ? t`Timeouts ${taken}/${allowed}` : t`No timeouts`;
+  });
   const { isLandscape, isWide } = useLayout();
   const isRoomy = isWide || !isLandscape;
   const color = LEVEL_COLORS[level];
@@ -83,7 +82,7 @@ export function TeamCounters({ matchId, side }: Props) {
         align={side === 'against' ? 'right' : undefined}
         maxFontSizeMultiplier={1.1}
       >
-        {t`Timeouts ${timeouts}`}
+        {timeouts}
       </Text>
     </View>
   );

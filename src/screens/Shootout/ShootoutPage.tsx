@@ -16,6 +16,8 @@ import { useLeaveMatch } from '../../flows/useLeaveMatch';
 type Props = {
   onMore: () => void;
   board: ReactNode;
+  /** Shown where there is room under the board. */
+  log: ReactNode;
   /** The line that says whose turn it is. */
   strip: ReactNode;
   children: ReactNode;
@@ -23,8 +25,9 @@ type Props = {
 };
 
 /** The board above the takers, or beside them. Only the takers scroll, so the keys never move. */
-export function ShootoutPage({ onMore, board, strip, children, keys }: Props) {
-  const { isLandscape } = useLayout();
+export function ShootoutPage(props: Props) {
+ const { onMore, board, log, strip, children, keys } = props;
+  const { isLandscape, isTablet } = useLayout();
   return (
     <Screen
       narrow
@@ -39,9 +42,16 @@ export function ShootoutPage({ onMore, board, strip, children, keys }: Props) {
       footer={!isLandscape && keys}
     >
       <View style={isLandscape ? styles.sideBySide : styles.stacked}>
-        <View style={isLandscape ? styles.boardBeside : styles.boardAbove}>
-          {board}
-        </View>
+        {isLandscape ? (
+          <Stack fill>
+            <ScrollView tabIndex={0} contentContainerStyle={[styles.boardBeside, !isTablet && styles.centred]}>
+              {board}
+              {isTablet && log}
+            </ScrollView>
+          </Stack>
+        ) : (
+          <View style={styles.boardAbove}>{board}</View>
+        )}
         <Stack fill>
           <Row gap="sm" style={styles.strip}>
             {strip}
@@ -65,7 +75,8 @@ const styles = StyleSheet.create({
   },
   sideBySide: { flex: 1, flexDirection: 'row' },
   boardAbove: { paddingHorizontal: space.lg, paddingTop: space.md },
-  boardBeside: { flex: 1, justifyContent: 'center', paddingLeft: space.lg },
+  boardBeside: { flexGrow: 1, gap: space.md, paddingLeft: space.lg, paddingVertical: space.md },
+ centred: { justifyContent: 'center' },
   strip: { paddingLeft: space.lg, paddingRight: space.sm, marginTop: space.xs },
   body: {
     flexGrow: 1,

@@ -23,13 +23,14 @@ type TileProps = {
   person: Person;
   isChosen: boolean;
   hasKicked: boolean;
-  isRoomy: boolean;
   onChoose: (personId: string | undefined) => void;
 };
 
 const Taker = memo(
-  ({ person, isChosen, hasKicked, isRoomy, onChoose }: TileProps) => {
+  ({ person, isChosen, hasKicked, onChoose }: TileProps) => {
     const blocks = useBlockStyles();
+    const { height, isTablet } = useLayout();
+    const isRoomy = height >= ROOMY_HEIGHT;
     const resting = hasKicked
       ? ({ block: 'disabled', ink: 'textSecond' } as const)
       : ({ block: 'plain', ink: 'text' } as const);
@@ -49,6 +50,7 @@ const Taker = memo(
           blocks[isChosen ? 'signal' : resting.block],
           styles.tile,
           isRoomy && styles.roomy,
+          isTablet && styles.onTablet,
           cellIn(4),
         ]}
       >
@@ -83,7 +85,6 @@ type Props = Pick<TileProps, 'onChoose'> & {
 export function Takers({ record, chosenId, onChoose }: Props) {
   const people = usePeople(record);
   const { eligible, waiting } = takersOf(record);
-  const isRoomy = useLayout().height >= ROOMY_HEIGHT;
   return (
     <TileGrid>
       {byShirtNumber(eligible.flatMap(id => people.get(id) ?? [])).map(
@@ -93,7 +94,6 @@ export function Takers({ record, chosenId, onChoose }: Props) {
             person={person}
             isChosen={person.id === chosenId}
             hasKicked={waiting.includes(person.id)}
-            isRoomy={isRoomy}
             onChoose={onChoose}
           />
         ),
@@ -110,5 +110,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
   },
   roomy: { minHeight: 72 },
+  onTablet: { minHeight: 108 },
   name: { marginTop: -3 },
 });

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { KickList } from '../../components/penalties/KickList';
 import { RedoButton } from '../../components/RedoButton';
 import { UndoButton } from '../../components/UndoButton';
 import { Button, LinkButton, Stack, Text } from '../../design-system';
@@ -7,17 +8,13 @@ import type { MatchRecord } from '../../domain/match';
 import { NO_KICKS_YET } from '../../domain/shootout';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { takeKick } from '../../engine/shootout/kicks';
-import {
-  decidingOutcome,
-  penaltiesOf,
-  standingOf,
-} from '../../engine/shootout/standing';
+import { decidingOutcome, penaltiesOf, standingOf } from '../../engine/shootout/standing';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { askToEnd } from '../../flows/askToEnd';
 import { dotted } from '../../i18n/phrases';
 import { atStake, penaltiesLine, turnName } from '../../presenters/penalties';
 import { runOnMatch } from '../../store/matches';
-import { useTeamIdentity } from '../../store/teams';
+import { useCast } from '../../store/matchHooks';
 import { KickBoard } from './KickBoard';
 import { KickKeys } from './KickKeys';
 import { ShootoutPage } from './ShootoutPage';
@@ -31,7 +28,7 @@ export function Shootout({ record }: { record: MatchRecord }) {
   const shootout = match.shootout ?? NO_KICKS_YET;
   const standing = standingOf(shootout);
   const { next, winner } = standing;
-  const opponent = useTeamIdentity(match.opponentId);
+  const cast = useCast(record);
   const [panel, open] = useState<ShootoutPanel>();
   // A taker is chosen for one turn, and is still chosen if Undo goes back to it.
   const [choice, setChoice] = useState<{ turn?: number; id?: string }>({});
@@ -105,7 +102,7 @@ export function Shootout({ record }: { record: MatchRecord }) {
         ) : (
           <Spotlight
             teamId={match.opponentId}
-            title={opponent.name}
+            title={cast.opponentName}
             message={stake ?? t`Did they score?`}
           />
         ),
@@ -126,10 +123,11 @@ export function Shootout({ record }: { record: MatchRecord }) {
           <KickBoard
             record={record}
             standing={standing}
-            kicksEach={shootout.kicksEach}
+            kicksEach={(shootout.first ? shootout : order).kicksEach}
             onCorrect={kickIndex => open({ kickIndex })}
           />
         }
+        log={<KickList match={match} cast={cast} />}
         strip={
           <>
             <Stack fill aria-live="polite">

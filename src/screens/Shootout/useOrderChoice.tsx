@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Key, Row, Segments, Stack, Text } from '../../design-system';
+import { Key, Row, Segments, Stack, Text, useLayout } from '../../design-system';
 import type { Side } from '../../domain/eventKinds';
 import type { Shootout } from '../../domain/shootout';
 import type { Command } from '../../engine/match/commands/command';
@@ -14,15 +14,17 @@ export function useOrderChoice(
   onChoose: (command: Command) => void,
 ) {
   const [chosen, choose] = useState<Shootout['kicksEach']>();
+  const { isTablet } = useLayout();
   const kicksEach = chosen ?? shootout.kicksEach;
   const key = (first: Side) => (
     <Key
       label={kicksFirst(first)}
       onPress={() => onChoose(setOrder({ first, kicksEach }))}
-      style={styles.key}
+      large={isTablet} style={[styles.key, isTablet && styles.tall]}
     />
   );
   return {
+    kicksEach,
     body: (
       <Stack gap="md">
         <Segments
@@ -35,7 +37,7 @@ export function useOrderChoice(
           onChange={value => choose(value === '3' ? 3 : 5)}
         />
         <Text color="textSecond" align="center">
-          {t`If it is still level after those, it goes to sudden death.`}
+          {t`Then sudden death, if it is still level.`}
         </Text>
       </Stack>
     ),
@@ -48,4 +50,4 @@ export function useOrderChoice(
   };
 }
 
-const styles = StyleSheet.create({ key: { flex: 1, minHeight: 58 } });
+const styles = StyleSheet.create({ key: { flex: 1, minHeight: 58 }, tall: { minHeight: 84 } });

@@ -21,7 +21,7 @@ test('halves turn out to last 25 minutes: the match changes, and Settings and ot
   expect(await screen.findByTestId('clock')).toHaveTextContent('22:00');
 
   const { matches } = await dataOn(device);
-  expect(matches).toContainEqual(other.record);
+  expect(matches).toContainEqual({ ...other.record, journal: [] });
   expect(matches.map(each => each.match.settingsSnapshot.periodMin)).toContain(
     25,
   );
