@@ -2,7 +2,13 @@ import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, FieldError, FormModal, ListCard, Text } from '../../design-system';
+import {
+  Button,
+  FieldError,
+  FormModal,
+  ListCard,
+  Text,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { changeFormat } from '../../engine/match/commands/format';
@@ -35,7 +41,7 @@ export function FormatForm({ record, run, onClose }: Props) {
     isChanged ? command : undefined,
   );
   const played = formatElapsed(timePlayedMs(record, Date.now()));
- const playedAfter = formatElapsed(timePlayedMs(after, Date.now()));
+  const playedAfter = formatElapsed(timePlayedMs(after, Date.now()));
   const save = () => (!isChanged || acceptedOrTold(run(command))) && onClose();
 
   return (
@@ -47,13 +53,16 @@ export function FormatForm({ record, run, onClose }: Props) {
       footer={
         <>
           <View style={styles.outcome}>
-{refusal ? <FieldError message={refusalText(refusal)} /> : (
-<Text variant="label" color="textSecond" aria-live="polite">
-{minutes.length > 0
- ? t`${played} played becomes ${playedAfter}. Those on court at the end of a period gain or lose the difference.`
- : t`For this match only. Settings stay as they are.`}
-</Text>)}
-</View>
+            {refusal ? (
+              <FieldError message={refusalText(refusal)} />
+            ) : (
+              <Text variant="label" color="textSecond" aria-live="polite">
+                {minutes.length > 0
+                  ? t`${played} played becomes ${playedAfter}. Those on court at the end of a period gain or lose the difference.`
+                  : t`For this match only. Settings stay as they are.`}
+              </Text>
+            )}
+          </View>
           <Button
             label={t`Save`}
             tone="primary"

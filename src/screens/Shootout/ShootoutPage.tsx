@@ -26,7 +26,7 @@ type Props = {
 
 /** The board above the takers, or beside them. Only the takers scroll, so the keys never move. */
 export function ShootoutPage(props: Props) {
- const { onMore, board, log, strip, children, keys } = props;
+  const { onMore, board, log, strip, children, keys } = props;
   const { isLandscape, isTablet } = useLayout();
   return (
     <Screen
@@ -44,7 +44,13 @@ export function ShootoutPage(props: Props) {
       <View style={isLandscape ? styles.sideBySide : styles.stacked}>
         {isLandscape ? (
           <Stack fill>
-            <ScrollView tabIndex={0} contentContainerStyle={[styles.boardBeside, !isTablet && styles.centred]}>
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={[
+                styles.boardBeside,
+                !isTablet && styles.centred,
+              ]}
+            >
               {board}
               {isTablet && log}
             </ScrollView>
@@ -75,8 +81,13 @@ const styles = StyleSheet.create({
   },
   sideBySide: { flex: 1, flexDirection: 'row' },
   boardAbove: { paddingHorizontal: space.lg, paddingTop: space.md },
-  boardBeside: { flexGrow: 1, gap: space.md, paddingLeft: space.lg, paddingVertical: space.md },
- centred: { justifyContent: 'center' },
+  boardBeside: {
+    flexGrow: 1,
+    gap: space.md,
+    paddingLeft: space.lg,
+    paddingVertical: space.md,
+  },
+  centred: { justifyContent: 'center' },
   strip: { paddingLeft: space.lg, paddingRight: space.sm, marginTop: space.xs },
   body: {
     flexGrow: 1,

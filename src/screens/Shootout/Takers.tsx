@@ -26,55 +26,53 @@ type TileProps = {
   onChoose: (personId: string | undefined) => void;
 };
 
-const Taker = memo(
-  ({ person, isChosen, hasKicked, onChoose }: TileProps) => {
-    const blocks = useBlockStyles();
-    const { height, isTablet } = useLayout();
-    const isRoomy = height >= ROOMY_HEIGHT;
-    const resting = hasKicked
-      ? ({ block: 'disabled', ink: 'textSecond' } as const)
-      : ({ block: 'plain', ink: 'text' } as const);
-    const ink = isChosen ? 'ink' : resting.ink;
-    return (
-      <Touchable
-        testID={`pick-${person.number ?? person.id}`}
-        label={spokenPerson(
-          person,
-          undefined,
-          hasKicked && t`has kicked`,
-          isChosen && t`selected`,
-        )}
-        feedback="sink"
-        onPress={() => onChoose(isChosen ? undefined : person.id)}
-        style={[
-          blocks[isChosen ? 'signal' : resting.block],
-          styles.tile,
-          isRoomy && styles.roomy,
-          isTablet && styles.onTablet,
-          cellIn(4),
-        ]}
+const Taker = memo(({ person, isChosen, hasKicked, onChoose }: TileProps) => {
+  const blocks = useBlockStyles();
+  const { height, isTablet } = useLayout();
+  const isRoomy = height >= ROOMY_HEIGHT;
+  const resting = hasKicked
+    ? ({ block: 'disabled', ink: 'textSecond' } as const)
+    : ({ block: 'plain', ink: 'text' } as const);
+  const ink = isChosen ? 'ink' : resting.ink;
+  return (
+    <Touchable
+      testID={`pick-${person.number ?? person.id}`}
+      label={spokenPerson(
+        person,
+        undefined,
+        hasKicked && t`has kicked`,
+        isChosen && t`selected`,
+      )}
+      feedback="sink"
+      onPress={() => onChoose(isChosen ? undefined : person.id)}
+      style={[
+        blocks[isChosen ? 'signal' : resting.block],
+        styles.tile,
+        isRoomy && styles.roomy,
+        isTablet && styles.onTablet,
+        cellIn(4),
+      ]}
+    >
+      <Text
+        variant={isRoomy ? 'display' : 'figure'}
+        color={ink}
+        allowFontScaling={false}
       >
-        <Text
-          variant={isRoomy ? 'display' : 'figure'}
-          color={ink}
-          allowFontScaling={false}
-        >
-          {person.number ?? '–'}
-        </Text>
-        <Text
-          variant={isRoomy ? 'name' : 'nameSmall'}
-          color={ink}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.15}
-          style={styles.name}
-        >
-          {person.shortName}
-        </Text>
-        <ShirtMarks shirt={person} />
-      </Touchable>
-    );
-  },
-);
+        {person.number ?? '–'}
+      </Text>
+      <Text
+        variant={isRoomy ? 'name' : 'nameSmall'}
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.name}
+      >
+        {person.shortName}
+      </Text>
+      <ShirtMarks shirt={person} />
+    </Touchable>
+  );
+});
 
 type Props = Pick<TileProps, 'onChoose'> & {
   record: MatchRecord;

@@ -8,7 +8,11 @@ import type { MatchRecord } from '../../domain/match';
 import { NO_KICKS_YET } from '../../domain/shootout';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { takeKick } from '../../engine/shootout/kicks';
-import { decidingOutcome, penaltiesOf, standingOf } from '../../engine/shootout/standing';
+import {
+  decidingOutcome,
+  penaltiesOf,
+  standingOf,
+} from '../../engine/shootout/standing';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { askToEnd } from '../../flows/askToEnd';
 import { dotted } from '../../i18n/phrases';

@@ -1,7 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Key, Row, Segments, Stack, Text, useLayout } from '../../design-system';
+import {
+  Key,
+  Row,
+  Segments,
+  Stack,
+  Text,
+  useLayout,
+} from '../../design-system';
 import type { Side } from '../../domain/eventKinds';
 import type { Shootout } from '../../domain/shootout';
 import type { Command } from '../../engine/match/commands/command';
@@ -20,7 +27,8 @@ export function useOrderChoice(
     <Key
       label={kicksFirst(first)}
       onPress={() => onChoose(setOrder({ first, kicksEach }))}
-      large={isTablet} style={[styles.key, isTablet && styles.tall]}
+      large={isTablet}
+      style={[styles.key, isTablet && styles.tall]}
     />
   );
   return {
@@ -50,4 +58,7 @@ export function useOrderChoice(
   };
 }
 
-const styles = StyleSheet.create({ key: { flex: 1, minHeight: 58 }, tall: { minHeight: 84 } });
+const styles = StyleSheet.create({
+  key: { flex: 1, minHeight: 58 },
+  tall: { minHeight: 84 },
+});

@@ -106,8 +106,9 @@ const isUnique = list => new Set(list).size === list.length;
 const sorted = ids => [...ids].sort().join();
 
 /** The rules of a well-formed match, by name. */
-function rulesKept({ record, played, rules }, naive) {
+function rulesKept({ record, played }, naive) {
   const { events, players, slots, match } = record;
+  const rules = match.settingsSnapshot;
   const court = onCourt(played.lineup);
   const hasPlans = events.some(({ period }) => period > match.currentPeriod);
   const yellowsOf = ({ playerId }) => naive.lines[playerId].yellows;
@@ -151,8 +152,21 @@ function rulesKept({ record, played, rules }, naive) {
         ((type === 'sub' && !playerId) || (type === 'swap' && !secondPlayerId)),
     ),
     'timeouts keep to the limit': naive.periods.every(
-      ({ timeouts }) =>
-        Math.max(timeouts.for, timeouts.against) <= rules.timeouts,
+      ({ timeouts }, index) =>
+        Math.max(timeouts.for, timeouts.against) <=
+        (index < rules.periods ? rules.timeouts : 0),
+    ),
+    'fouls start again each period, but for extra time': played.periods.every(
+      ({ teamFouls }, index) => {
+        const counted = naive.periods.slice(
+          Math.min(index, rules.periods - 1),
+          index + 1,
+        );
+        return (
+          teamFouls.for === sumBy(counted, 'fouls.for') &&
+          teamFouls.against === sumBy(counted, 'fouls.against')
+        );
+      },
     ),
     'the journal holds 50 actions at most': record.journal.length <= 50,
   };

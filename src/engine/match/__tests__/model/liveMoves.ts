@@ -3,6 +3,7 @@ import isEmpty from 'lodash/isEmpty';
 import isMatch from 'lodash/isMatch';
 import { SLOTS } from '../../../../domain/match';
 import {
+  absentees,
   addGuest,
   addSquadPlayer,
   editGuest,
@@ -33,8 +34,7 @@ function pass({ match, lengthMs }, ms) {
 }
 
 function sendOn(bench, lineup) {
-  const isLegal =
-    bench.phase !== 'finished' && !onCourt(lineup).some(bench.isSentOff);
+  const isLegal = bench.isUnderWay && !onCourt(lineup).some(bench.isSentOff);
   expect(bench.attempt(changeLineup(lineup))).toBe(isLegal);
   if (isLegal) {
     expect(bench.match.played.lineup).toEqual(lineup);
@@ -49,7 +49,7 @@ function enter(bench, dice, happening, isAllowed = bench.phase === 'playing') {
   return isLegal;
 }
 
-function end(bench, dice, command, isLegal) {
+export function end(bench, dice, command, isLegal) {
   const { clockMs } = bench.match;
   const atMs = dice.pick([clockMs - (clockMs % 1000), bench.lengthMs]);
   const finalMs = bench.phase === 'playing' ? atMs : clockMs;
@@ -139,7 +139,7 @@ export const liveMoves = {
       : 'yellow';
     const card = { type, playerId, countsAsFoul: dice.oneIn(2) };
     const others = bench.court.filter(id => id !== playerId);
-    if (enter(bench, dice, card, bench.phase !== 'finished')) {
+    if (enter(bench, dice, card, bench.isUnderWay)) {
       // Only someone who was due on for the player can lose a place.
       expect(
         others.filter(id => !bench.court.includes(id)).length,
@@ -167,9 +167,7 @@ export const liveMoves = {
       onBench: dice.oneIn(5),
       countsAsFoul: dice.oneIn(2),
     };
-    const isAllowed =
-      ['playing', 'interval'].includes(bench.phase) &&
-      redsOfTheirs().length === 0;
+    const isAllowed = bench.isUnderWay && redsOfTheirs().length === 0;
     if (enter(bench, dice, card, isAllowed)) {
       if (card.type === 'oppYellow' && redsOfTheirs().length > 0) {
         bench.reach('a second yellow for an opponent');
@@ -216,10 +214,13 @@ export const liveMoves = {
 
   changeRoster(bench, dice) {
     const guest = { name: 'Leo', number: dice.pick([undefined, 2, 3, 20, 30]) };
+    const { record, team } = bench.match;
     const commands = [
       addGuest(guest),
       editGuest(dice.pick(bench.everyone.slice(-4)), guest),
-      addSquadPlayer(dice.pick(bench.match.team.players.slice(1, 3))),
+      addSquadPlayer(
+        dice.pick(absentees(record, team.players)) ?? team.players[0],
+      ),
       removeFromMatch(dice.pick(bench.everyone.slice(0, 3))),
       removeFromMatch(dice.pick(bench.everyone)),
     ];

@@ -1,5 +1,7 @@
+import { startedExtraTime } from '../../../../domain/periods';
 import { checkFile } from '../../../files/checkFile';
 import { backupOf } from '../../../files/fileContents';
+import { courseOf } from '../../commands/journal';
 import { readClock } from '../../queries/reading';
 import { replay } from '../../replay';
 
@@ -23,7 +25,7 @@ export const roundTrips = {
     ]);
   },
 
-  exportAndImport({ match }) {
+  exportAndImport({ match, reach }) {
     const { record, played, clockMs, data, now } = match;
     const held = {
       teams: new Map(data.teams.entries()),
@@ -36,5 +38,9 @@ export const roundTrips = {
       replay(copy),
       readClock(copy, now),
     ]).toEqual([record.players, record.events, played, clockMs]);
+    expect(courseOf(copy.match)).toEqual(courseOf(record.match));
+    if (startedExtraTime(copy.match)) {
+      reach('extra time through a backup');
+    }
   },
 };
