@@ -87,5 +87,9 @@ const styles = StyleSheet.create({
   readable: { width: '100%', maxWidth: size.readable, alignSelf: 'center' },
   side: { width: '45%' },
   sideContent: { flexGrow: 1, paddingRight: space.lg },
-  sideButton: { paddingRight: space.lg, paddingBottom: space.md },
+  sideButton: {
+    paddingTop: space.xs,
+    paddingRight: space.lg,
+    paddingBottom: space.md,
+  },
 });

@@ -48,9 +48,9 @@ test('whatever is typed into a name or a detail adds no markup', () => {
     reportOf(withEveryText(text))
       .html.replace(/font-size="[\d.]+"/g, '')
       .match(/<[^>]*>/g);
-  expect(tagsWith('</title><b class="x">Tom & \'Co\'</b>')).toEqual(
-    tagsWith('Tom'),
-  );
+  const markup = '</title><b class="x">Tom & \'Co\'</b>';
+  // Text of the same length, so that the pages break alike.
+  expect(tagsWith(markup)).toEqual(tagsWith(markup.replace(/[<>"&]/g, '#')));
 });
 
 test.each([

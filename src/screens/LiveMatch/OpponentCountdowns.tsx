@@ -33,7 +33,12 @@ export function OpponentCountdowns({ matchId, children }: Props) {
           style={styles.countdown}
         >
           <CardMark card="red" />
-          <Text variant="figureSmall" color="onSlab" maxFontSizeMultiplier={1}>
+          <Text
+            variant="figureSmall"
+            color="onSlab"
+            maxFontSizeMultiplier={1}
+            style={styles.time}
+          >
             {time}
           </Text>
         </Row>
@@ -45,4 +50,5 @@ export function OpponentCountdowns({ matchId, children }: Props) {
 const styles = StyleSheet.create({
   column: { flexShrink: 1, minWidth: 48 },
   countdown: { gap: 3 },
+  time: { lineHeight: 18 },
 });
