@@ -1,8 +1,15 @@
 const forEveryFile = {
   plugins: ['react-native-worklets/plugin'],
   env: {
-    // Bundles only the parts of Paper that are used.
-    production: { plugins: ['react-native-paper/babel'] },
+    production: {
+      // Bundles only the parts of Paper that are used.
+      plugins: ['react-native-paper/babel'],
+      // Shortens what Babel puts at the head of every module.
+      assumptions: {
+        enumerableModuleMeta: true,
+        noIncompleteNsImportDetection: true,
+      },
+    },
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },
 };
