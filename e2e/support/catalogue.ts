@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize';
 import { format } from '../../lingui.config';
 import { compile } from '../../scripts/checkWords';
 
+const NOTHING = '(?!)';
 const SEPARATOR = /(, ?| · )/;
 
 /** Each way that a compiled message can read, as a list of text and `{ name }`. */
@@ -48,7 +49,10 @@ export const catalogueOf = memoize(language => {
       pieces.length > 1 ? pieces.map(whole).join('') : escapeRegExp(english),
       ...entries.flatMap(({ shape, names, readings }) => {
         const values = shape.exec(english);
-        const fill = name => whole(values[names.indexOf(name) + 1]);
+        const fill = name =>
+          names.includes(name)
+            ? whole(values[names.indexOf(name) + 1])
+            : NOTHING;
         return values ? readings.map(each => patternOf(each, fill)) : [];
       }),
     ]);
@@ -62,18 +66,25 @@ export const catalogueOf = memoize(language => {
       );
 
   return {
-    /** For a whole name, or for a RegExp of how it starts. */
+    /** For a whole name, or for a RegExp that spells out a part of one. */
     name(english) {
       if (typeof english === 'string') {
         return new RegExp(`^${whole(english)}$`);
       }
-      const start = whole(english.source.replace('^', ''));
-      return new RegExp(`^${either([start, ...messagesWith(english)])}`);
+      const [, anchor, part] = /^(\^?)(.*)/.exec(english.source);
+      return new RegExp(
+        anchor + either([whole(part), ...messagesWith(english)]),
+      );
     },
     /** For a part of some text. */
     text(english) {
       const part = new RegExp(escapeRegExp(english).replace(/\d+/g, '\\d+'));
-      return new RegExp(either([whole(english), ...messagesWith(part)]));
+      const isMessage = entries.some(
+        ({ sample }) => sample === english.replace(/\d+/g, '1'),
+      );
+      return new RegExp(
+        either([whole(english), ...(isMessage ? [] : messagesWith(part))]),
+      );
     },
     /** Matches what is all the app's own words and figures, with nobody's name in it. */
     ownWords: new RegExp(

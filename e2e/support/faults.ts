@@ -19,7 +19,7 @@ export async function seriousFaults(rules) {
 /** Runs in the page. Text that is clipped, breaks inside a word, or leaves its button or the screen. */
 function cutTexts() {
   const CONTROLS = '[role=button], [role=tab], [role=radio], [role=checkbox]';
-  const boxesOf = (node, start = 0, end = node.length) => {
+  const boxesOf = (node, start, end) => {
     const range = new Range();
     range.setStart(node, start);
     range.setEnd(node, end);
@@ -29,29 +29,38 @@ function cutTexts() {
     element &&
     (getComputedStyle(element).overflowX === 'auto' ||
       scrollsSideways(element.parentElement));
-  const isWithin = (box, { left, right, top, bottom }) =>
-    box.left > left - 1 &&
-    box.right < right + 1 &&
-    box.top > top - 3 &&
-    box.bottom < bottom + 3;
+  const spans = (outer, box, margin) =>
+    box.left >= outer.left + margin && box.right <= outer.right - margin;
 
   function isCut(node) {
     const element = node.parentElement;
-    const control = element.closest(CONTROLS)?.getBoundingClientRect();
-    const words = [...node.data.matchAll(/\p{L}+/gu)].map(
-      ({ 0: word, index }) => boxesOf(node, index, index + word.length),
-    );
+    const frame = element.getBoundingClientRect();
+    // A tag has a fill of its own, and may hang over its token's edge.
+    const isTag =
+      getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
+    const control = !isTag && element.closest(CONTROLS);
     const fits = box =>
-      (!control || isWithin(box, control)) &&
+      spans(frame, box, -0.02) &&
+      (!control ||
+        spans(
+          control.getBoundingClientRect(),
+          box,
+          control.clientLeft - 0.02,
+        )) &&
       (box.right <= document.body.clientWidth || scrollsSideways(element));
     return (
-      element.scrollWidth > element.clientWidth ||
       element.scrollHeight > element.clientHeight + 8 ||
-      words.some(boxes => boxes.length > 1 || !boxes.every(fits))
+      (control && frame.height > control.offsetHeight) ||
+      [...node.data.matchAll(/[\p{L}\d]+/gu)]
+        .map(({ 0: word, index }) => boxesOf(node, index, index + word.length))
+        .some(boxes => boxes.length > 1 || !boxes.every(fits))
     );
   }
 
-  return [...document.querySelectorAll('[dir=auto]')]
+  // The strip's detail takes only what room a name leaves.
+  return [
+    ...document.querySelectorAll('[dir=auto]:not([data-testid=latest-detail])'),
+  ]
     .filter(element => element.checkVisibility({ opacityProperty: true }))
     .flatMap(element => [...element.childNodes])
     .filter(node => node instanceof Text && isCut(node))

@@ -37,7 +37,7 @@ export async function historyOfASeason(app, stop) {
   await app.tap('Sort by minutes');
   await scrollTo(app.id('rank-row').nth(5));
   await stop('stats-table');
-  await app.tap(app.page.getByRole('checkbox', { name: 'Dates' }));
+  await app.tap(app.role('checkbox', 'Dates'));
   await pickDate(app, 'From', '01/12/2026');
   await stop('stats-dates');
   await pickDate(app, 'To', '01/11/2026');
@@ -94,7 +94,7 @@ export async function historyWithLongNames(app, stop) {
   await stop('stats-long');
   await scrollTo(app.id('rank-row').nth(1));
   await stop('stats-long-table');
-  await app.tap(app.id('rank-row').filter({ hasText: 'Former player' }));
+  await app.tap(app.text('Former player'));
   await expect(app.id('appearance')).toBeVisible();
   await stop('player-page-former');
 }

@@ -6,7 +6,9 @@ import { actionNoun } from '../presenters/events';
 import { useMatchValue } from '../store/matchHooks';
 import { undoLast } from '../store/undoing';
 
-/** Says what it will take back. Its width is fixed, so that it stays under the finger. */
+const WIDTH = 80;
+
+/** Says what it will take back. That never changes its width, so that it stays under the finger. */
 export const UndoButton = memo(({ matchId }: { matchId: string }) => {
   const action = useMatchValue(matchId, ({ journal }) => {
     const last = journal.at(-1);
@@ -45,10 +47,10 @@ export const UndoButton = memo(({ matchId }: { matchId: string }) => {
 
 const styles = StyleSheet.create({
   button: {
-    width: 80,
+    minWidth: WIDTH,
     height: size.touch,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  action: { fontSize: 13, lineHeight: 15, marginTop: -2 },
+  action: { maxWidth: WIDTH, fontSize: 13, lineHeight: 15, marginTop: -2 },
 });

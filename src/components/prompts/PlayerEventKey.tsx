@@ -32,6 +32,7 @@ export function PlayerEventKey({
     <Key
       ref={ref}
       label={label}
+      narrow
       tone={isGoal ? 'primary' : 'plain'}
       mark={
         type === 'yellow' || type === 'red' ? (

@@ -13,7 +13,11 @@ type Props = TouchableProps & {
   /** An icon or a card, before the words. */
   mark?: ReactNode;
   large?: boolean;
+  /** Its cell has no room to spare, so long words are set smaller. */
+  narrow?: boolean;
 };
+
+const FULL_SIZE_LETTERS = { small: 7, large: 14 };
 
 /** A button for entries during play: it fills its cell, and is far cheaper to draw than Paper's. */
 export function Key({
@@ -22,10 +26,15 @@ export function Key({
   tone = 'plain',
   mark,
   large,
+  narrow,
   style,
   ...props
 }: Props) {
   const blocks = useBlockStyles();
+  const face = large ? 'large' : 'small';
+  const isLong =
+    narrow &&
+    text.split('\n').some(line => line.length > FULL_SIZE_LETTERS[face]);
   return (
     <Touchable
       {...props}
@@ -40,13 +49,18 @@ export function Key({
         align="center"
         maxFontSizeMultiplier={1}
         selectable={false}
-        style={!large && styles.text}
+        style={[!large && styles.text, isLong && tighter[face]]}
       >
         {text}
       </Text>
     </Touchable>
   );
 }
+
+const tighter = StyleSheet.create({
+  small: { fontSize: 14, letterSpacing: 0 },
+  large: { fontSize: 19, letterSpacing: 0 },
+});
 
 const styles = StyleSheet.create({
   key: {

@@ -19,6 +19,7 @@ import Download from 'lucide-react-native/icons/download';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Flag from 'lucide-react-native/icons/flag';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
 import Hand from 'lucide-react-native/icons/hand';
 import Info from 'lucide-react-native/icons/info';
 import Languages from 'lucide-react-native/icons/languages';
@@ -58,6 +59,7 @@ export const icons = {
   back: ChevronLeft,
   calendar: CalendarDays,
   check: Check,
+  clearFilters: FunnelX,
   clock: Clock,
   close: X,
   collapse: ChevronUp,

@@ -47,6 +47,7 @@ function TeamKey({ matchId, type }: TeamKeyProps) {
     <Key
       label={eventName(type)}
       text={keyText(type)}
+      narrow
       tone={side === 'for' ? 'plain' : 'quiet'}
       onPress={() => acceptedOrTold(runOnMatch(matchId, recordEvent({ type })))}
       onSwallowedTap={explainLimit}
@@ -62,6 +63,7 @@ function ClockKey({ matchId }: { matchId: string }) {
       label={endLabel(Boolean(isLast))}
       tone="signal"
       large
+      narrow
       onPress={() => askToEnd(matchId, 'period')}
       style={styles.fill}
     />

@@ -44,6 +44,7 @@ export function StripLines(props: Props) {
         {detail && isRoomy ? (
           <Text
             {...ONE_LINE}
+            testID="latest-detail"
             variant="time"
             color="textSecond"
             style={styles.detail}

@@ -138,7 +138,10 @@ export function SubSheet({ record, at, onClose }: Props) {
             >
               <OpenSeat
                 label={t`Add guest`}
-                text={t`Guest`}
+                text={t({
+                  message: 'Guest',
+                  context: 'on the seat that adds one',
+                })}
                 icon="addPerson"
                 onPress={() => setAddingGuest(true)}
                 style={cellIn(COLUMNS)}

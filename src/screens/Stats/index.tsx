@@ -3,7 +3,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ReadingHistory } from '../../components/history/ReadingHistory';
-import { Header, LinkButton, Screen, space } from '../../design-system';
+import {
+  Header,
+  IconButton,
+  LinkButton,
+  Screen,
+  space,
+  useLayout,
+} from '../../design-system';
 import { statsOverview } from '../../engine/stats/overview';
 import { useHistory } from '../../store/history';
 import { useTeams } from '../../store/teams';
@@ -30,14 +37,18 @@ function useOverview() {
   return { overview, filter, setFilter };
 }
 
+const ROOM_FOR_TWO_LINKS = 380;
+
 export function Stats() {
   const { overview, filter, setFilter } = useOverview();
   const { teamId, ...narrowing } = filter;
+  const ClearButton =
+    useLayout().width < ROOM_FOR_TWO_LINKS ? IconButton : LinkButton;
   const actions = (
     <>
       {Object.values(narrowing).some(Boolean) && (
-        <LinkButton
-          icon="close"
+        <ClearButton
+          icon="clearFilters"
           label={t`Clear filters`}
           onPress={() => setFilter({ teamId })}
           style={styles.action}
