@@ -18,6 +18,8 @@ const PURE = '**/src/{engine,domain,i18n}/**';
 
 const shared = {
   roots: ['src', 'test'],
+  // Looking a global up through the sandbox is slow, and the property tests do it millions of times.
+  sandboxInjectedGlobals: ['Math', 'Object', 'Array', 'JSON'],
   transform: {
     '\\.(m?js|tsx?)$': './test/babelTransform.js',
     '\\.po$': './test/catalogueTransform.js',

@@ -9,7 +9,7 @@ module.exports = defineConfig({
   reporter: 'list',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 10_000 },
   use: {

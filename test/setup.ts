@@ -26,3 +26,8 @@ const SHEET_WARNINGS =
 const { warn } = console;
 console.warn = (message, ...rest) =>
   SHEET_WARNINGS.test(message) || warn(message, ...rest);
+
+// A screen's first drawing compiles its code, which takes seconds on a busy machine.
+require('@testing-library/react-native').configure({
+  asyncUtilTimeout: 20_000,
+});

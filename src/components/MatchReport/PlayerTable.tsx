@@ -13,7 +13,6 @@ import { rotationChart } from '../../presenters/charts/rotationChart';
 import { columnsKey } from '../../presenters/playerTable';
 import { unrankedGoalsNote } from '../../presenters/stats';
 import { usePeople } from '../../store/matchHooks';
-import { openCorrection } from '../corrections/openCorrection';
 import { ChartDrawing } from './ChartDrawing';
 import { HeadingRow, PlayerRow, tableLayout, TeamRow } from './tableRows';
 import { useReportLayout } from './useReportLayout';
@@ -60,10 +59,7 @@ export function PlayerTable({ record }: Props) {
   const note = unrankedGoalsNote(team);
   const { match } = record;
   const isTimed = !match.untimed;
-  const stintsOpener = (personId: string) =>
-    isTimed
-      ? () => openCorrection(match.id, { of: 'player', personId })
-      : undefined;
+
   return (
     <Stack gap="sm">
       <ListCard continues role="table" aria-label={t`Players`}>
@@ -72,7 +68,8 @@ export function PlayerTable({ record }: Props) {
             key={line.person.id}
             line={line}
             layout={layout}
-            onPress={stintsOpener(line.person.id)}
+            matchId={match.id}
+            hasStints={isTimed}
           >
             {hasChart && (
               <View style={styles.chart}>

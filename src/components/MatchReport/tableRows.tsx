@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   CaptainTag,
@@ -26,6 +27,7 @@ import {
   partPlayed,
   playerColumns,
 } from '../../presenters/playerTable';
+import { openCorrection } from '../corrections/openCorrection';
 
 const CHARACTER_WIDTH = 8;
 const NARROWEST_COLUMN = 21;
@@ -107,51 +109,59 @@ export function HeadingRow({ layout, children }: RowProps) {
   );
 }
 
-export function PlayerRow(
-  props: RowProps & { line: PlayerLine; onPress?: () => void },
-) {
-  const { line, layout, onPress, children } = props;
-  const { person } = line;
-  const styles = useStyles();
-  const part = partPlayed(line);
-  const Frame = onPress ? Touchable : View;
-  return (
-    <Frame
-      accessible
-      role="row"
-      aria-label={spokenPerson(
-        person,
-        undefined,
-        part,
-        spokenCounts(line, layout),
-      )}
-      accessibilityHint={onPress && t`Lists the player’s stints`}
-      onPress={onPress}
-      testID={`line-${person.number ?? person.id}`}
-      style={[styles.row, styles.across]}
-    >
-      <Row fill gap="xs" role="rowheader">
-        <Text variant="figureSmall" color="textSecond" style={styles.number}>
-          {person.number ?? '–'}
-        </Text>
-        <Stack fill>
-          <Text variant="name" numberOfLines={2}>
-            {layout.isRoomy ? person.name : person.shortName}
+/** A correction changes few rows, so they are compared by what they hold. */
+export const PlayerRow = memo(
+  (
+    props: RowProps & { line: PlayerLine; matchId: string; hasStints: boolean },
+  ) => {
+    const { line, layout, matchId, hasStints, children } = props;
+    const { person } = line;
+    const styles = useStyles();
+    const part = partPlayed(line);
+    const onPress = hasStints
+      ? () => openCorrection(matchId, { of: 'player', personId: person.id })
+      : undefined;
+    const Frame = onPress ? Touchable : View;
+    return (
+      <Frame
+        accessible
+        role="row"
+        aria-label={spokenPerson(
+          person,
+          undefined,
+          part,
+          spokenCounts(line, layout),
+        )}
+        accessibilityHint={onPress && t`Lists the player’s stints`}
+        onPress={onPress}
+        testID={`line-${person.number ?? person.id}`}
+        style={[styles.row, styles.across]}
+      >
+        <Row fill gap="xs" role="rowheader">
+          <Text variant="figureSmall" color="textSecond" style={styles.number}>
+            {person.number ?? '–'}
           </Text>
-          <Row wrap style={styles.tags}>
-            {person.isGuest && <GuestTag />}
-            {person.captain && <CaptainTag />}
-            <Text variant="time" color="textSecond">
-              {part}
+          <Stack fill>
+            <Text variant="name" numberOfLines={2}>
+              {layout.isRoomy ? person.name : person.shortName}
             </Text>
-          </Row>
-        </Stack>
-      </Row>
-      <Cells counts={line} layout={layout} />
-      {children}
-    </Frame>
-  );
-}
+            <Row wrap style={styles.tags}>
+              {person.isGuest && <GuestTag />}
+              {person.captain && <CaptainTag />}
+              <Text variant="time" color="textSecond">
+                {part}
+              </Text>
+            </Row>
+          </Stack>
+        </Row>
+        <Cells counts={line} layout={layout} />
+        {children}
+      </Frame>
+    );
+  },
+  (before, after) =>
+    before.children === after.children && isEqual(before, after),
+);
 
 export function TeamRow(props: RowProps & { counts: Counts }) {
   const { counts, layout, children } = props;

@@ -6,6 +6,7 @@ import {
   type FieldProblem,
 } from '../../domain/fieldProblems';
 import { LIMITS } from '../../domain/limits';
+import { onceEach } from '../onceEach';
 import { FileProblem, type RowFault } from './problems';
 
 export type Fields = Record<string, unknown>;
@@ -175,11 +176,12 @@ export function byOwner(rows: FileRow[], owner: 'team' | 'match') {
   return (id: unknown) => owned.get(id) ?? [];
 }
 
-export const bytesAsJson = (value: unknown) =>
-  new TextEncoder().encode(JSON.stringify(value)).length;
+export const bytesAsJson = onceEach(
+  (value: object) => new TextEncoder().encode(JSON.stringify(value)).length,
+);
 
 /** A phone can write a larger value, but not read it back. */
-export function storable<Item>(record: Item, row: FileRow) {
+export function storable<Item extends object>(record: Item, row: FileRow) {
   if (bytesAsJson(record) > LIMITS.storedBytes) {
     throw fault(row, 'size', {
       code: 'tooLargeToStore',

@@ -6,12 +6,13 @@ import type { MatchRecord } from '../../domain/match';
 import { identified } from '../guests/identity';
 import { withCaches } from '../match/commands/command';
 import { foursOf } from '../match/queries/fours';
-import { unevenPlayOf } from '../match/queries/unevenPlay';
+import { goalTimesOf } from '../match/queries/goalTimes';
 import { storedName } from '../match/queries/people';
 import { teamLine } from '../match/queries/playerLines';
-import { goalTimesOf } from '../match/queries/goalTimes';
+import { unevenPlayOf } from '../match/queries/unevenPlay';
 import { figuresOf, replay, type Replay, type Tally } from '../match/replay';
 import { timeOnCourtMs } from '../match/replay/figures';
+import { onceEach } from '../onceEach';
 
 const LISTING = ['guestIdentity', 'name', 'number', 'startSlot'] as const;
 
@@ -36,8 +37,29 @@ function foursAmong(squadIds: string[], record: MatchRecord) {
   }) as MatchDigest['fours'];
 }
 
+type Patterns = Pick<MatchDigest, 'fours' | 'uneven' | 'bands' | 'extraTime'>;
+
+/** Only Stats read these, so an entry during play does not work them out. */
+function patternsOfPlay(squadIds: string[], record: MatchRecord): Patterns {
+  if (record.match.status !== 'finished') {
+    return { fours: [], uneven: {}, bands: [] };
+  }
+  const { bands, extraTime } = goalTimesOf(record);
+  return {
+    fours: foursAmong(squadIds, record),
+    uneven: Object.fromEntries(
+      unevenPlayOf(record).map(({ situation, playedMs, goals }) => [
+        situation,
+        [playedMs, ...asPair(goals)],
+      ]),
+    ),
+    bands: bands.map(asPair),
+    ...(extraTime && { extraTime: asPair(extraTime) }),
+  };
+}
+
 /** Guests count in the totals, and have no line of their own. */
-export function digestOf(record: MatchRecord): MatchDigest {
+export const digestOf = onceEach((record: MatchRecord): MatchDigest => {
   const played = replay(record);
   const team = teamLine(record);
   const everyone = identified(record.players).map(player => ({
@@ -46,7 +68,6 @@ export function digestOf(record: MatchRecord): MatchDigest {
     figures: figuresOf(played, player.id),
   }));
   const [guests, squad] = partition(everyone, ({ isGuest }) => isGuest);
-  const { bands, extraTime } = goalTimesOf(record);
   return {
     version: DIGEST_VERSION,
     match: withCaches(record).match,
@@ -69,18 +90,10 @@ export function digestOf(record: MatchRecord): MatchDigest {
       plusMinus: figures.plusMinus,
       ...concededBy(id, played),
     })),
-    fours: foursAmong(
+    ...patternsOfPlay(
       squad.map(({ id }) => id),
       record,
     ),
-    uneven: Object.fromEntries(
-      unevenPlayOf(record).map(({ situation, playedMs, goals }) => [
-        situation,
-        [playedMs, ...asPair(goals)],
-      ]),
-    ),
-    bands: bands.map(asPair),
-    ...(extraTime && { extraTime: asPair(extraTime) }),
     guests: guests.map(guest => pick(guest, ...LISTING, 'position')),
   };
-}
+});
