@@ -3,7 +3,7 @@ import App from '../../App';
 import { createRepository } from '../../src/storage/repository';
 import { mount } from '../../web/mount';
 import '../../web/page.css';
-import { demoSeason } from './season';
+import { demoClub } from './club';
 
 const repository = createRepository(createAsyncStorage('rombo-demo'));
 
@@ -11,7 +11,7 @@ async function fillIfEmpty() {
   if ((await repository.list('team')).length > 0) {
     return;
   }
-  const { teams, matches } = demoSeason({ now: Date.now(), liveEvents: 110 });
+  const { teams, matches } = demoClub(Date.now());
   await Promise.all([
     ...teams.map(record => repository.save(`team:${record.team.id}`, record)),
     ...matches.map(record =>

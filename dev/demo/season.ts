@@ -1,9 +1,10 @@
+import { addDays } from 'date-fns/addDays';
 import { set } from 'date-fns/set';
-import { subDays } from 'date-fns/subDays';
 import range from 'lodash/range';
 import type { MatchRecord } from '../../src/domain/match';
 import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { seasonOf, toDateTime } from '../../src/engine/dates';
+import type { Context } from '../../src/engine/outcome';
 import { playMatch } from './playMatch';
 import { demoOpponents, demoTeam } from './squads';
 
@@ -22,6 +23,19 @@ type Options = {
 const idPrefix = (series: number) =>
   `${series.toString(16).padStart(8, '0')}-d300-4000-8000-`;
 
+/** Each series has ids of its own. */
+export function contextFor(series: number, now: number): Context {
+  let issued = 0;
+  return {
+    now,
+    newId: () => idPrefix(series) + String((issued += 1)).padStart(12, '0'),
+  };
+}
+
+/** Half past seven, this many days from now. */
+export const eveningIn = (days: number, now: number) =>
+  set(addDays(now, days), { hours: 19, minutes: 30, seconds: 0 });
+
 /** A team, its opponents and their matches, the same on every call. */
 export function demoSeason({
   now,
@@ -29,14 +43,7 @@ export function demoSeason({
   eventsPerMatch = 150,
   liveEvents,
 }: Options) {
-  const contextFor = (series: number) => {
-    let issued = 0;
-    return {
-      now,
-      newId: () => idPrefix(series) + String((issued += 1)).padStart(12, '0'),
-    };
-  };
-  const context = contextFor(0);
+  const context = contextFor(0, now);
   const team = demoTeam(context);
   const opponents = demoOpponents(context);
   const opponentId = (index: number) =>
@@ -48,7 +55,7 @@ export function demoSeason({
         team,
         opponentId(seed),
         { seed, events: eventsPerMatch },
-        contextFor(seed),
+        contextFor(seed, now),
       ),
     ),
   );
@@ -60,11 +67,7 @@ export function demoSeason({
         idPrefix(index + 1),
       ) ?? '',
     );
-    const date = set(subDays(now, 5 + index * 9), {
-      hours: 19,
-      minutes: 30,
-      seconds: 0,
-    });
+    const date = eveningIn(-5 - index * 9, now);
     const isHome = index % 2 === 0;
     return {
       ...record,
