@@ -22,6 +22,14 @@ export function periodName(period: number, format: Format) {
   return t`Period ${period}`;
 }
 
+/** For under the clock, where there is no room for "Extra time 1". */
+export function shortPeriodName(period: number, format: Format) {
+  const extra = placeInExtraTime(period, format);
+  return extra > 0
+    ? t({ message: `Extra ${extra}`, context: 'a period of extra time' })
+    : periodName(period, format);
+}
+
 /** The break after a period. */
 export function intervalName(period: number, format: Format) {
   const extra = placeInExtraTime(period, format);

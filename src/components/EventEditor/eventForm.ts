@@ -53,15 +53,6 @@ export const rolesIn = (type: EventType): [Role?, Role?] =>
     }) satisfies Record<EventType, [Role?, Role?]>
   )[type];
 
-const typedCount = (most: number) =>
-  v.pipe(
-    v.string(),
-    v.trim(),
-    v.regex(/^\d*$/, asMessage({ code: 'countUpTo', most })),
-    v.transform(Number),
-    v.maxValue(most, asMessage({ code: 'countUpTo', most })),
-  );
-
 export const eventFormSchema = v.object({
   type: matchEventSchema.entries.type,
   period: v.pipe(v.string(), v.transform(Number)),
@@ -69,9 +60,13 @@ export const eventFormSchema = v.object({
     v.string(),
     v.trim(),
     v.nonEmpty(asMessage({ code: 'noMinutes' })),
-    typedCount(60),
+    field.typedCount(60),
   ),
-  seconds: typedCount(59),
+  seconds: v.pipe(
+    v.string(),
+    v.transform(text => text.trim() || '0'),
+    field.typedCount(59),
+  ),
   countsAsFoul: v.boolean(),
   oppNumber: field.typedShirtNumber,
   oppName: matchEventSchema.entries.oppName,

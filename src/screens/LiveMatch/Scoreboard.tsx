@@ -14,7 +14,7 @@ import {
   useLayout,
 } from '../../design-system';
 import type { Side } from '../../domain/eventKinds';
-import { periodName } from '../../presenters/periods';
+import { shortPeriodName } from '../../presenters/periods';
 import { useMatchValue } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 import { OpponentCountdowns } from './OpponentCountdowns';
@@ -70,7 +70,7 @@ function ClockFace({
   const { isTablet } = useLayout();
   const isRunning = useMatchValue(matchId, ({ match }) => match.clockRunning);
   const period = useMatchValue(matchId, ({ match }) =>
-    periodName(match.currentPeriod, match),
+    shortPeriodName(match.currentPeriod, match),
   );
   return (
     <Touchable

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KickList } from '../../components/penalties/KickList';
 import { RedoButton } from '../../components/RedoButton';
 import { UndoButton } from '../../components/UndoButton';
@@ -34,9 +35,8 @@ export function Shootout({ record }: { record: MatchRecord }) {
   const { next, winner } = standing;
   const cast = useCast(record);
   const [panel, open] = useState<ShootoutPanel>();
-  // A taker is chosen for one turn, and is still chosen if Undo goes back to it.
-  const [choice, setChoice] = useState<{ turn?: number; id?: string }>({});
-  const playerId = choice.turn === next?.index ? choice.id : undefined;
+  const [playerId, setPlayerId] = useState<string>();
+  const isOurKick = next?.side === 'for';
 
   const run: RunCommand = command => {
     const outcome = runOnMatch(match.id, command);
@@ -48,6 +48,11 @@ export function Shootout({ record }: { record: MatchRecord }) {
   const order = useOrderChoice(shootout, command =>
     acceptedOrTold(run(command)),
   );
+
+  function kick(scored: boolean) {
+    setPlayerId(undefined);
+    acceptedOrTold(run(takeKick({ scored, playerId })));
+  }
 
   function stage() {
     if (winner) {
@@ -90,31 +95,20 @@ export function Shootout({ record }: { record: MatchRecord }) {
       };
     }
     const stake = atStake(next, decidingOutcome(shootout));
+    const suddenDeath = next.round > shootout.kicksEach && t`Sudden death`;
     return {
-      title: dotted(
-        turnName(next),
-        next.round > shootout.kicksEach && t`Sudden death`,
-      ),
-      hint: next.side === 'for' && (stake ?? t`Who takes it? (optional)`),
-      body:
-        next.side === 'for' ? (
-          <Takers
-            record={record}
-            chosenId={playerId}
-            onChoose={id => setChoice({ turn: next.index, id })}
-          />
-        ) : (
-          <Spotlight
-            teamId={match.opponentId}
-            title={cast.opponentName}
-            message={stake ?? t`Did they score?`}
-          />
-        ),
-      keys: (
-        <KickKeys
-          onKick={scored => acceptedOrTold(run(takeKick({ scored, playerId })))}
+      title: turnName(next),
+      hint: isOurKick
+        ? dotted(suddenDeath, stake) || t`Who takes it? (optional)`
+        : suddenDeath,
+      body: !isOurKick && (
+        <Spotlight
+          teamId={match.opponentId}
+          title={cast.opponentName}
+          message={stake ?? t`Did they score?`}
         />
       ),
+      keys: <KickKeys onKick={kick} />,
     };
   }
   const { title, hint, body, keys } = stage();
@@ -150,6 +144,10 @@ export function Shootout({ record }: { record: MatchRecord }) {
         }
         keys={keys}
       >
+        {/* Hidden, not removed: building the tiles again would slow every other kick. */}
+        <View style={!isOurKick && styles.hidden}>
+          <Takers record={record} chosenId={playerId} onChoose={setPlayerId} />
+        </View>
         {body}
       </ShootoutPage>
       {panel && (
@@ -164,3 +162,5 @@ export function Shootout({ record }: { record: MatchRecord }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
