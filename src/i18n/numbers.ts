@@ -1,7 +1,8 @@
 import { i18n } from '@lingui/core';
 
-export const formatDecimal = (value: number, places: number) =>
-  i18n.number(value, {
+/** Making one is slow, so a table keeps it for all its rows. */
+export const decimalFormat = (places: number) =>
+  new Intl.NumberFormat(i18n.locale, {
     minimumFractionDigits: places,
     maximumFractionDigits: places,
     useGrouping: false,
@@ -9,4 +10,4 @@ export const formatDecimal = (value: number, places: number) =>
 
 /** A spreadsheet whose decimal mark is the comma expects semicolons. */
 export const columnSeparator = () =>
-  formatDecimal(0.5, 1).includes(',') ? ';' : ',';
+  decimalFormat(1).format(0.5).includes(',') ? ';' : ',';

@@ -14,7 +14,7 @@ import {
 import { penaltiesOf } from '../../engine/shootout/standing';
 import { addLine, blankTotals } from '../../engine/stats/totals';
 import { byShirtNumber } from '../../engine/teams/squad';
-import { columnSeparator, formatDecimal } from '../../i18n/numbers';
+import { columnSeparator, decimalFormat } from '../../i18n/numbers';
 import { homeAwayName, resultName } from '../names';
 import { measureName } from './rankings';
 import type { Season } from './season';
@@ -97,6 +97,7 @@ const fixtureColumns = ({ teamOf }: Season): Column<Match>[] => [
 export function matchesCsv(season: Season) {
   const { counted, roster } = season.overview;
   const fixture = fixtureColumns(season);
+  const decimals = decimalFormat(2);
   const entered: Column<SeasonLine>[] = [
     ...who(),
     [
@@ -108,7 +109,7 @@ export function matchesCsv(season: Season) {
   const timed: Column<SeasonLine>[] = [
     [t`Started`, ({ starts }) => starts],
     // Whole minutes would not add up to the season's.
-    [t`Minutes`, ({ playedMs }) => formatDecimal(playedMs / MINUTE, 2)],
+    [t`Minutes`, ({ playedMs }) => decimals.format(playedMs / MINUTE)],
     ...(['plusMinus', 'saves', 'fouls'] as const).map(measured),
     conceded(),
   ];

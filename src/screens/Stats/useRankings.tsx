@@ -1,31 +1,14 @@
 import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  LinkButton,
-  ListCardSlice,
-  Section,
-  size,
-  space,
-  Stack,
-} from '../../design-system';
+import { useDeferredValue, useState } from 'react';
+import { LinkButton, Section, size, useLayout } from '../../design-system';
 import type { StatsOverview } from '../../engine/stats/overview';
-import {
-  MEASURES,
-  rankPlayers,
-  type Measure,
-} from '../../engine/stats/rankings';
-import { coverageNote } from '../../presenters/results';
-import {
-  littleTimeNote,
-  measureNoun,
-  measuresKey,
-} from '../../presenters/season/rankings';
+import { MEASURES, type Measure } from '../../engine/stats/rankings';
+import { measureNoun } from '../../presenters/season/rankings';
 import { Note } from './Note';
+import { RankingBody } from './RankingBody';
 import { RankingHead } from './RankingHead';
-import { RankRow } from './RankRow';
 
 /** What a rank and a name take before the columns grow wider than a thumb. */
 const NAME_WIDTH = 170;
@@ -38,7 +21,7 @@ const HALVES = chunk(MEASURES, MEASURES.length / 2);
  * Where the columns do not all fit, it shows the half that holds the chosen one.
  */
 export function useRankings(
-  { players, record, enoughMs }: StatsOverview,
+  overview: StatsOverview,
   width: number,
   onOpen: (playerId: string) => void,
 ) {
@@ -56,7 +39,9 @@ export function useRankings(
       WIDEST_COLUMN,
     );
   const layout = { measures, sortedBy, nameWidth: room - figuresWidth };
-  const rows = rankPlayers(players, sortedBy, enoughMs);
+  // On a phone the rows start out of view, so the record is drawn without waiting for them.
+  const deferred = useDeferredValue<StatsOverview | null>(overview, null);
+  const listed = useLayout().isTablet ? overview : deferred;
 
   return {
     title: (
@@ -77,27 +62,8 @@ export function useRankings(
       />
     ),
     head: <RankingHead {...layout} onSort={setSortedBy} />,
-    body: (
-      <View>
-        {rows.map((ranked, index) => (
-          <ListCardSlice
-            key={index}
-            isFirst={false}
-            isLast={index === rows.length - 1}
-          >
-            <RankRow {...ranked} {...layout} onOpen={onOpen} />
-          </ListCardSlice>
-        ))}
-        <Stack gap="xs" style={styles.notes}>
-          {rows.some(({ hasLittleTime }) => hasLittleTime) && (
-            <Note text={littleTimeNote(enoughMs)} />
-          )}
-          <Note text={coverageNote(record.timed, record.results.length)} />
-          <Note text={measuresKey(measures)} />
-        </Stack>
-      </View>
+    body: listed && (
+      <RankingBody {...layout} overview={listed} onOpen={onOpen} />
     ),
   };
 }
-
-const styles = StyleSheet.create({ notes: { paddingTop: space.sm } });
