@@ -29,19 +29,43 @@ function usedExports(library) {
   return Object.keys(require(library)).filter(name => words.has(name));
 }
 
-/** Hermes then drops the code that nothing reaches. */
+function unexport(statement, kept) {
+  const { node } = statement;
+  const declared = Object.keys(statement.getOuterBindingIdentifiers());
+  if (!node.declaration) {
+    node.specifiers = node.specifiers.filter(({ exported }) =>
+      kept.includes(exported.name),
+    );
+  } else if (!declared.some(name => kept.includes(name))) {
+    statement.replaceWith(node.declaration);
+  }
+}
+
+const isPure = value =>
+  value.isPure() ||
+  value.node?.leadingComments?.some(note => note.value.includes('__PURE__'));
+
+const isUnused = ({ referencePaths, constant, path: declaration }) =>
+  constant &&
+  referencePaths.every(use => use.isDescendant(declaration)) &&
+  (declaration.isFunctionDeclaration() ||
+    (declaration.isVariableDeclarator() &&
+      declaration.get('id').isIdentifier() &&
+      isPure(declaration.get('init'))));
+
 const keepExports = names => ({
   visitor: {
-    ExportNamedDeclaration(statement) {
-      const { node } = statement;
-      const declared = Object.keys(statement.getOuterBindingIdentifiers());
-      if (!node.declaration) {
-        node.specifiers = node.specifiers.filter(({ exported }) =>
-          names.includes(exported.name),
-        );
-      } else if (!declared.some(name => names.includes(name))) {
-        statement.replaceWith(node.declaration);
-      }
+    Program(program) {
+      program
+        .get('body')
+        .filter(statement => statement.isExportNamedDeclaration())
+        .forEach(statement => unexport(statement, names));
+      let unused;
+      do {
+        program.scope.crawl();
+        unused = Object.values(program.scope.bindings).filter(isUnused);
+        unused.forEach(binding => binding.path.remove());
+      } while (unused.length > 0);
     },
   },
 });

@@ -5,6 +5,7 @@ import memoize from 'lodash/memoize';
 import { format } from '../../lingui.config';
 import { compile } from '../../scripts/checkWords';
 
+const FIGURES = '\\P{L}+';
 const NOTHING = '(?!)';
 const SEPARATOR = /(, ?| · )/;
 
@@ -65,6 +66,8 @@ export const catalogueOf = memoize(language => {
         readings.map(each => patternOf(each, () => anyValue)),
       );
 
+  const ownWords = new RegExp(`^${either([FIGURES, ...messagesWith(/./, FIGURES)])}$`, 'u');
+
   return {
     /** For a whole name, or for a RegExp that spells out a part of one. */
     name(english) {
@@ -86,9 +89,7 @@ export const catalogueOf = memoize(language => {
         either([whole(english), ...(isMessage ? [] : messagesWith(part))]),
       );
     },
-    /** Matches what is all the app's own words and figures, with nobody's name in it. */
-    ownWords: new RegExp(
-      `^(?:${either(['[\\d:–]+', ...messagesWith(/./, '[\\d:–/]+')])}(?: · |$))+$`,
-    ),
+    /** Whether it is all the app's own words and figures, with nobody's name in it. */
+    isOwnWords: text => text.split(' · ').every(part => ownWords.test(part)),
   };
 });

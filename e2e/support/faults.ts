@@ -35,12 +35,13 @@ function cutTexts() {
   function isCut(node) {
     const element = node.parentElement;
     const frame = element.getBoundingClientRect();
+    const { overflowX, backgroundColor } = getComputedStyle(element);
     // A tag has a fill of its own, and may hang over its token's edge.
     const isTag =
-      getComputedStyle(element).backgroundColor !== 'rgba(0, 0, 0, 0)';
+      backgroundColor !== 'rgba(0, 0, 0, 0)';
     const control = !isTag && element.closest(CONTROLS);
     const fits = box =>
-      spans(frame, box, -0.02) &&
+      (overflowX === 'visible' || spans(frame, box, -0.02)) &&
       (!control ||
         spans(
           control.getBoundingClientRect(),
@@ -70,5 +71,5 @@ function cutTexts() {
 /** The app's own words that are cut. A name may be of any length, and ends in an ellipsis. */
 export async function cutLabels({ page, language }) {
   const texts = await page.evaluate(cutTexts);
-  return texts.filter(text => catalogueOf(language).ownWords.test(text));
+  return texts.filter(catalogueOf(language).isOwnWords);
 }

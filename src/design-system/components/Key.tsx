@@ -17,7 +17,7 @@ type Props = TouchableProps & {
   narrow?: boolean;
 };
 
-const FULL_SIZE_LETTERS = { small: 7, large: 14 };
+const FULL_SIZE_LETTERS = { marked: 6, plain: 7, large: 14 };
 
 /** A button for entries during play: it fills its cell, and is far cheaper to draw than Paper's. */
 export function Key({
@@ -31,7 +31,7 @@ export function Key({
   ...props
 }: Props) {
   const blocks = useBlockStyles();
-  const face = large ? 'large' : 'small';
+  const face = large ? 'large' : mark ? 'marked' : 'plain';
   const isLong =
     narrow &&
     text.split('\n').some(line => line.length > FULL_SIZE_LETTERS[face]);
@@ -58,7 +58,8 @@ export function Key({
 }
 
 const tighter = StyleSheet.create({
-  small: { fontSize: 14, letterSpacing: 0 },
+  marked: { fontSize: 14, letterSpacing: 0 },
+  plain: { fontSize: 16, letterSpacing: 0 },
   large: { fontSize: 19, letterSpacing: 0 },
 });
 

@@ -201,6 +201,7 @@ const useStyles = makeStyles(colors => ({
   chosen: { backgroundColor: colors.signal, borderColor: colors.ink },
   open: {
     alignItems: 'center',
+    paddingHorizontal: 0,
     borderStyle: 'dashed',
     backgroundColor: 'transparent',
   },
