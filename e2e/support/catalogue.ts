@@ -66,7 +66,10 @@ export const catalogueOf = memoize(language => {
         readings.map(each => patternOf(each, () => anyValue)),
       );
 
-  const ownWords = new RegExp(`^${either([FIGURES, ...messagesWith(/./, FIGURES)])}$`, 'u');
+  const ownWords = new RegExp(
+    `^${either([FIGURES, ...messagesWith(/./, FIGURES)])}$`,
+    'u',
+  );
 
   return {
     /** For a whole name, or for a RegExp that spells out a part of one. */

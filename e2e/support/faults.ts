@@ -37,8 +37,7 @@ function cutTexts() {
     const frame = element.getBoundingClientRect();
     const { overflowX, backgroundColor } = getComputedStyle(element);
     // A tag has a fill of its own, and may hang over its token's edge.
-    const isTag =
-      backgroundColor !== 'rgba(0, 0, 0, 0)';
+    const isTag = backgroundColor !== 'rgba(0, 0, 0, 0)';
     const control = !isTag && element.closest(CONTROLS);
     const fits = box =>
       (overflowX === 'visible' || spans(frame, box, -0.02)) &&

@@ -20,7 +20,9 @@ async function released(filename) {
 }
 
 test('a release keeps the part of valibot that the app calls, and drops the rest', async () => {
-  const { code, exported: v } = await released('node_modules/valibot/dist/index.mjs');
+  const { code, exported: v } = await released(
+    'node_modules/valibot/dist/index.mjs',
+  );
   const called = filesUnder('src', /\.tsx?$/).flatMap(file =>
     captures(read(file), /\bv\.([a-z]\w*)/g),
   );
@@ -33,5 +35,7 @@ test('a release keeps the part of valibot that the app calls, and drops the rest
 
 test('a released catalogue keeps its accents', async () => {
   const { exported } = await released('src/i18n/locales/es.po');
-  expect(Object.values(exported.messages).flat()).toContain('¿Quién ha marcado?');
+  expect(Object.values(exported.messages).flat()).toContain(
+    '¿Quién ha marcado?',
+  );
 });

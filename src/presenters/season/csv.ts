@@ -61,7 +61,10 @@ export function playersCsv({ overview }: Season) {
     ...who(),
     ...MEASURES.map(measured),
     conceded(),
-    [t`Starts`, ({ starts }) => starts],
+    [
+      t({ message: 'Starts', context: 'matches started' }),
+      ({ starts }) => starts,
+    ],
     [
       t`Status`,
       ({ isFormer }) => (isFormer ? t`Former player` : t`In the squad`),
