@@ -8,6 +8,13 @@ import { PARTICLES } from '../lists/vocabulary';
 const CODE_LENGTH = 3;
 const LINKING_WORDS = new Set([...PARTICLES, 'the', 'and', 'of']);
 
+/** In English, Spanish or Portuguese. */
+const RUDE = new Set(
+  'ANO ASS BUM CAG COC CU CUL CUM CUS DIC DIK FAG FCK FDP FUC FUK HDP KKK NIG PIS POO PQP PUT SEX TIT TNC VSF WTF'.split(
+    ' ',
+  ),
+);
+
 function tellingWords(name: string) {
   const words = wordsOf(name);
   // The last word may be a team's letter, as in "Lions E".
@@ -22,13 +29,13 @@ const endingIn = (stem: string, ending: string) =>
   firstLetters(stem, CODE_LENGTH - lettersOf(ending).length) + ending;
 
 /** "Atlético Norte" is ATN, "Ribera" RIB and "Lions U10" L10. */
-export function usualCode(name: string) {
+function plainCode(name: string) {
   const [first = name.trim(), ...others] = tellingWords(name);
   const number = others.at(-1)?.match(/\d\d?$/)?.[0];
   return endingIn(first, number ?? firstLetters(others[0] ?? '', 1));
 }
 
-/** For a name whose usual code is taken. Its last words are the likeliest to set it apart. */
+/** For a name whose plain code will not do. Its last words are the likeliest to set it apart. */
 function otherCodes(name: string) {
   const [first = name.trim(), ...others] = tellingWords(name);
   const endings = others.reverse().flatMap(word => {
@@ -39,7 +46,14 @@ function otherCodes(name: string) {
     ...endings,
     ...lettersOf(first).slice(2),
     ...range(2, 100).map(String),
-  ].map(ending => endingIn(first, ending));
+  ]
+    .map(ending => endingIn(first, ending))
+    .filter(code => !RUDE.has(code));
+}
+
+export function usualCode(name: string) {
+  const plain = plainCode(name);
+  return RUDE.has(plain) ? otherCodes(name)[0]! : plain;
 }
 
 type Named = Pick<Team, 'id' | 'kind' | 'name' | 'shortName' | 'createdAt'>;

@@ -92,6 +92,23 @@ describe('identity', () => {
     expect([...codesOf([teams[0], chosen]).values()]).toEqual(['LBL', 'lib']);
   });
 
+  test('no code that is made up spells a rude word', () => {
+    const teams = [
+      'Anoia',
+      'Puerta Toledo',
+      'Antas',
+      'Anta Toro Oro',
+      'Assis',
+    ].map(name => buildTeam({ name }).team);
+    expect([...codesOf(teams).values()]).toEqual([
+      'ANI',
+      'PTO',
+      'ANT',
+      'AOR',
+      'ASI',
+    ]);
+  });
+
   test('a short name and colour of its own come first', () => {
     expect(
       identityOf({ name: 'Ribera', shortName: 'CDR', colour: '#123' }),
