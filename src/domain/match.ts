@@ -96,6 +96,8 @@ export const matchEventSchema = v.object({
   onBench: field.optional(v.boolean()),
   /** Whoever this change puts in goal plays there as a flying goalkeeper. */
   flying: field.optional(v.boolean()),
+  /** The period ended here only because the match did, so reopening goes back into it. */
+  cutShort: field.optional(v.boolean()),
 });
 
 const listPatch = <Row extends v.GenericSchema>(row: Row) =>

@@ -34,6 +34,11 @@ const UNSEEN = [
   'updatedAt',
   'groupId',
   'merges',
+  'cutShort',
+  'undated',
+  'createdOpponent',
+  'ownNumber',
+  'guestIdentity',
 ];
 
 const isRows = (value: unknown): value is Fields[] =>

@@ -22,6 +22,7 @@ export type Happening = Pick<
   | 'ownGoal'
   | 'onBench'
   | 'flying'
+  | 'cutShort'
 > &
   NamedOpponent & { countsAsFoul?: boolean };
 

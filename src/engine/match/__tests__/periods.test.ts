@@ -8,6 +8,7 @@ import {
   startPeriod,
 } from '../commands/periods';
 import { recordEvent } from '../commands/recording';
+import { goOnTo, removePenalties } from '../commands/tiebreak';
 import { undo } from '../commands/undo';
 import { hasTimeoutLeft, shortHandedLeftMs } from '../queries/advice';
 import { phaseOf } from '../queries/reading';
@@ -143,7 +144,18 @@ describe('a reopened match', () => {
     const match = liveMatch()
       .at('8:00')
       .run(endMatch(ms('8:00')));
-    expect(phaseOf(match.restart().run(reopenMatch).record)).toBe('playing');
+    // A finished match is stored without its journal.
+    match.record = { ...match.restart().record, journal: [] };
+    expect(phaseOf(match.run(reopenMatch).record)).toBe('playing');
+  });
+
+  test('is back in the extra time that a removed shoot-out cut short', () => {
+    const match = liveMatch().nextPeriod().run(goOnTo('extraTime', Infinity));
+    match
+      .run(startPeriod)
+      .at('2:00')
+      .run(goOnTo('penalties', ms('2:00')));
+    expect(phaseOf(match.run(removePenalties).record)).toBe('playing');
   });
 
   test('is back at the interval if its period had run out', () => {

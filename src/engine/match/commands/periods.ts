@@ -50,16 +50,19 @@ export const stopPlay =
       const played = record.events.filter(event => event.period <= period);
       return moveOn(record, context, action, next, played);
     }
+    const { lengthMs } = currentPeriodOf(record.match);
     const clockMs = clamp(
       atMs,
       wholeSecondsMs(latestPeriod(replay(record)).lastEventMs),
-      currentPeriodOf(record.match).lengthMs,
+      lengthMs,
     );
     const at = { period, clockMs };
+    const endsPlay = next.status === 'finished' || next.shootout;
+    const cutShort = endsPlay && clockMs < lengthMs ? true : undefined;
     return moveOn(record, context, action, { ...next, clockMs }, [
       // An event at 18:40.6 must not turn "Count 18:40 played" into 18:41.
       ...pulledBackTo(at, record.events),
-      ...createEvents(id, at, [{ type: 'periodEnd' }], context),
+      ...createEvents(id, at, [{ type: 'periodEnd', cutShort }], context),
     ]);
   };
 
@@ -108,13 +111,7 @@ export const resumePlay =
   (action: Action, next: Partial<Progress>): Command =>
   (record, context) => {
     const whistle = latestWhistle(record);
-    const wasCutShort =
-      !isTimeUp(record, context.now) &&
-      record.journal.some(
-        entry =>
-          entry.action.code === 'matchEnd' &&
-          entry.events.remove.some(id => id === whistle?.id),
-      );
+    const wasCutShort = whistle?.cutShort && !isTimeUp(record, context.now);
     const events =
       isLastPeriod(record.match) || wasCutShort
         ? record.events.filter(event => event !== whistle)
