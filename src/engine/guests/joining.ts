@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { commit, type Command } from '../match/commands/command';
+import type { Command } from '../match/commands/command';
 import { peopleIn } from '../match/events';
 import { accept, refuse } from '../outcome';
 import { tookKick } from '../shootout/standing';
@@ -15,6 +15,7 @@ import {
 import {
   absentees,
   clashInMatch,
+  commitGuestEdit,
   guestIn,
   guestsIn,
   squadFields,
@@ -98,5 +99,5 @@ export const turnIntoPlayer =
         ? { ...each, ...squadFields({ ...player, captain }, { number }) }
         : each,
     );
-    return commit(record, { players }, { code: 'guestEdit' });
+    return commitGuestEdit(record, players);
   };

@@ -5,6 +5,7 @@ import type { MatchPlayer, MatchRecord } from '../../domain/match';
 import { matchMinute } from '../../domain/periods';
 import { playerSchema, type Player } from '../../domain/team';
 import { commit, type Command } from '../match/commands/command';
+import { withKeepersUnmarked } from '../match/commands/flyingGoalkeeper';
 import { inMatchOrder, peopleIn } from '../match/events';
 import { peopleOf, personIn, storedName } from '../match/queries/people';
 import { refuse } from '../outcome';
@@ -141,6 +142,13 @@ export const addSquadPlayer =
     );
   };
 
+export const commitGuestEdit = (record: MatchRecord, players: MatchPlayer[]) =>
+  commit(
+    record,
+    { players, events: withKeepersUnmarked({ ...record, players }) },
+    { code: 'guestEdit' },
+  );
+
 /** The guest stays the same person, unless `guest` says who else they are. */
 export const editGuest =
   (guestId: string, guest: Guest): Command =>
@@ -157,7 +165,7 @@ export const editGuest =
     );
     return (
       clashInMatch(record, guest.number, guestId) ??
-      commit(record, { players }, { code: 'guestEdit' })
+      commitGuestEdit(record, players)
     );
   };
 

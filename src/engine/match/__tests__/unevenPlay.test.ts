@@ -1,5 +1,7 @@
 import { LEO, liveMatch, ms, TIAGO } from '../../../../test/builders';
 import { formatDuration, formatScore } from '../../../presenters/figures';
+import { turnIntoPlayer } from '../../guests/joining';
+import { editGuest } from '../../guests/roster';
 import { markFlying } from '../commands/flyingGoalkeeper';
 import { startPeriod } from '../commands/periods';
 import { correctStints } from '../commands/stints';
@@ -132,4 +134,13 @@ test('a stint in goal that is added afterwards starts marked by the same rule', 
   expect(uneven(match)).toEqual(['flying 1:00 0–0']);
   match.edit(match.eventsOf('sub')[0], { secondPlayerId: match.id(13) });
   expect(uneven(match)).toEqual([]);
+});
+
+test.each([
+  ['a goalkeeper', m => editGuest(m.id(20), { ...LEO, position: 'GK' })],
+  ['our reserve keeper', m => turnIntoPlayer(m.id(20), m.team.players.at(-1))],
+])('a guest who turns out to be %s was never flying', (_, correction) => {
+  const match = inPlay().sub(1, 20).at('11:00');
+  expect(uneven(match.run(correction(match)))).toEqual([]);
+  expect(uneven(match.run(undo))).toEqual(['flying 1:00 0–0']);
 });

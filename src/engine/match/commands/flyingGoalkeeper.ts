@@ -82,6 +82,12 @@ export function withMarksKept(before: MatchRecord, after: MatchRecord) {
   );
 }
 
+/** The events, with no mark on anyone who is listed as a goalkeeper. */
+export const withKeepersUnmarked = (record: MatchRecord) =>
+  turnsInGoal(record)
+    .filter(({ keeperId }) => positionIn(record, keeperId) === 'GK')
+    .reduce((events, { event }) => withMark(events, event), record.events);
+
 /** Marks or unmarks the change that put an outfield player in goal. */
 export const markFlying =
   (eventId: string, flying: boolean): Command =>
