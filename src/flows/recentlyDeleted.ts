@@ -4,16 +4,24 @@ import { listInWords } from '../i18n/phrases';
 import { counted } from '../presenters/files/counts';
 import { saveFailedText } from '../presenters/storage';
 import type { DeletedItem } from '../storage/recentlyDeleted';
-import { keysOf, putBackItem, removeForGood } from '../store/recentlyDeleted';
+import {
+  isPlaceTaken,
+  keysOf,
+  putBackItem,
+  removeForGood,
+} from '../store/recentlyDeleted';
 import { hideProgress, showProgress } from './files/progress';
 import { tellOnceSaved } from './storageWarnings';
 
 export async function askToPutBack(item: DeletedItem, name: string) {
+  const wasDeleted = item.reason === 'deleted';
   const isSure =
-    item.reason === 'deleted' ||
+    (wasDeleted && !(await isPlaceTaken(item))) ||
     (await ask({
       title: t`Put back this version?`,
-      message: t`${name} will be as it was before it was replaced. The version that you have now comes here in its place.`,
+      message: wasDeleted
+        ? t`${name} will be as it was when it was deleted. The version that you have now comes here in its place.`
+        : t`${name} will be as it was before it was replaced. The version that you have now comes here in its place.`,
       confirm: t`Put back`,
     }));
   if (!isSure) {

@@ -1,10 +1,13 @@
 import { sortRecords, type TeamOrMatch } from '../engine/files/onDevice';
 import { planOverwrite, playersLeaving } from '../engine/files/overwrite';
 import { placeholdersFor } from '../engine/files/placeholders';
-import { matchesAfterMerges } from '../engine/merging/olderRecords';
+import {
+  matchesAfterMerges,
+  withMatchesAsTheyAre,
+} from '../engine/merging/olderRecords';
 import type { Collections } from './collections';
 import { carryOut } from './importAll';
-import { keyOf, type DeletedKey } from './keys';
+import { isMatchKey, keyOf, type DeletedKey } from './keys';
 import { listDeleted, type DeletedItem } from './recentlyDeleted';
 import { readMatches, readTeams, tryLoad } from './records';
 
@@ -51,7 +54,10 @@ export async function putBack(store: Collections, item: DeletedItem) {
       ? undefined
       : records.matches.map(({ match }) => match.id);
   const held = { teams, matches: await readMatches(store, { ids }) };
-  const done = await carryOut(store, planOverwrite(records, held));
+  const wanted = isMatchKey(item.original)
+    ? records
+    : withMatchesAsTheyAre(records, held);
+  const done = await carryOut(store, planOverwrite(wanted, held));
   const stored = new Set([...done.teams, ...done.matches].map(keyOf));
   return {
     ...done,

@@ -2,7 +2,7 @@ import noop from 'lodash/noop';
 import partition from 'lodash/partition';
 import { create } from 'zustand';
 import { sortRecords, type TeamOrMatch } from '../engine/files/onDevice';
-import type { DeletedKey } from '../storage/keys';
+import { idIn, isMatchKey, type DeletedKey } from '../storage/keys';
 import { putBack } from '../storage/putBack';
 import {
   daysLeft,
@@ -14,7 +14,7 @@ import { forgetHistory, loadHistory } from './history';
 import { showImported } from './imported';
 import { deleteMatch } from './matches';
 import { persist, repository } from './persistence';
-import { removeTeam } from './teams';
+import { removeTeam, useTeams } from './teams';
 
 /** Undefined until it has been listed, and null if it could not be. */
 export const useRecentlyDeleted = create<{ items?: DeletedItem[] | null }>(
@@ -66,6 +66,14 @@ export function deleteRecords(records: TeamOrMatch[], way: WayToDelete) {
 export async function removeForGood(keys: DeletedKey[]) {
   const [isSaved] = await Promise.all([remove(keys), loadRecentlyDeleted()]);
   return isSaved;
+}
+
+/** Whether the device has a version of it, as it may after a restore even if it was deleted. */
+export async function isPlaceTaken({ original }: DeletedItem) {
+  const id = idIn(original);
+  return isMatchKey(original)
+    ? (await loadHistory()).some(({ match }) => match.id === id)
+    : useTeams.getState().teams.has(id);
 }
 
 /** Rejects if the device's teams cannot be listed. */

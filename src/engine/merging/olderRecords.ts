@@ -1,4 +1,6 @@
+import invert from 'lodash/invert';
 import unionBy from 'lodash/unionBy';
+import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
 import type { Contents } from '../files/contents';
 import { readable, type OnDevice, type Records } from '../files/onDevice';
@@ -74,3 +76,46 @@ export function matchesAfterMerges(
     matches: matches.map(record => moves.reduce(movedMatch, record)),
   };
 }
+
+/** The way back to a team that has been merged, for a match as it was then and is now. */
+function moveBack(
+  then: MatchRecord,
+  now: MatchRecord,
+  side: 'teamId' | 'opponentId',
+  held: Held,
+): Move {
+  const intoId = then.match[side];
+  const merge = movesOn(held).find(({ teamId }) => teamId === intoId);
+  // The team that stayed has forgotten the merge if it was put back first.
+  const listed = then.players.flatMap(was => {
+    const is = now.players.find(({ id }) => id === was.id);
+    return (['playerId', 'guestIdentity'] as const)
+      .map(key => [is?.[key], was[key]])
+      .filter(pair => pair.every(Boolean));
+  });
+  return {
+    teamId: now.match[side],
+    intoId,
+    ids: { ...invert(merge?.ids ?? {}), ...Object.fromEntries(listed) },
+  };
+}
+
+/** A merged team that is put back gets its matches as they are now, with all that has been entered since. */
+export const withMatchesAsTheyAre = (
+  { teams, matches }: Records,
+  held: OnDevice,
+): Records => ({
+  teams,
+  matches: matches.map(then => {
+    const now = held.matches.get(then.match.id);
+    if (typeof now !== 'object') {
+      return then;
+    }
+    const side = (['teamId', 'opponentId'] as const).find(
+      each =>
+        now.match[each] !== then.match[each] &&
+        teams.some(({ team }) => team.id === then.match[each]),
+    );
+    return side ? movedMatch(now, moveBack(then, now, side, held.teams)) : then;
+  }),
+});

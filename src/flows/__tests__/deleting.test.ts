@@ -5,7 +5,7 @@ import { memoryRepository } from '../../../test/memoryRepository';
 import { dataOn, deletedOn, deviceWith } from '../../../test/storeData';
 import { recordEvent } from '../../engine/match/commands/recording';
 import { loadHistory } from '../../store/history';
-import { loadMatch, runOnMatch } from '../../store/matches';
+import { loadMatch, runOnMatch, saveMatch } from '../../store/matches';
 import { areChangesSaved, repository } from '../../store/persistence';
 import {
   deleteRecords,
@@ -63,6 +63,16 @@ test('a team and its matches are one item, in no history or export, and come bac
   ]);
   expect(await loadHistory()).toHaveLength(3);
   await expectAsBefore();
+});
+
+test('a deleted match that is on the device again is not put over it unasked', async () => {
+  await deleted(result);
+  saveMatch({ ...result, match: { ...result.match, notes: 'Since' } });
+  const [item] = await loadRecentlyDeleted();
+  expect(await answering(() => askToPutBack(item))).toEqual(
+    saying('Put back this version'),
+  );
+  expect((await loadMatch(result.match.id)).match.notes).toBe('Since');
 });
 
 test('a match brings back the opponent that was deleted after it', async () => {

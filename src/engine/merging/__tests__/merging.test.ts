@@ -1,7 +1,9 @@
 import { buildTeam, draftMatch, liveMatch } from '../../../../test/builders';
 import { digestOf } from '../../history/digest';
+import { kickOff } from '../../match/commands/setup';
 import { mergedTeam } from '../mergedTeam';
 import { matchesToMove, movedMatch } from '../moves';
+import { withMatchesAsTheyAre } from '../olderRecords';
 import { mergeSideOf, pairByName, withPair } from '../pairing';
 
 const members = (side, ...shirts) =>
@@ -181,4 +183,26 @@ describe('a moved match', () => {
       staying.players[1].id,
     ]);
   });
+});
+
+test('undoing a merge keeps a match that has been played since, and gives it back its team', () => {
+  const [staying, going] = [buildTeam(), buildTeam()];
+  const match = draftMatch({ team: going });
+  const copies = { teams: [going], matches: [match.record] };
+  const { record, move } = merge(staying, going);
+  match.record = movedMatch(match.record, move);
+  match.run(kickOff(record.players, match.rules)).goal(9).finish();
+
+  for (const stayed of [record, staying]) {
+    const { matches } = withMatchesAsTheyAre(copies, {
+      teams: new Map([[stayed.team.id, stayed]]),
+      matches: new Map([[match.record.match.id, match.record]]),
+    });
+    expect(matches).toMatchObject([
+      {
+        match: { teamId: going.team.id, status: 'finished', scoreFor: 1 },
+        players: going.players.map(({ id }) => ({ playerId: id })),
+      },
+    ]);
+  }
 });

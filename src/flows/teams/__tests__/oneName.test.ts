@@ -11,9 +11,11 @@ import { backupWith, dataOn, deviceWith } from '../../../../test/storeData';
 import { teamFileOf } from '../../../engine/files/fileContents';
 import { digestOf } from '../../../engine/history/digest';
 import { startClock } from '../../../engine/match/commands/clock';
+import { addEvent } from '../../../engine/match/commands/corrections';
 import { twinsAmong } from '../../../engine/merging/twins';
 import { playerTotals } from '../../../engine/stats/totals';
 import { teamsOfKind } from '../../../engine/teams/listing';
+import { runOnMatch } from '../../../store/matches';
 import {
   deleteRecords,
   loadRecentlyDeleted,
@@ -187,6 +189,27 @@ describe('Recently deleted', () => {
     const after = await dataOn(device);
     expect(after.matches).toEqual(before.matches);
     expect(after.teams).toEqual(expect.arrayContaining(before.teams));
+  });
+
+  test('keeps what was entered in a match between a merge and its undoing', async () => {
+    const { old, retyped } = seasons();
+    const device = await start({
+      teams: [...old.teams, ...retyped.teams],
+      matches: [...old.matches, ...retyped.matches],
+    });
+    await answering(() => askToMerge(old.teams[0], retyped.teams[0]), 'Merge');
+    const [{ match, players }] = retyped.matches;
+    runOnMatch(
+      match.id,
+      addEvent({ type: 'oppGoal' }, { period: 1, clockMs: 1000 }),
+    );
+    await putBackItem(
+      (await loadRecentlyDeleted()).find(({ reason }) => reason === 'deleted'),
+    );
+    expect((await dataOn(device)).matches.at(-1)).toMatchObject({
+      match: { teamId: match.teamId, scoreFor: 1, scoreAgainst: 1 },
+      players: players.map(({ playerId }) => ({ playerId })),
+    });
   });
 
   async function mergedOpponents(before) {
