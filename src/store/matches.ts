@@ -1,5 +1,7 @@
+import omit from 'lodash/omit';
 import { create } from 'zustand';
-import type { MatchRecord } from '../domain/match';
+import type { Match, MatchRecord } from '../domain/match';
+import { isSame } from '../engine/files/onDevice';
 import { digestOf } from '../engine/history/digest';
 import {
   settleClock,
@@ -75,6 +77,17 @@ export function replaceOpenedMatches(records: MatchRecord[]) {
     .forEach(record => keep(record.match.id, record));
 }
 
+/** What play itself changes in a match. */
+const IN_PLAY = [
+  'currentPeriod',
+  'clockMs',
+  'clockRunning',
+  'clockStartedAt',
+  'scoreFor',
+  'scoreAgainst',
+  'shootout',
+] satisfies (keyof Match)[];
+
 export function saveMatch(record: MatchRecord, now?: number) {
   const { id, status } = record.match;
   const before = matchRecord(id);
@@ -84,7 +97,8 @@ export function saveMatch(record: MatchRecord, now?: number) {
   const isEntry =
     status === 'live' &&
     before?.match.status === 'live' &&
-    before.players === record.players;
+    before.players === record.players &&
+    isSame(omit(before.match, IN_PLAY), omit(record.match, IN_PLAY));
   if (!isEntry) {
     noteInHistory(id, digestOf(record));
   }

@@ -52,17 +52,22 @@ export async function loadTeams() {
   });
 }
 
-function saveTeam(record: TeamRecord) {
+/** Puts a team on every screen, or with no record takes it off them. Nothing is stored. */
+export function holdTeam(teamId: string, record?: TeamRecord) {
   useTeams.setState(({ teams }) => ({
-    teams: new Map(teams).set(record.team.id, record),
+    teams: record
+      ? new Map(teams).set(teamId, record)
+      : new Map([...teams].filter(([id]) => id !== teamId)),
   }));
+}
+
+function saveTeam(record: TeamRecord) {
+  holdTeam(record.team.id, record);
   persist(repository().save(`team:${record.team.id}`, record));
 }
 
 export function removeTeam(teamId: string) {
-  useTeams.setState(({ teams }) => ({
-    teams: new Map([...teams].filter(([id]) => id !== teamId)),
-  }));
+  holdTeam(teamId);
   persist(repository().remove(`team:${teamId}`));
 }
 

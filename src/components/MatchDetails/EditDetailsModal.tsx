@@ -5,8 +5,8 @@ import type { Match } from '../../domain/match';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { editDetails } from '../../engine/match/commands/setup';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { useRun } from '../../store/matchHooks';
-import { dropMistypedOpponent } from '../../store/opponents';
+import { runOnMatch } from '../../store/matches';
+import { keepOpponent } from '../../store/opponents';
 import { NotesField } from '../forms/NotesField';
 import { DetailsFields, OpponentField } from './DetailsFields';
 import { useDetailsForm } from './detailsForm';
@@ -20,12 +20,17 @@ type Props = {
 
 /** Edits the details of a match that has kicked off. */
 export function EditDetailsModal({ match, run, onClose }: Props) {
-  const runAndStore = useRun(match.id);
+  const runAndStore: RunCommand = command => {
+    const outcome = runOnMatch(match.id, command);
+    if (outcome.ok) {
+      keepOpponent(outcome.value.match, match);
+    }
+    return outcome;
+  };
   const details = useDetailsForm(match);
   const save = details.form.handleSubmit(typed => {
     const outcome = (run ?? runAndStore)(editDetails(details.settle(typed)));
     if (acceptedOrTold(outcome)) {
-      dropMistypedOpponent(match, outcome.value.match);
       onClose();
     }
   });

@@ -8,7 +8,7 @@ import { knownSpelling, valuesUsed } from '../../engine/history/history';
 import type { MatchDetails } from '../../engine/match/commands/setup';
 import { foldText } from '../../engine/text';
 import { useHistory } from '../../store/history';
-import { saveOpponent } from '../../store/opponents';
+import { typedOpponent } from '../../store/opponents';
 import { useAllTeams, useTeam } from '../../store/teams';
 import { resolverFor } from '../forms/resolverFor';
 
@@ -63,13 +63,13 @@ export function useDetailsForm(match: Match) {
       foldText(typed) === foldText(match[key] ?? '') ? [] : known[key],
     );
 
-  /** Gives the details their known spellings, and saves an opponent that is new. */
+  /** Gives the details their known spellings, and finds or makes the opponent. */
   const settle = ({
     opponent: opponentName,
     ...typed
   }: v.InferOutput<typeof detailsSchema>): MatchDetails => ({
     ...typed,
-    ...saveOpponent(opponentName, match),
+    ...typedOpponent(opponentName, match),
     season: spelled('season', typed.season),
     competition: typed.competition && spelled('competition', typed.competition),
   });

@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { GuestModal } from '../../components/guests/GuestModal';
 import { LeadAndList } from '../../components/LeadAndList';
@@ -24,8 +24,7 @@ import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { toMatchAlone } from '../../flows/useLeaveMatch';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
-import { saveMatch } from '../../store/matches';
-import { dropMistypedOpponent } from '../../store/opponents';
+import { forgetTypedOpponents, saveWithOpponent } from '../../store/opponents';
 import { useSquad } from '../../store/teams';
 import { ResultSlab } from './ResultSlab';
 import { useScoresheet } from './useScoresheet';
@@ -44,14 +43,14 @@ export function EnterResult({
   const [panel, setPanel] = useState<'details' | 'guests' | 'penalties'>();
   const { isTablet, isLandscape } = useLayout();
   const close = () => setPanel(undefined);
+  useEffect(() => forgetTypedOpponents, []);
 
   function save() {
     const outcome = matchFrom(sheet, engineContext());
     if (!navigation.isFocused() || !acceptedOrTold(outcome)) {
       return;
     }
-    saveMatch(outcome.value);
-    dropMistypedOpponent(record.match, outcome.value.match);
+    saveWithOpponent(outcome.value);
     release();
     navigation.dispatch(
       isNew ? toMatchAlone(record.match.id) : CommonActions.goBack(),

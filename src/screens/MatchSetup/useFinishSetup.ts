@@ -19,8 +19,8 @@ import { TO_MATCHES, toMatchAlone } from '../../flows/useLeaveMatch';
 import { listInWords } from '../../i18n/phrases';
 import { formatAsWritten } from '../../presenters/matchFacts';
 import { availabilityInText } from '../../presenters/teams';
-import { saveMatch, useMatches } from '../../store/matches';
-import { dropMistypedOpponent } from '../../store/opponents';
+import { useMatches } from '../../store/matches';
+import { forgetTypedOpponents, saveWithOpponent } from '../../store/opponents';
 import { useSettings } from '../../store/settings';
 import type { Draft } from './useDraft';
 
@@ -33,6 +33,7 @@ export function useFinishSetup(
   const navigation = useNavigation();
   const release = useLeaveGuard(form.formState.isDirty || isChanged);
   const [vouchedFor] = useState(() => new Set<string>());
+  useEffect(() => forgetTypedOpponents, []);
 
   const ifDetailsAreGood = (next: Parameters<typeof form.handleSubmit>[0]) =>
     form.handleSubmit(next, errors => errors.opponent ?? onBadDetail());
@@ -74,8 +75,7 @@ export function useFinishSetup(
 
   function store(outcome: Outcome<MatchRecord>) {
     if (acceptedOrTold(outcome)) {
-      saveMatch(outcome.value);
-      dropMistypedOpponent(record.match, outcome.value.match);
+      saveWithOpponent(outcome.value);
       release();
     }
     return outcome.ok;
