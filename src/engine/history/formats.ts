@@ -6,6 +6,9 @@ import { earlierMatches } from './history';
 
 const FORMAT_RULES = Object.keys(RULE_RANGES) as (keyof typeof RULE_RANGES)[];
 
+export const isSameFormat = (one: MatchRules, other: MatchRules) =>
+  FORMAT_RULES.every(rule => one[rule] === other[rule]);
+
 /** The format last set by hand for this team and competition, unless the draft has it already. */
 export function formatToOffer(
   history: MatchDigest[],
@@ -17,7 +20,5 @@ export function formatToOffer(
     ({ match }) =>
       match.ownFormat && foldText(match.competition ?? '') === competition,
   )?.match.settingsSnapshot;
-  return earlier && FORMAT_RULES.some(rule => earlier[rule] !== current[rule])
-    ? earlier
-    : undefined;
+  return earlier && !isSameFormat(earlier, current) ? earlier : undefined;
 }

@@ -1,10 +1,14 @@
+import groupBy from 'lodash/groupBy';
 import pick from 'lodash/pick';
 import range from 'lodash/range';
 import times from 'lodash/times';
 import type { MatchRecord } from '../../domain/match';
+import { KICK_OFF_MOMENT } from '../../domain/time';
 import { clashInMatch } from '../guests/roster';
 import { withCaches } from '../match/commands/command';
+import { withPeopleLeftOut } from '../match/commands/draftSquad';
 import { createEvents, type Happening } from '../match/events';
+import { actionsOf } from '../match/queries/actions';
 import { figuresOf, replay } from '../match/replay';
 import { accept, type Context, type Outcome } from '../outcome';
 import {
@@ -17,7 +21,7 @@ import {
 } from './scoresheet';
 
 /** Events need a moment, so all of a result's share the first. Nothing shows it. */
-export const NO_TIME = { period: 1, clockMs: 0 };
+export const NO_TIME = KICK_OFF_MOMENT;
 
 /** The sheet for a draft from setup, or for a result that has been saved. */
 export function scoresheetOf(record: MatchRecord): Scoresheet {
@@ -29,8 +33,6 @@ export function scoresheetOf(record: MatchRecord): Scoresheet {
         ...record.match,
         status: 'finished',
         currentPeriod: NO_TIME.period,
-        // Everyone who is not in a result was left out of it.
-        leftOut: undefined,
         untimed: true,
         undated: undefined,
       },
@@ -41,6 +43,7 @@ export function scoresheetOf(record: MatchRecord): Scoresheet {
       })),
       events: [],
     }),
+    saved: actionsOf(record).map(action => action.map(({ event }) => event)),
     unticked: [],
     credits: Object.fromEntries(
       record.players.map(({ id }) => [
@@ -93,12 +96,30 @@ function cardsOf(sheet: Scoresheet, playerId: string): Happening[][] {
     : [...times(yellows, () => [yellow]), ...times(reds, () => [red])];
 }
 
+const gistOf = (action: Happening[]) =>
+  action
+    .map(each => [each.type, each.playerId, each.secondPlayerId, each.ownGoal])
+    .join();
+
+/** What was saved before keeps its events, so that an edit differs from a backup only where it is one. */
+function eventsOf(
+  actions: Happening[][],
+  { draft, saved }: Scoresheet,
+  context: Context,
+) {
+  const unused = groupBy(saved, gistOf);
+  return actions.flatMap(
+    action =>
+      unused[gistOf(action)]?.shift() ??
+      createEvents(draft.match.id, NO_TIME, action, context),
+  );
+}
+
 /** The finished match that a sheet stands for. */
 export function matchFrom(
   sheet: Scoresheet,
   context: Context,
 ): Outcome<MatchRecord> {
-  const { match } = sheet.draft;
   const players = whoPlayed(sheet);
   const actions: Happening[][] = [
     ...ourGoals(sheet).map(goal => [goal]),
@@ -106,12 +127,9 @@ export function matchFrom(
     ...players.flatMap(({ id }) => cardsOf(sheet, id)),
   ];
   const record: MatchRecord = {
-    ...sheet.draft,
+    ...withPeopleLeftOut(sheet.draft, sheet.unticked),
     journal: [],
-    players,
-    events: actions.flatMap(action =>
-      createEvents(match.id, NO_TIME, action, context),
-    ),
+    events: eventsOf(actions, sheet, context),
   };
   return (
     assistsProblem(sheet) ??

@@ -1,6 +1,6 @@
 import sumBy from 'lodash/sumBy';
 import type { Side } from '../../domain/eventKinds';
-import type { MatchRecord } from '../../domain/match';
+import type { MatchEvent, MatchRecord } from '../../domain/match';
 import { personIn } from '../match/queries/people';
 import type { Tally } from '../match/replay';
 import { accept, refuse, type Outcome } from '../outcome';
@@ -13,6 +13,8 @@ export type Credits = Record<'goals' | 'assists' | 'yellows' | 'reds', number>;
 export type Scoresheet = {
   /** Its details and people, held as a match without events, so that a match's commands work on them. */
   draft: MatchRecord;
+  /** The actions that it was saved with before, if any. */
+  saved: MatchEvent[][];
   /** Those in the draft who did not play. Their credits wait, in case they are ticked again. */
   unticked: string[];
   credits: Record<string, Credits>;

@@ -21,11 +21,13 @@ type NewMatchProps = {
 };
 
 function NewMatch({ team, teams, after }: NewMatchProps) {
-  const [draft] = useState(() =>
-    after
-      ? draftAfter(after, team, engineContext())
-      : createDraft(team, useSettings.getState(), engineContext()),
-  );
+  const history = useHistory() ?? [];
+  const [draft] = useState(() => {
+    const settings = useSettings.getState();
+    return after
+      ? draftAfter(after, team, { history, settings }, engineContext())
+      : createDraft(team, settings, engineContext());
+  });
   return <DraftEditor initial={draft} isSaved={false} teams={teams} />;
 }
 

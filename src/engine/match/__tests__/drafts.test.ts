@@ -8,11 +8,13 @@ import {
   newId,
 } from '../../../../test/builders';
 import { buildJuniors } from '../../../../test/juniors';
+import { enteredResult } from '../../../../test/results';
 import { said } from '../../../../test/words';
 import { DEFAULT_SETTINGS } from '../../../domain/settings';
 import { instantMs } from '../../../domain/time';
 import { addGuest } from '../../guests/roster';
 import { digestOf } from '../../history/digest';
+import { formatToOffer } from '../../history/formats';
 import { cardWarnings, playedThatDayMs } from '../../history/squadNotes';
 import {
   changeTeam,
@@ -84,9 +86,15 @@ test('going back to a team brings back its five and its absentees, with a guest 
   expect([2, 20].filter(match.id)).toEqual([20]);
 });
 
-function nextAfter(last, laterMs) {
+function nextAfter(last, laterMs, played = [last]) {
+  const history = played.map(({ record }) => digestOf(record));
   const next = draftMatch({ team }).wait(laterMs);
-  next.record = draftAfter(last.record, team, { now: next.now, newId });
+  next.record = draftAfter(
+    last.record,
+    team,
+    { history, settings: DEFAULT_SETTINGS },
+    { now: next.now, newId },
+  );
   next.run(editDetails({ opponentId: next.opponent.team.id }));
   next.record = withTodaysSquad(next.record, team.players, { newId });
   return next;
@@ -132,6 +140,38 @@ describe('the next match', () => {
     expect(
       playedThatDayMs([digestOf(last.record)], next.record.match),
     ).toBeUndefined();
+  });
+
+  test('after a result from memory has the last five that there was, and any newcomer', () => {
+    const result = enteredResult({ team });
+    const next = nextAfter(result, ms('20:00'), [result, last]);
+    start(next, [...team.players, { ...wearer(2), id: newId(), number: 30 }]);
+    expect(next.onCourt).toEqual([1, 4, 7, 20, 9]);
+    expect(next.id(30)).toBeDefined();
+  });
+
+  test('leaves a player in another shirt while a guest has theirs', () => {
+    const match = draftMatch({ team }).run(wearNumber(wearer(7), 15));
+    start(match.run(addGuest({ ...LEO, number: 7 }))).finish();
+    expect(start(nextAfter(match, 0)).onCourt).toEqual([1, 4, 15, 8, 9]);
+    expect(start(nextAfter(match, DAY)).onCourt).toEqual([1, 4, 7, 8, 9]);
+  });
+
+  test('does not pass the format of Settings off as one set by hand', () => {
+    const next = nextAfter(liveMatch({ team }).finish(), DAY);
+    start(next.run(editDetails(details)));
+    const byHand = liveMatch({
+      team,
+      rules,
+      details: { ...details, ownFormat: true },
+    });
+    expect(
+      formatToOffer(
+        [next, byHand].map(({ record }) => digestOf(record)),
+        draftMatch({ team, details }).record.match,
+        DEFAULT_SETTINGS,
+      ),
+    ).toMatchObject(rules);
   });
 });
 

@@ -62,27 +62,27 @@ export function withTodaysSquad(
   });
 }
 
-/** Takes people off a draft's list, and remembers the squad players among them. */
+/** Takes people off the list, and remembers the squad players among them. */
+export function withPeopleLeftOut(record: MatchRecord, personIds: string[]) {
+  const { match } = record;
+  const [gone, players] = partition(record.players, ({ id }) =>
+    personIds.includes(id),
+  );
+  const leftOut =
+    match.leftOut &&
+    union(
+      match.leftOut,
+      gone.flatMap(({ playerId }) => playerId ?? []),
+    );
+  return withCaches({ ...record, match: { ...match, leftOut }, players });
+}
+
 export const leaveOut =
   (personIds: string[]): Command =>
-  record => {
-    const { match } = record;
-    if (match.status !== 'setup') {
-      return refuse({ code: 'alreadyStarted' });
-    }
-    const [gone, players] = partition(record.players, ({ id }) =>
-      personIds.includes(id),
-    );
-    const leftOut =
-      match.leftOut &&
-      union(
-        match.leftOut,
-        gone.flatMap(({ playerId }) => playerId ?? []),
-      );
-    return accept(
-      withCaches({ ...record, match: { ...match, leftOut }, players }),
-    );
-  };
+  record =>
+    record.match.status === 'setup'
+      ? accept(withPeopleLeftOut(record, personIds))
+      : refuse({ code: 'alreadyStarted' });
 
 /** A squad player wears another number in this match, or their own again. */
 export const wearNumber =

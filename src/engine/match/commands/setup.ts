@@ -102,6 +102,20 @@ export const rulesAtKickOff = (
     ? { ...match.settingsSnapshot, cardsAsFouls: settings.cardsAsFouls }
     : v.parse(matchRulesSchema, settings);
 
+/** The slots in which these people started an earlier match. */
+export const startersAsIn = (
+  earlier: MatchDigest,
+  players: MatchPlayer[],
+): Lineup =>
+  Object.fromEntries(
+    players.flatMap(listed => {
+      const slot = [...earlier.squad, ...earlier.guests].find(then =>
+        isSamePerson(then, listed),
+      )?.startSlot;
+      return slot ? [[slot, listed.id]] : [];
+    }),
+  );
+
 /**
  * Fills the slots as in an earlier match, with those who are in this one and available.
  * A slot that it cannot fill keeps whoever has been picked for it.
@@ -114,14 +128,7 @@ export const copyLineup =
         isGuest ||
         squad.some(player => player.id === playerId && isAvailable(player)),
     );
-    const copied: Lineup = Object.fromEntries(
-      ready.flatMap(listed => {
-        const slot = [...earlier.squad, ...earlier.guests].find(then =>
-          isSamePerson(then, listed),
-        )?.startSlot;
-        return slot ? [[slot, listed.id]] : [];
-      }),
-    );
+    const copied = startersAsIn(earlier, ready);
     const kept = pickBy(
       startingLineup(record.players),
       id => !slotOf(copied, id),

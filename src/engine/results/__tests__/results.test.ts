@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
 import { draftMatch, LEO, liveMatch } from '../../../../test/builders';
 import { changed, CONTEXT, enteredResult } from '../../../../test/results';
+import { differencesIn } from '../../files/differences';
 import { removeFromMatch } from '../../guests/roster';
 import { digestOf } from '../../history/digest';
 import { lastTimedMatch } from '../../history/history';
@@ -135,4 +136,14 @@ test('whatever is entered opens again as it was saved', () => {
     }),
     { seed: 22, numRuns: 300 },
   );
+});
+
+test('an edited result differs from its backup only by the edit', () => {
+  const theirs = enteredResult().restart().record;
+  const sheet = changed(scoresheetOf(theirs), stepScore('against', 1));
+  const edited = matchFrom(sheet, CONTEXT).value;
+  expect(differencesIn({ ours: edited, theirs })).toMatchObject([
+    { field: 'score' },
+    { ours: { type: 'oppGoal' }, theirs: undefined },
+  ]);
 });
