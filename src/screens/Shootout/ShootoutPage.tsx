@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
   centred: { justifyContent: 'center' },
-  strip: { paddingLeft: space.lg, paddingRight: space.sm, marginTop: space.xs },
+  strip: { paddingHorizontal: space.lg, marginTop: space.xs },
   body: {
     flexGrow: 1,
     paddingHorizontal: space.lg,
