@@ -1,4 +1,4 @@
-import { draftMatch, liveMatch } from '../../../test/builders';
+import { buildTeam, draftMatch, liveMatch } from '../../../test/builders';
 import { memoryRepository } from '../../../test/memoryRepository';
 import { dataOn, deviceWith } from '../../../test/storeData';
 import { editDetails } from '../../engine/match/commands/setup';
@@ -30,7 +30,15 @@ async function open({ data }) {
   };
 }
 
-const mistyped = { details: { createdOpponent: true } };
+const mistyped = {
+  opponent: buildTeam({
+    kind: 'opponent',
+    name: 'Unión Sur',
+    colour: undefined,
+    players: [],
+  }),
+  details: { createdOpponent: true },
+};
 
 test('a name or spelling typed for a match that is abandoned is not kept', async () => {
   const draft = draftMatch();
