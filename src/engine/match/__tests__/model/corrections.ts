@@ -1,7 +1,13 @@
 import range from 'lodash/range';
 import { timeline } from '../../../../../test/words';
 import { cardIn, isCard, isChange } from '../../../../domain/eventKinds';
-import { addEvent, deleteEvents, editEvents } from '../../commands/corrections';
+import { turnIntoPlayer } from '../../../guests/joining';
+import {
+  addEvent,
+  deleteEvents,
+  editEvents,
+  moveEarlier,
+} from '../../commands/corrections';
 import { correctPeriodEnd } from '../../commands/periodLength';
 import { correctStints } from '../../commands/stints';
 import { endsMoved, playedInstead } from '../../commands/stints/plans';
@@ -131,6 +137,21 @@ export const corrections = {
         bench.reach('a starter corrected');
       }
     }
+  },
+
+  wasEarlier(bench, dice) {
+    const events = timeline(bench.match).findLast(
+      row => row.events.length > 0,
+    )?.events;
+    if (events) {
+      bench.attempt(moveEarlier(events, dice.pick([10_000, 30_000, 120_000])));
+    }
+  },
+
+  guestWasAPlayer(bench, dice) {
+    const { record, team } = bench.match;
+    const guest = dice.pick(record.players.filter(({ isGuest }) => isGuest));
+    bench.attempt(turnIntoPlayer(guest?.id, dice.pick(team.players)));
   },
 
   giveRedAway(bench, dice) {

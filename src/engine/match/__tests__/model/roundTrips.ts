@@ -1,6 +1,8 @@
 import { startedExtraTime } from '../../../../domain/periods';
 import { checkFile } from '../../../files/checkFile';
+import { differencesIn } from '../../../files/differences';
 import { backupOf } from '../../../files/fileContents';
+import { withClockPaused } from '../../commands/clock';
 import { courseOf } from '../../commands/journal';
 import { readClock } from '../../queries/reading';
 import { replay } from '../../replay';
@@ -39,6 +41,9 @@ export const roundTrips = {
       readClock(copy, now),
     ]).toEqual([record.players, record.events, played, clockMs]);
     expect(courseOf(copy.match)).toEqual(courseOf(record.match));
+    expect(
+      differencesIn({ ours: withClockPaused(record, now), theirs: copy }),
+    ).toEqual([]);
     if (startedExtraTime(copy.match)) {
       reach('extra time through a backup');
     }
