@@ -1,4 +1,6 @@
-export type Side = 'for' | 'against';
+export const SIDES = ['for', 'against'] as const;
+
+export type Side = (typeof SIDES)[number];
 
 type Naming = 'required' | 'optional';
 

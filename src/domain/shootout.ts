@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { SIDES } from './eventKinds';
 import * as field from './fields';
 import { LIMITS } from './limits';
 
@@ -16,7 +17,7 @@ export const shootoutSchema = v.object({
   /** Before sudden death. */
   kicksEach: v.nullish(v.picklist(KICKS_EACH), KICKS_EACH[0]),
   /** Absent until it has been chosen. */
-  first: field.optional(v.picklist(['for', 'against'])),
+  first: field.optional(v.picklist(SIDES)),
   /** In the order taken, so the sides alternate. */
   kicks: v.nullish(v.array(kickSchema), []),
   /** Typed in place of the kicks. */

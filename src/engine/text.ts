@@ -6,3 +6,14 @@ export const foldText = (text: string) =>
 
 export const hasText = (text: string, part: string) =>
   foldText(text).includes(foldText(part));
+
+/** Whether each word of either name fits a word of the other, in any order. "Leo" may be "Leo García", but "Leo Ruiz" is not. */
+export function wordsAgree(
+  these: string[],
+  those: string[],
+  fits = (word: string, fuller: string) => word === fuller,
+) {
+  const within = (words: string[], all: string[]) =>
+    words.length > 0 && words.every(word => all.some(each => fits(word, each)));
+  return within(these, those) || within(those, these);
+}

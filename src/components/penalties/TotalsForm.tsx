@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import * as v from 'valibot';
 import { Button, FieldError, FormModal, Row, Text } from '../../design-system';
+import { SIDES } from '../../domain/eventKinds';
 import { typedCount } from '../../domain/fields';
 import { LIMITS } from '../../domain/limits';
 import type { Match } from '../../domain/match';
@@ -63,7 +64,7 @@ export function TotalsForm({ match, run, onRemove, onClose }: Props) {
       }
     >
       <Row gap="md" align="top">
-        {(['for', 'against'] as const).map(side => (
+        {SIDES.map(side => (
           <FormText
             key={side}
             control={control}

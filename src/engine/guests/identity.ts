@@ -1,9 +1,9 @@
-import difference from 'lodash/difference';
 import type { MatchPlayer } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { idFrom } from '../files/derivedIds';
+import { wordsOf } from '../lists/cleanText';
 import { storedName } from '../match/queries/people';
-import { foldText } from '../text';
+import { foldText, wordsAgree } from '../text';
 
 /** What someone is known by in more than one match. */
 export type Identity = Pick<MatchPlayer, 'playerId' | 'guestIdentity'>;
@@ -49,16 +49,8 @@ export const isSamePerson = (one: Identity, other: Identity) =>
 export const haveSameName = (one: Shirt, other: Shirt) =>
   foldText(one.name) === foldText(other.name);
 
-/** "Leo" may be "Leo García", but "Leo Ruiz" is not. */
-export function namesAgree(one: Shirt, other: Shirt) {
-  const [these = [], those = []] = [one, other].map(({ name }) =>
-    foldText(name).split(' '),
-  );
-  return (
-    difference(these, those).length === 0 ||
-    difference(those, these).length === 0
-  );
-}
+export const namesAgree = (one: Shirt, other: Shirt) =>
+  wordsAgree(wordsOf(one.name), wordsOf(other.name));
 
 /** Which of these people a name and number plainly mean, if any. */
 export function recognised<Known extends Shirt>(shirt: Shirt, people: Known[]) {

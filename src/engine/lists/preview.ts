@@ -1,10 +1,10 @@
-import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
 import { LIMITS } from '../../domain/limits';
 import type { Player } from '../../domain/team';
 import { accept, refuse } from '../outcome';
 import type { TeamCommand } from '../teams/editing';
 import { putPlayer } from '../teams/players';
+import { wordsAgree } from '../text';
 import { wordsOf } from './cleanText';
 import type { Details } from './finding';
 import type { Entry } from './readList';
@@ -65,10 +65,7 @@ const numbersAgree = (a: Named, b: Named) =>
 
 /** "Iker" may be Iker Muñoz, unless their numbers differ. */
 const mayBe = (a: Named, b: Named) =>
-  numbersAgree(a, b) &&
-  a.words.some(word => b.words.includes(word)) &&
-  (difference(a.words, b.words).length === 0 ||
-    difference(b.words, a.words).length === 0);
+  numbersAgree(a, b) && wordsAgree(a.words, b.words);
 
 function doubtOf(person: Named, squad: Named[], above: Named[]) {
   const alike = squad.find(each => mayBe(each, person));

@@ -1,11 +1,12 @@
 import omitBy from 'lodash/omitBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { Player, TeamRecord } from '../../domain/team';
-import { haveSameName } from '../guests/identity';
+import { haveSameName, namesAgree } from '../guests/identity';
 import { matching } from '../history/filter';
 import { wordsOf } from '../lists/cleanText';
 import { playerTotals } from '../stats/totals';
 import { byShirtNumber } from '../teams/squad';
+import { wordsAgree } from '../text';
 
 /** Someone with figures in a team: in its squad, or only in its past matches. */
 export type Member = Pick<Player, 'id' | 'name' | 'number'> & {
@@ -51,28 +52,18 @@ export const likelierToStayFirst = (
 const haveSameNumber = (one: Member, other: Member) =>
   Boolean(one.number) && one.number === other.number;
 
-/** Whether each word of one name fits a word of the other, in any order. */
-const eachWord =
-  (fits: (word: string, fuller: string) => boolean) =>
-  (one: Member, other: Member) => {
-    const [these, those] = [wordsOf(one.name), wordsOf(other.name)];
-    const within = (words: string[], all: string[]) =>
-      words.length > 0 &&
-      words.every(word => all.some(each => fits(word, each)));
-    return within(these, those) || within(those, these);
-  };
-
-/** "Iker" and "Muñoz, Iker". */
-const shareWords = eachWord((word, fuller) => word === fuller);
 /** "Adri S." and "Adrián Soler". */
-const isShortFor = eachWord((word, fuller) => fuller.startsWith(word));
+const isShortFor = (one: Member, other: Member) =>
+  wordsAgree(wordsOf(one.name), wordsOf(other.name), (word, fuller) =>
+    fuller.startsWith(word),
+  );
 
 /** The surest first. */
 const LIKENESSES: ((one: Member, other: Member) => boolean)[] = [
   (one, other) => haveSameName(one, other) && haveSameNumber(one, other),
   haveSameName,
   (one, other) => isShortFor(one, other) && haveSameNumber(one, other),
-  shareWords,
+  namesAgree,
 ];
 
 /** Pairs those who can only be each other. Where two would fit, the coach has to say. */

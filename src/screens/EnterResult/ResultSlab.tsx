@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { LinkButton, Row, ScoreSlab, space } from '../../design-system';
+import { SIDES } from '../../domain/eventKinds';
 import {
   scoreOf,
   stepScore,
@@ -35,7 +36,7 @@ export function ResultSlab({ sheet, onChange, onPenalties }: Props) {
       scoreTestID="score"
     >
       <Row gap="md" style={styles.counters}>
-        {(['for', 'against'] as const).map(side => {
+        {SIDES.map(side => {
           const { name } = sides[side];
           return (
             <Counter

@@ -13,6 +13,7 @@ import {
   Touchable,
   useLayout,
 } from '../../design-system';
+import { SIDES } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
 import { storedScore } from '../../engine/match/queries/result';
 import type { Standing } from '../../engine/shootout/standing';
@@ -23,7 +24,6 @@ import { nameInText } from '../../presenters/people';
 import { usePeople } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 
-const SIDES = ['for', 'against'] as const;
 const TABLET_CELL = 64;
 const MARK_INSET = 6;
 

@@ -13,6 +13,7 @@ import {
   unclampedClock,
 } from '../queries/reading';
 import { commit, type Command } from './command';
+import { progressOf } from './journal';
 
 export const NOT_IN_PLAY = refuse({ code: 'notInPlay' });
 
@@ -113,11 +114,10 @@ export const setClock =
       ? pulledBackTo(at, record.events)
       : record.events;
     // Set to the period's end, a running clock stops. Undo then lets it run on as if untouched.
-    const { status, currentPeriod, clockMs, clockStartedAt } = record.match;
     const wayBack =
       match.clockRunning === record.match.clockRunning
         ? { clockShiftMs: wasMs - at.clockMs }
-        : { progress: { status, currentPeriod, clockMs, clockStartedAt } };
+        : { progress: progressOf(record) };
     return commit(record, { match, events }, { code: 'clockChange' }, wayBack);
   };
 

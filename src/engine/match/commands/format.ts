@@ -1,4 +1,3 @@
-import pick from 'lodash/pick';
 import type { Match, MatchRecord } from '../../../domain/match';
 import {
   currentPeriodOf,
@@ -15,6 +14,7 @@ import { replay } from '../replay';
 import type { PeriodFigures } from '../replay/state';
 import { pausedAt, pulledBackTo, shiftedClock } from './clock';
 import { commit, type Command } from './command';
+import { progressOf } from './journal';
 import { eventAfter, eventsEndingAt } from './periodLength';
 import { isOverfull, TOO_MANY_EVENTS } from './revise';
 
@@ -106,17 +106,10 @@ export const changeFormat =
     const movesClock =
       phaseOf(record) !== 'playing' ||
       readClock(record, context.now) >= currentPeriodOf(match).lengthMs;
-    const progress = pick(
-      record.match,
-      'status',
-      'currentPeriod',
-      'clockMs',
-      'clockStartedAt',
-    );
     return commit(
       record,
       { match, events },
       { code: 'format' },
-      movesClock ? { progress } : undefined,
+      movesClock ? { progress: progressOf(record) } : undefined,
     );
   };

@@ -63,6 +63,14 @@ export const courseOf = ({
   shootout,
 }: Course): Course => ({ settingsSnapshot, ownFormat, extraTime, shootout });
 
+/** How far a match has come. A clock that runs has a start time. */
+export const progressOf = ({ match }: MatchRecord) => ({
+  status: match.status,
+  currentPeriod: match.currentPeriod,
+  clockMs: match.clockMs,
+  clockStartedAt: match.clockStartedAt,
+});
+
 export function journalEntry(
   action: Action,
   before: MatchRecord,

@@ -9,6 +9,7 @@ import { createEvents, inMatchOrder, isIntervalCard } from '../events';
 import { endOfPeriod } from '../queries/stints';
 import { pulledBackTo } from './clock';
 import { commit, type Command } from './command';
+import { progressOf } from './journal';
 
 /** A period's whistle with the cards shown after it, and all other events. */
 const splitAtWhistle = ({ events }: MatchRecord, period: number) =>
@@ -71,7 +72,7 @@ export const correctPeriodEnd =
     const action = { code: 'periodLength' } as const;
     return period === match.currentPeriod
       ? commit(record, { events, match: { ...match, clockMs } }, action, {
-          progress: pick(match, 'status', 'currentPeriod', 'clockMs'),
+          progress: progressOf(record),
         })
       : commit(record, { events }, action);
   };

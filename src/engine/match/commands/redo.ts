@@ -2,17 +2,10 @@ import isEqual from 'lodash/isEqual';
 import type { Match, MatchRecord } from '../../../domain/match';
 import { accept, refuse } from '../../outcome';
 import type { Command } from './command';
+import { progressOf } from './journal';
 
 /** A match on either side of one Undo. */
 export type Undone = { before: MatchRecord; after: MatchRecord };
-
-const progressOf = ({ match }: MatchRecord) => ({
-  status: match.status,
-  currentPeriod: match.currentPeriod,
-  clockMs: match.clockMs,
-  clockRunning: match.clockRunning,
-  clockStartedAt: match.clockStartedAt,
-});
 
 const hasSameProgress = (one: MatchRecord, other: MatchRecord) =>
   isEqual(progressOf(one), progressOf(other));

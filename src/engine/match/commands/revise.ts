@@ -1,5 +1,5 @@
 import type { Action } from '../../../domain/actions';
-import { isPeriodMarker } from '../../../domain/eventKinds';
+import { isPeriodMarker, SIDES } from '../../../domain/eventKinds';
 import { LIMITS } from '../../../domain/limits';
 import type { MatchEvent, MatchRecord } from '../../../domain/match';
 import { periodOf, periodsOf } from '../../../domain/periods';
@@ -19,7 +19,7 @@ function addsTimeoutOverLimit(before: MatchRecord, after: MatchRecord) {
   const earlier = replay(before).periods;
   return replay(after).periods.some(({ period, timeouts }, index) => {
     const allowed = periodOf(after.match, period).timeouts;
-    return (['for', 'against'] as const).some(
+    return SIDES.some(
       side =>
         timeouts[side] > Math.max(allowed, earlier[index]?.timeouts[side] ?? 0),
     );
