@@ -33,14 +33,24 @@ const textUpTo = (limit: number) =>
     v.maxCodePoints(limit, asMessage({ code: 'tooLong', limit })),
   );
 
+const RESERVED_WORDS = Object.getOwnPropertyNames(Object.prototype);
+
+function idProblem(text: string): FieldProblem | undefined {
+  if (text.length > LIMITS.name) {
+    return { code: 'tooLong', limit: LIMITS.name };
+  }
+  // Such as "__proto__", which would upset anything that is keyed by id.
+  return !text || RESERVED_WORDS.includes(text)
+    ? { code: 'reservedId' }
+    : undefined;
+}
+
+/** One check, since a backup holds hundreds of thousands. */
 export const id = v.pipe(
   v.string(),
-  v.nonEmpty(),
-  v.maxLength(LIMITS.name, asMessage({ code: 'tooLong', limit: LIMITS.name })),
-  // Such as "__proto__", which would upset anything that is keyed by id.
   v.check(
-    text => !(text in Object.prototype),
-    asMessage({ code: 'reservedId' }),
+    text => !idProblem(text),
+    ({ input }) => asMessage(idProblem(input)!),
   ),
 );
 

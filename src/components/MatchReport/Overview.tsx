@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Court,
@@ -88,6 +88,8 @@ function StartingFive({ record, cast }: PartProps) {
 export function Overview({ record }: { record: MatchRecord }) {
   const cast = useCast(record);
 
+  // In one column all that follows the charts starts out of view, so they do not wait for it.
+  const hasOpened = useDeferredValue(true, false);
   const charts = (
     <>
       <KickList match={record.match} cast={cast} />
@@ -135,9 +137,13 @@ export function Overview({ record }: { record: MatchRecord }) {
   ) : (
     <Stack gap="md">
       {charts}
-      {events}
-      {spells}
-      {background}
+      {hasOpened && (
+        <>
+          {events}
+          {spells}
+          {background}
+        </>
+      )}
     </Stack>
   );
 }

@@ -4,7 +4,7 @@ export type Progress = { title: string; step: string; share: number };
 
 export const useProgress = create<{ progress?: Progress }>(() => ({}));
 
-const REDRAW_MS = 80;
+const REDRAW_MS = 200;
 let drawnAt = 0;
 
 /** Awaited between pieces of long work. Every so often it waits for a frame to be drawn. */
