@@ -35,7 +35,7 @@ test('a change during a match stays on Settings, and keeps the clock and Undo', 
   await press(/Volver al partido/);
   await press('Deshacer gol rival');
   expect(screen.getByTestId('score')).toHaveTextContent('0 – 0');
-  expect(screen.getByRole('button', { name: 'Parar el reloj' })).toBeEnabled();
+  expect(screen.getByRole('button', { name: 'Parar reloj' })).toBeEnabled();
 });
 
 test('the device decides until the coach does, and the choice stays out of backups', async () => {
