@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   BenchTile,
   ShirtMarks,
+  size,
   Text,
   Touchable,
   useBlockStyles,
@@ -24,10 +25,14 @@ type Props = {
   /** The time to show under the name. With it come the minutes played. */
   Time?: typeof StintTime;
   hasPlayedLeast?: boolean;
+  /** Smaller type, so that a word and a time fit on one line. */
+  isNarrow?: boolean;
   /** Shown, but not to be picked. */
   isTaken: boolean;
   onPick: (personId: string) => void;
 };
+
+const SMALLEST_CELL = { width: size.touch, height: size.touch };
 
 type TimedProps = ComponentProps<typeof BenchTile> &
   Required<Pick<Props, 'matchId' | 'Time'>> & { shirt: Person };
@@ -49,6 +54,7 @@ export const PickTile = memo(
     chosen,
     Time,
     hasPlayedLeast,
+    isNarrow,
     isTaken,
     onPick,
   }: Props) => {
@@ -77,6 +83,7 @@ export const PickTile = memo(
           matchId={matchId}
           Time={Time}
           owed={hasPlayedLeast}
+          cell={isNarrow ? SMALLEST_CELL : undefined}
         />
       ) : (
         <BenchTile {...tile} />

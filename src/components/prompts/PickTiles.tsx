@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import type { ComponentProps, ReactNode } from 'react';
+import { useLayout } from '../../design-system';
 import type { MatchRecord, Slot } from '../../domain/match';
 import type { Lineup } from '../../engine/match/lineup';
 import { replay } from '../../engine/match/replay';
@@ -17,6 +18,8 @@ export const courtOrder = (lineup: Lineup, keeperFirst?: boolean) => {
     keeperFirst ? [lineup.GK, ...outfield] : [...outfield, lineup.GK],
   );
 };
+
+const NARROW_BELOW = 380;
 
 type Props = Pick<
   ComponentProps<typeof PickTile>,
@@ -44,6 +47,7 @@ export function PickTiles({
 }: Props) {
   const people = usePeople(record);
   const played = replay(record);
+  const isNarrow = useLayout().width < NARROW_BELOW;
   return (
     <TileGrid>
       {personIds
@@ -54,6 +58,7 @@ export function PickTiles({
             key={person.id}
             matchId={record.match.id}
             person={person}
+            isNarrow={isNarrow}
             card={cardOf(played, person.id)}
             chosen={person.id === takenId || chosenIds?.includes(person.id)}
             hasPlayedLeast={person.id === leastPlayedId}

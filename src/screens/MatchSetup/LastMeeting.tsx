@@ -66,7 +66,12 @@ export function LastMeeting({ opponent, teamId }: Props) {
           {opponent.notes ? (
             <Icon name="notes" size={14} color="action" />
           ) : null}
-          <Text variant="tag" color="action" maxFontSizeMultiplier={1}>
+          <Text
+            variant="tag"
+            color="action"
+            align="center"
+            maxFontSizeMultiplier={1}
+          >
             {last ? (penaltiesLine(last) ?? t`Last time`) : t`Notes`}
           </Text>
         </Row>
@@ -93,6 +98,8 @@ export function LastMeeting({ opponent, teamId }: Props) {
 
 const useStyles = makeStyles(colors => ({
   button: {
+    // A shoot-out's line wraps, and leaves the opponent's name its room.
+    maxWidth: 104,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
