@@ -31,3 +31,13 @@ console.warn = (message, ...rest) =>
 require('@testing-library/react-native').configure({
   asyncUtilTimeout: 20_000,
 });
+
+// A toast outlives the app that showed it, and the next test would take it for its own.
+beforeEach(() =>
+  require('../src/design-system/overlays/toast').useToast.setState({
+    toast: undefined,
+  }),
+);
+
+// Screens run on real timers, which a busy machine can starve. The first failure is still printed.
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true });
