@@ -10,7 +10,8 @@ test('a sheet closes by a long pull or a tap outside, and stays for a short pull
   const title = page.getByRole('heading', { name: 'Who scored?' });
   await app.tap('Goal');
   await expect(title).toBeInViewport();
-  const { x, y } = await centreOf(title);
+  await app.settle();
+const { x, y } = await centreOf(title);
   await app.drag(title, { x, y: y + 90 }, () =>
     expect.poll(async () => (await centreOf(title)).y).toBeGreaterThan(y),
   );

@@ -1,16 +1,9 @@
 import { t } from '@lingui/core/macro';
 import differenceBy from 'lodash/differenceBy';
 import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import {
-  Chip,
-  LinkButton,
-  ListCard,
-  ListRow,
-  Row,
-  Stack,
-  Text,
-} from '../../design-system';
+import { Chip, LinkButton, ListCard, ListRow, Row, Stack, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { timelineOf, type TimelineRow } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
@@ -64,11 +57,10 @@ export function Timeline({ record, as, action, scrolls }: Props) {
     rows.reverse();
   }
 
-  return (
-    <Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
-      <Row gap="xs">
-        <Row fill>
-          {as === 'story' && all.some(isChangeRow) ? (
+  const hasChip = as === 'story' && all.some(isChangeRow);
+return (<Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
+      <Row gap="xs" wrap={hasChip} style={styles.controls}><Row fill={!hasChip} style={styles.grows}>
+          {hasChip ? (
             <Chip
               label={t`Substitutions`}
               icon={showsChanges ? 'check' : undefined}
@@ -114,3 +106,5 @@ export function Timeline({ record, as, action, scrolls }: Props) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ controls: { justifyContent: 'flex-end' }, grows: { flexGrow: 1 } });

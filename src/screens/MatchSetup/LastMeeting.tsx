@@ -62,14 +62,14 @@ export function LastMeeting({ opponent, teamId }: Props) {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Row gap="xs">
+        <Row gap="xs" style={styles.caption}>
           {opponent.notes ? (
             <Icon name="notes" size={14} color="action" />
           ) : null}
           <Text
             variant="tag"
             color="action"
-            align="center"
+            align="center" numberOfLines={2}
             maxFontSizeMultiplier={1}
           >
             {last ? (penaltiesLine(last) ?? t`Last time`) : t`Notes`}
@@ -97,7 +97,8 @@ export function LastMeeting({ opponent, teamId }: Props) {
 }
 
 const useStyles = makeStyles(colors => ({
-  button: {
+  caption: { maxWidth: '100%' },
+button: {
     // A shoot-out's line wraps, and leaves the opponent's name its room.
     maxWidth: 104,
     alignSelf: 'stretch',
