@@ -11,7 +11,7 @@ test('a sheet closes by a long pull or a tap outside, and stays for a short pull
   await app.tap('Goal');
   await expect(title).toBeInViewport();
   await app.settle();
-const { x, y } = await centreOf(title);
+  const { x, y } = await centreOf(title);
   await app.drag(title, { x, y: y + 90 }, () =>
     expect.poll(async () => (await centreOf(title)).y).toBeGreaterThan(y),
   );

@@ -3,7 +3,15 @@ import differenceBy from 'lodash/differenceBy';
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
-import { Chip, LinkButton, ListCard, ListRow, Row, Stack, Text } from '../../design-system';
+import {
+  Chip,
+  LinkButton,
+  ListCard,
+  ListRow,
+  Row,
+  Stack,
+  Text,
+} from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { timelineOf, type TimelineRow } from '../../presenters/timeline';
 import { useCast } from '../../store/matchHooks';
@@ -58,8 +66,10 @@ export function Timeline({ record, as, action, scrolls }: Props) {
   }
 
   const hasChip = as === 'story' && all.some(isChangeRow);
-return (<Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
-      <Row gap="xs" wrap={hasChip} style={styles.controls}><Row fill={!hasChip} style={styles.grows}>
+  return (
+    <Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
+      <Row gap="xs" wrap={hasChip} style={styles.controls}>
+        <Row fill={!hasChip} style={styles.grows}>
           {hasChip ? (
             <Chip
               label={t`Substitutions`}
@@ -107,4 +117,7 @@ return (<Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
   );
 }
 
-const styles = StyleSheet.create({ controls: { justifyContent: 'flex-end' }, grows: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  controls: { justifyContent: 'flex-end' },
+  grows: { flexGrow: 1 },
+});

@@ -69,7 +69,8 @@ export function LastMeeting({ opponent, teamId }: Props) {
           <Text
             variant="tag"
             color="action"
-            align="center" numberOfLines={2}
+            align="center"
+            numberOfLines={2}
             maxFontSizeMultiplier={1}
           >
             {last ? (penaltiesLine(last) ?? t`Last time`) : t`Notes`}
@@ -98,7 +99,7 @@ export function LastMeeting({ opponent, teamId }: Props) {
 
 const useStyles = makeStyles(colors => ({
   caption: { maxWidth: '100%' },
-button: {
+  button: {
     // A shoot-out's line wraps, and leaves the opponent's name its room.
     maxWidth: 104,
     alignSelf: 'stretch',
