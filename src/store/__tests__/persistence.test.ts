@@ -31,7 +31,7 @@ async function concede() {
 
 let device, toasts;
 warnOfStorageProblems();
-useToast.subscribe(({ toast }) => toasts.push(toast.message));
+useToast.subscribe(({ toast }) => toast && toasts.push(toast.message));
 beforeEach(async () => {
   device = await deviceWith(club);
   toasts = [];
