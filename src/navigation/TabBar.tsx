@@ -1,10 +1,12 @@
 import { msg } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withSpring,
 } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import {
   Icon,
   makeStyles,
@@ -37,10 +39,10 @@ const tabName = wordsFor<keyof TabParams>({
 type TabProps = {
   name: keyof TabParams;
   isActive: boolean;
-  onPress: () => void;
+  onPress: (name: string) => void;
 };
 
-function Tab({ name, isActive, onPress }: TabProps) {
+const Tab = memo(({ name, isActive, onPress }: TabProps) => {
   const styles = useStyles();
   const { isWide } = useLayout();
   const pill = useAnimatedStyle(() => ({
@@ -54,7 +56,7 @@ function Tab({ name, isActive, onPress }: TabProps) {
       label={tabName(name)}
       aria-selected={isActive}
       repeatable
-      onPress={onPress}
+      onPress={() => onPress(name)}
       style={[styles.tab, isWide && styles.wideTab]}
     >
       <View style={styles.icon}>
@@ -68,10 +70,19 @@ function Tab({ name, isActive, onPress }: TabProps) {
       </Text>
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  const open = useLatestCallback((name: string) => {
+    // A tab's own stack answers this by going back to its first screen.
+    navigation.emit({
+      type: 'tabPress',
+      target: state.routes.find(route => route.name === name)?.key,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  });
   const clear = {
     paddingBottom: insets.bottom,
     paddingLeft: insets.left,
@@ -84,15 +95,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           key={key}
           name={name as keyof TabParams}
           isActive={index === state.index}
-          onPress={() => {
-            // A tab's own stack answers this by going back to its first screen.
-            navigation.emit({
-              type: 'tabPress',
-              target: key,
-              canPreventDefault: true,
-            });
-            navigation.navigate(name);
-          }}
+          onPress={open}
         />
       ))}
     </View>

@@ -1,5 +1,5 @@
 import chunk from 'lodash/chunk';
-import { useEffect, useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import type { MatchDigest } from '../domain/digest';
 import type { Match, MatchRecord } from '../domain/match';
@@ -108,26 +108,50 @@ export function noteInHistory(matchId: string, digest?: MatchDigest) {
   }
 }
 
+/** What a screen's `navigation` tells of being in view. */
+type Viewer = {
+  isFocused: () => boolean;
+  addListener: (event: 'focus', listener: () => void) => () => void;
+};
+
+function following(viewer?: Viewer) {
+  let seen = useHistoryStore.getState();
+  return {
+    subscribe(onChange: () => void) {
+      function catchUp() {
+        const { digests, reading, hasFailed } = useHistoryStore.getState();
+        if (
+          viewer?.isFocused() !== false &&
+          !digests &&
+          !reading &&
+          !hasFailed
+        ) {
+          startReading();
+        }
+        onChange();
+      }
+      const stops = [
+        useHistoryStore.subscribe(catchUp),
+        viewer?.addListener('focus', catchUp),
+      ];
+      catchUp();
+      return () => stops.forEach(stop => stop?.());
+    },
+    read() {
+      seen = viewer?.isFocused() === false ? seen : useHistoryStore.getState();
+      return seen.digests;
+    },
+  };
+}
+
 /**
  * Every match's digest, newest first; undefined while loading.
  * A live match's score and clock are not kept current here: use its record.
- * A screen that is out of view keeps what it had, and is not redrawn.
+ * A viewer that is out of view keeps what it had, and is redrawn only if it comes back to a change.
  */
-export function useHistory(isInView = true) {
-  const held = useMemo(
-    () => (isInView ? undefined : useHistoryStore.getState()),
-    [isInView],
-  );
-  const isWanted = useHistoryStore(
-    ({ digests, reading, hasFailed }) =>
-      isInView && !digests && !reading && !hasFailed,
-  );
-  useEffect(() => {
-    if (isWanted) {
-      loadHistory();
-    }
-  }, [isWanted]);
-  return useHistoryStore(state => (held ?? state).digests);
+export function useHistory(viewer?: Viewer) {
+  const { subscribe, read } = useMemo(() => following(viewer), [viewer]);
+  return useSyncExternalStore(subscribe, read);
 }
 
 /** The id of the team's last match, once the history has been read. */

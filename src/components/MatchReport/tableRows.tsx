@@ -54,6 +54,10 @@ const spokenCounts = (counts: Counts, { columns }: Layout) =>
 /** `children` follow the figures. */
 type RowProps = { layout: Layout; children: ReactNode };
 
+/** A correction changes few rows, so they are compared by what they hold. */
+const holdTheSame = (before: RowProps, after: RowProps) =>
+  before.children === after.children && isEqual(before, after);
+
 function Cells({ counts, layout }: { counts: Counts; layout: Layout }) {
   const styles = useStyles();
   return layout.columns.map(column => {
@@ -78,7 +82,7 @@ function Cells({ counts, layout }: { counts: Counts; layout: Layout }) {
 }
 
 /** Each row speaks its columns' names, so a screen reader skips these. */
-export function HeadingRow({ layout, children }: RowProps) {
+export const HeadingRow = memo(({ layout, children }: RowProps) => {
   const styles = useStyles();
   return (
     <Row
@@ -107,9 +111,8 @@ export function HeadingRow({ layout, children }: RowProps) {
       {children}
     </Row>
   );
-}
+}, holdTheSame);
 
-/** A correction changes few rows, so they are compared by what they hold. */
 export const PlayerRow = memo(
   (
     props: RowProps & { line: PlayerLine; matchId: string; hasStints: boolean },
@@ -159,11 +162,10 @@ export const PlayerRow = memo(
       </Frame>
     );
   },
-  (before, after) =>
-    before.children === after.children && isEqual(before, after),
+  holdTheSame,
 );
 
-export function TeamRow(props: RowProps & { counts: Counts }) {
+export const TeamRow = memo((props: RowProps & { counts: Counts }) => {
   const { counts, layout, children } = props;
   const styles = useStyles();
   return (
@@ -180,7 +182,7 @@ export function TeamRow(props: RowProps & { counts: Counts }) {
       {children}
     </Row>
   );
-}
+}, holdTheSame);
 
 const useStyles = makeStyles(colors => ({
   row: {

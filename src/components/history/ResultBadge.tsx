@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { makeStyles, radius, Text } from '../../design-system';
 import type { Result } from '../../engine/match/queries/result';
 import { resultLetter } from '../../presenters/names';
@@ -7,21 +6,24 @@ import { resultLetter } from '../../presenters/names';
 export function ResultBadge({ result }: { result: Result }) {
   const styles = useStyles();
   return (
-    <View style={[styles.badge, styles[result]]}>
-      <Text variant="figureSmall" color="white" allowFontScaling={false}>
-        {resultLetter(result)}
-      </Text>
-    </View>
+    <Text
+      variant="figureSmall"
+      color="white"
+      align="center"
+      allowFontScaling={false}
+      style={[styles.badge, styles[result]]}
+    >
+      {resultLetter(result)}
+    </Text>
   );
 }
 
 const useStyles = makeStyles(colors => ({
   badge: {
     width: 28,
-    height: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
+    lineHeight: 28,
     borderRadius: radius.tag,
+    overflow: 'hidden',
   },
   win: { backgroundColor: colors.win },
   draw: { backgroundColor: colors.draw },

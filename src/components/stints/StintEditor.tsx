@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import noop from 'lodash/noop';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -93,7 +94,7 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
   const { errors, dirtyFields, isDirty, isSubmitted } = formState;
   const typed = useWatch({ control });
   const isKept = typed.played === recorded?.personId;
-  const { plans, plan, rehearsal } = useMemo(() => {
+  const { isReadable, plans, plan, rehearsal } = useMemo(() => {
     const parsed = v.safeParse(stintFormSchema, typed);
     const options =
       parsed.success && (isDirty || !recorded)
@@ -101,6 +102,7 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
         : undefined;
     const chosen = (carriesOn && options?.carriedOn) || options?.plan;
     return {
+      isReadable: parsed.success,
       plans: options,
       plan: chosen,
       rehearsal: rehearse(record, chosen && correctStints(chosen)),
@@ -114,11 +116,11 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
   // A time that is only half typed is no mistake yet.
   const isTyping = (dirtyFields.from || dirtyFields.to) && !isSubmitted;
 
-  const save = handleSubmit(() => {
-    if (rehearsal.refusal) {
-      return;
-    }
-    if (!plan || rehearsal.after === record) {
+  function save() {
+    if (!isReadable || rehearsal.refusal) {
+      // Submitting brings out the messages.
+      handleSubmit(noop)();
+    } else if (!plan || rehearsal.after === record) {
       onClose();
     } else if (acceptedOrTold(run(correctStints(plan, handovers.chosen)))) {
       onSaved();
@@ -126,7 +128,7 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
         minutesSummary(rehearsal.minutes, people) || t`Stint corrected`,
       );
     }
-  });
+  }
   const giveToHeir = (stint: Stint) =>
     reset(
       {

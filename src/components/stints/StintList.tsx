@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import {
   Button,
   FormModal,
-  Icon,
   ListCard,
   ListRow,
   Row,
@@ -75,15 +74,13 @@ export function StintList({ record, personId, onClose }: Props) {
             testID="stint"
             title={stintTimes(stint)}
             detail={periodName(stint.from.period, match)}
+            leadsOn
             trailing={
-              <Row gap="sm">
-                <Text variant="figure">
-                  {stint.to
-                    ? formatDuration(stint.to.clockMs - stint.from.clockMs)
-                    : formatElapsed(clockMs - stint.from.clockMs)}
-                </Text>
-                <Icon name="forward" color="textSecond" />
-              </Row>
+              <Text variant="figure">
+                {stint.to
+                  ? formatDuration(stint.to.clockMs - stint.from.clockMs)
+                  : formatElapsed(clockMs - stint.from.clockMs)}
+              </Text>
             }
             onPress={() => openCorrection(match.id, { of: 'stint', stint })}
           />

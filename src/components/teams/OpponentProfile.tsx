@@ -1,5 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import {
@@ -28,7 +28,7 @@ const NO_MATCHES: MatchDigest[] = [];
 /** The record against an opponent, the notes on them and those matches; then their people. */
 export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
   const { team, staff } = record;
-  const history = useHistory(useIsFocused());
+  const history = useHistory(useNavigation());
   const openMatch = useOpenMatch();
   const [teamId, setTeamId] = useState<string>();
   const [showsAll, setShowsAll] = useState(false);

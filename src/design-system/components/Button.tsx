@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { guardTap } from '../primitives/doubleTap';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
@@ -26,54 +27,61 @@ type Props = {
   testID?: string;
 };
 
-export function Button({
-  label,
-  text = label,
-  onPress,
-  tone = 'plain',
-  icon,
-  note,
-  disabled,
-  busy,
-  flex,
-  style,
-  testID,
-}: Props) {
-  const [isPressed, setPressed] = useState(false);
-  const { colors } = useTheme();
-  const blocks = useBlockStyles();
-  const ink = disabled ? 'textSecond' : TONES[tone].text;
-  const drawIcon = icon && (() => <Icon name={icon} size={18} color={ink} />);
-  return (
-    <View
-      style={[
-        blocks[disabled ? 'disabled' : tone],
-        isPressed && styles.pressed,
-        { flex },
-        style,
-      ]}
-    >
-      <PaperButton
-        compact
-        accessibilityLabel={label}
-        testID={testID}
-        icon={drawIcon}
-        loading={busy}
-        disabled={disabled || busy}
-        onPress={guardTap({ onPress })}
-        onPressIn={() => setPressed(true)}
-        onPressOut={() => setPressed(false)}
-        rippleColor="transparent"
-        maxFontSizeMultiplier={1.15}
-        style={styles.button}
-        contentStyle={styles.content}
-        labelStyle={[styles.label, { color: colors[ink] }]}
+/** Paper's is slow to draw, so it is left alone until what it shows changes. */
+const Block = memo(
+  ({
+    label,
+    text = label,
+    onPress,
+    tone = 'plain',
+    icon,
+    note,
+    disabled,
+    busy,
+    flex,
+    style,
+    testID,
+  }: Props) => {
+    const [isPressed, setPressed] = useState(false);
+    const { colors } = useTheme();
+    const blocks = useBlockStyles();
+    const ink = disabled ? 'textSecond' : TONES[tone].text;
+    const drawIcon = icon && (() => <Icon name={icon} size={18} color={ink} />);
+    return (
+      <View
+        style={[
+          blocks[disabled ? 'disabled' : tone],
+          isPressed && styles.pressed,
+          { flex },
+          style,
+        ]}
       >
-        {note ? `${text} · ${note}` : text}
-      </PaperButton>
-    </View>
-  );
-}
+        <PaperButton
+          compact
+          accessibilityLabel={label}
+          testID={testID}
+          icon={drawIcon}
+          loading={busy}
+          disabled={disabled || busy}
+          onPress={guardTap({ onPress })}
+          onPressIn={() => setPressed(true)}
+          onPressOut={() => setPressed(false)}
+          rippleColor="transparent"
+          maxFontSizeMultiplier={1.15}
+          style={styles.button}
+          contentStyle={styles.content}
+          labelStyle={[styles.label, { color: colors[ink] }]}
+        >
+          {note ? `${text} · ${note}` : text}
+        </PaperButton>
+      </View>
+    );
+  },
+);
+
+export const Button = (props: Props) => (
+  <Block {...props} onPress={useLatestCallback(props.onPress)} />
+);
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.tag },

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Row, Stack } from '../primitives/Stack';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { makeStyles } from '../themes/theme';
@@ -18,11 +18,14 @@ type Props = {
   warning?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Ends in an arrow, which says that it leads on. */
+  leadsOn?: boolean;
   onPress?: () => void;
   /** What a screen reader says; without it, the row's text. */
   label?: string;
   /** The row whose detail is showing beside the list. */
   selected?: boolean;
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 };
 
@@ -30,17 +33,24 @@ export function ListRow(props: Props) {
   const { title, titleColor, detail, warning, onPress, selected, testID } =
     props;
   const styles = useStyles();
-  const style = [styles.row, selected && styles.selected];
+  const style = [styles.row, selected && styles.selected, props.style];
+  const name = (
+    <Text variant="name" color={titleColor} numberOfLines={2}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {props.leading}
-      <Stack fill>
-        <Row gap="xs">
-          <Text variant="name" color={titleColor} numberOfLines={2}>
-            {title}
-          </Text>
-          {props.tags}
-        </Row>
+      <View style={styles.words}>
+        {props.tags ? (
+          <Row gap="xs">
+            {name}
+            {props.tags}
+          </Row>
+        ) : (
+          name
+        )}
         {detail ? (
           <Text
             variant="caption"
@@ -55,8 +65,9 @@ export function ListRow(props: Props) {
             {warning}
           </Text>
         ) : null}
-      </Stack>
+      </View>
       {props.trailing}
+      {props.leadsOn && <View style={styles.arrow} />}
     </>
   );
   return onPress ? (
@@ -86,4 +97,15 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: space.xs + 1,
   },
   selected: { backgroundColor: colors.actionTint },
+  words: { flex: 1, minWidth: 0 },
+  // Two borders cost far less than an icon, in a list that appears all at once.
+  arrow: {
+    width: 9,
+    height: 9,
+    marginRight: space.sm,
+    borderTopWidth: size.frame,
+    borderRightWidth: size.frame,
+    borderColor: colors.textSecond,
+    transform: [{ rotate: '45deg' }],
+  },
 }));

@@ -1,5 +1,8 @@
+import isEqual from 'lodash/isEqual';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { makeStyles, useTheme } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
 import { typography } from '../tokens/typography';
@@ -13,12 +16,8 @@ type Props<Value> = {
   onChange: (value: Value) => void;
 };
 
-export function Segments<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: Props<Value>) {
+/** Paper's are slow to draw, so they are left alone until what they show changes. */
+const Buttons = memo(({ label, options, value, onChange }: Props<string>) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const isCrowded = options.length > 3;
@@ -40,6 +39,14 @@ export function Segments<Value extends string>({
       />
     </View>
   );
+}, isEqual);
+
+export function Segments<Value extends string>({
+  onChange,
+  ...props
+}: Props<Value>) {
+  const choose = useLatestCallback((value: string) => onChange(value as Value));
+  return <Buttons {...props} onChange={choose} />;
 }
 
 const useStyles = makeStyles(colors => ({

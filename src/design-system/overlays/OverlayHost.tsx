@@ -33,8 +33,8 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         <Underlay>{children}</Underlay>
         {dialog}
         {question && <ConfirmationDialog {...question} />}
-        {toast && <ToastView key={toast.id} {...toast} />}
       </Portal.Host>
+      {toast && <ToastView key={toast.id} {...toast} />}
     </ShowDialog>
   );
 }

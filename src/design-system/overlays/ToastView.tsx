@@ -1,7 +1,6 @@
 import { NavigationRouteContext } from '@react-navigation/native';
 import { use, useEffect } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../primitives/Icon';
 import { Row } from '../primitives/Stack';
@@ -46,13 +45,7 @@ export function ToastView(toast: Toast) {
     ];
     return () => timers.forEach(clearTimeout);
   }, [toast.message]);
-  return (
-    useIsOverlayOpen() && (
-      <Portal>
-        <Lane {...toast} place={{ top }} />
-      </Portal>
-    )
-  );
+  return useIsOverlayOpen() && <Lane {...toast} place={{ top }} />;
 }
 
 type SpotProps = { edge: 'top' | 'bottom' };

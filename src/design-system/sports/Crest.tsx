@@ -16,6 +16,7 @@ export const Crest = memo(({ team, size = 36, onSlab }: Props) => {
   const diamond = {
     width: side,
     height: side,
+    margin: (size - side) / 2,
     borderRadius: size / 10,
     borderWidth: size > 48 ? 3 : 2,
     borderColor: onSlab ? colors.onSlab : colors.frame,
@@ -27,22 +28,23 @@ export const Crest = memo(({ team, size = 36, onSlab }: Props) => {
     color: crestInk(team.colour),
   };
   return (
-    <View aria-hidden style={[styles.centre, { width: size, height: size }]}>
-      <View style={[styles.centre, styles.turned, diamond]}>
-        <Text
-          variant="figure"
-          allowFontScaling={false}
-          style={[styles.upright, letters]}
-        >
-          {team.initials}
-        </Text>
-      </View>
+    <View aria-hidden style={[styles.turned, diamond]}>
+      <Text
+        variant="figure"
+        allowFontScaling={false}
+        style={[styles.upright, letters]}
+      >
+        {team.initials}
+      </Text>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  centre: { alignItems: 'center', justifyContent: 'center' },
-  turned: { transform: [{ rotate: '45deg' }] },
+  turned: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    transform: [{ rotate: '45deg' }],
+  },
   upright: { transform: [{ rotate: '-45deg' }] },
 });

@@ -1,5 +1,4 @@
 import compact from 'lodash/compact';
-import omit from 'lodash/omit';
 import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
 import { LIMITS } from '../../domain/limits';
@@ -62,11 +61,11 @@ function judgeNumbers(
 }
 
 function settle(
-  finding: Finding,
+  { leadingNumber, born, ...finding }: Finding,
   numbers: NumberReading,
   birthDate: string | undefined,
 ): Entry {
-  const { kind, name, leadingNumber, born } = finding;
+  const { kind, name } = finding;
   const entry = {
     ...finding,
     name: truncate(kind === 'other' ? name : tidyName(name), {
@@ -81,7 +80,7 @@ function settle(
   if (numbers === 'shirts' && leadingNumber !== undefined) {
     takeShirt(entry, String(leadingNumber));
   }
-  return omit(entry, 'leadingNumber', 'born');
+  return entry;
 }
 
 /** Reads a squad from a message or a table. `chosen` settles what the list itself leaves open. */

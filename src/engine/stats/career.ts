@@ -2,8 +2,7 @@ import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { matching, type MatchFilter } from '../history/filter';
-import { withStatus } from '../history/history';
-import { rosterOf } from './roster';
+import { allTimeOf } from './allTime';
 import { addLine, blankTotals, type SquadLine } from './totals';
 
 export type Appearance = { match: Match; line: SquadLine };
@@ -22,8 +21,8 @@ export function careerOf(
   squad: Player[],
   { teamId, playerId }: { teamId: string; playerId: string },
 ) {
-  const played = matching(withStatus(history, 'finished'), { teamId });
-  const member = rosterOf(played, squad).get(playerId);
+  const { played, roster } = allTimeOf(history, teamId, squad);
+  const member = roster.get(playerId);
   const digests = played.filter(digest => lineOf(playerId, digest));
   const keepsGoal =
     squad.find(({ id }) => id === playerId)?.position === 'GK' ||

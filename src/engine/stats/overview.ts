@@ -4,7 +4,7 @@ import type { TeamRecord } from '../../domain/team';
 import { matching, type MatchFilter } from '../history/filter';
 import { withStatus } from '../history/history';
 import { foldText } from '../text';
-import { rosterOf } from './roster';
+import { allTimeOf } from './allTime';
 import { enoughTimeMs } from './rankings';
 import { playerTotals, teamTotals } from './totals';
 
@@ -49,7 +49,8 @@ export function statsOverview(
     ownTeams.find(({ id }) => id === asked.teamId)?.id ??
     (finished[0] ?? live[0])?.match.teamId ??
     ownTeams[0]?.id;
-  const played = matching(finished, { teamId });
+  const squad = teams.get(teamId ?? '')?.players;
+  const { played, roster, players } = allTimeOf(history, teamId, squad);
   // An opponent who was chosen for another team stays on offer, unless they have been deleted.
   const opponents = teamChoices(
     played
@@ -60,8 +61,10 @@ export function statsOverview(
   const opponentId = opponents.find(({ id }) => id === asked.opponentId)?.id;
   const filter: MatchFilter = { ...asked, teamId, opponentId };
   const counted = matching(played, filter);
-  const squad = teams.get(teamId ?? '')?.players ?? [];
-  const roster = rosterOf(played, squad);
+  const lines =
+    counted.length === played.length
+      ? players
+      : playerTotals(counted, squad ?? []);
   return {
     /** What was asked, as far as it can still be answered. */
     filter,
@@ -74,7 +77,7 @@ export function statsOverview(
     roster,
     enoughMs: enoughTimeMs(counted),
     record: teamTotals(counted),
-    players: playerTotals(counted, squad).map(totals => ({
+    players: lines.map(totals => ({
       ...totals,
       ...roster.get(totals.playerId)!,
     })),

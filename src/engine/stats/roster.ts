@@ -1,8 +1,8 @@
 import countBy from 'lodash/countBy';
-import type { MatchDigest } from '../../domain/digest';
 import type { Player } from '../../domain/team';
 import { withShortNames } from '../match/queries/people';
 import { foldText } from '../text';
+import type { PlayerTotals } from './totals';
 
 /** Someone who is or was in the squad. No two have the same name, or the same short name. */
 export type Member = {
@@ -26,24 +26,21 @@ function countingRepeats() {
 }
 
 /**
- * The squad and its former players, by id. Give it all of a team's matches, newest first,
+ * The squad and its former players, by id. Give it the totals of all of a team's matches,
  * so that nobody's name changes with a filter.
  */
-export function rosterOf(played: MatchDigest[], squad: Player[]): Roster {
-  const known = new Map<string, Omit<Member, 'shortName'>>(
-    squad.map(({ id, name, number }) => [
-      id,
-      { playerId: id, name, number, isFormer: false },
-    ]),
-  );
-  for (const digest of played) {
-    for (const { playerId, name, number } of digest.squad) {
-      if (!known.has(playerId)) {
-        known.set(playerId, { playerId, name, number, isFormer: true });
-      }
-    }
-  }
-  const members = withShortNames([...known.values()]);
+export function rosterOf(everyone: PlayerTotals[], squad: Player[]): Roster {
+  const members = withShortNames([
+    ...squad.map(({ id, name, number }) => ({
+      playerId: id,
+      name,
+      number,
+      isFormer: false,
+    })),
+    ...everyone.flatMap(({ playerId, name, number, isFormer }) =>
+      isFormer ? { playerId, name, number, isFormer } : [],
+    ),
+  ]);
   const bearers = countBy(members, ({ name }) => foldText(name));
   const [inFull, inShort] = [countingRepeats(), countingRepeats()];
   return new Map(

@@ -75,23 +75,30 @@ export function addLine(totals: Totals, line: SquadLine, { untimed }: Match) {
   return totals;
 }
 
-export type PlayerTotals = Totals &
-  Pick<SquadLine, 'playerId' | 'name' | 'number'> & { isFormer: boolean };
+type Who = Pick<SquadLine, 'playerId' | 'name' | 'number'> & {
+  isFormer: boolean;
+};
+
+export type PlayerTotals = Who & Totals;
 
 /** One line per squad player, under today's name. `digests` is newest first. */
 export function playerTotals(digests: MatchDigest[], squad: Player[]) {
-  const players = new Map<string, PlayerTotals>();
-  for (const { match, squad: lines } of withStatus(digests, 'finished')) {
-    for (const line of lines) {
-      const { playerId } = line;
-      if (!players.has(playerId)) {
-        const player = squad.find(({ id }) => id === playerId);
-        const { name, number } = player ?? line;
-        const who = { playerId, name, number, isFormer: !player };
-        players.set(playerId, { ...who, ...blankTotals() });
-      }
-      addLine(players.get(playerId)!, line, match);
-    }
+  const players = new Map<string, { who: Who; totals: Totals }>();
+  function enter({ playerId, ...line }: SquadLine) {
+    const player = squad.find(({ id }) => id === playerId);
+    const { name, number } = player ?? line;
+    const who = { playerId, name, number, isFormer: !player };
+    const entry = { who, totals: blankTotals() };
+    players.set(playerId, entry);
+    return entry;
   }
-  return [...players.values()];
+  withStatus(digests, 'finished').forEach(({ match, squad: lines }) =>
+    lines.forEach(line =>
+      addLine((players.get(line.playerId) ?? enter(line)).totals, line, match),
+    ),
+  );
+  return [...players.values()].map(({ who, totals }) => ({
+    ...who,
+    ...totals,
+  }));
 }

@@ -2,15 +2,7 @@ import { t } from '@lingui/core/macro';
 import isEqual from 'lodash/isEqual';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  Icon,
-  ListRow,
-  Row,
-  space,
-  Stack,
-  Text,
-  TickBox,
-} from '../../design-system';
+import { ListRow, Row, space, Text, TickBox } from '../../design-system';
 import type { Player } from '../../domain/team';
 import type { PreviewRow, RowChange } from '../../engine/lists/preview';
 import { spokenList } from '../../i18n/phrases';
@@ -42,29 +34,29 @@ export const ListedPlayer = memo(
           onChange={value => onChange(id, { isTicked: value })}
           style={styles.tick}
         />
-        <Stack fill style={styles.words}>
-          <ListRow
-            label={spokenList(numbered(number, name), detail, clash)}
-            title={name}
-            titleColor={ink}
-            detail={detail}
-            warning={clash}
-            leading={
-              hasNumbers && (
-                <Text
-                  variant="figure"
-                  color={clash ? 'danger' : ink}
-                  align="center"
-                  style={styles.number}
-                >
-                  {number}
-                </Text>
-              )
-            }
-            trailing={<Icon name="forward" size={18} color="textSecond" />}
-            onPress={() => onOpen(id)}
-          />
-        </Stack>
+
+        <ListRow
+          label={spokenList(numbered(number, name), detail, clash)}
+          title={name}
+          titleColor={ink}
+          detail={detail}
+          warning={clash}
+          leading={
+            hasNumbers && (
+              <Text
+                variant="figure"
+                color={clash ? 'danger' : ink}
+                align="center"
+                style={styles.number}
+              >
+                {number}
+              </Text>
+            )
+          }
+          leadsOn
+          style={styles.words}
+          onPress={() => onOpen(id)}
+        />
       </Row>
     );
   },
@@ -74,6 +66,6 @@ export const ListedPlayer = memo(
 // The box's target takes the place of the row's own padding.
 const styles = StyleSheet.create({
   tick: { zIndex: 1 },
-  words: { marginLeft: -space.md },
+  words: { flex: 1, marginLeft: -space.md },
   number: { minWidth: 28 },
 });

@@ -33,6 +33,9 @@ import { SourceField } from './SourceField';
 import { useListSource } from './useListSource';
 import { usePreview } from './usePreview';
 
+/** What the header and the footer take, and the words around the field. */
+const [BARS_HEIGHT, LABELS_HEIGHT] = [126, 76];
+
 export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
   const { teamId } = route.params;
   // The squad as it was, or every row would untick itself as the screen slides away.
@@ -46,6 +49,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
   const [editedId, setEditedId] = useState<string>();
   const release = useLeaveGuard(rows.length > 0);
   const { isLandscape, height } = useLayout();
+  const fieldHeight = Math.round(height * (isLandscape ? 0.27 : 0.19));
   const joining = tickedPlayers(rows);
   const edited = rows.find(({ player }) => player.id === editedId);
   const hasNumbers = rows.some(({ player }) => player.number);
@@ -74,7 +78,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
       <SourceField
         source={source}
         error={refusal && refusalText(refusal)}
-        height={Math.round(height * (isLandscape ? 0.27 : 0.19))}
+        height={fieldHeight}
       />
       {listQuestions().map(({ key, title, options }) => {
         const value = open[key];
@@ -138,7 +142,10 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
             data={rows}
             keyExtractor={({ player }) => player.id}
             initialNumToRender={Math.ceil(
-              (lead ? height * 0.6 : height) / size.row,
+              (height -
+                BARS_HEIGHT -
+                (lead ? fieldHeight + LABELS_HEIGHT : 0)) /
+                size.row,
             )}
             // Android would take the field's focus along with its view.
             removeClippedSubviews={false}

@@ -1,15 +1,23 @@
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { MatchRow } from '../../components/history/MatchRow';
-import { ListCardSlice } from '../../design-system';
+import { ListCardSlice, Section, space } from '../../design-system';
 import type { Match } from '../../domain/match';
-import { formatAsWritten } from '../../presenters/matchFacts';
+import type { MatchGroup } from '../../engine/history/listing';
+import { formatAsWritten, groupTitle } from '../../presenters/matchFacts';
 import { homeAwayName } from '../../presenters/names';
 import { useTeamIdentity } from '../../store/teams';
 
-type Props = {
+export const HEADING_HEIGHT = 42;
+
+export type Listed = {
   match: Match;
-  isFirst: boolean;
+  /** The group whose heading stands over it. */
+  opens?: MatchGroup;
   isLast: boolean;
+};
+
+type Props = Listed & {
   isSelected: boolean;
   /** For a coach with several teams, the row says whose match it is. */
   namesTeam: boolean;
@@ -18,27 +26,34 @@ type Props = {
 
 /** A draft or a result, under its month's heading. */
 export const ListedMatch = memo(
-  ({ match, isSelected, namesTeam, onPress, ...slice }: Props) => {
+  ({ match, opens, isLast, isSelected, namesTeam, onPress }: Props) => {
     const team = useTeamIdentity(match.teamId);
     return (
-      <ListCardSlice {...slice}>
-        <MatchRow
-          testID="match-row"
-          match={match}
-          facts={[
-            formatAsWritten(
-              match.dateTime,
-              match.status === 'setup' ? 'dayAndTime' : 'day',
-            ),
-            homeAwayName(match.homeAway),
-            match.competition,
-          ]}
-          team={namesTeam ? team : undefined}
-          oneLine
-          selected={isSelected}
-          onPress={onPress}
-        />
-      </ListCardSlice>
+      <>
+        {opens && <Section title={groupTitle(opens)} style={styles.heading} />}
+        <ListCardSlice isFirst={Boolean(opens)} isLast={isLast}>
+          <MatchRow
+            testID="match-row"
+            match={match}
+            facts={[
+              formatAsWritten(
+                match.dateTime,
+                match.status === 'setup' ? 'dayAndTime' : 'day',
+              ),
+              homeAwayName(match.homeAway),
+              match.competition,
+            ]}
+            team={namesTeam ? team : undefined}
+            oneLine
+            selected={isSelected}
+            onPress={onPress}
+          />
+        </ListCardSlice>
+      </>
     );
   },
 );
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.lg, paddingBottom: space.sm },
+});

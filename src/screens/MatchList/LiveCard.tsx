@@ -24,6 +24,9 @@ import { intervalName, periodName } from '../../presenters/periods';
 import { useClockTicks } from '../../store/matchHooks';
 import { useTeamIdentity } from '../../store/teams';
 
+/** At least. */
+export const LIVE_CARD_HEIGHT = 190;
+
 function TickingClock({ record }: { record: MatchRecord }) {
   useClockTicks(record);
   return (

@@ -1,13 +1,14 @@
 import { t } from '@lingui/core/macro';
-import { memo } from 'react';
-import { SectionList, StyleSheet } from 'react-native';
+import takeWhile from 'lodash/takeWhile';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { TeamFilter } from '../../components/history/TeamFilter';
 import { TextFilter } from '../../components/history/TextFilter';
+import { useFirstInView } from '../../components/useFirstInView';
 import {
   Button,
   EmptyState,
   Row,
-  Section,
   size,
   space,
   Stack,
@@ -16,15 +17,23 @@ import {
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/history/filter';
-import type { MatchGroup, MatchListing } from '../../engine/history/listing';
-import { groupTitle } from '../../presenters/matchFacts';
+import type { MatchListing } from '../../engine/history/listing';
 import { ExportReminder } from './ExportReminder';
-import { LiveCard } from './LiveCard';
-import { ListedMatch } from './ListedMatch';
+import { HEADING_HEIGHT, ListedMatch, type Listed } from './ListedMatch';
+import { LIVE_CARD_HEIGHT, LiveCard } from './LiveCard';
 
-const Heading = memo(({ group }: { group: MatchGroup }) => (
-  <Section title={groupTitle(group)} style={styles.month} />
-));
+/** The title, the filters and the tab bar take at least this. */
+const BARS_HEIGHT = 170;
+
+/** How many of the first rows fill this height. */
+function countWithin(rows: Listed[], height: number) {
+  let top = 0;
+  return takeWhile(rows, ({ opens }) => {
+    const isInView = top < height;
+    top += size.row + (opens ? HEADING_HEIGHT : 0);
+    return isInView;
+  }).length;
+}
 
 type Props = {
   history: MatchDigest[];
@@ -38,7 +47,27 @@ type Props = {
 export const Matches = memo((props: Props) => {
   const { history, filter, onFilter, selectedId, onPress } = props;
   const { live, groups, teamIds } = props.listing;
+  const rows = useMemo(
+    () =>
+      groups.flatMap(group =>
+        group.data.map((match, index): Listed => ({
+          match,
+          opens: index === 0 ? group : undefined,
+          isLast: index === group.data.length - 1,
+        })),
+      ),
+    [groups],
+  );
   const { height } = useLayout();
+  const inView = countWithin(
+    rows,
+    height - BARS_HEIGHT - live.length * LIVE_CARD_HEIGHT,
+  );
+  const list = useRef<FlatList<Listed>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [filter],
+  );
   const filtering = { history, filter, onChange: onFilter };
   const namesTeam = teamIds.length > 1 && !filter.teamId;
   return (
@@ -54,12 +83,9 @@ export const Matches = memo((props: Props) => {
         <TextFilter by="season" {...filtering} />
         <TextFilter by="competition" {...filtering} />
       </Row>
-      <SectionList
-        // A new filter starts a new list: from the top, and with one screenful to draw.
-        key={JSON.stringify(filter)}
-        sections={groups}
-        stickySectionHeadersEnabled={false}
-        initialNumToRender={Math.floor(height / size.row)}
+      <FlatList
+        {...useFirstInView(rows, inView, ({ match }) => match.id)}
+        ref={list}
         windowSize={5}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -85,13 +111,10 @@ export const Matches = memo((props: Props) => {
             </EmptyState>
           ) : undefined
         }
-        renderSectionHeader={({ section }) => <Heading group={section} />}
-        renderItem={({ item, index, section }) => (
+        renderItem={({ item }) => (
           <ListedMatch
-            match={item}
-            isFirst={index === 0}
-            isLast={index === section.data.length - 1}
-            isSelected={item.id === selectedId}
+            {...item}
+            isSelected={item.match.id === selectedId}
             namesTeam={namesTeam}
             onPress={onPress}
           />
@@ -104,5 +127,4 @@ export const Matches = memo((props: Props) => {
 const styles = StyleSheet.create({
   filters: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   content: { flexGrow: 1, padding: space.lg, paddingTop: space.xs },
-  month: { paddingTop: space.lg, paddingBottom: space.sm },
 });

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { ReadingHistory } from '../../components/history/ReadingHistory';
 import {
   Button,
@@ -13,7 +13,7 @@ import { MatchBrowser } from './MatchBrowser';
 
 export function MatchList() {
   const navigation = useNavigation();
-  const history = useHistory(useIsFocused());
+  const history = useHistory(navigation);
   const setUp = () => navigation.navigate('MatchSetup', {});
   const header = (
     <Header

@@ -76,7 +76,11 @@ export function LastMeeting({ opponent, teamId }: Props) {
             {last ? (penaltiesLine(last) ?? t`Last time`) : t`Notes`}
           </Text>
         </Row>
-        {last && <MatchStanding match={last} />}
+        {last && (
+          <Row gap="md">
+            <MatchStanding match={last} />
+          </Row>
+        )}
       </Touchable>
       {isOpen && (
         <Sheet title={t`Opponent`} onClose={() => setOpen(false)}>

@@ -1,7 +1,8 @@
 import { t } from '@lingui/core/macro';
-import clamp from 'lodash/clamp';
+import chunk from 'lodash/chunk';
 import { memo, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
+import { useFirstInView } from '../../components/useFirstInView';
 import {
   Card,
   makeStyles,
@@ -10,102 +11,132 @@ import {
   space,
   Text,
   useLayout,
-  useSize,
 } from '../../design-system';
 import { MINUTE } from '../../domain/time';
 import { resultOf, storedScore } from '../../engine/match/queries/result';
 import type { Appearance } from '../../engine/stats/career';
-import { spokenList } from '../../i18n/phrases';
-import { formatAsWritten } from '../../presenters/matchFacts';
 import { resultLetter } from '../../presenters/names';
-import { figureInWords } from '../../presenters/stats';
+import { measureName } from '../../presenters/season/rankings';
 
 const [NARROWEST, WIDEST] = [24, 56];
 const TALLEST = { phone: 56, tablet: 140 };
 
 const minutesOf = ({ line }: Appearance) => Math.round(line.playedMs / MINUTE);
 
-type ColumnProps = Appearance & { width: number; pointsPerMinute: number };
+/** As many bars as fit in view, oldest first. */
+type Stretch = { shown: Appearance[]; width: number; pointsPerMinute: number };
 
-const Column = memo(
-  ({ width, pointsPerMinute, ...appearance }: ColumnProps) => {
-    const styles = useStyles();
-    const { match } = appearance;
-    const minutes = minutesOf(appearance);
-    return (
-      <View
-        testID="minutes-bar"
-        accessible
-        role="img"
-        aria-label={spokenList(
-          formatAsWritten(match.dateTime, 'day'),
-          figureInWords(minutes, 'minutes'),
-        )}
-        style={[styles.column, { width }]}
-      >
-        <Text variant="time" align="center">
-          {minutes}
-        </Text>
-        <View style={[styles.bar, { height: minutes * pointsPerMinute }]} />
-        <Text variant="time" color="textSecond" align="center">
-          {resultLetter(resultOf(storedScore(match)))}
-        </Text>
+const Bars = memo(({ shown, width, pointsPerMinute }: Stretch) => {
+  const styles = useStyles();
+  const minutes = shown.map(minutesOf);
+  return (
+    <View
+      testID="minutes-bars"
+      accessible
+      role="img"
+      aria-label={`${measureName('minutes')}: ${minutes.join(', ')}`}
+      style={[styles.stretch, { width: width * shown.length }]}
+    >
+      <View style={styles.line}>
+        {minutes.map((count, index) => (
+          <Text
+            key={index}
+            variant="time"
+            allowFontScaling={false}
+            style={[
+              styles.bar,
+              {
+                borderBottomWidth: Math.max(
+                  1,
+                  Math.round(count * pointsPerMinute),
+                ),
+              },
+            ]}
+          >
+            {count}
+          </Text>
+        ))}
       </View>
-    );
-  },
-);
+      <View style={styles.line}>
+        {shown.map(({ match }, index) => (
+          <Text
+            key={index}
+            variant="time"
+            color="textSecond"
+            style={styles.result}
+          >
+            {resultLetter(resultOf(storedScore(match)))}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const renderBars = ({ item }: { item: Stretch }) => <Bars {...item} />;
+
+type Props = { appearances: Appearance[]; width: number };
 
 /** A bar for each timed match, ending with the latest. Earlier ones scroll in from the side. */
-export function MinutesChart({ appearances }: { appearances: Appearance[] }) {
+export function MinutesChart({ appearances, width }: Props) {
   const styles = useStyles();
-  const { isTablet, width: windowWidth } = useLayout();
-  const { size: room, measured } = useSize({
-    width:
-      Math.min(windowWidth, size.readable) -
-      2 * (space.lg + size.frame + space.sm),
-    height: 0,
-  });
-  const timed = useMemo(
-    () =>
-      appearances.filter(({ match, line }) => line.appeared && !match.untimed),
-    [appearances],
+  const room = width - 2 * (size.frame + space.sm);
+  const tallest = TALLEST[useLayout().isTablet ? 'tablet' : 'phone'];
+  const stretches = useMemo(() => {
+    const timed = appearances.filter(
+      ({ match, line }) => line.appeared && !match.untimed,
+    );
+    const scale = {
+      width: Math.min(
+        WIDEST,
+        room / Math.min(timed.length, Math.floor(room / NARROWEST)),
+      ),
+      pointsPerMinute: tallest / Math.max(1, ...timed.map(minutesOf)),
+    };
+    return chunk(timed, room / NARROWEST).map(shown => ({
+      shown: shown.reverse(),
+      ...scale,
+    }));
+  }, [appearances, room, tallest]);
+  const listing = useFirstInView(
+    stretches,
+    1,
+    ({ shown }) => shown[0]!.match.id,
   );
-  if (timed.length === 0) {
-    return null;
-  }
-  const width = clamp(Math.floor(room.width / timed.length), NARROWEST, WIDEST);
-  const most = Math.max(1, ...timed.map(minutesOf));
-  const tallest = TALLEST[isTablet ? 'tablet' : 'phone'];
   return (
-    <Section title={t`Minutes in each match`}>
-      <Card style={styles.chart}>
-        <View {...measured} />
-        <FlatList
-          horizontal
-          inverted
-          tabIndex={0}
-          data={timed}
-          keyExtractor={(_, index) => String(index)}
-          initialNumToRender={Math.ceil(room.width / width)}
-          windowSize={3}
-          getItemLayout={(_, index) => ({
-            index,
-            length: width,
-            offset: index * width,
-          })}
-          contentContainerStyle={[styles.columns, { minHeight: tallest + 40 }]}
-          renderItem={({ item }) => (
-            <Column {...item} width={width} pointsPerMinute={tallest / most} />
-          )}
-        />
-      </Card>
-    </Section>
+    stretches.length > 0 && (
+      <Section title={t`Minutes in each match`}>
+        <Card style={styles.chart}>
+          <FlatList
+            {...listing}
+            horizontal
+            inverted
+            tabIndex={0}
+            windowSize={3}
+            contentContainerStyle={[
+              styles.columns,
+              { minHeight: tallest + 40 },
+            ]}
+            renderItem={renderBars}
+          />
+        </Card>
+      </Section>
+    )
   );
 }
 
 const useStyles = makeStyles(colors => ({
   chart: { padding: space.sm },
   columns: { flexGrow: 1, justifyContent: 'center' },
-  column: { justifyContent: 'flex-end', gap: 2 },
-  bar: { minHeight: 1, marginHorizontal: 3, backgroundColor: colors.blue },
+  stretch: { justifyContent: 'flex-end', gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'flex-end' },
+  // A bar is its figure's lower border, which halves the views to draw.
+  bar: {
+    flex: 1,
+    marginHorizontal: 3,
+    paddingBottom: 2,
+    borderColor: colors.blue,
+    textAlign: 'center',
+  },
+  result: { flex: 1, textAlign: 'center' },
 }));

@@ -3,10 +3,10 @@ import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { TextFilter } from '../../components/history/TextFilter';
 import { useOpenMatch } from '../../components/history/useOpenMatch';
-import { LeadAndList } from '../../components/LeadAndList';
+import { LeadAndList, useLeadLayout } from '../../components/LeadAndList';
+import { useFirstInView } from '../../components/useFirstInView';
 import {
   Card,
-  ListCardSlice,
   optionsFrom,
   PickerChip,
   Row,
@@ -29,7 +29,7 @@ import { MinutesChart } from './MinutesChart';
 import { PlayerBanner } from './PlayerBanner';
 
 /** About what the banner, the chips and the chart take, with the page's own bars. */
-const LEAD_HEIGHT = 480;
+const LEAD_HEIGHT = 530;
 
 const Availability = ({ player }: { player: Player }) => (
   <PickerChip
@@ -60,6 +60,12 @@ export function Profile({ career, player, initialFilter }: Props) {
   );
   const openMatch = useOpenMatch();
   const { height } = useLayout();
+  const { isBeside, width } = useLeadLayout();
+  const listing = useFirstInView(
+    appearances,
+    Math.ceil((height - (isBeside ? 0 : LEAD_HEIGHT)) / size.row),
+    ({ match }) => match.id,
+  );
   const hasPlayed = career.digests.length > 0;
   const filtering = { history: career.digests, filter, onChange: setFilter };
 
@@ -75,7 +81,7 @@ export function Profile({ career, player, initialFilter }: Props) {
         {hasPlayed && <TextFilter by="competition" {...filtering} />}
         {player && <Availability player={player} />}
       </Row>
-      <MinutesChart appearances={appearances} />
+      <MinutesChart appearances={appearances} width={width} />
       {player?.notes ? (
         <Section title={t`Notes`}>
           <Card>
@@ -91,13 +97,7 @@ export function Profile({ career, player, initialFilter }: Props) {
       {(scrolling, lead) => (
         <FlatList
           {...scrolling}
-          data={appearances}
-          // A filter then redraws the rows that are there.
-          keyExtractor={(_, index) => String(index)}
-          initialNumToRender={Math.max(
-            1,
-            Math.ceil((height - (lead ? LEAD_HEIGHT : 0)) / size.row),
-          )}
+          {...listing}
           windowSize={3}
           ListHeaderComponent={
             <Stack gap="md" style={styles.above}>
@@ -115,19 +115,14 @@ export function Profile({ career, player, initialFilter }: Props) {
             </Card>
           }
           renderItem={({ item, index }) => (
-            <ListCardSlice
+            <AppearanceRow
+              {...item}
               isFirst={index === 0}
               isLast={index === appearances.length - 1}
-            >
-              <AppearanceRow
-                {...item}
-                keepsGoal={career.keepsGoal}
-                namesYear={
-                  item.match.season !== career.digests[0]?.match.season
-                }
-                onPress={openMatch}
-              />
-            </ListCardSlice>
+              keepsGoal={career.keepsGoal}
+              namesYear={item.match.season !== career.digests[0]?.match.season}
+              onPress={openMatch}
+            />
           )}
         />
       )}

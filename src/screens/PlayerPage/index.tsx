@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { useEffect, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { ReadingHistory } from '../../components/history/ReadingHistory';
 import { Header, IconButton, Screen } from '../../design-system';
 import { careerOf } from '../../engine/stats/career';
@@ -15,8 +15,8 @@ export function PlayerPage({
 }: NativeStackScreenProps<PlayerPageParams, 'Player'>) {
   const { teamId, playerId, ...filter } = params;
   const navigation = useNavigation();
-  const isInView = useIsFocused();
-  const history = useHistory(isInView);
+
+  const history = useHistory(navigation);
   const squad = useSquad(teamId);
   const player = squad.find(({ id }) => id === playerId);
   const career = useMemo(
@@ -25,12 +25,14 @@ export function PlayerPage({
   );
 
   // Someone who is deleted before they have played leaves nothing to show.
-  const isGone = isInView && history && !career;
-  useEffect(() => {
-    if (isGone) {
-      navigation.goBack();
-    }
-  }, [isGone, navigation]);
+  const isGone = Boolean(history) && !career;
+  useFocusEffect(
+    useCallback(() => {
+      if (isGone) {
+        navigation.goBack();
+      }
+    }, [isGone, navigation]),
+  );
 
   return (
     <Screen

@@ -42,12 +42,8 @@ function DeletedRow() {
         label={t`Recently deleted`}
         title={t`Recently deleted`}
         leading={<Icon name="delete" />}
-        trailing={
-          <Row gap="sm">
-            {count ? <Tag label={String(count)} large /> : null}
-            <Icon name="forward" color="textSecond" />
-          </Row>
-        }
+        trailing={count ? <Tag label={String(count)} large /> : null}
+        leadsOn
         onPress={() => navigation.navigate('RecentlyDeleted')}
       />
     </ListCard>

@@ -81,7 +81,7 @@ export function Settings({
                   title={t`Info`}
                   detail={t`How to run a match, privacy and licences`}
                   leading={<Icon name="info" />}
-                  trailing={<Icon name="forward" color="textSecond" />}
+                  leadsOn
                   onPress={() => navigation.navigate('Info')}
                 />
               </ListCard>

@@ -40,25 +40,23 @@ function nameWithin(width: number, { name, shortName }: Member) {
 type CellProps = { measure: Measure; text: string; isSorted: boolean };
 
 const Cell = memo(({ measure, text, isSorted }: CellProps) => {
-  const table = useTableStyles();
   const styles = useStyles();
   const isLong = text.length > MOST_DIGITS;
-  const figure = (
+  return (
     <Text
       testID={TEST_IDS[measure]}
       variant={isSorted ? 'figureSmall' : 'time'}
       color={text === '0' ? 'textSecond' : 'text'}
       align="center"
       allowFontScaling={!isLong}
-      style={[!isSorted && styles.figure, isLong && styles.longFigure]}
+      style={[
+        styles.cell,
+        !isSorted && styles.figure,
+        isLong && styles.longFigure,
+      ]}
     >
       {text}
     </Text>
-  );
-  return isSorted ? (
-    <View style={[table.column, table.sorted]}>{figure}</View>
-  ) : (
-    figure
   );
 });
 
@@ -91,7 +89,7 @@ export function RankRow({
         ...figuresInWords(player, measures),
       )}
       onPress={() => onOpen(player.playerId)}
-      style={table.line}
+      style={[table.line, styles.ruled]}
     >
       <View style={[table.who, { width: nameWidth }]}>
         <Text
@@ -141,6 +139,8 @@ const useStyles = makeStyles(colors => ({
   },
   leader: { backgroundColor: colors.signal },
   name: { fontSize: 14, lineHeight: 18 },
-  figure: { flex: 1, alignSelf: 'center', fontSize: 17, lineHeight: 22 },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairline },
+  cell: { flex: 1, alignSelf: 'center' },
+  figure: { fontSize: 17, lineHeight: 22 },
   longFigure: { fontSize: 15 },
 }));

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ReadingHistory } from '../../components/history/ReadingHistory';
@@ -19,7 +19,7 @@ import type { StatsFilter } from './Filters';
 import { StatsPage } from './StatsPage';
 
 function useOverview() {
-  const history = useHistory(useIsFocused());
+  const history = useHistory(useNavigation());
   const teams = useTeams(state => state.teams);
   const [filter, setFilter] = useState<StatsFilter>({});
   const overview = useMemo(

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { LinkButton, Section, size, useLayout } from '../../design-system';
 import type { StatsOverview } from '../../engine/stats/overview';
 import { MEASURES, type Measure } from '../../engine/stats/rankings';
@@ -13,6 +13,8 @@ import { RankingHead } from './RankingHead';
 /** What a rank and a name take before the columns grow wider than a thumb. */
 const NAME_WIDTH = 170;
 const WIDEST_COLUMN = 56;
+/** About what the bars and all that stands over the first row take. */
+const LEAD_HEIGHTS = { phone: 770, tablet: 620, beside: 300 };
 const WHOLE = [MEASURES];
 const HALVES = chunk(MEASURES, MEASURES.length / 2);
 
@@ -39,9 +41,10 @@ export function useRankings(
       WIDEST_COLUMN,
     );
   const layout = { measures, sortedBy, nameWidth: room - figuresWidth };
-  // On a phone the rows start out of view, so the record is drawn without waiting for them.
-  const deferred = useDeferredValue<StatsOverview | null>(overview, null);
-  const listed = useLayout().isTablet ? overview : deferred;
+  const { height, isTablet, isLandscape } = useLayout();
+  const leadHeight =
+    LEAD_HEIGHTS[isTablet ? (isLandscape ? 'beside' : 'tablet') : 'phone'];
+  const rowsInView = Math.max(0, Math.ceil((height - leadHeight) / size.touch));
 
   return {
     title: (
@@ -62,8 +65,13 @@ export function useRankings(
       />
     ),
     head: <RankingHead {...layout} onSort={setSortedBy} />,
-    body: listed && (
-      <RankingBody {...layout} overview={listed} onOpen={onOpen} />
+    body: (
+      <RankingBody
+        {...layout}
+        overview={overview}
+        rowsInView={rowsInView}
+        onOpen={onOpen}
+      />
     ),
   };
 }

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { Crest, Icon, ListCard, ListRow, Sheet } from '../../design-system';
+import { Crest, ListCard, ListRow, Sheet } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
 import { mergeSideOf } from '../../engine/merging/pairing';
 import { sideLine } from '../../presenters/merging';
@@ -26,7 +26,7 @@ function Candidate({
       title={team.name}
       detail={history && sideLine(mergeSideOf(record, history))}
       leading={<Crest team={useTeamIdentity(team.id)} />}
-      trailing={<Icon name="forward" color="textSecond" />}
+      leadsOn
       onPress={onPress}
       testID="merge-candidate"
     />

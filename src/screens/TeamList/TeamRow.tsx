@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Crest, Icon, ListRow, space } from '../../design-system';
+import { Crest, ListRow, space } from '../../design-system';
 import type { TeamRecord } from '../../domain/team';
 import { useTeamNavigation } from '../../flows/teams/teamNavigation';
 import { useTeamIdentity } from '../../store/teams';
@@ -25,7 +25,7 @@ export function TeamRow({ record, detail, selected }: Props) {
           <Crest team={useTeamIdentity(team.id)} size={44} />
         </View>
       }
-      trailing={!selected && <Icon name="forward" color="textSecond" />}
+      leadsOn={!selected}
       selected={selected && record === selected}
       onPress={() => showTeam(team)}
     />

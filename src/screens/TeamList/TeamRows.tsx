@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import partition from 'lodash/partition';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,7 +27,7 @@ function TwinNotices({ teams }: Props) {
           key={twins.newcomer.team.id}
           {...twinsNotice(twins)}
           leading={<Icon name="merge" color="action" />}
-          trailing={<Icon name="forward" color="textSecond" />}
+          leadsOn
           onPress={() => settleTwins(twins)}
         />
       ))}
@@ -37,7 +37,7 @@ function TwinNotices({ teams }: Props) {
 
 /** The teams in use, and then the archived ones. */
 export function TeamRows({ teams, selected }: Props) {
-  const history = useHistory(useIsFocused() && teams.length > 0);
+  const history = useHistory(useNavigation());
   const hasOpponents = teams.some(({ team }) => team.kind === 'opponent');
   const records = useMemo(
     () => (hasOpponents && history ? recordsAgainst(history) : undefined),

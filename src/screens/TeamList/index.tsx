@@ -42,10 +42,11 @@ export function TeamList() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isWide, isVeryWide, isTablet } = useLayout();
-  const { kind, teamId } = useTeamChoice();
+  const kind = useTeamChoice(choice => choice.kind);
   const allTeams = useAllTeams();
   // On first launch a tablet has no list to show; a phone on its side needs the height.
   const isSplit = isWide && (allTeams.length > 0 || !isTablet);
+  const teamId = useTeamChoice(choice => isSplit && choice.teamId);
   const teams = teamsOfKind(allTeams, kind);
   const selected = isSplit
     ? (teams.find(({ team }) => team.id === teamId) ?? teams[0])
@@ -80,7 +81,7 @@ export function TeamList() {
             />
           </View>
           <Scroller key={kind}>
-            <TeamRows teams={teams} selected={selected} />
+            {!empty && <TeamRows teams={teams} selected={selected} />}
             {!isSplit && empty}
           </Scroller>
         </Stack>

@@ -33,8 +33,8 @@ test('a squad player’s totals follow the filters, their matches open, and thei
   await tapFirst('team-row');
   await press(/^9 Dani/);
   expect(await totals()).toBe('2 12 3 0 0');
-  expect(screen.getByTestId('minutes-bar')).toHaveAccessibleName(
-    '14 Nov, 12 minutes',
+  expect(screen.getByTestId('minutes-bars')).toHaveAccessibleName(
+    'Minutes: 12',
   );
   await pick('Competition', 'Cup');
   expect(await totals()).toBe('1 – 2 0 –');

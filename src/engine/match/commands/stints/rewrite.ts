@@ -1,11 +1,14 @@
 import sortBy from 'lodash/sortBy';
-import xor from 'lodash/xor';
 import { isChange } from '../../../../domain/eventKinds';
-import type { MatchEvent, MatchRecord } from '../../../../domain/match';
+import {
+  SLOTS,
+  type MatchEvent,
+  type MatchRecord,
+} from '../../../../domain/match';
 import type { Moment } from '../../../../domain/time';
 import { accept, type Context, type Outcome } from '../../../outcome';
 import { createEvents } from '../../events';
-import { changesBetween, exchange, onCourt, type Lineup } from '../../lineup';
+import { changesBetween, exchange, slotOf, type Lineup } from '../../lineup';
 import { placementOf, substitute, swap } from '../../replay/placement';
 import { refusalOfObstacle } from '../command';
 import type { Step } from './steps';
@@ -29,8 +32,14 @@ export function lineupAfter(
   return accept(placement.lineup);
 }
 
+const holdsAll = (one: Lineup, other: Lineup) =>
+  SLOTS.every(
+    slot =>
+      one[slot] === other[slot] || !other[slot] || slotOf(one, other[slot]),
+  );
+
 const hasSamePlayers = (one: Lineup, other: Lineup) =>
-  xor(onCourt(one), onCourt(other)).length === 0;
+  holdsAll(one, other) && holdsAll(other, one);
 
 /** A step's events as they stand if they lead to its players, and otherwise with the changes that do. */
 function played(
