@@ -28,3 +28,35 @@ test('a sheet closes by a long pull or a tap outside, and stays for a short pull
   await expect(app.button('End match')).toBeHidden();
   await expect(app.button('Undo')).toBeDisabled();
 });
+
+/** Runs in the page: every height at which a sheet has stood in view. */
+function followSheets() {
+  window.sheetTops = new Set();
+  requestAnimationFrame(function look() {
+    const top = document
+      .querySelector('[aria-modal]')
+      ?.getBoundingClientRect().top;
+    if (top < innerHeight) {
+      window.sheetTops.add(Math.round(top));
+    }
+    requestAnimationFrame(look);
+  });
+}
+
+test('a prompt appears in its place, and never slides under the finger', async ({
+  app,
+  page,
+}) => {
+  await openMatch(app, liveMatch());
+
+  await page.evaluate(followSheets);
+  // It depends on which measure arrives first, which a slow device makes a matter of chance.
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 3 });
+  for (let count = 0; count < 6; count += 1) {
+    await app.tap('Sub');
+    await app.settle();
+    await app.tap('Close');
+  }
+  expect(await page.evaluate(() => window.sheetTops.size)).toBe(1);
+});

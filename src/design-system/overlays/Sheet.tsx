@@ -8,6 +8,7 @@ import BottomSheet, {
 import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../themes/theme';
 import { useLayout } from '../themes/useLayout';
@@ -25,6 +26,9 @@ import { useOverlay } from './useOverlay';
 const HANDLE_HEIGHT = 10;
 /** Further than a tap wanders, and than a list needs to start scrolling. */
 const PULL_SLOP = 20;
+/** Whatever `animateOnMount` says, the library springs in if the content is measured after its container. */
+const AT_ONCE = { duration: 0 };
+const NO_OFFSET = { top: 0, right: 0, bottom: 0, left: 0 };
 /** The panel names itself and has a Close button, so a screen reader skips the library's parts. */
 const UNSPOKEN = {
   accessible: false,
@@ -75,6 +79,8 @@ export function Sheet(panel: PanelProps) {
   const { width, height } = useLayout();
   const { top, left, right } = useSafeAreaInsets();
   const marginHorizontal = Math.max(left, right, (width - PANEL_WIDTH) / 2);
+  // Told the height at once, the library has one measure less to wait for.
+  const container = useSharedValue({ height, offset: NO_OFFSET });
   const maxHeight = height - top - space.sm - HANDLE_HEIGHT;
   return (
     <Portal>
@@ -87,6 +93,8 @@ export function Sheet(panel: PanelProps) {
           <BottomSheet
             {...UNSPOKEN}
             animateOnMount={false}
+            animationConfigs={AT_ONCE}
+            containerLayoutState={container}
             enablePanDownToClose
             enableOverDrag={false}
             overDragResistanceFactor={0}
