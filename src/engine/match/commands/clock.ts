@@ -13,6 +13,7 @@ import {
   unclampedClock,
 } from '../queries/reading';
 import { commit, type Command } from './command';
+import { withEntriesCaughtUp } from './forgottenClock';
 import { progressOf } from './journal';
 
 export const NOT_IN_PLAY = refuse({ code: 'notInPlay' });
@@ -112,7 +113,7 @@ export const setClock =
     const at = { period: match.currentPeriod, clockMs: match.clockMs };
     const events = record.events.some(isLaterInPeriod(at))
       ? pulledBackTo(at, record.events)
-      : record.events;
+      : withEntriesCaughtUp(record, at.clockMs, now);
     // Set to the period's end, a running clock stops. Undo then lets it run on as if untouched.
     const wayBack =
       match.clockRunning === record.match.clockRunning

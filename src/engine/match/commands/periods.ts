@@ -14,6 +14,7 @@ import { isTimeUp, phaseOf, readClock } from '../queries/reading';
 import { latestPeriod, replay } from '../replay';
 import { NOT_IN_PLAY, pausedAt, pulledBackTo } from './clock';
 import { commit, type Command } from './command';
+import { withEntriesCaughtUp } from './forgottenClock';
 
 type Progress = Pick<
   Match,
@@ -61,7 +62,7 @@ export const stopPlay =
     const cutShort = endsPlay && clockMs < lengthMs ? true : undefined;
     return moveOn(record, context, action, { ...next, clockMs }, [
       // An event at 18:40.6 must not turn "Count 18:40 played" into 18:41.
-      ...pulledBackTo(at, record.events),
+      ...pulledBackTo(at, withEntriesCaughtUp(record, clockMs, context.now)),
       ...createEvents(id, at, [{ type: 'periodEnd', cutShort }], context),
     ]);
   };

@@ -13,8 +13,10 @@ import { onCourt } from '../lineup';
 import { latestPeriod, replay } from '../replay';
 import { shortUntilMs } from '../replay/gaps';
 import { hasClockRun, isTimeUp, readClock, timePlayedMs } from './reading';
+import { standstillOf } from './standstill';
 
 const TIMEOUT_MS = MINUTE;
+const LONGEST_STOPPAGE_MS = TIMEOUT_MS + 15 * SECOND;
 const FREE_KICK_MS = 20 * SECOND;
 const FEWEST_PLAYERS = 3;
 
@@ -82,18 +84,14 @@ export function shortHandedLeftMs(
     : Math.max(untilMs - timePlayedMs(record, now), 0);
 }
 
-/** A save means that the ball is in play, so a stopped clock was probably forgotten. */
-export function isClockForgotten(record: MatchRecord, now: number) {
-  const { match, events } = record;
-  const last = events.at(-1);
-  return (
-    last?.type === 'save' &&
-    !match.clockRunning &&
-    last.period === match.currentPeriod &&
-    last.clockMs === readClock(record, now) &&
-    !isTimeUp(record, now)
+/** A save means that the ball is in play, and no stoppage lasts much longer than a timeout. */
+export const isClockForgotten = (record: MatchRecord, now: number) =>
+  !record.match.clockRunning &&
+  !isTimeUp(record, now) &&
+  standstillOf(record).entries.some(
+    ({ type, createdAt }) =>
+      type === 'save' || now - instantMs(createdAt) > LONGEST_STOPPAGE_MS,
   );
-}
 
 /** Something has been entered in a period whose clock has never run. */
 export function isClockUnstarted(record: MatchRecord) {
