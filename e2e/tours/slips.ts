@@ -15,6 +15,8 @@ export async function slips(app, stop) {
   await stop('slips-sent-off');
   await app.tap('Sub');
   await stop('slips-four-while-short');
+  await app.tap(...[4, 1, 2, 3].map(number => app.id(`pick-${number}`)));
+  await stop('slips-several-changes');
   await app.tap(app.id('four').first(), 'Undo line change');
   await stop('slips-redo');
 }

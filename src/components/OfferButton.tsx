@@ -30,15 +30,6 @@ export function OfferButton({ label, note, hint, isWarning, take }: Offer) {
       style={styles.target}
     >
       <View style={[styles.chip, isWarning && styles.warning]}>
-        <Text
-          variant="figureSmall"
-          color={isWarning ? 'red' : 'action'}
-          numberOfLines={note ? 1 : 2}
-          maxFontSizeMultiplier={1}
-          style={styles.label}
-        >
-          {label}
-        </Text>
         {note ? (
           <Text
             variant="time"
@@ -50,6 +41,15 @@ export function OfferButton({ label, note, hint, isWarning, take }: Offer) {
             {note}
           </Text>
         ) : null}
+        <Text
+          variant="figureSmall"
+          color={isWarning ? 'red' : 'action'}
+          numberOfLines={note ? 1 : 2}
+          maxFontSizeMultiplier={1}
+          style={styles.label}
+        >
+          {label}
+        </Text>
       </View>
     </Touchable>
   );

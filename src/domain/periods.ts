@@ -68,3 +68,15 @@ export function matchMinute({ period, clockMs }: Moment, format: Format) {
   const { startMs, lengthMs } = periodOf(format, period);
   return Math.floor((startMs + Math.min(clockMs, lengthMs - 1)) / MINUTE) + 1;
 }
+
+/** A time too long for its period is the match's own: 25:00 in a second half of 20 minutes is its 5:00. */
+export function momentMeant(
+  format: Format,
+  period: number,
+  typedMs: number,
+): Moment {
+  const { startMs, lengthMs } = periodOf(format, period);
+  const isMatchTime =
+    typedMs > lengthMs && typedMs >= startMs && typedMs <= startMs + lengthMs;
+  return { period, clockMs: isMatchTime ? typedMs - startMs : typedMs };
+}

@@ -2,7 +2,11 @@ import { t } from '@lingui/core/macro';
 import { ask } from '../design-system';
 import type { Question } from '../design-system/overlays/confirmation';
 import type { MatchRecord } from '../domain/match';
-import { currentPeriodOf, isLastPeriod } from '../domain/periods';
+import {
+  currentPeriodOf,
+  isLastPeriod,
+  startedExtraTime,
+} from '../domain/periods';
 import { wholeSecondsMs } from '../domain/time';
 import { endMatch, endPeriod } from '../engine/match/commands/periods';
 import {
@@ -83,7 +87,7 @@ export const isAskingToEnd = (matchId: string) => askingMatchIds.has(matchId);
 /** The length that the coach gives the period. Undefined if they back out. */
 async function askForLength(
   { confirm, alternative, ...words }: Ending,
-  question: Pick<Question, 'title' | 'instead'>,
+  question: Pick<Question, 'title' | 'instead' | 'prefersInstead'>,
 ) {
   const answer = await ask({
     ...words,
@@ -131,6 +135,11 @@ export async function askToEnd(matchId: string, what: 'period' | 'match') {
   askingMatchIds.add(matchId);
   const lengthMs = await askForLength(endingOf(record, endsMatch, now), {
     title: endsMatch ? t`End the match?` : t`End the period?`,
+    // Nobody plays extra time to settle for a draw.
+    prefersInstead:
+      endsLevel &&
+      Boolean(startedExtraTime(record.match)) &&
+      !record.match.shootout,
     instead: (endsLevel ? tiebreaksOf(record) : []).map(tiebreak => ({
       label: tiebreakName(tiebreak),
       onPress: () => askToGoOn(matchId, tiebreak),

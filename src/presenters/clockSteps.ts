@@ -18,11 +18,22 @@ export const stepAsFigure = (ms: number) =>
   isInMinutes(ms) ? `${signed(ms / MINUTE)}′` : `${signed(ms / SECOND)}″`;
 
 /** What setting the clock to `playedMs` would do. */
-export function clockChangeText(playedMs: number, deltaMs: number) {
+export function clockChangeText({
+  playedMs,
+  deltaMs,
+  movesEntries,
+}: {
+  playedMs: number;
+  deltaMs: number;
+  movesEntries?: boolean;
+}) {
   const played = formatElapsed(playedMs);
   const change = formatDuration(Math.abs(deltaMs));
   if (Math.round(deltaMs / SECOND) === 0) {
     return t`${played} played. Tap the time to type it.`;
+  }
+  if (movesEntries) {
+    return t`${played} played. What you entered while the clock stood moves to when you entered it.`;
   }
   return deltaMs > 0
     ? t`${played} played. Those on court gain ${change}.`

@@ -39,7 +39,7 @@ export function coverageNote(timed: number, matches: number) {
     return undefined;
   }
   return plural(matches, {
-    one: `Minutes, saves and fouls cover ${timed} of # match: a result that was only entered has none.`,
-    other: `Minutes, saves and fouls cover ${timed} of # matches: a result that was only entered has none.`,
+    one: `Minutes, plus-minus, goalkeeping and fouls cover ${timed} of # match: a result that was only entered has none.`,
+    other: `Minutes, plus-minus, goalkeeping and fouls cover ${timed} of # matches: a result that was only entered has none.`,
   });
 }

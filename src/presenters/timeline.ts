@@ -14,6 +14,7 @@ import { replay, type Entry, type Tally } from '../engine/match/replay';
 import { dotted, isolated, wordsFor } from '../i18n/phrases';
 import { eventName } from './events';
 import { formatElapsed } from './figures';
+import { penaltiesLine } from './penalties';
 import { nameInText, opponentInText } from './people';
 import { intervalName } from './periods';
 
@@ -204,7 +205,9 @@ export function timelineOf(record: MatchRecord, cast: Cast): TimelineRow[] {
         period,
         minute: matchMinute({ period, clockMs: toMs - fromMs }, match),
         title: isFinal ? t`Full time` : intervalName(period, match),
-        detail: t`${formatElapsed(toMs - fromMs)} played`,
+        detail:
+          (isFinal && penaltiesLine(match)) ||
+          t`${formatElapsed(toMs - fromMs)} played`,
         score,
         events: [],
       };

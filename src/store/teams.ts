@@ -36,6 +36,11 @@ function codesFor(teams: ReadonlyMap<string, TeamRecord>) {
   return codes;
 }
 
+export function teamIdentity(teamId: string) {
+  const { teams } = useTeams.getState();
+  return identityOf(teams.get(teamId)?.team, codesFor(teams).get(teamId));
+}
+
 export function useTeamIdentity(teamId: string) {
   const team = useTeam(teamId)?.team;
   const code = useTeams(({ teams }) => codesFor(teams).get(teamId));

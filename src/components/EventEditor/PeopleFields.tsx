@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useWatch, type Control } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { IconButton, Row, space, Stack } from '../../design-system';
 import type { EventType } from '../../domain/eventKinds';
@@ -25,6 +25,15 @@ type Props = {
   onTakeOut?: () => void;
 };
 
+type PersonField = {
+  value?: string | null;
+  onChange: (value: unknown) => void;
+};
+
+/** Picking the player who is in the other field makes the two change places. */
+const swapping = (own: PersonField, other: PersonField) => (picked?: string) =>
+  picked && picked === other.value && other.onChange(own.value);
+
 /** Which of our people one event names. */
 export function PeopleFields({
   record,
@@ -36,8 +45,9 @@ export function PeopleFields({
   const people = byShirtNumber([...usePeople(record).values()]).map(
     personOption,
   );
-  const isOwnGoal =
-    useWatch({ control, name: `pairs.${index}.first` }) === OWN_GOAL;
+  const one = useController({ control, name: `pairs.${index}.first` }).field;
+  const other = useController({ control, name: `pairs.${index}.second` }).field;
+  const isOwnGoal = one.value === OWN_GOAL;
   const [first, second] = rolesIn(type);
   const ownGoal =
     type === 'goal' ? [{ value: OWN_GOAL, label: t`Own goal` }] : [];
@@ -52,6 +62,7 @@ export function PeopleFields({
           control={control}
           name={`pairs.${index}.first`}
           options={[...ownGoal, ...people]}
+          onPick={swapping(one, other)}
         />
       </Stack>
       {second && !isOwnGoal && (
@@ -61,6 +72,7 @@ export function PeopleFields({
             control={control}
             name={`pairs.${index}.second`}
             options={people}
+            onPick={swapping(other, one)}
           />
         </Stack>
       )}

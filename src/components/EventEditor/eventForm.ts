@@ -4,7 +4,12 @@ import * as v from 'valibot';
 import { isCard, type EventType } from '../../domain/eventKinds';
 import { asMessage } from '../../domain/fieldProblems';
 import * as field from '../../domain/fields';
-import { matchEventSchema, type MatchEvent } from '../../domain/match';
+import {
+  matchEventSchema,
+  type Match,
+  type MatchEvent,
+} from '../../domain/match';
+import { momentMeant } from '../../domain/periods';
 import { asTyped, MINUTE, SECOND, type Moment } from '../../domain/time';
 import type { Command } from '../../engine/match/commands/command';
 import {
@@ -131,6 +136,7 @@ function happeningOf(parsed: ParsedEvent, index: number, type: EventType) {
 
 /** The command that a filled-in form stands for: an edit of `events`, or with none an addition. */
 export function commandFor(
+  match: Match,
   parsed: ParsedEvent,
   was: Moment,
   events: MatchEvent[],
@@ -138,7 +144,7 @@ export function commandFor(
 ): Command {
   const { period, minutes, seconds, pairs } = parsed;
   const at = asTyped(
-    { period, clockMs: minutes * MINUTE + seconds * SECOND },
+    momentMeant(match, period, minutes * MINUTE + seconds * SECOND),
     was,
   );
   if (events.length === 0) {

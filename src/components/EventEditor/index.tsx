@@ -79,7 +79,7 @@ export function EventEditor({ record, events, onClose }: Props) {
   const isUntouched = lead && !isDirty;
   const commandWith = (reach: Reach) =>
     parsed.success && !isUntouched
-      ? commandFor(parsed.output, was, events, reach)
+      ? commandFor(match, parsed.output, was, events, reach)
       : undefined;
   const short = rehearse(record, commandWith({}));
   const long = isChange({ type })

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Court,
@@ -85,11 +85,27 @@ function StartingFive({ record, cast }: PartProps) {
   );
 }
 
+const Spells = ({ record, cast }: PartProps) => (
+  <>
+    <SpellList
+      title={t`Fours`}
+      rows={fourRows(record, cast.people)}
+      rowTestID="four-row"
+    />
+    <SpellList
+      title={t`Uneven play`}
+      rows={unevenRows(record)}
+      rowTestID="uneven-row"
+    />
+  </>
+);
+
+/** What starts out of view, so that the rest does not wait for it. */
+const Below = ({ children }: { children: ReactNode }) =>
+  useDeferredValue(true, false) && children;
+
 export function Overview({ record }: { record: MatchRecord }) {
   const cast = useCast(record);
-
-  // In one column all that follows the charts starts out of view, so they do not wait for it.
-  const hasOpened = useDeferredValue(true, false);
   const charts = (
     <>
       <KickList match={record.match} cast={cast} />
@@ -97,20 +113,7 @@ export function Overview({ record }: { record: MatchRecord }) {
       <RotationChart record={record} people={cast.people} />
     </>
   );
-  const spells = (
-    <>
-      <SpellList
-        title={t`Fours`}
-        rows={fourRows(record, cast.people)}
-        rowTestID="four-row"
-      />
-      <SpellList
-        title={t`Uneven play`}
-        rows={unevenRows(record)}
-        rowTestID="uneven-row"
-      />
-    </>
-  );
+  const spells = <Spells record={record} cast={cast} />;
   const events = (
     <>
       <Goals record={record} cast={cast} />
@@ -137,13 +140,11 @@ export function Overview({ record }: { record: MatchRecord }) {
   ) : (
     <Stack gap="md">
       {charts}
-      {hasOpened && (
-        <>
-          {events}
-          {spells}
-          {background}
-        </>
-      )}
+      <Below>
+        {events}
+        {spells}
+        {background}
+      </Below>
     </Stack>
   );
 }

@@ -13,12 +13,15 @@ type Props<Values extends FieldValues, Parsed> = Omit<
 > & {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  /** Called before the choice is stored. */
+  onPick?: (value?: string) => void;
 };
 
 /** A picker bound to a form. No choice is null there, since undefined would bring back the default. */
 export function FormPicker<Values extends FieldValues, Parsed>({
   control,
   name,
+  onPick,
   ...props
 }: Props<Values, Parsed>) {
   const { field, fieldState } = useController({ control, name });
@@ -27,7 +30,10 @@ export function FormPicker<Values extends FieldValues, Parsed>({
       {...props}
       error={fieldState.error?.message}
       value={field.value ?? undefined}
-      onChange={value => field.onChange(value ?? null)}
+      onChange={value => {
+        onPick?.(value);
+        field.onChange(value ?? null);
+      }}
     />
   );
 }

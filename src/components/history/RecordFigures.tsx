@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, Row, Stack, Text } from '../../design-system';
 import type { TeamTotals } from '../../engine/stats/totals';
@@ -32,10 +32,18 @@ export function RecordFigures({ totals, style }: Props) {
   return (
     <Stack gap="md" style={style}>
       <Row gap="sm" wrap>
-        <Figure label={t`Wins`} value={totals.wins} testID="record-wins" />
-        <Figure label={t`Draws`} value={totals.draws} testID="record-draws" />
         <Figure
-          label={t`Losses`}
+          label={plural(totals.wins, { one: 'Win', other: 'Wins' })}
+          value={totals.wins}
+          testID="record-wins"
+        />
+        <Figure
+          label={plural(totals.draws, { one: 'Draw', other: 'Draws' })}
+          value={totals.draws}
+          testID="record-draws"
+        />
+        <Figure
+          label={plural(totals.losses, { one: 'Loss', other: 'Losses' })}
           value={totals.losses}
           testID="record-losses"
         />

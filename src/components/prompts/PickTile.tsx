@@ -22,6 +22,7 @@ type Props = {
   columns: number;
   large?: boolean;
   chosen?: boolean;
+  turn?: number;
   /** The time to show under the name. With it come the minutes played. */
   Time?: typeof StintTime;
   hasPlayedLeast?: boolean;
@@ -52,6 +53,7 @@ export const PickTile = memo(
     columns,
     large,
     chosen,
+    turn,
     Time,
     hasPlayedLeast,
     isNarrow,
@@ -75,6 +77,7 @@ export const PickTile = memo(
         shirt: person,
         card,
         chosen,
+        turn,
         style: cellIn(columns),
       };
       return Time ? (

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import intersection from 'lodash/intersection';
 import type { ComponentProps, ReactNode } from 'react';
 import { useLayout } from '../../design-system';
 import type { MatchRecord, Slot } from '../../domain/match';
@@ -18,8 +19,6 @@ export const courtOrder = (lineup: Lineup, keeperFirst?: boolean) => {
     keeperFirst ? [lineup.GK, ...outfield] : [...outfield, lineup.GK],
   );
 };
-
-const NARROW_BELOW = 380;
 
 type Props = Pick<
   ComponentProps<typeof PickTile>,
@@ -47,7 +46,8 @@ export function PickTiles({
 }: Props) {
   const people = usePeople(record);
   const played = replay(record);
-  const isNarrow = useLayout().width < NARROW_BELOW;
+  const chosenHere = intersection(chosenIds, personIds);
+  const { isNarrow } = useLayout();
   return (
     <TileGrid>
       {personIds
@@ -61,6 +61,11 @@ export function PickTiles({
             isNarrow={isNarrow}
             card={cardOf(played, person.id)}
             chosen={person.id === takenId || chosenIds?.includes(person.id)}
+            turn={
+              chosenHere.length > 1
+                ? chosenHere.indexOf(person.id) + 1
+                : undefined
+            }
             hasPlayedLeast={person.id === leastPlayedId}
             isTaken={person.id === takenId}
           />

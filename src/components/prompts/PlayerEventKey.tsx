@@ -20,7 +20,12 @@ export function PlayerEventKey({
   type,
   ask,
   enter,
-}: PlayerEntry & { type: PlayerEventType }) {
+  isBare,
+}: PlayerEntry & {
+  type: PlayerEventType;
+  /** There is room for its word alone. */
+  isBare?: boolean;
+}) {
   const label = keyName(type);
   const ref = useSpot({
     key: type,
@@ -35,7 +40,7 @@ export function PlayerEventKey({
       narrow
       tone={isGoal ? 'primary' : 'plain'}
       mark={
-        type === 'yellow' || type === 'red' ? (
+        isBare ? undefined : type === 'yellow' || type === 'red' ? (
           <CardMark card={type} />
         ) : (
           <Icon name={type} size={18} color={isGoal ? 'onAction' : 'text'} />

@@ -26,9 +26,10 @@ type Props = {
 /** Asks for a player: those on court first and large, and the bench below. */
 export function PlayerPrompt({ record, question, onClose }: Props) {
   const { title, note, keeperFirst, takenId, others, onPick } = question;
-  const { isWide } = useLayout();
+  const { isWide, isLow } = useLayout();
   const played = replay(record);
-  const columns = isWide ? { court: 5, bench: 10 } : { court: 3, bench: 5 };
+  const columns =
+    isWide || isLow ? { court: 5, bench: 10 } : { court: 3, bench: 5 };
   const tiles = { record, takenId, onPick };
   return (
     <Sheet

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import * as v from 'valibot';
 import { asMessage } from '../../domain/fieldProblems';
 import type { MatchRecord } from '../../domain/match';
+import { momentMeant } from '../../domain/periods';
 import { asTyped, compareMoments } from '../../domain/time';
 import { typedTime } from '../../domain/typedTime';
 import {
@@ -67,11 +68,11 @@ function timesOf(
   was?: Times,
 ): Times {
   return {
-    from: asTyped({ period, clockMs: from }, was?.from),
+    from: asTyped(momentMeant(record.match, period, from), was?.from),
     to:
       to === undefined
         ? endOfPeriod(record, period)
-        : asTyped({ period, clockMs: to }, was?.to),
+        : asTyped(momentMeant(record.match, period, to), was?.to),
   };
 }
 

@@ -10,6 +10,8 @@ type FaceProps = {
   label: string;
   icon?: IconName;
   endIcon?: IconName;
+  /** The label is then only spoken. */
+  iconOnly?: boolean;
   /** Given only for a chip that is on or off; a screen reader then says which. */
   selected?: boolean;
   /** Greyed, but still there to be chosen. */
@@ -17,7 +19,14 @@ type FaceProps = {
 };
 
 /** A chip's look alone, for a picker to lay its own touch target over. */
-export function ChipFace({ label, icon, endIcon, selected, muted }: FaceProps) {
+export function ChipFace({
+  label,
+  icon,
+  endIcon,
+  iconOnly,
+  selected,
+  muted,
+}: FaceProps) {
   const styles = useStyles();
   const ink = muted ? 'textSecond' : 'text';
   return (
@@ -25,9 +34,11 @@ export function ChipFace({ label, icon, endIcon, selected, muted }: FaceProps) {
       style={[styles.chip, selected && styles.selected, muted && styles.muted]}
     >
       {icon && <Icon name={icon} size={16} color={ink} />}
-      <Text variant="label" color={ink} numberOfLines={1}>
-        {label}
-      </Text>
+      {!iconOnly && (
+        <Text variant="label" color={ink} numberOfLines={1}>
+          {label}
+        </Text>
+      )}
       {endIcon && <Icon name={endIcon} size={16} color={ink} />}
     </View>
   );

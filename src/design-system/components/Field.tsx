@@ -1,5 +1,10 @@
 import type { ReactNode, Ref } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  View,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
@@ -14,9 +19,21 @@ export type FieldProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function FieldError({ message }: { message?: string }) {
+export function FieldError({
+  message,
+  style,
+}: {
+  message?: string;
+  style?: StyleProp<TextStyle>;
+}) {
   return message ? (
-    <Text variant="label" color="danger" role="alert" aria-live="polite">
+    <Text
+      variant="label"
+      color="danger"
+      role="alert"
+      aria-live="polite"
+      style={style}
+    >
       {message}
     </Text>
   ) : null;
@@ -27,9 +44,14 @@ export function Field({
   label,
   error,
   style,
+  errorStyle,
   ref,
   children,
-}: FieldProps & { ref?: Ref<ViewRef>; children: ReactNode }) {
+}: FieldProps & {
+  errorStyle?: StyleProp<TextStyle>;
+  ref?: Ref<ViewRef>;
+  children: ReactNode;
+}) {
   const styles = useStyles();
   return (
     <View ref={ref} style={[styles.field, style]}>
@@ -44,7 +66,9 @@ export function Field({
         </Text>
       ) : null}
       {children}
-      {typeof error === 'string' && <FieldError message={error} />}
+      {typeof error === 'string' && (
+        <FieldError message={error} style={errorStyle} />
+      )}
     </View>
   );
 }

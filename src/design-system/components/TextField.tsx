@@ -43,6 +43,7 @@ export function TextField({
       ref={field}
       label={frameless || asFigure ? '' : label}
       error={error}
+      errorStyle={frameless && styles.indented}
       style={style}
     >
       <View>
@@ -101,6 +102,11 @@ const useStyles = makeStyles(colors => ({
   boldText: { fontFamily: fonts.bold },
   figureInput: { height: 72, fontSize: typography.score.fontSize },
   figure: { ...typography.score, lineHeight: undefined, textAlign: 'center' },
+  indented: {
+    marginLeft: space.lg,
+    marginTop: -space.md,
+    marginBottom: space.sm,
+  },
   noOutline: { borderWidth: 0 },
   outline: { borderWidth: size.frame, borderRadius: radius.control },
 }));

@@ -37,12 +37,14 @@ export function ConfirmationDialog({
   destructiveAlternative,
   third,
   instead = [],
+  prefersInstead,
   cancel = t`Cancel`,
   answer,
 }: OpenQuestion) {
   const styles = useStyles();
   const { isLow } = useLayout();
   const { width, maxHeight } = useDialogSize();
+  const usualTone = prefersInstead ? 'plain' : 'primary';
   const dismiss = () => answer();
   useOverlay(dismiss);
   // When Android destroys the activity, the screen that asked is gone.
@@ -78,7 +80,7 @@ export function ConfirmationDialog({
             <Button
               testID="confirm"
               label={confirm}
-              tone={destructive ? 'danger' : 'primary'}
+              tone={destructive ? 'danger' : usualTone}
               onPress={() => answer('confirm')}
             />
             {alternative ? (
@@ -98,7 +100,7 @@ export function ConfirmationDialog({
                   <Button
                     key={label}
                     label={label}
-                    tone="quiet"
+                    tone={prefersInstead ? 'primary' : 'quiet'}
                     style={styles.sharing}
                     onPress={() => {
                       dismiss();

@@ -16,6 +16,8 @@ export type Question = {
   third?: string;
   /** Other things to do, side by side. Each cancels the question. */
   instead?: { label: string; onPress: () => void }[];
+  /** One of those is the likelier choice. */
+  prefersInstead?: boolean;
   /** Null for a notice that can only be acknowledged. */
   cancel?: string | null;
 };

@@ -16,6 +16,8 @@ type Props = TouchableProps &
     card?: CardColour;
     greyed?: boolean;
     chosen?: boolean;
+    /** Its place among several that are chosen, from 1. */
+    turn?: number;
     /** Has played least. */
     owed?: boolean;
     /** Its cell's size, if that is fixed. The type follows it. */
@@ -70,6 +72,7 @@ export function BenchTile({
   fouls,
   greyed,
   chosen,
+  turn,
   owed,
   cell = USUAL_CELL,
   minutes,
@@ -92,6 +95,7 @@ export function BenchTile({
         styles.tile,
         isRoomy && styles.roomy,
         owed && styles.owed,
+        shirt.isGuest && styles.guest,
         isOut && styles.out,
         chosen && styles.chosen,
         style,
@@ -151,6 +155,18 @@ export function BenchTile({
           {foot}
         </Text>
       ) : null}
+      {turn ? (
+        <Text
+          testID="turn"
+          variant="tag"
+          color="white"
+          align="center"
+          allowFontScaling={false}
+          style={styles.turn}
+        >
+          {turn}
+        </Text>
+      ) : null}
       <ShirtMarks
         shirt={shirt}
         card={card}
@@ -195,6 +211,19 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
     userSelect: 'none',
+  },
+  // The tag stands between two rows, and the frame says whose it is.
+  guest: { borderColor: colors.guest },
+  turn: {
+    position: 'absolute',
+    right: -4,
+    bottom: -6,
+    width: 16,
+    lineHeight: 16,
+    letterSpacing: 0,
+    borderRadius: radius.pill,
+    backgroundColor: colors.ink,
+    overflow: 'hidden',
   },
   owed: { backgroundColor: colors.actionTint, borderColor: colors.action },
   out: { backgroundColor: colors.inset, borderColor: colors.hairline },

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
+const USUAL_PHONE_WIDTH = 380;
 const TABLET_SIDE = 600;
 const TWO_PANE_WIDTH = 760;
 const THREE_COLUMN_WIDTH = 1100;
@@ -14,6 +15,8 @@ export function useLayout() {
     height,
     isLandscape,
     isTablet,
+    /** A small phone, upright. */
+    isNarrow: width < USUAL_PHONE_WIDTH,
     /** A phone on its side. */
     isLow: isLandscape && !isTablet,
     /** Room for two panes side by side: any tablet, or a phone on its side. */

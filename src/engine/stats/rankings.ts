@@ -27,17 +27,19 @@ export type SeasonLine = Member & Totals;
 /** Undefined where a figure needs a clock, and none of the player's matches had one. */
 export function figureOf(totals: Totals, measure: Measure) {
   const { matches, timedMatches, playedMs } = totals;
+  const isUntimed = matches > 0 && timedMatches === 0;
   switch (measure) {
     case 'minutes':
-      return matches > 0 && timedMatches === 0
-        ? undefined
-        : Math.round(playedMs / MINUTE);
+      return isUntimed ? undefined : Math.round(playedMs / MINUTE);
     case 'minutesPerMatch':
       return timedMatches > 0
         ? Math.round(playedMs / timedMatches / MINUTE)
         : undefined;
     case 'plusMinus':
       return timedMatches > 0 ? totals.plusMinus : undefined;
+    case 'saves':
+    case 'fouls':
+      return totals[measure] || (isUntimed ? undefined : 0);
     default:
       return totals[measure];
   }

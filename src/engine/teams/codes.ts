@@ -28,11 +28,11 @@ function tellingWords(name: string) {
 const endingIn = (stem: string, ending: string) =>
   firstLetters(stem, CODE_LENGTH - lettersOf(ending).length) + ending;
 
-/** "Atlético Norte" is ATN, "Ribera" RIB and "Lions U10" L10. */
+/** "Atlético Norte" is ATN, "Ribera" RIB, "Lions U10" L10 and "Lions U10 B" LIB. */
 function plainCode(name: string) {
   const [first = name.trim(), ...others] = tellingWords(name);
-  const number = others.at(-1)?.match(/\d\d?$/)?.[0];
-  return endingIn(first, number ?? firstLetters(others[0] ?? '', 1));
+  const mark = others.at(-1)?.match(/\d\d?$|^[A-Z]$/)?.[0];
+  return endingIn(first, mark ?? firstLetters(others[0] ?? '', 1));
 }
 
 /** For a name whose plain code will not do. Its last words are the likeliest to set it apart. */

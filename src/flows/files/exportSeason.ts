@@ -6,15 +6,13 @@ import { exportPdf, PAPER } from '../../platform/pdf';
 import { fileSlug } from '../../presenters/fileName';
 import { matchesCsv, playersCsv } from '../../presenters/season/csv';
 import { fileStem, type Season } from '../../presenters/season/season';
-import { identityOf } from '../../presenters/teamIdentity';
-import { useTeams } from '../../store/teams';
+import { teamIdentity } from '../../store/teams';
 import { sendFile } from './sendFile';
 import { sendPdf } from './sendPdf';
 
 const seasonOf = (overview: StatsOverview): Season => ({
   overview,
-  teamOf: (teamId = '') =>
-    identityOf(useTeams.getState().teams.get(teamId)?.team),
+  teamOf: (teamId = '') => teamIdentity(teamId),
 });
 
 export async function exportTable(

@@ -91,6 +91,7 @@ export function EarlierSheet({ record, row, offers, onClose }: Props) {
               key={ms}
               label={stepInWords(ms)}
               large
+              disabled={at.clockMs === 0}
               onPress={() => moveBy(ms)}
               style={styles.step}
             />

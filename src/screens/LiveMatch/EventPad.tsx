@@ -6,7 +6,7 @@ import {
   PlayerEventKey,
   type PlayerEntry,
 } from '../../components/prompts/PlayerEventKey';
-import { Icon, Key, size } from '../../design-system';
+import { Icon, Key, size, useLayout } from '../../design-system';
 import { isTimeout, sideOf } from '../../domain/eventKinds';
 import { isLastPeriod } from '../../domain/periods';
 import { recordEvent } from '../../engine/match/commands/recording';
@@ -78,8 +78,11 @@ type Props = PlayerEntry & {
 };
 
 /** The ten buttons and the clock's. */
-export function EventPad({ matchId, onSub, ...entry }: Props) {
+export function EventPad({ matchId, onSub, ask, enter }: Props) {
   const { keyHeight, gap } = useLiveMeasures();
+  const { isLow, isWide } = useLayout();
+  const isBare = isLow && !isWide;
+  const entry = { ask, enter, isBare };
   const cell = (key: ReactNode, width: `${number}%` = '25%') => (
     <View style={{ width, height: keyHeight, paddingRight: gap }}>{key}</View>
   );
@@ -94,7 +97,7 @@ export function EventPad({ matchId, onSub, ...entry }: Props) {
       {cell(
         <Key
           label={t`Sub`}
-          mark={<Icon name="sub" size={18} />}
+          mark={!isBare && <Icon name="sub" size={18} />}
           onPress={onSub}
           style={styles.fill}
         />,

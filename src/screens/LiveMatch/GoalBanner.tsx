@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { makeStyles, space, Text, useBlockStyles } from '../../design-system';
 import { isGoal } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
+import { eventName } from '../../presenters/events';
 import { nameInText } from '../../presenters/people';
 import { useCast } from '../../store/matchHooks';
 
@@ -40,7 +41,7 @@ export function GoalBanner({ record }: { record: MatchRecord }) {
       style={[blocks[isOurs ? 'signal' : 'slab'], styles.banner]}
     >
       <Text variant="display" color={ink}>
-        {isOurs ? t`Goal!` : t`Against`}
+        {isOurs ? t`Goal!` : eventName('oppGoal')}
       </Text>
       <Text variant="nameSmall" color={ink} numberOfLines={1}>
         {scorer ? nameInText(scorer) : team}

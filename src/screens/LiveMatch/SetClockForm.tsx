@@ -76,7 +76,7 @@ export function SetClockForm({ record, onClose }: Props) {
     <FormModal
       title={t`Set the clock`}
       note={t`As the hall shows it`}
-      action={<PromptClock record={record} />}
+      action={<PromptClock record={record} onStart={draft.command && done} />}
       isDirty={draft.deltaMs !== 0 || draft.typed !== ''}
       onClose={onClose}
       footer={<Button label={t`Done`} tone="primary" onPress={done} />}
@@ -104,7 +104,7 @@ export function SetClockForm({ record, onClose }: Props) {
         ))}
       </Row>
       <Text variant="caption" color="textSecond" style={styles.effect}>
-        {clockChangeText(draft.playedMs, draft.deltaMs)}
+        {clockChangeText(draft)}
       </Text>
     </FormModal>
   );

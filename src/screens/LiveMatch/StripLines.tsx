@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EventMark } from '../../components/Timeline/EventMark';
 import {
   GuestTag,
@@ -42,15 +42,18 @@ export function StripLines(props: Props) {
         </Text>
         {isGuest && <GuestTag />}
         {detail && isRoomy ? (
-          <Text
-            {...ONE_LINE}
-            testID="latest-detail"
-            variant="time"
-            color="textSecond"
-            style={styles.detail}
-          >
-            {detail}
-          </Text>
+          <View style={styles.leftOver}>
+            <View style={styles.line} />
+            <Text
+              {...ONE_LINE}
+              testID="latest-detail"
+              variant="time"
+              color="textSecond"
+              style={styles.detail}
+            >
+              {detail}
+            </Text>
+          </View>
         ) : null}
       </Row>
       <Text
@@ -78,5 +81,15 @@ export function StripLines(props: Props) {
 const styles = StyleSheet.create({
   lines: { flex: 1, height: size.touch, justifyContent: 'center' },
   title: { fontSize: 15, lineHeight: 18 },
-  detail: { flex: 1, minWidth: 10 },
+  // With room for only a letter or two, the detail wraps out of sight.
+  leftOver: {
+    flex: 1,
+    height: 20,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    overflow: 'hidden',
+  },
+  line: { width: 1, height: 20 },
+  detail: { flexGrow: 1, flexShrink: 0, flexBasis: 40 },
 });

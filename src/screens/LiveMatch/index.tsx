@@ -10,7 +10,7 @@ import {
 } from '../../components/prompts/usePlayerEntry';
 import { Timeline } from '../../components/Timeline';
 import { UndoButton } from '../../components/UndoButton';
-import { LinkButton, useLayout } from '../../design-system';
+import { Icon, size, Text, Touchable, useLayout } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { useLeaveMatch } from '../../flows/useLeaveMatch';
 import { useClockTicks, useRun } from '../../store/matchHooks';
@@ -72,11 +72,18 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
             />
             <UndoButton matchId={matchId} />
             {!isTablet && (
-              <LinkButton
+              <Touchable
                 label={t`Log`}
-                icon="log"
                 onPress={() => open('log')}
-              />
+                style={styles.log}
+              >
+                <Icon name="log" color="action" />
+                <Text
+                  variant="tag"
+                  color="action"
+                  maxFontSizeMultiplier={1.1}
+                >{t`Log`}</Text>
+              </Touchable>
             )}
           </>
         }
@@ -91,4 +98,12 @@ export function LiveMatch({ record }: { record: MatchRecord }) {
   );
 }
 
-const styles = StyleSheet.create({ court: { flex: 1 } });
+const styles = StyleSheet.create({
+  court: { flex: 1 },
+  log: {
+    minWidth: size.touch,
+    height: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

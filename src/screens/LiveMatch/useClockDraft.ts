@@ -5,11 +5,12 @@ import type { MatchRecord } from '../../domain/match';
 import { currentPeriodOf } from '../../domain/periods';
 import { typedTime } from '../../domain/typedTime';
 import { adjustClock, setClock } from '../../engine/match/commands/clock';
+import { withEntriesCaughtUp } from '../../engine/match/commands/forgottenClock';
 import { readClock } from '../../engine/match/queries/reading';
+import { refuse } from '../../engine/outcome';
 import { fieldProblemText } from '../../presenters/fieldProblems';
 import { formatClock } from '../../presenters/figures';
 import { refusalText } from '../../presenters/refusals';
-import { refuse } from '../../engine/outcome';
 import { useMatchValue } from '../../store/matchHooks';
 import { useSettings } from '../../store/settings';
 
@@ -44,7 +45,13 @@ export function useClockDraft({ match }: MatchRecord) {
   const playedMs = playedIn(draft);
   const at = { period: match.currentPeriod, clockMs: playedMs };
 
+  const movesEntries = useMatchValue(
+    match.id,
+    (current, now) =>
+      withEntriesCaughtUp(current, playedMs, now) !== current.events,
+  );
   return {
+    movesEntries,
     shown: formatClock(at, match, direction),
     typed: draft?.typed ?? '',
     problem: typed.problem,

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import { useOpenMatch } from '../../components/history/useOpenMatch';
 import { MatchSlab } from '../../components/MatchReport/MatchSlab';
 import { ReportScroll } from '../../components/MatchReport/ReportScroll';
@@ -11,6 +11,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  makeStyles,
   Row,
   space,
   Stack,
@@ -31,6 +32,7 @@ type Use = {
 type HeadingProps = Use & { title: string; children?: ReactNode };
 
 function Heading({ title, isAlone, onUse, children }: HeadingProps) {
+  const styles = useStyles();
   const isCovered = useIsOverlayOpen();
   useEffect(() => {
     if (isCovered) {
@@ -57,6 +59,7 @@ function Heading({ title, isAlone, onUse, children }: HeadingProps) {
 
 /** The match's end has been undone, or it has been reopened. */
 function LiveAgain({ record, ...use }: Use & { record: MatchRecord }) {
+  const styles = useStyles();
   const openMatch = useOpenMatch();
   return (
     <>
@@ -81,13 +84,11 @@ function LiveAgain({ record, ...use }: Use & { record: MatchRecord }) {
 function Summary({ record, ...use }: Use & { record: MatchRecord }) {
   const { title, onMore, slab, segments, heading, pane, mainButton, panels } =
     useSummary(record);
+  const styles = useStyles();
   const isNarrow = !useLayout().isVeryWide;
   return (
     <IsNarrowPane value={isNarrow}>
-      <Heading {...use} title={isNarrow ? t`Summary` : title}>
-        <Stack style={isNarrow ? styles.shortButtons : styles.buttons}>
-          {mainButton}
-        </Stack>
+      <Heading {...use} title={title}>
         <IconButton icon="more" label={t`More`} onPress={onMore} />
       </Heading>
       <ReportScroll
@@ -102,6 +103,7 @@ function Summary({ record, ...use }: Use & { record: MatchRecord }) {
       >
         {pane}
       </ReportScroll>
+      <View style={styles.footer}>{mainButton}</View>
       {panels}
     </IsNarrowPane>
   );
@@ -134,7 +136,7 @@ export function SummaryPane({ matchId, ...use }: Use & { matchId?: string }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   heading: {
     paddingLeft: space.lg,
     paddingRight: space.sm,
@@ -143,6 +145,11 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.lg, paddingTop: space.md },
-  buttons: { width: 460 },
-  shortButtons: { width: 316 },
-});
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    paddingBottom: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+}));

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Absentees } from '../../components/guests/Absentees';
 import { LineupBoard } from '../../components/LineupBoard';
 import { BoardBench } from '../../components/LineupBoard/BoardBench';
@@ -13,21 +14,22 @@ import {
   ListCard,
   Row,
   Section,
-  Text,
 } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
 import {
+  isDatePassed,
   lineupProblem,
   rulesAtKickOff,
 } from '../../engine/match/commands/setup';
 import { replay } from '../../engine/match/replay';
-import { refusalText } from '../../presenters/refusals';
 import { useSettings } from '../../store/settings';
 import { CardAdvice } from './CardAdvice';
 import { DetailsLine } from './DetailsLine';
 import { Fixture } from './Fixture';
 import { LineupActions } from './LineupActions';
+import { LineupHint } from './LineupHint';
+import { OfferRow } from './OfferRow';
 import { SetupPage } from './SetupPage';
 import { SetupPanels, type SetupPanel } from './SetupPanels';
 import { useDraft } from './useDraft';
@@ -52,6 +54,14 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
   const formatOffer = useFormatOffer(draft, details);
   const [panel, show] = useState<SetupPanel>();
   const finish = useFinishSetup(draft, details, () => show('details'));
+  const [undated, dateTime] = useWatch({
+    control: details.form.control,
+    name: ['undated', 'dateTime'],
+  });
+  const isPast = isDatePassed(
+    { undated: Boolean(undated), dateTime },
+    Date.now(),
+  );
   const problem = lineupProblem(record);
   const benched = replay(record).bench.length;
 
@@ -95,6 +105,14 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
           >
             {!isCompact && detailsLine}
             {formatOffer}
+            {isPast && (
+              <OfferRow
+                title={t`Already played?`}
+                detail={t`Enter its result, with no clock or line-up`}
+                icon="goal"
+                onPress={finish.enterResult}
+              />
+            )}
           </Fixture>
         }
         courtHeading={
@@ -117,19 +135,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
             />
           </Row>
         }
-        hint={
-          problem && (
-            <Text
-              variant="label"
-              color="textSecond"
-              align="center"
-              numberOfLines={1}
-              aria-live="polite"
-            >
-              {refusalText(problem)}
-            </Text>
-          )
-        }
+        hint={problem && <LineupHint problem={problem} />}
       >
         {isCompact ? (
           bench

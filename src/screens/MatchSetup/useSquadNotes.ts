@@ -49,7 +49,7 @@ export function useSquadNotes(
         ? undefined
         : availabilityName(player.availability);
       const minutesToday =
-        playedMs && Math.floor((playedMs[player.id] ?? 0) / MINUTE);
+        playedMs && Math.round((playedMs[player.id] ?? 0) / MINUTE);
       return [[listed.id, { reasonOut, minutesToday }]];
     }),
   );

@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   useLayout,
+  useSize,
 } from '../../design-system';
 import { SIDES } from '../../domain/eventKinds';
 import type { MatchRecord } from '../../domain/match';
@@ -47,6 +48,10 @@ export function KickBoard({ record, standing, kicksEach, onCorrect }: Props) {
   };
   const side = useLayout().isTablet ? TABLET_CELL : size.touch;
   const cell = [styles.cell, { width: side, height: side }];
+  const { size: room, measured } = useSize({ width: 0, height: 0 });
+  const wholeKicks = room.width > 0 && {
+    maxWidth: room.width - (room.width % side) - side,
+  };
   const mark = side - MARK_INSET;
   const rounds = Math.max(kicksEach, (next ?? taken.at(-1))?.round ?? 0);
   const goals = formatScore(storedScore(match));
@@ -101,7 +106,7 @@ export function KickBoard({ record, standing, kicksEach, onCorrect }: Props) {
       scoreTestID="penalties"
     >
       {!match.shootout?.totals && (
-        <Row style={styles.kicks}>
+        <Row {...measured} style={styles.kicks}>
           <View>
             {SIDES.map(team => (
               <View key={team} style={cell}>
@@ -121,7 +126,7 @@ export function KickBoard({ record, standing, kicksEach, onCorrect }: Props) {
             horizontal
             tabIndex={0}
             onContentSizeChange={() => scroller.current?.scrollToEnd()}
-            style={styles.scroller}
+            style={[styles.scroller, wholeKicks]}
           >
             <View>{rows}</View>
           </ScrollView>

@@ -9,6 +9,7 @@ import {
   PickerChip,
   Row,
   Stack,
+  useLayout,
 } from '../../design-system';
 import { toDay } from '../../engine/dates';
 import { isReversed, type MatchFilter } from '../../engine/history/filter';
@@ -30,6 +31,7 @@ const toOption = ({ id, name = identityOf().name, archived }: TeamChoice) => ({
 
 export function Filters({ overview, filter, onChange }: Props) {
   const change = (changes: StatsFilter) => onChange({ ...filter, ...changes });
+  const { isNarrow } = useLayout();
   const { showsDates = false } = filter;
   const filtering = { history: overview.played, filter, onChange };
   const dateField = (end: 'from' | 'to', label: string) => (
@@ -56,6 +58,7 @@ export function Filters({ overview, filter, onChange }: Props) {
           <Chip
             label={t`Dates`}
             icon="calendar"
+            iconOnly={isNarrow}
             selected={showsDates}
             onPress={() =>
               change({

@@ -3,6 +3,7 @@ import kebabCase from 'lodash/kebabCase';
 import { memo } from 'react';
 import { View } from 'react-native';
 import {
+  fonts,
   makeStyles,
   radius,
   Stack,
@@ -29,10 +30,11 @@ const RANK_WIDTH = 32;
 const LETTER_WIDTH = 7.2;
 const USUAL_NAME_LETTERS = 13;
 
+const lettersWithin = (width: number) => (width - RANK_WIDTH) / LETTER_WIDTH;
+
 /** A name in full where it fits. Where few would, everyone goes by their short name. */
 function nameWithin(width: number, { name, shortName }: Member) {
-  const letters = (width - RANK_WIDTH) / LETTER_WIDTH;
-  return Math.max(name.length, USUAL_NAME_LETTERS) <= letters
+  return Math.max(name.length, USUAL_NAME_LETTERS) <= lettersWithin(width)
     ? name
     : shortName;
 }
@@ -78,6 +80,7 @@ export function RankRow({
     hasLittleTime && t`Only ${time}`,
     player.isFormer && t`Former player`,
   ];
+  const name = nameWithin(nameWidth, player);
   const remark = remarks.find(Boolean);
   return (
     <Touchable
@@ -105,11 +108,15 @@ export function RankRow({
         <Stack fill>
           <Text
             variant="nameSmall"
-            numberOfLines={2}
+            numberOfLines={name.includes(' ') ? 2 : 1}
             testID="name"
-            style={styles.name}
+            style={
+              name.length < lettersWithin(nameWidth) - 2
+                ? styles.name
+                : styles.longName
+            }
           >
-            {nameWithin(nameWidth, player)}
+            {name}
           </Text>
           {remark && (
             <Text variant="time" color="textSecond" numberOfLines={1}>
@@ -139,6 +146,7 @@ const useStyles = makeStyles(colors => ({
   },
   leader: { backgroundColor: colors.signal },
   name: { fontSize: 14, lineHeight: 18 },
+  longName: { fontFamily: fonts.condensedBold, fontSize: 15, lineHeight: 18 },
   ruled: { borderTopWidth: 1, borderColor: colors.hairline },
   cell: { flex: 1, alignSelf: 'center' },
   figure: { fontSize: 17, lineHeight: 22 },

@@ -37,13 +37,10 @@ function useOverview() {
   return { overview, filter, setFilter };
 }
 
-const ROOM_FOR_TWO_LINKS = 380;
-
 export function Stats() {
   const { overview, filter, setFilter } = useOverview();
   const { teamId, ...narrowing } = filter;
-  const ClearButton =
-    useLayout().width < ROOM_FOR_TWO_LINKS ? IconButton : LinkButton;
+  const ClearButton = useLayout().isNarrow ? IconButton : LinkButton;
   const actions = (
     <>
       {Object.values(narrowing).some(Boolean) && (

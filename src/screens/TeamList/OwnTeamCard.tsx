@@ -17,7 +17,7 @@ import {
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { TeamRecord } from '../../domain/team';
-import { toDay } from '../../engine/dates';
+import { dayAsWritten, toDay } from '../../engine/dates';
 import { outlookOf } from '../../engine/history/meetings';
 import { recentForm, type TeamTotals } from '../../engine/stats/totals';
 import { spokenList } from '../../i18n/phrases';
@@ -88,6 +88,9 @@ export function OwnTeamCard({ record, history, selected }: Props) {
     () => outlookOf(history ?? [], teamId, today),
     [history, teamId, today],
   );
+  // On a tournament day it goes on from the last match, as the summary's Next match does.
+  const afterId =
+    last && dayAsWritten(last.dateTime) === today ? last.id : undefined;
   // Beside the list, the team's page has New match already.
   const offersMatch =
     history &&
@@ -122,7 +125,7 @@ export function OwnTeamCard({ record, history, selected }: Props) {
         <LinkButton
           label={last ? t`Set up the next match` : t`Set up the first match`}
           icon="add"
-          onPress={() => navigation.navigate('MatchSetup', { teamId })}
+          onPress={() => navigation.navigate('MatchSetup', { teamId, afterId })}
         />
       )}
     </ListCard>

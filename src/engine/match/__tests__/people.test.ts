@@ -63,3 +63,12 @@ test('a player has today’s name and the number that was worn, and keeps a name
   });
   expect(peopleOf(record.players, []).get(id(7)).name).toBe('Iker Muñoz');
 });
+
+test('a nickname in quotes is the short name, unless another player has it too', () => {
+  const names = ['Juan Ruiz "Juanqui"', 'José “Pepe” Gil', 'Pepe Mora'];
+  expect(shortNames(...names.map(name => ({ name })))).toEqual([
+    'Juanqui',
+    'José',
+    'Pepe M.',
+  ]);
+});

@@ -37,11 +37,15 @@ function needsNextWord(word = '') {
   return letters.length < 2 || EPITHETS.has(letters);
 }
 
+/** As in Juan Ruiz "Juanqui". */
+const NICKNAME = /["“«]([^"”»]+)["”»]/;
+
 /** A longer first name would leave no room for the surname, which is what differs. */
 const LONGEST_BESIDE_SURNAME = 5;
 
 /** "Dani", "Dani C.", "Dani Castro"; or "Alejandro", "Alejandro M.", "A. Mora", "A. Mora Gil". */
 function nameForms(name: string) {
+  const nickname = NICKNAME.exec(name)?.[1]?.trim();
   const rest = name.split(/\s+/);
   const first = rest.splice(0, needsNextWord(rest[0]) ? 2 : 1).join(' ');
   // "Dani de la Cruz" is Dani C.
@@ -52,7 +56,7 @@ function nameForms(name: string) {
       ? [surname, rest.join(' ')]
       : [];
   return [
-    first,
+    nickname || first,
     hasInitial ? `${first} ${firstLetters(surname, 1)}.` : first,
     ...bySurname.map(part => `${firstLetters(first, 1)}. ${part}`),
     name,

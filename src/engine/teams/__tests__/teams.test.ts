@@ -53,7 +53,7 @@ describe('identity', () => {
   test.each([
     ['Atlético Norte', 'ATN'],
     ['ribera', 'RIB'],
-    ['Saint-Étienne (B)', 'SAE'],
+    ['Saint-Étienne (B)', 'SAB'],
     ['Спартак Москва', 'СПМ'],
     ['서울 유나이티드', '서울유'],
     ['Dog & Duck', 'DOD'],

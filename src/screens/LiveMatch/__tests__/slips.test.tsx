@@ -84,6 +84,25 @@ describe('the clock', () => {
     expect(id('clock')).toHaveTextContent('19:57');
   });
 
+  test('that was forgotten is set and started in one visit, and takes the entries along', async () => {
+    await open(liveMatch().wait(ms('3:00')).sub(9, 10).wait(ms('2:00')));
+    await touch('clock');
+    await type('Clock', '1500');
+    expect(screen.getByText(/moves to when you entered it/)).toBeOnTheScreen();
+    await press('Start clock');
+    await pass(3000);
+    expect(id('clock')).toHaveTextContent('14:57');
+    expect(id('player-10')).toHaveTextContent(/2:03/);
+  });
+
+  test('that has run out is not offered to be started', async () => {
+    await open(liveMatch().at('19:55').run(startClock));
+    await press('More');
+    await pass(10_000);
+    expect(screen.getByText('Time is up')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start clock' })).toBeNull();
+  });
+
   test('that runs out under the End dialog does not ask again', async () => {
     await open(liveMatch().nextPeriod().at('19:55').run(startClock));
     await press('More');
