@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { LANGUAGES } from '../../src/domain/languages';
 import { KICK_OFF } from '../../test/builders';
 import { deviceWith } from '../../test/storeData';
@@ -8,6 +8,7 @@ import {
   controlDate,
   controlTouchTime,
   putInStore,
+  sheetsInPlace,
   watchWrites,
 } from './inPage';
 
@@ -136,6 +137,7 @@ export class App {
   async tap(...targets) {
     for (const target of targets) {
       await this.pause();
+      await this.page.evaluate(sheetsInPlace);
       await (target.tap ? target : this.button(target)).tap();
       this.gestures += 1;
     }

@@ -116,7 +116,7 @@ export function Interval({ record }: { record: MatchRecord }) {
             label={startLabel(currentPeriod + 1, record.match)}
             note={comingExtraTime && periodsInWords(comingExtraTime)}
             tone="primary"
-            icon="play"
+            icon="forward"
             onPress={() => acceptedOrTold(run(startPeriod))}
           />
         }

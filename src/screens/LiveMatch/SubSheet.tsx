@@ -71,7 +71,7 @@ function refillWarning(record: MatchRecord, now: number) {
 export function SubSheet({ record, at, onClose }: Props) {
   const matchId = record.match.id;
   const run = useRun(matchId);
-  const { isWide } = useLayout();
+  const { isWide, isLow } = useLayout();
   const people = usePeople(record);
   const lastMatch = useLastMatch(record.match);
   const [openedAt] = useState(Date.now);
@@ -81,7 +81,7 @@ export function SubSheet({ record, at, onClose }: Props) {
   const played = replay(record);
   const on = picked.filter(id => played.bench.includes(id));
   const off = xor(picked, on);
-  const isSplit = isWide && fours.length > 0;
+  const isSplit = (isWide || isLow) && fours.length > 0;
   const plan = planChanges(record, off, on);
 
   const sendOn = (lineup: Lineup) =>
