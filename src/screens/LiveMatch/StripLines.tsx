@@ -8,6 +8,7 @@ import {
   Text,
   Touchable,
   useLayout,
+  useSize,
 } from '../../design-system';
 import type { TimelineRow } from '../../presenters/timeline';
 
@@ -29,6 +30,27 @@ type Props = {
   onPress?: () => void;
 };
 
+/** Less room would show only a letter or two. */
+const LEAST_ROOM = { width: 40, height: 0 };
+
+function Detail({ text }: { text: string }) {
+  const { size: room, measured } = useSize(LEAST_ROOM);
+  return (
+    <View {...measured} style={styles.leftOver}>
+      {room.width >= LEAST_ROOM.width && (
+        <Text
+          {...ONE_LINE}
+          testID="latest-detail"
+          variant="time"
+          color="textSecond"
+        >
+          {text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 /** The two lines at the start of the strip. */
 export function StripLines(props: Props) {
   const { kind, minute, title, isGuest, detail, link, advice, onPress } = props;
@@ -41,20 +63,7 @@ export function StripLines(props: Props) {
           {minute && isRoomy ? `${minute}′ ${title}` : title}
         </Text>
         {isGuest && <GuestTag />}
-        {detail && isRoomy ? (
-          <View style={styles.leftOver}>
-            <View style={styles.line} />
-            <Text
-              {...ONE_LINE}
-              testID="latest-detail"
-              variant="time"
-              color="textSecond"
-              style={styles.detail}
-            >
-              {detail}
-            </Text>
-          </View>
-        ) : null}
+        {detail && isRoomy ? <Detail text={detail} /> : null}
       </Row>
       <Text
         {...ONE_LINE}
@@ -81,15 +90,5 @@ export function StripLines(props: Props) {
 const styles = StyleSheet.create({
   lines: { flex: 1, height: size.touch, justifyContent: 'center' },
   title: { fontSize: 15, lineHeight: 18 },
-  // With room for only a letter or two, the detail wraps out of sight.
-  leftOver: {
-    flex: 1,
-    height: 20,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    overflow: 'hidden',
-  },
-  line: { width: 1, height: 20 },
-  detail: { flexGrow: 1, flexShrink: 0, flexBasis: 40 },
+  leftOver: { flex: 1, minWidth: 1 },
 });
