@@ -11,8 +11,14 @@ export function rehearse(record: MatchRecord, command?: Command) {
   const context = engineContext();
   const outcome = command?.(record, context) ?? accept(record);
   const after = outcome.ok ? outcome.value : record;
+  // While the match and its clock stand still, the work is not done again.
+  const perform: Command = (current, moment) =>
+    !command || (current === record && !record.match.clockRunning)
+      ? outcome
+      : command(current, moment);
   return {
     after,
+    perform,
     refusal: outcome.ok ? undefined : outcome,
     minutes: minutesChanged(record, after, context.now),
   };

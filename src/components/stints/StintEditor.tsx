@@ -15,6 +15,7 @@ import {
 import type { MatchRecord } from '../../domain/match';
 import { correctStints } from '../../engine/match/commands/stints';
 import { heirOf } from '../../engine/match/commands/stints/plans';
+import type { Plan } from '../../engine/match/commands/stints/steps';
 import { handoversOffered } from '../../engine/match/queries/effects';
 import type { People } from '../../engine/match/queries/people';
 import type { Stint, Times } from '../../engine/match/queries/stints';
@@ -116,13 +117,18 @@ export function StintEditor({ record, subject, onSaved, onClose }: Props) {
   // A time that is only half typed is no mistake yet.
   const isTyping = (dirtyFields.from || dirtyFields.to) && !isSubmitted;
 
+  const commandFor = (chosen: Plan) =>
+    handovers.chosen.length > 0
+      ? correctStints(chosen, handovers.chosen)
+      : rehearsal.perform;
+
   function save() {
     if (!isReadable || rehearsal.refusal) {
       // Submitting brings out the messages.
       handleSubmit(noop)();
     } else if (!plan || rehearsal.after === record) {
       onClose();
-    } else if (acceptedOrTold(run(correctStints(plan, handovers.chosen)))) {
+    } else if (acceptedOrTold(run(commandFor(plan)))) {
       onSaved();
       showToast(
         minutesSummary(rehearsal.minutes, people) || t`Stint corrected`,

@@ -17,17 +17,31 @@ const OVERLAY_DROP = 112;
 
 const readingTimeMs = (message: string) => 2500 + message.length * 45;
 
-function Lane({ message, isError, place }: Toast & { place: ViewStyle }) {
+type LaneProps = Toast & {
+  place: ViewStyle;
+  /** Over the court, it hides as little as it can. */
+  isSlim?: boolean;
+};
+
+function Lane({ message, isError, place, isSlim }: LaneProps) {
   const styles = useStyles();
   return (
-    <View style={[styles.lane, place]}>
+    <View style={[styles.lane, isSlim && styles.slimLane, place]}>
       <Row
         role="alert"
         gap="sm"
-        style={[styles.toast, isError && styles.error]}
+        style={[styles.toast, isSlim && styles.slim, isError && styles.error]}
       >
-        <Icon name={isError ? 'warning' : 'check'} color="ink" />
-        <Text variant="name" color="ink" style={styles.message}>
+        <Icon
+          name={isError ? 'warning' : 'check'}
+          color="ink"
+          size={isSlim ? 16 : 20}
+        />
+        <Text
+          variant={isSlim ? 'label' : 'name'}
+          color="ink"
+          style={styles.message}
+        >
           {message}
         </Text>
       </Row>
@@ -54,7 +68,13 @@ function ToastAtEdge({ edge, ...toast }: Toast & SpotProps) {
   // On its side, a screen keeps its buttons on the right.
   const alignItems = useLayout().isLandscape ? 'flex-start' : 'center';
   return (
-    !useIsOverlayOpen() && <Lane {...toast} place={{ [edge]: 0, alignItems }} />
+    !useIsOverlayOpen() && (
+      <Lane
+        {...toast}
+        isSlim={edge === 'top'}
+        place={{ [edge]: 0, alignItems }}
+      />
+    )
   );
 }
 
@@ -88,6 +108,8 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.control,
     backgroundColor: colors.signal,
   },
+  slimLane: { marginTop: -space.xs, paddingHorizontal: 0, paddingVertical: 0 },
+  slim: { width: 'auto', paddingHorizontal: space.sm, paddingVertical: 2 },
   error: { backgroundColor: colors.alarm },
   message: { flexShrink: 1 },
 }));
