@@ -212,3 +212,22 @@ test('only a tablet’s tokens show goals and fouls, on court and on the bench',
   await resize(390, 844);
   expect(screen.queryByTestId(/^(goal|foul)-count$/)).toBeNull();
 });
+
+test('the sixth foul’s free kick turns into a standing warning once play goes on', async () => {
+  const match = liveMatch().at('9:00');
+  for (let fouls = 0; fouls < 5; fouls += 1) {
+    match.event('oppFoul');
+  }
+  const notice = () => screen.queryByText(/free kick to/);
+  await open(match.run(startClock));
+  expect(notice()).toBeNull();
+
+  await press('Opp. foul');
+  expect(notice()).toHaveTextContent('Direct free kick to ATN');
+  await pass(20_000);
+  expect(notice()).toHaveTextContent('Every foul: free kick to ATN');
+  await pass(ms('8:00'));
+  expect(notice()).toHaveTextContent('Every foul: free kick to ATN');
+  await press('Opp. foul');
+  expect(notice()).toHaveTextContent('Direct free kick to ATN');
+});
