@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildTeam, draftMatch, liveMatch } from '../../../test/builders';
-import { press, type } from '../../../test/hands';
+import { buildTeam, draftMatch, LEO, liveMatch } from '../../../test/builders';
+import { intoShootout, levelTie } from '../../../test/cupTie';
+import { pick, press, type } from '../../../test/hands';
 import { renderApp } from '../../../test/renderApp';
 import { renderMatch } from '../../../test/setupScreen';
 import { resize, turn } from '../../../test/turn';
@@ -10,15 +11,23 @@ const tapOn = async testID =>
 
 const PLACES = {
   team: () => renderApp({ teams: [buildTeam()] }).then(() => tapOn('team-row')),
-  setup: () => renderMatch(draftMatch()),
-  live: () => renderApp(liveMatch().at('5:00').data),
+  setup: () => renderMatch(draftMatch({ guests: [LEO] })),
+  live: () => renderApp(liveMatch({ guests: [LEO] }).at('5:00').data),
   interval: () => renderApp(liveMatch().endPeriod().data),
+  shootout: () => renderApp(intoShootout(levelTie()).data),
   summary: () => renderMatch(liveMatch().finish()),
 };
 
 /** A button's name, a [name, role], or a #testID. */
 const take = step =>
   step[0] === '#' ? tapOn(step.slice(1)) : press(...[step].flat());
+
+async function throughTurns(check) {
+  await turn();
+  check();
+  await turn();
+  check();
+}
 
 describe.each([
   [1133, 744],
@@ -39,6 +48,12 @@ describe.each([
     ['summary',  ['More', 'Guests and late arrivals'],       'Name',       'Gael'],
     ['summary',  [['Timeline', 'tab'], 'Add event'],         'Seconds',    '42'],
     ['summary',  [['Players', 'tab'], '#line-9', '#stint'],  'To',         '12:34'],
+    ['live',     ['#clock'],                                 'Clock',      '7:42'],
+    ['live',     ['#player-20', 'Edit'],                     'Name',       'Leonel'],
+    ['setup',    ['#player-20', 'Edit guest'],               'Name',       'Leonel'],
+    ['setup',    ['#player-7', 'Number'],                    'Number',     '15'],
+    ['summary',  [['Timeline', 'tab'], '#period-end'],       'Time played', '18:30'],
+    ['shootout', ['More', 'Type the totals'],                'Unión Sur',  '4'],
   ])('%s, %j keeps its %s', async (place, steps, field, text) => {
     await resize(width, height);
     await PLACES[place]();
@@ -46,10 +61,53 @@ describe.each([
       await take(step);
     }
     await type(field, text);
+    await throughTurns(() =>
+      expect(screen.getByLabelText(field)).toHaveDisplayValue(text),
+    );
+  });
+
+  test.each(['setup', 'live'])('%s keeps its Format', async place => {
+    await resize(width, height);
+    await PLACES[place]();
+    await press('More');
+    await press('Format');
+    await pick('Period length', '25');
+    await throughTurns(() =>
+      expect(screen.getByLabelText(/^Period length, 25/)).toBeOnTheScreen(),
+    );
+  });
+
+  test('a merge keeps its pairing', async () => {
+    await resize(width, height);
+    const retyped = buildTeam({
+      name: 'Atletico Norte',
+      players: [{ number: 8, name: 'Soli' }],
+    });
+    await renderApp({ teams: [buildTeam(), retyped] });
+    await fireEvent.press(await screen.findByText(/is here twice/));
+    await press('Same team');
+    await pick('8 Soli is', '8 Adrián Soler');
+    await throughTurns(() =>
+      expect(
+        screen.getByLabelText('8 Soli is, 8 Adrián Soler'),
+      ).toBeOnTheScreen(),
+    );
+    await press('Merge');
+    expect(await screen.findByText(/^Merged into/)).toBeOnTheScreen();
+  });
+
+  test('Enter a result keeps its counts', async () => {
+    await resize(width, height);
+    await PLACES.setup();
+    await press('More');
+    await press('Enter a result');
+    await press('One goal more for Dani');
     await turn();
-    expect(screen.getByLabelText(field)).toHaveDisplayValue(text);
+    await press('One goal more for Iker');
     await turn();
-    expect(screen.getByLabelText(field)).toHaveDisplayValue(text);
+    await press('Save result');
+    await screen.findByText('Match summary');
+    expect(screen.getByTestId('score')).toHaveTextContent('2 – 0');
   });
 });
 
