@@ -18,8 +18,28 @@ function bandOf({ period, clockMs }, { periods, periodMin }) {
   return minutesGone - (minutesGone % 5) + 1;
 }
 
+function resultOn({ periods }) {
+  const [goalsFor, goalsAgainst] = ['for', 'against'].map(side =>
+    periods.reduce((sum, { goals }) => sum + goals[side], 0),
+  );
+  return {
+    wins: goalsFor > goalsAgainst,
+    draws: goalsFor === goalsAgainst,
+    losses: goalsFor < goalsAgainst,
+    goalsFor,
+    goalsAgainst,
+  };
+}
+
 export function naiveSeason(records) {
-  const season = { players: {}, fours: {}, uneven: {}, bands: {} };
+  const season = {
+    players: {},
+    fours: {},
+    uneven: {},
+    bands: {},
+    opponents: {},
+    msByMatch: {},
+  };
   const happened = rows =>
     Object.entries(rows).filter(
       ([, row]) => row.ms + row.for + row.against > 0,
@@ -36,7 +56,13 @@ export function naiveSeason(records) {
         timed: appeared && !match.untimed,
         conceded: sheet.beatenKeepers.filter(keeper => keeper === id).length,
       });
+      addTo(
+        season.msByMatch,
+        playerId,
+        line.ms > 0 ? { [match.id]: line.ms } : {},
+      );
     }
+    addTo(season.opponents, match.opponentId, resultOn(sheet));
     for (const [ids, row] of happened(sheet.fours)) {
       const four = ids.split(',').map(squadIdOf);
       if (four.every(Boolean)) {

@@ -4,6 +4,9 @@ import sumBy from 'lodash/sumBy';
 import Papa from 'papaparse';
 import { seasonOf } from '../../../../test/season';
 import { matchesCsv, playersCsv } from '../../../presenters/season/csv';
+import { digestOf } from '../../history/digest';
+import { matching } from '../../history/filter';
+import { meetingsWith, recordsAgainst } from '../../history/meetings';
 import { appearancesIn, careerOf } from '../career';
 import { figureOf } from '../rankings';
 import { goalsByBand, seasonFours, seasonUnevenPlay } from '../teamPlay';
@@ -20,6 +23,8 @@ const CASES = fc
   .flatMap(({ team, opponent, records }) =>
     [undefined, 'Cup'].map(competition => ({
       squad: team.players,
+      opponentId: opponent.team.id,
+      history: matching(records.map(digestOf), { competition }),
       ...seasonOf(records, [team, opponent], { competition }),
       naive: naiveSeason(
         records.filter(
@@ -66,7 +71,7 @@ test('the seasons have all that could go wrong', () => {
 });
 
 describe.each(CASES)('season %#', season => {
-  const { overview, naive, squad } = season;
+  const { overview, naive, squad, opponentId, history } = season;
 
   test('each player’s figures are the scorekeeper’s', () => {
     expect(
@@ -113,6 +118,28 @@ describe.each(CASES)('season %#', season => {
       ]),
     ).toEqual(timed);
     expect(withoutTime).toBe(none.for + none.against);
+  });
+
+  test('so is the record against the opponent', () => {
+    expect(recordsAgainst(history)).toMatchObject(naive.opponents);
+    expect(meetingsWith(history, opponentId).totals).toMatchObject(
+      naive.opponents[opponentId],
+    );
+  });
+
+  test('so is each player’s time in each match', () => {
+    const timesOf = ({ playerId }) => {
+      const { played, filter } = overview;
+      const career = careerOf(played, squad, { ...filter, playerId });
+      const { appearances } = appearancesIn(career, filter);
+      return tableOf(
+        appearances.filter(({ line }) => line.playedMs > 0),
+        ({ match, line }) => [match.id, line.playedMs],
+      );
+    };
+    expect(
+      tableOf(overview.players, player => [player.playerId, timesOf(player)]),
+    ).toEqual(naive.msByMatch);
   });
 
   test('a player’s page, Stats and both CSVs agree', () => {
