@@ -99,13 +99,19 @@ const CONTENTS: [Role, (cell: string) => unknown][] = [
   ['name', cell => !/\d/.test(cell) && looksLikeName(readMention(cell).name)],
 ];
 
+/** "Ativo" or a club looks like a name, but a few of them fill their column. */
+const isCategory = (column: string[]) =>
+  uniq(column).length * 2 < column.length;
+
 /** For a table without headings: each column's role by what most of its cells hold. */
 export function columnsByContent(rows: string[][]): Columns {
   const cells = unzip(rows).map(compact);
   const roles = cells.map(
     column => CONTENTS.find(([, fits]) => holdsForMost(column, fits))?.[0],
   );
-  const nameAt = roles.indexOf('name');
+  const nameAt = cells.findIndex(
+    (column, at) => roles[at] === 'name' && !isCategory(column),
+  );
   const isSplit =
     roles[nameAt + 1] === 'name' &&
     holdsForMost(cells[nameAt] ?? [], cell => !cell.includes(' '));
