@@ -8,7 +8,7 @@ import type { Cast } from '../presenters/timeline';
 import { rowHeight } from './blocks';
 import { html } from './html';
 import { listBlock, WORDS_WIDTH } from './lists';
-import { goalMark, guestTag } from './marks';
+import { goalMark, guestTag, MISS_MARK } from './marks';
 
 /** A shoot-out's kicks in order, each with the score after it. Nothing without any. */
 export function kickList(match: Match, cast: Cast) {
@@ -20,7 +20,7 @@ export function kickList(match: Match, cast: Cast) {
     return {
       html: html`<li>
         <span class="minute figure">${round}</span>
-        <span class="mark">${scored && goalMark(side)}</span>
+        <span class="mark">${scored ? goalMark(side) : MISS_MARK}</span>
         <span class="words"
           ><b>${name}</b> ${guestTag(taker)}
           <span class="second">${kickOutcome(scored)}</span></span

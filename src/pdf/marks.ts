@@ -15,6 +15,10 @@ export const guestTag = (person?: Person) =>
 export const goalMark = (side: Side) =>
   html`<span class="goal ${side === 'for' && 'ours'}"></span>`;
 
+export const MISS_MARK = html`<svg class="miss" viewBox="0 0 12 12">
+  <path d="M1 1 11 11M11 1 1 11" />
+</svg>`;
+
 export const cardMark = (card: 'yellow' | 'red') =>
   html`<span class="card ${card}"
     >${card === 'red' ? t({ message: 'R', context: 'red card' }) : t({ message: 'Y', context: 'yellow card' })}</span

@@ -88,8 +88,8 @@ table { width: 100%; border-collapse: collapse; }
 .bar { width: 35%; }
 .bar div { height: 9px; background: ${colors.textSecond}; }
 .bar .for { margin-left: auto; background: ${colors.action}; }
-.track { width: 64%; }
-.rotation .right { width: 46px; white-space: nowrap; }
+.track { width: 62%; }
+.rotation .right { width: 1%; padding-left: 8px; white-space: nowrap; }
 .players td { padding: 4px 0; text-align: center; }
 .players tbody tr { border-top: 1px solid ${colors.hairline}; }
 .players .number { width: 34px; }
@@ -112,6 +112,7 @@ li { display: flex; align-items: center; padding: 4px 0; border-bottom: 1px soli
 .stacked .second { display: block; }
 .stacked .second::before { content: none; }
 .goal { width: 9px; height: 9px; border: 2px solid ${colors.textSecond}; transform: rotate(45deg); }
+.miss { width: 12px; height: 12px; stroke: ${colors.danger}; stroke-width: 2; }
 .ours { border-color: ${colors.action}; background: ${colors.action}; }`;
 
 export const styleSheet = (paper: Paper): Html => ({

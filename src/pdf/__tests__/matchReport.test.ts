@@ -85,3 +85,10 @@ test('a cup tie has its extra time and every kick, and never the coach’s note'
   expect(words).toContain('3 Leo Guest Scored 3–3 4 Unión Sur Scored 3–4');
   expect(html).not.toContain('They press high');
 });
+
+test('each missed kick has a cross, and no other line has', () => {
+  const lines = reportOf(lostTie()).html.match(/<li[^]*?<\/li>/g);
+  const missed = lines.filter(line => line.includes('Missed'));
+  expect(missed).toHaveLength(3);
+  expect(lines.filter(line => line.includes('class="miss"'))).toEqual(missed);
+});
