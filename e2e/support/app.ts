@@ -172,6 +172,11 @@ export class App {
     await this.settle();
     const start = await centreOf(from);
     const end = to.boundingBox ? await centreOf(to) : to;
+    await this.swipe(start, end, whileHeld);
+  }
+
+  /** Moves a real touch from one point to another. */
+  async swipe(start, end, whileHeld) {
     // Stamped as if the finger then rested. Otherwise Chromium sees a fling, and drops the next tap.
     const earlier = () => ({ timestamp: Date.now() / 1000 - 0.2 });
     await this.touch('touchStart', start, earlier());
