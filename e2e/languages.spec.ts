@@ -48,8 +48,7 @@ test.describe('on a Mexican device', () => {
 
 for (const locale of LANGUAGES) {
   const isEnglish = locale === 'en';
-  const sizes = isEnglish ? { small: SIZES.small } : SIZES;
-  for (const [size, viewport] of Object.entries(sizes)) {
+  for (const [size, viewport] of Object.entries(SIZES)) {
     test.describe(`[${size} ${locale}]`, () => {
       test.use({ locale, viewport });
 

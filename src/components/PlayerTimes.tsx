@@ -40,7 +40,7 @@ export function TimeOn(props: Props) {
   return time && t({ message: `on ${time}`, context: 'time on court so far' });
 }
 
-/** `brief` gives whole minutes, for a narrow seat. */
+/** `brief` gives whole minutes and fewer words, for a narrow seat. */
 export function RestTime({ brief, ...props }: Props & { brief?: boolean }) {
   const time = usePlayerTime(props, (figures, playedMs) => {
     const ms = restMs(figures, playedMs);
@@ -54,7 +54,7 @@ export function RestTime({ brief, ...props }: Props & { brief?: boolean }) {
       return t`sent off`;
     case 'unused':
     case undefined:
-      return t`not on yet`;
+      return brief ? t`not yet` : t`not on yet`;
     default:
       return t`rest ${time}`;
   }

@@ -27,7 +27,11 @@ import {
   seasonFourRow,
   seasonUnevenRows,
 } from '../presenters/season/teamPlay';
-import { figureInWords, unrankedGoalsNote } from '../presenters/stats';
+import {
+  figureInWords,
+  resultLabels,
+  unrankedGoalsNote,
+} from '../presenters/stats';
 import {
   footnote,
   HEADING_HEIGHT,
@@ -50,10 +54,11 @@ const MOST_FOURS = 12;
 
 function slab({ overview: { record, filter }, teamOf }: Season) {
   const team = teamOf(filter.teamId);
+  const labels = resultLabels(record);
   const figures = [
-    [t`Wins`, record.wins],
-    [t`Draws`, record.draws],
-    [t`Losses`, record.losses],
+    [labels.wins, record.wins],
+    [labels.draws, record.draws],
+    [labels.losses, record.losses],
     [
       t`Goals`,
       formatScore({ for: record.goalsFor, against: record.goalsAgainst }),

@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
 import type { Measure } from '../engine/stats/rankings';
+import type { TeamTotals } from '../engine/stats/totals';
 import { listInWords } from '../i18n/phrases';
 import { signed } from './figures';
 
@@ -46,3 +47,10 @@ export function unrankedGoalsNote({
   );
   return goals ? t`Includes ${goals}.` : undefined;
 }
+
+/** What stands under each of a record's counts. */
+export const resultLabels = ({ wins, draws, losses }: TeamTotals) => ({
+  wins: plural(wins, { one: 'Win', other: 'Wins' }),
+  draws: plural(draws, { one: 'Draw', other: 'Draws' }),
+  losses: plural(losses, { one: 'Loss', other: 'Losses' }),
+});

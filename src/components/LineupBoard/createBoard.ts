@@ -81,7 +81,12 @@ export function createBoard(rules: Rules): Board {
       const reach = spot.place?.slot ? SLOT_REACH : SEAT_REACH;
       return visible ? { ...visible, key: spot.key, reach } : [];
     });
-    const dragged = spots.get(zoneAt(inView, x, y)?.key ?? '');
+    // Between two seats, a finger could mean either.
+    const touched = inView.map(zone => ({
+      ...zone,
+      reach: zone.reach - SEAT_REACH,
+    }));
+    const dragged = spots.get(zoneAt(touched, x, y)?.key ?? '');
     if (!dragged?.person) {
       return putDown();
     }

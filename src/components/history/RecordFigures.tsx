@@ -1,8 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { makeStyles, radius, Row, Stack, Text } from '../../design-system';
 import type { TeamTotals } from '../../engine/stats/totals';
 import { formatScore } from '../../presenters/figures';
+import { resultLabels } from '../../presenters/stats';
 
 type FigureProps = { label: string; value: number | string; testID: string };
 
@@ -25,6 +26,7 @@ type Props = { totals: TeamTotals; style?: StyleProp<ViewStyle> };
 /** Wins, draws, losses and goals on a slab, over a bar of their shares. */
 export function RecordFigures({ totals, style }: Props) {
   const styles = useStyles();
+  const labels = resultLabels(totals);
   const goals = formatScore({
     for: totals.goalsFor,
     against: totals.goalsAgainst,
@@ -32,18 +34,14 @@ export function RecordFigures({ totals, style }: Props) {
   return (
     <Stack gap="md" style={style}>
       <Row gap="sm" wrap>
+        <Figure label={labels.wins} value={totals.wins} testID="record-wins" />
         <Figure
-          label={plural(totals.wins, { one: 'Win', other: 'Wins' })}
-          value={totals.wins}
-          testID="record-wins"
-        />
-        <Figure
-          label={plural(totals.draws, { one: 'Draw', other: 'Draws' })}
+          label={labels.draws}
           value={totals.draws}
           testID="record-draws"
         />
         <Figure
-          label={plural(totals.losses, { one: 'Loss', other: 'Losses' })}
+          label={labels.losses}
           value={totals.losses}
           testID="record-losses"
         />
