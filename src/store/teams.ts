@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 import type { Player, TeamRecord } from '../domain/team';
+import { onceEach } from '../engine/onceEach';
 import { accept, refuse } from '../engine/outcome';
 import { codesOf } from '../engine/teams/codes';
 import type { TeamCommand } from '../engine/teams/editing';
@@ -26,26 +27,19 @@ export function useAllTeams() {
 }
 
 /** A team's code depends on the others', so all are worked out together, once for each change. */
-const codesByState = new WeakMap<object, Map<string, string>>();
+const identitiesOf = onceEach((records: ReadonlyMap<string, TeamRecord>) => {
+  const teams = [...records.values()].map(({ team }) => team);
+  const codes = codesOf(teams);
+  return new Map(
+    teams.map(team => [team.id, identityOf(team, codes.get(team.id))]),
+  );
+});
 
-function codesFor(teams: ReadonlyMap<string, TeamRecord>) {
-  const codes =
-    codesByState.get(teams) ??
-    codesOf([...teams.values()].map(({ team }) => team));
-  codesByState.set(teams, codes);
-  return codes;
-}
+export const teamIdentity = (teamId: string) =>
+  identitiesOf(useTeams.getState().teams).get(teamId) ?? identityOf();
 
-export function teamIdentity(teamId: string) {
-  const { teams } = useTeams.getState();
-  return identityOf(teams.get(teamId)?.team, codesFor(teams).get(teamId));
-}
-
-export function useTeamIdentity(teamId: string) {
-  const team = useTeam(teamId)?.team;
-  const code = useTeams(({ teams }) => codesFor(teams).get(teamId));
-  return useMemo(() => identityOf(team, code), [team, code]);
-}
+export const useTeamIdentity = (teamId: string) =>
+  useTeams(({ teams }) => identitiesOf(teams).get(teamId)) ?? identityOf();
 
 export async function loadTeams() {
   const ids = await listOrWarn('team');

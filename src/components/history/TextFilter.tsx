@@ -1,14 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { useMemo } from 'react';
 import { PickerChip } from '../../design-system';
-import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
 import type { MatchFilter } from '../../engine/history/filter';
 import { knownSpelling, valuesUsed } from '../../engine/history/history';
 
 type Props = {
   by: 'season' | 'competition';
   /** The matches whose seasons or competitions are offered. */
-  history: MatchDigest[];
+  history: { match: Match }[];
   filter: MatchFilter;
   onChange: (filter: MatchFilter) => void;
 };

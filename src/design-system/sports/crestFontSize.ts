@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 import { lettersOf } from '../../domain/letters';
 
@@ -9,6 +10,10 @@ function widthOf(letter: string) {
   return letter >= '\u0370' || /[MW]/.test(letter) ? 1.35 : 1;
 }
 
+const widthOfAll = memoize((letters: string) =>
+  sumBy(lettersOf(letters), widthOf),
+);
+
 /** The largest type in which these letters stay inside a crest of that size. */
 export const crestFontSize = (letters: string, size: number) =>
-  size * Math.min(0.34, 0.96 / sumBy(lettersOf(letters), widthOf));
+  size * Math.min(0.34, 0.96 / widthOfAll(letters));

@@ -1,5 +1,5 @@
 import memoize from 'lodash/memoize';
-import type { MatchDigest } from '../../domain/digest';
+import type { Match } from '../../domain/match';
 import { dayAsWritten } from '../dates';
 import { foldText } from '../text';
 
@@ -20,7 +20,10 @@ const sameTextAs = (wanted: string | undefined) =>
     (text: string = '') => !wanted || foldText(text) === foldText(wanted),
   );
 
-export function matching(history: MatchDigest[], filter: MatchFilter) {
+export function matching<Item extends { match: Match }>(
+  history: Item[],
+  filter: MatchFilter,
+) {
   const { teamId, opponentId, from, to } = filter;
   const isSeason = sameTextAs(filter.season);
   const isCompetition = sameTextAs(filter.competition);

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import type { MatchDigest } from '../../domain/digest';
@@ -38,11 +39,11 @@ export const lastTimedMatch = (
 
 /** The seasons or competitions entered so far, each once, most recently used first. */
 export const valuesUsed = (
-  history: MatchDigest[],
+  history: { match: Match }[],
   key: 'season' | 'competition',
 ) =>
   uniqBy(
-    [...new Set(history.flatMap(({ match }) => match[key] ?? []))],
+    compact([...new Set(history.map(({ match }) => match[key]))]),
     foldText,
   );
 

@@ -23,24 +23,20 @@ export function careerOf(
 ) {
   const { played, roster } = allTimeOf(history, teamId, squad);
   const member = roster.get(playerId);
-  const digests = played.filter(digest => lineOf(playerId, digest));
+  const appearances = played
+    .map(digest => ({ match: digest.match, line: lineOf(playerId, digest) }))
+    .filter((each): each is Appearance => each.line !== undefined);
   const keepsGoal =
     squad.find(({ id }) => id === playerId)?.position === 'GK' ||
-    digests.some(digest => lineOf(playerId, digest)?.startSlot === 'GK');
-  return member && { member, digests, keepsGoal };
+    appearances.some(({ line }) => line.startSlot === 'GK');
+  return member && { member, appearances, keepsGoal };
 }
 
 export type Career = NonNullable<ReturnType<typeof careerOf>>;
 
 /** The part of a career that passes a filter. */
-export function appearancesIn(
-  { member, digests }: Career,
-  filter: MatchFilter,
-) {
-  const appearances = matching(digests, filter).map((digest): Appearance => ({
-    match: digest.match,
-    line: lineOf(member.playerId, digest)!,
-  }));
+export function appearancesIn(career: Career, filter: MatchFilter) {
+  const appearances = matching(career.appearances, filter);
   const totals = appearances.reduce(
     (sum, { line, match }) => addLine(sum, line, match),
     blankTotals(),

@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import { memo } from 'react';
 import {
   Icon,
   makeStyles,
@@ -15,25 +16,27 @@ import { useSettings } from '../../store/settings';
 
 const RESULTS_BEFORE_REMINDING = 5;
 
-export function ExportReminder({ history }: { history: MatchDigest[] }) {
-  const styles = useStyles();
-  const count = useSettings(settings =>
-    resultsSinceExport(history, settings, Date.now()),
-  );
-  return count < RESULTS_BEFORE_REMINDING ? null : (
-    <Touchable
-      testID="export-reminder"
-      onPress={exportAllData}
-      style={styles.line}
-    >
-      <Icon name="archive" size={18} color="textSecond" />
-      <Text variant="label" color="textSecond" style={styles.words}>
-        {plural(count, { other: '# results have no backup' })}
-      </Text>
-      <Text variant="eyebrow" color="action">{t`Export`}</Text>
-    </Touchable>
-  );
-}
+export const ExportReminder = memo(
+  ({ history }: { history: MatchDigest[] }) => {
+    const styles = useStyles();
+    const count = useSettings(settings =>
+      resultsSinceExport(history, settings, Date.now()),
+    );
+    return count < RESULTS_BEFORE_REMINDING ? null : (
+      <Touchable
+        testID="export-reminder"
+        onPress={exportAllData}
+        style={styles.line}
+      >
+        <Icon name="archive" size={18} color="textSecond" />
+        <Text variant="label" color="textSecond" style={styles.words}>
+          {plural(count, { other: '# results have no backup' })}
+        </Text>
+        <Text variant="eyebrow" color="action">{t`Export`}</Text>
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = makeStyles(colors => ({
   line: {

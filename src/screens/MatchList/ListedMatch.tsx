@@ -8,7 +8,8 @@ import { formatAsWritten, groupTitle } from '../../presenters/matchFacts';
 import { homeAwayName } from '../../presenters/names';
 import { useTeamIdentity } from '../../store/teams';
 
-export const HEADING_HEIGHT = 42;
+/** With the frame of the card under it. */
+export const HEADING_HEIGHT = 46;
 
 export type Listed = {
   match: Match;

@@ -23,7 +23,7 @@ import { HEADING_HEIGHT, ListedMatch, type Listed } from './ListedMatch';
 import { LIVE_CARD_HEIGHT, LiveCard } from './LiveCard';
 
 /** The title, the filters and the tab bar take at least this. */
-const BARS_HEIGHT = 170;
+const BARS_HEIGHT = 185;
 
 /** How many of the first rows fill this height. */
 function countWithin(rows: Listed[], height: number) {
@@ -86,7 +86,7 @@ export const Matches = memo((props: Props) => {
       <FlatList
         {...useFirstInView(rows, inView, ({ match }) => match.id)}
         ref={list}
-        windowSize={5}
+        windowSize={3}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Stack gap="md">

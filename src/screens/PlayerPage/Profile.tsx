@@ -66,8 +66,12 @@ export function Profile({ career, player, initialFilter }: Props) {
     Math.ceil((height - (isBeside ? 0 : LEAD_HEIGHT)) / size.row),
     ({ match }) => match.id,
   );
-  const hasPlayed = career.digests.length > 0;
-  const filtering = { history: career.digests, filter, onChange: setFilter };
+  const hasPlayed = career.appearances.length > 0;
+  const filtering = {
+    history: career.appearances,
+    filter,
+    onChange: setFilter,
+  };
 
   const figures = (
     <Stack gap="md">
@@ -120,7 +124,9 @@ export function Profile({ career, player, initialFilter }: Props) {
               isFirst={index === 0}
               isLast={index === appearances.length - 1}
               keepsGoal={career.keepsGoal}
-              namesYear={item.match.season !== career.digests[0]?.match.season}
+              namesYear={
+                item.match.season !== career.appearances[0]?.match.season
+              }
               onPress={openMatch}
             />
           )}
