@@ -35,3 +35,8 @@ body,
 #root {
   display: flex;
 }
+
+/* A sheet waits below the screen until it is measured. As on a phone, nothing can scroll to it there. */
+[data-testid='sheet'] > * {
+  overflow: clip !important;
+}

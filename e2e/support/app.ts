@@ -8,7 +8,6 @@ import {
   controlDate,
   controlTouchTime,
   putInStore,
-  sheetsInPlace,
   watchWrites,
 } from './inPage';
 
@@ -137,7 +136,6 @@ export class App {
   async tap(...targets) {
     for (const target of targets) {
       await this.pause();
-      await this.page.evaluate(sheetsInPlace);
       await (target.tap ? target : this.button(target)).tap();
       this.gestures += 1;
     }

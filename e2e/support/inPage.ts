@@ -70,11 +70,3 @@ export async function comeToRest() {
   }
   changes.disconnect();
 }
-
-/** A sheet waits below the screen until it is measured. Playwright would scroll to it there, as no finger can. */
-export async function sheetsInPlace() {
-  const isWaiting = sheet => sheet.getBoundingClientRect().top >= innerHeight;
-  while ([...document.querySelectorAll('[aria-modal]')].some(isWaiting)) {
-    await new Promise(requestAnimationFrame);
-  }
-}

@@ -85,6 +85,7 @@ export function Sheet(panel: PanelProps) {
   return (
     <Portal>
       <View
+        testID="sheet"
         collapsable={false}
         aria-hidden={isCovered}
         style={StyleSheet.absoluteFill}
