@@ -27,6 +27,8 @@ type Props = Pick<
   record: MatchRecord;
   personIds: string[];
   chosenIds?: string[];
+  /** The order in which they were chosen matters. */
+  isOrdered?: boolean;
   /** Someone who stays in place and cannot be picked. */
   takenId?: string;
   leastPlayedId?: string;
@@ -39,6 +41,7 @@ export function PickTiles({
   record,
   personIds,
   chosenIds,
+  isOrdered,
   takenId,
   leastPlayedId,
   children,
@@ -46,7 +49,7 @@ export function PickTiles({
 }: Props) {
   const people = usePeople(record);
   const played = replay(record);
-  const chosenHere = intersection(chosenIds, personIds);
+  const chosenHere = isOrdered ? intersection(chosenIds, personIds) : [];
   const { isNarrow } = useLayout();
   return (
     <TileGrid>

@@ -94,7 +94,13 @@ export function SubSheet({ record, at, onClose }: Props) {
       : setPicked(ids => xor(ids, [personId]));
   };
 
-  const tiles = { record, chosenIds: picked, columns: COLUMNS, onPick: toggle };
+  const tiles = {
+    record,
+    chosenIds: picked,
+    isOrdered: true,
+    columns: COLUMNS,
+    onPick: toggle,
+  };
   return (
     <Sheet
       title={t`Substitution`}

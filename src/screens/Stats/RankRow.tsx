@@ -108,7 +108,7 @@ export function RankRow({
         <Stack fill>
           <Text
             variant="nameSmall"
-            numberOfLines={name.includes(' ') ? 2 : 1}
+            numberOfLines={2}
             testID="name"
             style={
               name.length < lettersWithin(nameWidth) - 2
