@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EventMark } from '../../components/Timeline/EventMark';
 import {
@@ -8,7 +9,6 @@ import {
   Text,
   Touchable,
   useLayout,
-  useSize,
 } from '../../design-system';
 import type { TimelineRow } from '../../presenters/timeline';
 
@@ -31,13 +31,18 @@ type Props = {
 };
 
 /** Less room would show only a letter or two. */
-const LEAST_ROOM = { width: 40, height: 0 };
+const LEAST_ROOM = 40;
 
 function Detail({ text }: { text: string }) {
-  const { size: room, measured } = useSize(LEAST_ROOM);
+  const [hasRoom, setHasRoom] = useState(true);
   return (
-    <View {...measured} style={styles.leftOver}>
-      {room.width >= LEAST_ROOM.width && (
+    <View
+      onLayout={({ nativeEvent }) =>
+        setHasRoom(nativeEvent.layout.width >= LEAST_ROOM)
+      }
+      style={styles.leftOver}
+    >
+      {hasRoom && (
         <Text
           {...ONE_LINE}
           testID="latest-detail"
@@ -90,5 +95,5 @@ export function StripLines(props: Props) {
 const styles = StyleSheet.create({
   lines: { flex: 1, height: size.touch, justifyContent: 'center' },
   title: { fontSize: 15, lineHeight: 18 },
-  leftOver: { flex: 1, minWidth: 1 },
+  leftOver: { flex: 1 },
 });
