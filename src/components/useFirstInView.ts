@@ -6,16 +6,17 @@ import { useDeferredValue } from 'react';
  */
 export function useFirstInView<Row>(
   rows: Row[],
-  inView: number,
+  rowsInView: number,
   idOf: (row: Row) => string,
 ) {
+  const inView = Math.max(1, rowsInView);
   const earlier = useDeferredValue(rows);
   return {
     data:
       earlier === rows
         ? rows
-        : rows.map((row, index) => (index >= inView && earlier[index]) || row),
-    initialNumToRender: Math.max(1, inView),
+        : [...rows.slice(0, inView), ...earlier.slice(inView, rows.length)],
+    initialNumToRender: inView,
     // Redrawing the rows that are there is quicker than replacing them.
     keyExtractor: (row: Row, index: number) =>
       index < inView ? String(index) : idOf(row),

@@ -81,6 +81,16 @@ test.each([
   expect(timesOf(match.run(setClock(ms(set))), 'sub')).toEqual(['0:00']);
 });
 
+test('a change in an ordinary stoppage stays, when the half is later counted in full', () => {
+  const match = liveMatch()
+    .at('5:00')
+    .wait(ms('0:20'))
+    .sub(7, 5)
+    .wait(ms('0:05'));
+  match.run(startClock).wait(ms('10:00')).endPeriod();
+  expect(timesOf(match, 'sub')).toEqual(['5:00']);
+});
+
 test('a clock that still stands well after an entry is pointed out', () => {
   const match = liveMatch().at('8:00').event('timeout').wait(ms('1:05'));
   const isForgotten = () => isClockForgotten(match.record, match.now);

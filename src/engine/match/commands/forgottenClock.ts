@@ -16,10 +16,10 @@ export function withEntriesCaughtUp(
   toMs: number,
   now: number,
 ) {
-  const { entries, since } = standstillOf(record);
+  const { entries, stoodMs } = standstillOf(record, now);
   const gainedMs = toMs - readClock(record, now);
   // Without the time to have played it, the coach is copying a match from paper.
-  if (gainedMs < SHORTEST_CATCH_UP_MS || now - since < gainedMs / 2) {
+  if (gainedMs < SHORTEST_CATCH_UP_MS || stoodMs < gainedMs / 2) {
     return record.events;
   }
   const moved = new Map<MatchEvent, MatchEvent>();

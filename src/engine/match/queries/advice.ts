@@ -88,7 +88,7 @@ export function shortHandedLeftMs(
 export const isClockForgotten = (record: MatchRecord, now: number) =>
   !record.match.clockRunning &&
   !isTimeUp(record, now) &&
-  standstillOf(record).entries.some(
+  standstillOf(record, now).entries.some(
     ({ type, createdAt }) =>
       type === 'save' || now - instantMs(createdAt) > LONGEST_STOPPAGE_MS,
   );

@@ -4,8 +4,8 @@ import { isPeriodMarker } from '../../../domain/eventKinds';
 import type { MatchRecord } from '../../../domain/match';
 import { instantMs } from '../../../domain/time';
 
-/** What was entered while the clock last stood still, and the earliest that it can have stopped. */
-export function standstillOf({ match, events }: MatchRecord) {
+/** What was entered while the clock last stood still, and the longest that it can have stood. */
+export function standstillOf({ match, events }: MatchRecord, now: number) {
   const { currentPeriod, clockMs, clockStartedAt } = match;
   // Changes made at the interval come before the period's start.
   const inPlay = dropWhile(
@@ -24,8 +24,10 @@ export function standstillOf({ match, events }: MatchRecord) {
         !isPeriodMarker(event) &&
         instantMs(event.createdAt) < restartedAt,
     ),
-    since: before
-      ? instantMs(before.createdAt) + clockMs - before.clockMs
-      : Infinity,
+    stoodMs: before
+      ? Math.min(now, restartedAt) -
+        instantMs(before.createdAt) -
+        (clockMs - before.clockMs)
+      : 0,
   };
 }
