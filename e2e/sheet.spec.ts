@@ -29,21 +29,21 @@ test('a sheet closes by a long pull or a tap outside, and stays for a short pull
   await expect(app.button('Undo')).toBeDisabled();
 });
 
-/** Runs in the page: every height at which a sheet has stood in view. */
+/** Runs in the page: every height at which a sheet has stood in view, and whether its foot showed. */
 function followSheets() {
-  window.sheetTops = new Set();
+  window.sheetStates = new Set();
   requestAnimationFrame(function look() {
-    const top = document
-      .querySelector('[aria-modal]')
-      ?.getBoundingClientRect().top;
+    const sheet = document.querySelector('[aria-modal]');
+    const top = sheet?.getBoundingClientRect().top;
     if (top < innerHeight) {
-      window.sheetTops.add(Math.round(top));
+      const foot = document.elementFromPoint(innerWidth / 2, innerHeight - 4);
+      window.sheetStates.add(`${Math.round(top)} ${sheet.contains(foot)}`);
     }
     requestAnimationFrame(look);
   });
 }
 
-test('a prompt appears in its place, and never slides under the finger', async ({
+test('a prompt appears whole and in its place, and never slides under the finger', async ({
   app,
   page,
 }) => {
@@ -58,5 +58,5 @@ test('a prompt appears in its place, and never slides under the finger', async (
     await app.settle();
     await app.tap('Close');
   }
-  expect(await page.evaluate(() => window.sheetTops.size)).toBe(1);
+  expect(await page.evaluate(() => window.sheetStates.size)).toBe(1);
 });
