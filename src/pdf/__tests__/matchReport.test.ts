@@ -48,9 +48,13 @@ test('whatever is typed into a name or a detail adds no markup', () => {
     reportOf(withEveryText(text))
       .html.replace(/font-size="[\d.]+"/g, '')
       .match(/<[^>]*>/g);
-  const markup = '</title><b class="x">Tom & \'Co\'</b>';
+  const markup = "</title><b class=\"x>Tom & 'Co'</b>";
   // Text of the same length, so that the pages break alike.
   expect(tagsWith(markup)).toEqual(tagsWith(markup.replace(/[<>"&]/g, '#')));
+  // A pair of quotes makes a nickname.
+  expect(tagsWith('Tom "<b>&</b>" Gil')).toEqual(
+    tagsWith('Tom "#b###/b#" Gil'),
+  );
 });
 
 test.each([
