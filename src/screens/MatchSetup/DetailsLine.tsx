@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { isToday } from 'date-fns/isToday';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
-import { Icon, size, space, Text, Touchable } from '../../design-system';
+import { Icon, Text, Touchable } from '../../design-system';
 import { asWritten } from '../../engine/dates';
 import { dotted } from '../../i18n/phrases';
 import { formatAsWritten } from '../../presenters/matchFacts';
 import { homeAwayName } from '../../presenters/names';
+import { fixtureRow } from './fixtureRow';
 
 type Props = { details: DetailsForm; onPress: () => void };
 
@@ -31,7 +31,7 @@ export function DetailsLine({ details, onPress }: Props) {
     <Touchable
       label={t`Edit details: ${line}`}
       onPress={onPress}
-      style={styles.row}
+      style={fixtureRow}
     >
       <Text variant="label" numberOfLines={2}>
         {line}
@@ -40,15 +40,3 @@ export function DetailsLine({ details, onPress }: Props) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.sm,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
-  },
-});

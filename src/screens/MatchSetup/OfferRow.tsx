@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import {
   Icon,
-  size,
   space,
   Stack,
   Text,
   Touchable,
   type IconName,
 } from '../../design-system';
+import { fixtureRow } from './fixtureRow';
 
 type Props = {
   title: string;
@@ -18,7 +18,7 @@ type Props = {
 
 /** A row of the fixture's card that shows only while it would save the coach some work. */
 export const OfferRow = ({ title, detail, icon, onPress }: Props) => (
-  <Touchable onPress={onPress} style={styles.row}>
+  <Touchable onPress={onPress} style={[fixtureRow, styles.padded]}>
     <Stack fill>
       <Text variant="label" color="action">
         {title}
@@ -31,14 +31,4 @@ export const OfferRow = ({ title, detail, icon, onPress }: Props) => (
   </Touchable>
 );
 
-const styles = StyleSheet.create({
-  row: {
-    minHeight: size.touch,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingLeft: space.md,
-    paddingRight: space.lg,
-    paddingVertical: space.xs,
-  },
-});
+const styles = StyleSheet.create({ padded: { paddingVertical: space.xs } });

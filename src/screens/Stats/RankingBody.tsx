@@ -44,6 +44,7 @@ export function RankingBody({
 }: Props & { rowsInView: number }) {
   const earlier = useDeferredValue<StatsOverview | null>(table.overview, null);
   const { measures, sortedBy, nameWidth } = table;
+  const { sorted } = useTableStyles();
   const before = measures.indexOf(sortedBy);
   return (
     <View>
@@ -54,7 +55,7 @@ export function RankingBody({
             style={[StyleSheet.absoluteFill, { left: nameWidth }]}
           >
             <View style={{ flex: before }} />
-            <Stack fill style={useTableStyles().sorted} />
+            <Stack fill style={sorted} />
             <View style={{ flex: measures.length - before - 1 }} />
           </Row>
           <RankRows {...table} to={rowsInView} />
