@@ -15,26 +15,28 @@ export type MatchFilter = {
 };
 
 /** Each spelling is folded once, however many matches have it. */
-const sameTextAs = (wanted: string | undefined) =>
-  memoize(
-    (text: string = '') => !wanted || foldText(text) === foldText(wanted),
-  );
+const sameTextAs = (wanted = '') => {
+  const folded = foldText(wanted);
+  const isSame = memoize((text: string = '') => foldText(text) === folded);
+  isSame.cache = new Map();
+  return isSame;
+};
 
 export function matching<Item extends { match: Match }>(
   history: Item[],
   filter: MatchFilter,
 ) {
-  const { teamId, opponentId, from, to } = filter;
-  const isSeason = sameTextAs(filter.season);
-  const isCompetition = sameTextAs(filter.competition);
+  const { teamId, opponentId, from, to, season, competition } = filter;
+  const isSeason = sameTextAs(season);
+  const isCompetition = sameTextAs(competition);
   return history.filter(
     ({ match }) =>
       (!teamId || match.teamId === teamId) &&
       (!opponentId || match.opponentId === opponentId) &&
       (!from || dayAsWritten(match.dateTime) >= from) &&
       (!to || dayAsWritten(match.dateTime) <= to) &&
-      isSeason(match.season) &&
-      isCompetition(match.competition),
+      (!season || isSeason(match.season)) &&
+      (!competition || isCompetition(match.competition)),
   );
 }
 

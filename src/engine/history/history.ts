@@ -4,10 +4,16 @@ import uniqBy from 'lodash/uniqBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import { instantMs } from '../../domain/time';
+import { onceEach } from '../onceEach';
 import { foldText } from '../text';
 
+/** Each date is read once, and not again whenever another match is saved. */
+const kickOffMs = onceEach(({ match }: MatchDigest) =>
+  instantMs(match.dateTime),
+);
+
 export const newestFirst = (digests: MatchDigest[]) =>
-  orderBy(digests, ({ match }) => instantMs(match.dateTime), 'desc');
+  orderBy(digests, kickOffMs, 'desc');
 
 /** By match id: its new digest, or undefined if it has been deleted. */
 export type HistoryChanges = Map<string, MatchDigest | undefined>;

@@ -1,33 +1,43 @@
-import sumBy from 'lodash/sumBy';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { withStatus } from '../history/history';
 import { resultOf, storedScore, type Result } from '../match/queries/result';
 
+const COUNTED_AS = { win: 'wins', draw: 'draws', loss: 'losses' } as const;
+
 /** The team's record over the finished matches, guests included. */
 export function teamTotals(digests: MatchDigest[]) {
-  const counted = withStatus(digests, 'finished');
-  const results = counted.map(({ match }) => resultOf(storedScore(match)));
-  const times = (result: Result) =>
-    results.filter(each => each === result).length;
-  const total = (key: keyof MatchDigest['totals']) =>
-    sumBy(counted, ({ totals }) => totals[key]);
-  return {
-    results,
-    timed: counted.filter(({ match }) => !match.untimed).length,
-    wins: times('win'),
-    draws: times('draw'),
-    losses: times('loss'),
-    goalsFor: sumBy(counted, ({ match }) => match.scoreFor),
-    goalsAgainst: sumBy(counted, ({ match }) => match.scoreAgainst),
-    fouls: total('fouls'),
-    yellows: total('yellows'),
-    reds: total('reds'),
-    guestGoals: total('guestGoals'),
-    ownGoals: total('ownGoals'),
-    unknownGoals: total('unknownGoals'),
+  const sum = {
+    results: [] as Result[],
+    timed: 0,
+    wins: 0,
+    draws: 0,
+    losses: 0,
+    goalsFor: 0,
+    goalsAgainst: 0,
+    fouls: 0,
+    yellows: 0,
+    reds: 0,
+    guestGoals: 0,
+    ownGoals: 0,
+    unknownGoals: 0,
   };
+  withStatus(digests, 'finished').forEach(({ match, totals }) => {
+    const result = resultOf(storedScore(match));
+    sum.results.push(result);
+    sum[COUNTED_AS[result]] += 1;
+    sum.timed += match.untimed ? 0 : 1;
+    sum.goalsFor += match.scoreFor;
+    sum.goalsAgainst += match.scoreAgainst;
+    sum.fouls += totals.fouls;
+    sum.yellows += totals.yellows;
+    sum.reds += totals.reds;
+    sum.guestGoals += totals.guestGoals;
+    sum.ownGoals += totals.ownGoals;
+    sum.unknownGoals += totals.unknownGoals;
+  });
+  return sum;
 }
 
 export type TeamTotals = ReturnType<typeof teamTotals>;
@@ -58,9 +68,9 @@ export const blankTotals = () => ({
 export type Totals = ReturnType<typeof blankTotals>;
 
 export function addLine(totals: Totals, line: SquadLine, { untimed }: Match) {
-  totals.matches += Number(line.appeared);
-  totals.timedMatches += Number(line.appeared && !untimed);
-  totals.starts += Number(line.startSlot !== undefined);
+  totals.matches += line.appeared ? 1 : 0;
+  totals.timedMatches += line.appeared && !untimed ? 1 : 0;
+  totals.starts += line.startSlot ? 1 : 0;
   totals.playedMs += line.playedMs;
   totals.goals += line.goals;
   totals.assists += line.assists;
