@@ -5,7 +5,6 @@ import { makeStyles } from '../themes/theme';
 import { useOpenQuestion } from './confirmation';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { ShowDialog } from './hostedDialog';
-import { useToast } from './toast';
 import { ToastView } from './ToastView';
 import { useIsOverlayOpen } from './useOverlay';
 
@@ -25,7 +24,7 @@ function Underlay({ children }: { children: ReactNode }) {
 /** Draws sheets, forms, confirmations and toasts over the app. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const question = useOpenQuestion(state => state.question);
-  const toast = useToast(state => state.toast);
+
   const [dialog, showDialog] = useState<ReactNode>();
   return (
     <ShowDialog value={showDialog}>
@@ -34,7 +33,7 @@ export function OverlayHost({ children }: { children: ReactNode }) {
         {dialog}
         {question && <ConfirmationDialog {...question} />}
       </Portal.Host>
-      {toast && <ToastView key={toast.id} {...toast} />}
+      <ToastView />
     </ShowDialog>
   );
 }

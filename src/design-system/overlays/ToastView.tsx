@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { use, useEffect } from 'react';
+import { use, useEffect, useLayoutEffect, useState } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../primitives/Icon';
@@ -50,7 +50,7 @@ function Lane({ message, isError, place, isSlim }: LaneProps) {
 }
 
 /** Times a toast, and draws it while a sheet or dialog covers the screen's own spot. */
-export function ToastView(toast: Toast) {
+function TimedToast(toast: Toast) {
   const top = useSafeAreaInsets().top + OVERLAY_DROP;
   useEffect(() => {
     const timers = [
@@ -59,7 +59,16 @@ export function ToastView(toast: Toast) {
     ];
     return () => timers.forEach(clearTimeout);
   }, [toast.message]);
-  return useIsOverlayOpen() && <Lane {...toast} place={{ top }} />;
+  // A form that closes with the toast counts as open until this first drawing is over.
+  const [isMounted, setMounted] = useState(false);
+  useLayoutEffect(() => setMounted(true), []);
+
+  return useIsOverlayOpen() && isMounted && <Lane {...toast} place={{ top }} />;
+}
+
+export function ToastView() {
+  const toast = useToast(state => state.toast);
+  return toast && <TimedToast key={toast.id} {...toast} />;
 }
 
 type SpotProps = { edge: 'top' | 'bottom' };
