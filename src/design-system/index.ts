@@ -1,5 +1,6 @@
 export { Button } from './components/Button';
 export { Card, ListCard, ListCardSlice } from './components/Card';
+export { CardList } from './components/CardList';
 export { Chip, ChipFace } from './components/Chip';
 export { ComboField } from './components/ComboField';
 export type { Suggestions } from './components/ComboField';
@@ -18,7 +19,7 @@ export {
   PickerField,
 } from './components/Picker';
 export { Screen } from './components/Screen';
-export { Section } from './components/Section';
+export { Heading, Section } from './components/Section';
 export { Segments } from './components/Segments';
 export { Tag } from './components/Tag';
 export { TextField } from './components/TextField';

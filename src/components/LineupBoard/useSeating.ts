@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual';
+import isEqual from 'fast-deep-equal';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 import { useState } from 'react';

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import isEqual from 'lodash/isEqual';
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { makeStyles, Row } from '../../design-system';
+import { makeStyles, Row, space } from '../../design-system';
 import type { Result } from '../../engine/match/queries/result';
-import { ResultBadge } from './ResultBadge';
+import { BADGE_SIDE, ResultBadge } from './ResultBadge';
 
 /** The last results in the order they were played, with a line under the latest. Whatever holds it says `formInWords`. */
 export function FormBadges({
@@ -13,25 +13,26 @@ export function FormBadges({
 }) {
   const styles = useStyles();
   return (
-    <Row gap="xs" align="top">
+    <Row gap="xs" style={styles.form}>
       {form.map((result, index) => (
-        <View
-          key={index}
-          style={
-            index === form.length - 1 && [
-              styles.latest,
-              onSlab && styles.onSlab,
-            ]
-          }
-        >
-          <ResultBadge result={result} />
-        </View>
+        <ResultBadge key={index} result={result} />
       ))}
+      {form.length > 0 && (
+        <View style={[styles.latest, onSlab && styles.onSlab]} />
+      )}
     </Row>
   );
 }
 
 const useStyles = makeStyles(colors => ({
-  latest: { paddingBottom: 2, borderBottomWidth: 2, borderColor: colors.text },
-  onSlab: { borderColor: colors.onSlab },
+  form: { paddingBottom: space.xs },
+  latest: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    width: BADGE_SIDE,
+    height: 2,
+    backgroundColor: colors.text,
+  },
+  onSlab: { backgroundColor: colors.onSlab },
 }));

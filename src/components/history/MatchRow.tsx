@@ -21,6 +21,7 @@ type Props = {
   team?: TeamIdentity;
   oneLine?: boolean;
   selected?: boolean;
+  ruled?: boolean;
   onPress?: (match: Match) => void;
   testID?: string;
 };

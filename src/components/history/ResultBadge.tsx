@@ -1,9 +1,12 @@
+import { memo } from 'react';
 import { makeStyles, radius, Text } from '../../design-system';
 import type { Result } from '../../engine/match/queries/result';
 import { resultLetter } from '../../presenters/names';
 
+export const BADGE_SIDE = 28;
+
 /** W, D or L. Whatever holds it carries the word. */
-export function ResultBadge({ result }: { result: Result }) {
+export const ResultBadge = memo(({ result }: { result: Result }) => {
   const styles = useStyles();
   return (
     <Text
@@ -16,14 +19,13 @@ export function ResultBadge({ result }: { result: Result }) {
       {resultLetter(result)}
     </Text>
   );
-}
+});
 
 const useStyles = makeStyles(colors => ({
   badge: {
-    width: 28,
-    lineHeight: 28,
+    width: BADGE_SIDE,
+    lineHeight: BADGE_SIDE,
     borderRadius: radius.tag,
-    overflow: 'hidden',
   },
   win: { backgroundColor: colors.win },
   draw: { backgroundColor: colors.draw },

@@ -9,14 +9,16 @@ type Props = {
   match: Match;
   /** More than one of the coach's teams has met this opponent. */
   namesTeam?: boolean;
+  ruled?: boolean;
   onPress?: (match: Match) => void;
 };
 
 /** A match in a list that is all about one opponent, where its date tells it from the others. */
-export const MeetingRow = memo(({ match, namesTeam, onPress }: Props) => {
+export const MeetingRow = memo(({ match, namesTeam, ...row }: Props) => {
   const team = useTeamIdentity(match.teamId);
   return (
     <MatchRow
+      {...row}
       testID="meeting-row"
       match={match}
       title={formatAsWritten(match.dateTime, 'longDate')}
@@ -25,7 +27,6 @@ export const MeetingRow = memo(({ match, namesTeam, onPress }: Props) => {
         namesTeam && team.name,
         match.competition,
       ]}
-      onPress={onPress}
     />
   );
 });

@@ -1,10 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 import {
+  CardList,
   LinkButton,
   ListCardSlice,
+  makeStyles,
   Section,
   space,
   Stack,
@@ -28,6 +29,7 @@ const NO_MATCHES: MatchDigest[] = [];
 /** The record against an opponent, the notes on them and those matches; then their people. */
 export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
   const { team, staff } = record;
+  const styles = useStyles();
   const history = useHistory(useNavigation());
   const openMatch = useOpenMatch();
   const [teamId, setTeamId] = useState<string>();
@@ -42,8 +44,9 @@ export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
   const count = matches.length;
 
   return (
-    <FlatList
+    <CardList
       tabIndex={0}
+      isOpenEnded={isCut}
       data={isCut ? matches.slice(0, MATCHES_AT_FIRST) : matches}
       windowSize={5}
       contentContainerStyle={contentStyle}
@@ -70,13 +73,12 @@ export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
         </Stack>
       }
       renderItem={({ item, index }) => (
-        <ListCardSlice isFirst={index === 0} isLast={index === count - 1}>
-          <MeetingRow
-            match={item}
-            namesTeam={hasSeveralTeams && !chosenId}
-            onPress={openMatch}
-          />
-        </ListCardSlice>
+        <MeetingRow
+          match={item}
+          ruled={index > 0}
+          namesTeam={hasSeveralTeams && !chosenId}
+          onPress={openMatch}
+        />
       )}
       ListFooterComponent={
         <>
@@ -86,6 +88,7 @@ export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
                 label={plural(count, { other: 'Show all # matches' })}
                 icon="expand"
                 onPress={() => setShowsAll(true)}
+                style={styles.more}
               />
             </ListCardSlice>
           )}
@@ -100,7 +103,8 @@ export function OpponentProfile({ record, roomy, contentStyle }: ProfileProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   heading: { paddingBottom: space.sm },
+  more: { borderTopWidth: 1, borderColor: colors.hairline },
   people: { paddingTop: space.sm },
-});
+}));

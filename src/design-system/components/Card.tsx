@@ -36,6 +36,7 @@ export function ListCard({
       {...props}
       style={[
         styles.card,
+        styles.clips,
         scrolls && styles.fill,
         continues && styles.openTop,
         style,
@@ -48,20 +49,25 @@ export function ListCard({
 
 type SliceProps = ViewProps & { isFirst: boolean; isLast: boolean };
 
-/** One row's part of a ListCard, for lists that draw only the rows in view. */
-export function ListCardSlice({ isFirst, isLast, children }: SliceProps) {
+/** One row's part of a ListCard, for lists that draw only the rows in view. Rows after the first are `ruled`. */
+export function ListCardSlice({
+  isFirst,
+  isLast,
+  style,
+  ...props
+}: SliceProps) {
   const styles = useStyles();
   return (
     <View
+      {...props}
       style={[
         styles.card,
+        (isFirst || isLast) && styles.clips,
         !isFirst && styles.openTop,
         !isLast && styles.openBottom,
+        style,
       ]}
-    >
-      {!isFirst && <View style={styles.hairline} />}
-      {children}
-    </View>
+    />
   );
 }
 
@@ -70,8 +76,8 @@ const useStyles = makeStyles(colors => ({
     ...inkFrame(colors),
     borderRadius: radius.card,
     backgroundColor: colors.card,
-    overflow: 'hidden',
   },
+  clips: { overflow: 'hidden' },
   fill: { flex: 1 },
   padded: { padding: space.md },
   hairline: { height: 1, backgroundColor: colors.hairline },

@@ -1,4 +1,6 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Chevron } from '../primitives/Chevron';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
@@ -9,7 +11,7 @@ import { radius, size, space } from '../tokens/measures';
 type FaceProps = {
   label: string;
   icon?: IconName;
-  endIcon?: IconName;
+
   /** The label is then only spoken. */
   iconOnly?: boolean;
   /** Given only for a chip that is on or off; a screen reader then says which. */
@@ -22,7 +24,6 @@ type FaceProps = {
 export function ChipFace({
   label,
   icon,
-  endIcon,
   iconOnly,
   selected,
   muted,
@@ -39,7 +40,24 @@ export function ChipFace({
           {label}
         </Text>
       )}
-      {endIcon && <Icon name={endIcon} size={16} color={ink} />}
+    </View>
+  );
+}
+
+/** A chip that opens a list. Its child takes the touch, and carries the words. */
+export function MenuChip({
+  label,
+  selected,
+  children,
+}: Pick<FaceProps, 'label' | 'selected'> & { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.chip, selected && styles.selected]}>
+      <Text variant="label" numberOfLines={1} aria-hidden>
+        {label}
+      </Text>
+      <Chevron points="down" />
+      {children}
     </View>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Chevron } from '../primitives/Chevron';
 import { Row } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { makeStyles } from '../themes/theme';
+import { makeStyles, ruledRow } from '../themes/theme';
 import type { ColorRole } from '../tokens/colors';
 import { size, space } from '../tokens/measures';
 
@@ -25,6 +26,8 @@ type Props = {
   label?: string;
   /** The row whose detail is showing beside the list. */
   selected?: boolean;
+  /** Has a hairline above it, where no ListCard draws one. */
+  ruled?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 };
@@ -33,41 +36,56 @@ export function ListRow(props: Props) {
   const { title, titleColor, detail, warning, onPress, selected, testID } =
     props;
   const styles = useStyles();
-  const style = [styles.row, selected && styles.selected, props.style];
+  const style = [
+    styles.row,
+    props.ruled && styles.ruled,
+    selected && styles.selected,
+    props.style,
+  ];
+  const isAlone = !props.tags && !detail && !warning;
   const name = (
-    <Text variant="name" color={titleColor} numberOfLines={2}>
+    <Text
+      variant="name"
+      color={titleColor}
+      numberOfLines={2}
+      style={isAlone && styles.words}
+    >
       {title}
     </Text>
   );
   const content = (
     <>
       {props.leading}
-      <View style={styles.words}>
-        {props.tags ? (
-          <Row gap="xs">
-            {name}
-            {props.tags}
-          </Row>
-        ) : (
-          name
-        )}
-        {detail ? (
-          <Text
-            variant="caption"
-            color="textSecond"
-            numberOfLines={props.oneLine ? 1 : 3}
-          >
-            {detail}
-          </Text>
-        ) : null}
-        {warning ? (
-          <Text variant="caption" color="danger">
-            {warning}
-          </Text>
-        ) : null}
-      </View>
+      {isAlone ? (
+        name
+      ) : (
+        <View style={styles.words}>
+          {props.tags ? (
+            <Row gap="xs">
+              {name}
+              {props.tags}
+            </Row>
+          ) : (
+            name
+          )}
+          {detail ? (
+            <Text
+              variant="caption"
+              color="textSecond"
+              numberOfLines={props.oneLine ? 1 : 3}
+            >
+              {detail}
+            </Text>
+          ) : null}
+          {warning ? (
+            <Text variant="caption" color="danger">
+              {warning}
+            </Text>
+          ) : null}
+        </View>
+      )}
       {props.trailing}
-      {props.leadsOn && <View style={styles.arrow} />}
+      {props.leadsOn && <Chevron points="onward" />}
     </>
   );
   return onPress ? (
@@ -96,16 +114,7 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: space.md,
     paddingVertical: space.xs + 1,
   },
+  ruled: ruledRow(colors),
   selected: { backgroundColor: colors.actionTint },
   words: { flex: 1, minWidth: 0 },
-  // Two borders cost far less than an icon, in a list that appears all at once.
-  arrow: {
-    width: 9,
-    height: 9,
-    marginRight: space.sm,
-    borderTopWidth: size.frame,
-    borderRightWidth: size.frame,
-    borderColor: colors.textSecond,
-    transform: [{ rotate: '45deg' }],
-  },
 }));

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
-import isEqual from 'lodash/isEqual';
+import isEqual from 'fast-deep-equal';
 import { memo, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import PickerSelect from 'react-native-picker-select';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../themes/theme';
-import { space } from '../tokens/measures';
-import { ChipFace } from './Chip';
+import { size, space } from '../tokens/measures';
+import { MenuChip } from './Chip';
 import { Field, FieldFace, type FieldProps } from './Field';
 
 export type Option<Value> = { value: Value; label: string };
@@ -29,21 +29,23 @@ type NativeProps = {
   items: Option<string>[];
   value: string;
   onChange: (value: string) => void;
+  isInFrame?: boolean;
 };
 
-const NativePicker = memo(({ label, items, value, onChange }: NativeProps) => {
-  const { isDark } = useTheme();
-  const spoken = `${label}, ${items.find(item => item.value === value)?.label}`;
-  // iOS reports each row that its wheel rests on. Only the one that it closes on is a choice.
-  const [onWheel, setOnWheel] = useState<string>();
-  // The library also reports the value that it has just been given.
-  const choose = (next = value) => next !== value && onChange(next);
-  const doneBar = {
-    justifyContent: 'flex-end',
-    paddingRight: useSafeAreaInsets().right + space.sm,
-  } as const;
-  return (
-    <View style={StyleSheet.absoluteFill}>
+const NativePicker = memo(
+  ({ label, items, value, onChange, isInFrame }: NativeProps) => {
+    const { isDark } = useTheme();
+    const spoken = `${label}, ${items.find(item => item.value === value)?.label}`;
+    // iOS reports each row that its wheel rests on. Only the one that it closes on is a choice.
+    const [onWheel, setOnWheel] = useState<string>();
+    // The library also reports the value that it has just been given.
+    const choose = (next = value) => next !== value && onChange(next);
+    const doneBar = {
+      justifyContent: 'flex-end',
+      paddingRight: useSafeAreaInsets().right + space.sm,
+    } as const;
+    const cover = isInFrame ? styles.overFrame : StyleSheet.absoluteFill;
+    return (
       <PickerSelect
         items={items.map(item => ({ ...item, key: `:${item.value}` }))}
         value={onWheel ?? value}
@@ -67,29 +69,32 @@ const NativePicker = memo(({ label, items, value, onChange }: NativeProps) => {
           accessibilityLabel: spoken,
           accessibilityRole: 'button',
           importantForAccessibility: 'no',
-          style: styles.viewContainer,
+          // Android has no container around this.
+          style: Platform.OS === 'android' ? cover : styles.fill,
         }}
         style={{
           ...styles,
+          viewContainer: cover,
           modalViewMiddle: doneBar,
           modalViewMiddleDark: doneBar,
         }}
       >
         <View />
       </PickerSelect>
-    </View>
-  );
-}, isEqual);
+    );
+  },
+  isEqual,
+);
 
-/** The platform's own picker, laid invisibly over a face in the app's style. */
-export function Picker<Value extends string>({
+/** The platform's own picker, laid invisibly over the view that holds it. */
+function Target<Value extends string>({
   label,
   options,
   value,
   onChange,
   blank,
-  children,
-}: Props<Value> & { children: ReactNode }) {
+  isInFrame,
+}: Props<Value> & Pick<NativeProps, 'isInFrame'>) {
   const current = value ?? NO_CHOICE;
   const items: Option<string>[] = [
     ...(blank ? [{ value: NO_CHOICE, label: blank }] : []),
@@ -103,14 +108,25 @@ export function Picker<Value extends string>({
     onChange(next === NO_CHOICE ? undefined : (next as Value)),
   );
   return (
+    <NativePicker
+      label={label}
+      items={items}
+      value={current}
+      onChange={choose}
+      isInFrame={isInFrame}
+    />
+  );
+}
+
+/** A picker with any face. */
+export function Picker<Value extends string>({
+  children,
+  ...props
+}: Props<Value> & { children: ReactNode }) {
+  return (
     <View>
       <View aria-hidden>{children}</View>
-      <NativePicker
-        label={label}
-        items={items}
-        value={current}
-        onChange={choose}
-      />
+      <Target {...props} />
     </View>
   );
 }
@@ -148,13 +164,12 @@ export function PickerChip<Value extends string>({
 }) {
   const chosen = labelOf(props);
   return (
-    <Picker {...props}>
-      <ChipFace
-        label={chosen ?? props.label}
-        selected={Boolean(chosen) && props.value !== usual}
-        endIcon="expand"
-      />
-    </Picker>
+    <MenuChip
+      label={chosen ?? props.label}
+      selected={Boolean(chosen) && props.value !== usual}
+    >
+      <Target {...props} isInFrame />
+    </MenuChip>
   );
 }
 
@@ -164,7 +179,8 @@ export const optionsFrom = <Value extends string>(
 ) => values.map(value => ({ value, label: nameOf(value) }));
 
 const styles = StyleSheet.create({
-  viewContainer: { flex: 1 },
+  fill: { flex: 1 },
+  overFrame: { ...StyleSheet.absoluteFill, margin: -size.frame },
   headlessAndroidContainer: { height: '100%' },
   // TalkBack skips a view that is wholly transparent.
   headlessAndroidPicker: { opacity: 0.02 },

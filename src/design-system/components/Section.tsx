@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  type StyleProp,
+  type TextProps,
+  type ViewStyle,
+} from 'react-native';
 import { Row, Stack } from '../primitives/Stack';
 import { Text } from '../primitives/Text';
 import { size } from '../tokens/measures';
@@ -12,12 +17,19 @@ type Props = {
   children?: ReactNode;
 };
 
+/** A section's title alone, over the rows of a list. */
+export const Heading = (props: Pick<TextProps, 'children' | 'style'>) => (
+  <Text
+    {...props}
+    variant="eyebrow"
+    color="textSecond"
+    role="heading"
+    numberOfLines={1}
+  />
+);
+
 export function Section({ title, action, style, children }: Props) {
-  const heading = (
-    <Text variant="eyebrow" color="textSecond" role="heading" numberOfLines={1}>
-      {title}
-    </Text>
-  );
+  const heading = <Heading>{title}</Heading>;
   return (
     <Stack gap={action ? undefined : 'sm'} style={style}>
       {action ? (

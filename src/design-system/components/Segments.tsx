@@ -1,4 +1,4 @@
-import isEqual from 'lodash/isEqual';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { SegmentedButtons } from 'react-native-paper';

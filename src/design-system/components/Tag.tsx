@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   tag: {
     paddingHorizontal: 4,
     borderRadius: radius.tag,
-    overflow: 'hidden',
+
     flexShrink: 0,
   },
   large: { fontSize: 14, lineHeight: 22, paddingHorizontal: 6 },

@@ -1,16 +1,25 @@
 import { View } from 'react-native';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
-import { inkFrame, makeStyles } from '../themes/theme';
+import { inkFrame, makeStyles, ruledRow } from '../themes/theme';
 import { radius, size, space } from '../tokens/measures';
 
 type Props = Pick<TouchableProps, 'style' | 'children' | 'testID'> & {
   label: string;
+  /** Has a hairline above it, like the ListRow beside it. */
+  ruled?: boolean;
   value: boolean;
   onChange: (value: boolean) => void;
 };
 
 /** The box at the start of a row. Its children follow it, and are part of its target. */
-export function TickBox({ value, onChange, style, children, ...props }: Props) {
+export function TickBox({
+  value,
+  onChange,
+  ruled,
+  style,
+  children,
+  ...props
+}: Props) {
   const styles = useStyles();
   return (
     <Touchable
@@ -18,7 +27,7 @@ export function TickBox({ value, onChange, style, children, ...props }: Props) {
       role="checkbox"
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={[styles.target, style]}
+      style={[styles.target, ruled && styles.ruled, style]}
     >
       <View style={[styles.box, value && styles.ticked]}>
         {value && <View style={styles.tick} />}
@@ -37,6 +46,7 @@ const useStyles = makeStyles(colors => ({
     gap: space.sm,
     paddingHorizontal: space.md,
   },
+  ruled: ruledRow(colors),
   box: {
     ...inkFrame(colors),
     width: 22,

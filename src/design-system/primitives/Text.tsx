@@ -1,4 +1,5 @@
 import mapValues from 'lodash/mapValues';
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { makeStyles } from '../themes/theme';
 import type { ColorRole } from '../tokens/colors';
@@ -10,28 +11,25 @@ type Props = TextProps & {
   align?: 'center' | 'right';
 };
 
-export function Text({
-  variant = 'body',
-  color = 'text',
-  align,
-  style,
-  ...props
-}: Props) {
-  const inks = useInks();
-  return (
-    <NativeText
-      maxFontSizeMultiplier={largestScale(variant)}
-      {...props}
-      style={[
-        faces[variant],
-        inks[color],
-        align && styles[align],
-        props.numberOfLines ? styles.shrinks : undefined,
-        style,
-      ]}
-    />
-  );
-}
+/** Most words on a screen stay the same when it is redrawn. */
+export const Text = memo(
+  ({ variant = 'body', color = 'text', align, style, ...props }: Props) => {
+    const inks = useInks();
+    return (
+      <NativeText
+        maxFontSizeMultiplier={largestScale(variant)}
+        {...props}
+        style={[
+          faces[variant],
+          inks[color],
+          align && styles[align],
+          props.numberOfLines ? styles.shrinks : undefined,
+          style,
+        ]}
+      />
+    );
+  },
+);
 
 /** Reading text follows the system's size furthest; figures that are large already do not grow. */
 function largestScale(variant: TextVariant) {

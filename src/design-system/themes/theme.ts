@@ -31,6 +31,13 @@ export const inkFrame = (colors: Colors) => ({
   borderColor: colors.frame,
 });
 
+/** A row that carries the hairline above it. */
+export const ruledRow = (colors: Colors) => ({
+  minHeight: size.row + 1,
+  borderTopWidth: 1,
+  borderColor: colors.hairline,
+});
+
 export const solidShadow = (color: string) => ({
   boxShadow: `${size.shadow}px ${size.shadow}px 0 ${color}`,
 });

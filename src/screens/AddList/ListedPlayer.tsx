@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import isEqual from 'lodash/isEqual';
+import isEqual from 'fast-deep-equal';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListRow, Row, space, Text, TickBox } from '../../design-system';
+import { ListRow, space, Text, TickBox } from '../../design-system';
 import type { Player } from '../../domain/team';
 import type { PreviewRow, RowChange } from '../../engine/lists/preview';
 import { spokenList } from '../../i18n/phrases';
@@ -11,6 +11,7 @@ import { numbered } from '../../presenters/people';
 
 type Props = {
   row: PreviewRow;
+  ruled: boolean;
   /** Somebody in the list has a number, so every row keeps room for one. */
   hasNumbers: boolean;
   captain?: Player;
@@ -20,15 +21,16 @@ type Props = {
 
 /** Each letter typed reads the whole list anew, so rows are compared by what they hold. */
 export const ListedPlayer = memo(
-  ({ row, hasNumbers, captain, onChange, onOpen }: Props) => {
+  ({ row, ruled, hasNumbers, captain, onChange, onOpen }: Props) => {
     const { isTicked, clashesWith } = row;
     const { id, name, number } = row.player;
     const detail = previewDetail(row, captain);
     const clash = clashesWith && clashText(clashesWith);
     const ink = isTicked ? 'text' : 'textSecond';
     return (
-      <Row testID="list-row">
+      <>
         <TickBox
+          ruled={ruled}
           label={t`Add ${name}`}
           value={isTicked}
           onChange={value => onChange(id, { isTicked: value })}
@@ -36,6 +38,7 @@ export const ListedPlayer = memo(
         />
 
         <ListRow
+          ruled={ruled}
           label={spokenList(numbered(number, name), detail, clash)}
           title={name}
           titleColor={ink}
@@ -57,7 +60,7 @@ export const ListedPlayer = memo(
           style={styles.words}
           onPress={() => onOpen(id)}
         />
-      </Row>
+      </>
     );
   },
   isEqual,
@@ -65,7 +68,11 @@ export const ListedPlayer = memo(
 
 // The box's target takes the place of the row's own padding.
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
   tick: { zIndex: 1 },
   words: { flex: 1, marginLeft: -space.md },
   number: { minWidth: 28 },
 });
+
+/** For the view that holds a ListedPlayer. */
+export const LISTED_ROW = { testID: 'list-row', style: styles.row };

@@ -1,13 +1,14 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LeadAndList } from '../../components/LeadAndList';
 import {
   Button,
+  CardList,
   EmptyState,
   Header,
+  Heading,
   IconButton,
-  ListCardSlice,
   Screen,
   Section,
   Segments,
@@ -27,7 +28,7 @@ import { ignoredColumnsText, listQuestions } from '../../presenters/lists';
 import { refusalText } from '../../presenters/refusals';
 import type { RootScreenProps } from '../../routes';
 import { runOnTeam, useSquad } from '../../store/teams';
-import { ListedPlayer } from './ListedPlayer';
+import { LISTED_ROW, ListedPlayer } from './ListedPlayer';
 import { RowEditor } from './RowEditor';
 import { SourceField } from './SourceField';
 import { useListSource } from './useListSource';
@@ -137,8 +138,9 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
     >
       <LeadAndList lead={sourceAndQuestions}>
         {(scrolling, lead) => (
-          <FlatList
+          <CardList
             {...scrolling}
+            rowProps={LISTED_ROW}
             data={rows}
             keyExtractor={({ player }) => player.id}
             initialNumToRender={Math.ceil(
@@ -153,7 +155,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
               <Stack gap="lg" style={styles.above}>
                 {lead}
                 {rows.length > 0 && (
-                  <Section title={t`Tap a row to change it`} />
+                  <Heading>{t`Tap a row to change it`}</Heading>
                 )}
               </Stack>
             }
@@ -166,18 +168,14 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
               )
             }
             renderItem={({ item, index }) => (
-              <ListCardSlice
-                isFirst={index === 0}
-                isLast={index === rows.length - 1}
-              >
-                <ListedPlayer
-                  row={item}
-                  hasNumbers={hasNumbers}
-                  captain={captainOf(squad)}
-                  onChange={change}
-                  onOpen={setEditedId}
-                />
-              </ListCardSlice>
+              <ListedPlayer
+                row={item}
+                ruled={index > 0}
+                hasNumbers={hasNumbers}
+                captain={captainOf(squad)}
+                onChange={change}
+                onOpen={setEditedId}
+              />
             )}
           />
         )}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { MatchRow } from '../../components/history/MatchRow';
-import { ListCardSlice, Section, space } from '../../design-system';
+import { Heading, ListCardSlice, space } from '../../design-system';
 import type { Match } from '../../domain/match';
 import type { MatchGroup } from '../../engine/history/listing';
 import { formatAsWritten, groupTitle } from '../../presenters/matchFacts';
@@ -31,7 +31,7 @@ export const ListedMatch = memo(
     const team = useTeamIdentity(match.teamId);
     return (
       <>
-        {opens && <Section title={groupTitle(opens)} style={styles.heading} />}
+        {opens && <Heading style={styles.heading}>{groupTitle(opens)}</Heading>}
         <ListCardSlice isFirst={Boolean(opens)} isLast={isLast}>
           <MatchRow
             testID="match-row"
@@ -46,6 +46,7 @@ export const ListedMatch = memo(
             ]}
             team={namesTeam ? team : undefined}
             oneLine
+            ruled={!opens}
             selected={isSelected}
             onPress={onPress}
           />

@@ -86,7 +86,7 @@ export const Matches = memo((props: Props) => {
       <FlatList
         {...useFirstInView(rows, inView, ({ match }) => match.id)}
         ref={list}
-        windowSize={5}
+
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Stack gap="md">

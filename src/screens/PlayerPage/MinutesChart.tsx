@@ -18,7 +18,7 @@ import type { Appearance } from '../../engine/stats/career';
 import { resultLetter } from '../../presenters/names';
 import { measureName } from '../../presenters/season/rankings';
 
-const [NARROWEST, WIDEST] = [24, 56];
+const [NARROWEST, WIDEST] = [32, 56];
 const TALLEST = { phone: 56, tablet: 140 };
 
 const minutesOf = ({ line }: Appearance) => Math.round(line.playedMs / MINUTE);
@@ -112,7 +112,7 @@ export function MinutesChart({ appearances, width }: Props) {
             horizontal
             inverted
             tabIndex={0}
-            windowSize={3}
+
             contentContainerStyle={[
               styles.columns,
               { minHeight: tallest + 40 },

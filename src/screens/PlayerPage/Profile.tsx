@@ -1,12 +1,14 @@
 import { t } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TextFilter } from '../../components/history/TextFilter';
 import { useOpenMatch } from '../../components/history/useOpenMatch';
 import { LeadAndList, useLeadLayout } from '../../components/LeadAndList';
 import { useFirstInView } from '../../components/useFirstInView';
 import {
   Card,
+  CardList,
+  Heading,
   optionsFrom,
   PickerChip,
   Row,
@@ -99,14 +101,14 @@ export function Profile({ career, player, initialFilter }: Props) {
   return (
     <LeadAndList lead={figures}>
       {(scrolling, lead) => (
-        <FlatList
+        <CardList
           {...scrolling}
           {...listing}
-          windowSize={3}
+
           ListHeaderComponent={
             <Stack gap="md" style={styles.above}>
               {lead}
-              <Section title={t`Matches`} />
+              <Heading>{t`Matches`}</Heading>
             </Stack>
           }
           ListEmptyComponent={
@@ -121,8 +123,7 @@ export function Profile({ career, player, initialFilter }: Props) {
           renderItem={({ item, index }) => (
             <AppearanceRow
               {...item}
-              isFirst={index === 0}
-              isLast={index === appearances.length - 1}
+              ruled={index > 0}
               keepsGoal={career.keepsGoal}
               namesYear={
                 item.match.season !== career.appearances[0]?.match.season

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { space, Text, useTheme, type ColorRole } from '../../design-system';
@@ -13,23 +14,29 @@ type Props = {
   leftwards?: boolean;
 };
 
+const Block = memo(({ color }: Pick<Props, 'color'>) => {
+  const { colors } = useTheme();
+  return (
+    <Svg width="100%" height={HEIGHT}>
+      <Rect
+        width="100%"
+        height="100%"
+        fill={colors[color]}
+        stroke={colors.ink}
+        strokeWidth={2.5}
+      />
+    </Svg>
+  );
+});
+
 /** One bar of a chart, with its count at its end. */
 export function Bar({ count, most, color, leftwards }: Props) {
-  const { colors } = useTheme();
   const width = String(most).length * DIGIT_WIDTH + space.md;
   return (
     <View style={[styles.track, leftwards && styles.leftwards]}>
       {count > 0 && (
         <View style={{ flex: count }}>
-          <Svg width="100%" height={HEIGHT}>
-            <Rect
-              width="100%"
-              height="100%"
-              fill={colors[color]}
-              stroke={colors.ink}
-              strokeWidth={2.5}
-            />
-          </Svg>
+          <Block color={color} />
         </View>
       )}
       <Text

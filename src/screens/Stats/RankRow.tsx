@@ -142,7 +142,6 @@ const useStyles = makeStyles(colors => ({
     width: 20,
     fontSize: 15,
     borderRadius: radius.tag,
-    overflow: 'hidden',
   },
   leader: { backgroundColor: colors.signal },
   name: { fontSize: 14, lineHeight: 18 },

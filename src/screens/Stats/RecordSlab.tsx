@@ -29,11 +29,7 @@ function Discipline({ totals }: Props) {
   const spoken = (['fouls', 'yellows', 'reds'] as const)
     .map(key => figureInWords(totals[key], key))
     .join(', ');
-  const count = (value: number, testID?: string) => (
-    <Text variant="figure" color="onSlab" testID={testID}>
-      {value}
-    </Text>
-  );
+
   return (
     <Row
       gap="lg"
@@ -45,19 +41,21 @@ function Discipline({ totals }: Props) {
     >
       <Stack gap="xs">
         <Text variant="eyebrow" color="onSlabSecond">{t`Fouls`}</Text>
-        {count(totals.fouls, 'record-fouls')}
+        <Text variant="figure" color="onSlab" testID="record-fouls">
+          {totals.fouls}
+        </Text>
       </Stack>
       <Stack gap="xs">
         <Text variant="eyebrow" color="onSlabSecond">{t`Cards`}</Text>
-        <Row gap="sm">
-          <Row gap="xs">
-            <CardMark card="yellow" />
-            {count(totals.yellows)}
-          </Row>
-          <Row gap="xs">
-            <CardMark card="red" />
-            {count(totals.reds)}
-          </Row>
+        <Row gap="xs">
+          <CardMark card="yellow" />
+          <Text variant="figure" color="onSlab" style={styles.yellows}>
+            {totals.yellows}
+          </Text>
+          <CardMark card="red" />
+          <Text variant="figure" color="onSlab">
+            {totals.reds}
+          </Text>
         </Row>
       </Stack>
     </Row>
@@ -96,6 +94,7 @@ const styles = StyleSheet.create({
   results: { flexGrow: 4, flexShrink: 1, flexBasis: 320 },
   conduct: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
   // Fouls and cards spread out only when they have a line to themselves.
-  form: { flexGrow: 100 },
+  form: { flexGrow: 100, alignItems: 'flex-start' },
   discipline: { flexGrow: 1, justifyContent: 'space-between' },
+  yellows: { marginRight: space.xs },
 });
