@@ -14,9 +14,19 @@ import { ChartDrawing } from './ChartDrawing';
 
 type Props = { record: MatchRecord; cast: Cast };
 
-export function GoalsChart({ record, cast }: Props) {
+function Plot({ record }: Pick<Props, 'record'>) {
   const height = useLayout().isTablet ? 200 : 144;
   const { size, measured } = useSize({ width: 0, height });
+  return (
+    <View {...measured} style={{ height }}>
+      {size.width > 0 && (
+        <ChartDrawing {...goalsChart(record, size.width, height)} />
+      )}
+    </View>
+  );
+}
+
+export function GoalsChart({ record, cast }: Props) {
   const caveat = goalsCaveat(record);
   return (
     <ChartCard
@@ -24,11 +34,7 @@ export function GoalsChart({ record, cast }: Props) {
       summary={goalsSummary(record, cast)}
       legend={goalsLegend(cast)}
     >
-      <View {...measured} style={{ height }}>
-        {size.width > 0 && (
-          <ChartDrawing {...goalsChart(record, size.width, height)} />
-        )}
-      </View>
+      <Plot record={record} />
       {caveat ? (
         <Text variant="caption" color="textSecond" align="center">
           {caveat}

@@ -46,12 +46,7 @@ function Tracks({
   const chart = size.width > 0 && rotationChart(record, size.width);
   return (
     <View {...measured} style={styles.tracks}>
-      {chart &&
-        [chart.scale, ...lines.map(chart.trackOf)].map((drawing, index) => (
-          <Row key={index} style={styles.row}>
-            <ChartDrawing {...drawing} />
-          </Row>
-        ))}
+      {chart && <ChartDrawing {...chart.stacked(lines, ROW_HEIGHT)} />}
     </View>
   );
 }

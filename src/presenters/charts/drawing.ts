@@ -1,5 +1,3 @@
-import round from 'lodash/round';
-
 /** Colours go by their role in the theme, so that a chart can be drawn light or dark. */
 type Ink =
   | 'action'
@@ -51,7 +49,10 @@ export const drawing = (
 
 /** A template tag for path data, which keeps its numbers short. */
 export const path = (commands: TemplateStringsArray, ...numbers: number[]) =>
-  String.raw(commands, ...numbers.map(number => round(number, 2)));
+  String.raw(
+    commands,
+    ...numbers.map(number => Math.round(number * 100) / 100),
+  );
 
 export const box = (left: number, top: number, right: number, foot: number) =>
   path`M${left} ${top}H${right}V${foot}H${left}Z`;

@@ -1,4 +1,5 @@
 import { plural, t } from '@lingui/core/macro';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { SLOTS, type MatchRecord } from '../../domain/match';
 import type { Person } from '../../engine/match/queries/people';
@@ -18,6 +19,7 @@ import {
 import { timeAxis } from './timeAxis';
 
 const HEIGHT = 16;
+const SCALE_BASELINE = HEIGHT - 4;
 const MARK_RADIUS = 5;
 /** Room at both ends for a goal's mark. */
 const MARGIN = MARK_RADIUS + 1;
@@ -27,8 +29,13 @@ const THINNEST_BAR = 1;
 export const noMinutesNote = () =>
   t`The clock never ran, so there are no stints to show.`;
 
-const goalMarks = (xs: number[]): Shape => ({
-  d: xs.map(x => diamond({ x, y: HEIGHT / 2 }, MARK_RADIUS)).join(''),
+/** One player's stints, `top` points down the drawing. */
+type Lane = { person: Person; stints: Span[]; top: number };
+
+const goalMarks = (places: { x: number; top: number }[]): Shape => ({
+  d: places
+    .map(({ x, top }) => diamond({ x, y: top + HEIGHT / 2 }, MARK_RADIUS))
+    .join(''),
   fill: 'signal',
   stroke: 'ink',
   strokeWidth: 1.25,
@@ -41,7 +48,7 @@ export const rotationLegend = (): Legend => [
   },
   {
     label: t`Goal`,
-    sample: drawing(2 * MARGIN, HEIGHT, [goalMarks([MARGIN])]),
+    sample: drawing(2 * MARGIN, HEIGHT, [goalMarks([{ x: MARGIN, top: 0 }])]),
   },
 ];
 
@@ -63,12 +70,12 @@ export function rotationChart(record: MatchRecord, width: number) {
   const { periods, entries } = replay(record);
   const { totalMs, xOf, labels } = timeAxis(record, MARGIN, width - MARGIN);
   const goals = entries.filter(({ event }) => event.type === 'goal');
-  const bar = ({ fromMs, toMs = totalMs }: Span) =>
+  const bar = ({ fromMs, toMs = totalMs }: Span, top: number) =>
     box(
       xOf(fromMs),
-      0,
+      top,
       Math.max(xOf(toMs), xOf(fromMs) + THINNEST_BAR),
-      HEIGHT,
+      top + HEIGHT,
     );
   const outlines = (spans: Span[], others: Span[]) =>
     uncovered(spans, others, totalMs)
@@ -76,20 +83,46 @@ export function rotationChart(record: MatchRecord, width: number) {
         box(xOf(fromMs), 1, xOf(toMs), HEIGHT - 1),
       )
       .join('');
-  const intervals = periods
-    .slice(1)
-    .map(({ fromMs }) => path`M${xOf(fromMs)} 0V${HEIGHT}`);
-  const track = ({ isGuest }: Person, stints: Span[]): Shape[] => [
-    { d: bar({ fromMs: 0 }), fill: 'inset' },
-    { d: stints.map(bar).join(''), fill: isGuest ? 'guest' : 'blue' },
-    { d: intervals.join(''), stroke: 'card', strokeWidth: 1.5 },
+  const stintBars = (lanes: Lane[]) =>
+    lanes
+      .flatMap(({ stints, top }) => stints.map(span => bar(span, top)))
+      .join('');
+  const intervals = ({ top }: Lane) =>
+    periods
+      .slice(1)
+      .map(({ fromMs }) => path`M${xOf(fromMs)} ${top}V${top + HEIGHT}`);
+  function tracks(lanes: Lane[]): Shape[] {
+    const [guests, squad] = partition(lanes, ({ person }) => person.isGuest);
+    return [
+      {
+        d: lanes.map(({ top }) => bar({ fromMs: 0 }, top)).join(''),
+        fill: 'inset',
+      },
+      { d: stintBars(squad), fill: 'blue' },
+      { d: stintBars(guests), fill: 'guest' },
+      {
+        d: lanes.flatMap(intervals).join(''),
+        stroke: 'card',
+        strokeWidth: 1.5,
+      },
+    ];
+  }
+  const withGoals = (lanes: Lane[]) => [
+    ...tracks(lanes),
+    goalMarks(
+      lanes.flatMap(({ person, top }) =>
+        goals
+          .filter(({ event }) => event.playerId === person.id)
+          .map(({ playedMs }) => ({ x: xOf(playedMs), top })),
+      ),
+    ),
   ];
 
   return {
     /** A track after a correction, with the time gained and lost marked. */
     changeOf: (person: Person, was: Span[], is: Span[]) =>
       drawing(width, HEIGHT, [
-        ...track(person, is),
+        ...tracks([{ person, stints: is, top: 0 }]),
         {
           d: outlines(was, is),
           stroke: 'textSecond',
@@ -98,16 +131,24 @@ export function rotationChart(record: MatchRecord, width: number) {
         },
         { d: outlines(is, was), fill: 'signal', stroke: 'ink', strokeWidth: 2 },
       ]),
-    scale: drawing(width, HEIGHT, [], labels(HEIGHT - 4)),
+    scale: drawing(width, HEIGHT, [], labels(SCALE_BASELINE)),
     trackOf: ({ person, stints }: PlayerLine) =>
-      drawing(width, HEIGHT, [
-        ...track(person, stints),
-        goalMarks(
-          goals
-            .filter(({ event }) => event.playerId === person.id)
-            .map(({ playedMs }) => xOf(playedMs)),
-        ),
-      ]),
+      drawing(width, HEIGHT, withGoals([{ person, stints, top: 0 }])),
+    /** The scale and every track as one drawing, each in the middle of a row. */
+    stacked(lines: PlayerLine[], rowHeight: number) {
+      const inset = (rowHeight - HEIGHT) / 2;
+      const lanes = lines.map(({ person, stints }, index) => ({
+        person,
+        stints,
+        top: (index + 1) * rowHeight + inset,
+      }));
+      return drawing(
+        width,
+        (lines.length + 1) * rowHeight,
+        withGoals(lanes),
+        labels(inset + SCALE_BASELINE),
+      );
+    },
   };
 }
 
