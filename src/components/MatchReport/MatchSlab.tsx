@@ -1,5 +1,7 @@
 import { t } from '@lingui/core/macro';
+import isEqual from 'fast-deep-equal';
 import compact from 'lodash/compact';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   Crest,
@@ -10,7 +12,7 @@ import {
   Text,
   useLayout,
 } from '../../design-system';
-import type { MatchRecord } from '../../domain/match';
+import type { Match, MatchRecord } from '../../domain/match';
 import { replay } from '../../engine/match/replay';
 import { penaltiesOf } from '../../engine/shootout/standing';
 import { formatScore } from '../../presenters/figures';
@@ -30,9 +32,9 @@ const MOST_IN_LINE = 3;
 
 type Props = { record: MatchRecord };
 
-function PeriodScores({ record }: Props) {
+function scoresByPeriod(record: MatchRecord) {
   const shootout = penaltiesOf(record.match);
-  const periods = compact<{ name: string; score: string; testID?: string }>([
+  return compact<{ name: string; score: string; testID?: string }>([
     ...periodScores(record),
     shootout && {
       name: t`Penalties`,
@@ -40,6 +42,11 @@ function PeriodScores({ record }: Props) {
       testID: 'penalties',
     },
   ]);
+}
+
+type Periods = { periods: ReturnType<typeof scoresByPeriod> };
+
+function PeriodScores({ periods }: Periods) {
   return periods.length > 0 ? (
     <Row wrap testID="period-scores" style={styles.periods}>
       {periods.map(({ name, score, testID }) => (
@@ -59,10 +66,17 @@ function PeriodScores({ record }: Props) {
   ) : null;
 }
 
-/** The score of a match that is finished or at an interval. */
-export function MatchSlab({ record }: Props) {
-  const { match } = record;
-  const verdict = verdictOf(record);
+type Facts = Periods &
+  Pick<Match, 'teamId' | 'opponentId'> & {
+    verdict: ReturnType<typeof verdictOf>;
+    /** The heading where there is no verdict yet. */
+    standing: string;
+    score: string;
+    fixture: string;
+  };
+
+/** Most corrections change none of this. */
+const FactsSlab = memo(({ verdict, ...facts }: Facts) => {
   return (
     <ScoreSlab
       heading={
@@ -74,25 +88,41 @@ export function MatchSlab({ record }: Props) {
             </Text>
           </>
         ) : (
-          t`${periodName(match.currentPeriod, match)} over`
+          facts.standing
         )
       }
       isLive={!verdict}
-      team={useTeamIdentity(match.teamId)}
-      opponent={useTeamIdentity(match.opponentId)}
-      score={formatScore(replay(record).score, 'wide')}
+      team={useTeamIdentity(facts.teamId)}
+      opponent={useTeamIdentity(facts.opponentId)}
+      score={facts.score}
       scoreTestID="score"
     >
-      <PeriodScores record={record} />
+      <PeriodScores periods={facts.periods} />
       <Text
         variant="caption"
         color="onSlabSecond"
         align="center"
         numberOfLines={3}
       >
-        {fixtureLine(match)}
+        {facts.fixture}
       </Text>
     </ScoreSlab>
+  );
+}, isEqual);
+
+/** The score of a match that is finished or at an interval. */
+export function MatchSlab({ record }: Props) {
+  const { match } = record;
+  return (
+    <FactsSlab
+      teamId={match.teamId}
+      opponentId={match.opponentId}
+      verdict={verdictOf(record)}
+      standing={t`${periodName(match.currentPeriod, match)} over`}
+      score={formatScore(replay(record).score, 'wide')}
+      periods={scoresByPeriod(record)}
+      fixture={fixtureLine(match)}
+    />
   );
 }
 
@@ -123,7 +153,7 @@ export function LowMatchSlab({ record }: Props) {
         </Text>
         {hasRoomForCrests && <Crest team={opponent} onSlab />}
       </Row>
-      <PeriodScores record={record} />
+      <PeriodScores periods={scoresByPeriod(record)} />
     </Slab>
   );
 }

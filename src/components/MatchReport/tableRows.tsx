@@ -14,6 +14,7 @@ import {
   Stack,
   Text,
   Touchable,
+  type ColorRole,
 } from '../../design-system';
 import type { Match } from '../../domain/match';
 import type {
@@ -39,7 +40,7 @@ export function tableLayout(match: Match, rows: Counts[], isRoomy: boolean) {
   const columns = playerColumns(match).map(column => {
     const longest = Math.max(...rows.map(row => cellText(row, column).length));
     const width = Math.max((longest + 1) * CHARACTER_WIDTH, NARROWEST_COLUMN);
-    return { ...column, style: { width: width + (isRoomy ? space.md : 0) } };
+    return { ...column, width: width + (isRoomy ? space.md : 0) };
   });
   return { columns, isRoomy };
 }
@@ -58,28 +59,46 @@ type RowProps = { layout: Layout; children: ReactNode };
 const holdTheSame = (before: RowProps, after: RowProps) =>
   before.children === after.children && isEqual(before, after);
 
-function Cells({ counts, layout }: { counts: Counts; layout: Layout }) {
+type CellProps = {
+  testID: string;
+  text: string;
+  ink: ColorRole;
+  isNought: boolean;
+  width: number;
+};
+
+const Cell = memo(({ testID, text, ink, isNought, width }: CellProps) => {
   const styles = useStyles();
-  return layout.columns.map(column => {
+  return (
+    <Text
+      role="cell"
+      testID={testID}
+      variant="figureSmall"
+      color={isNought ? 'textSecond' : ink}
+      align="center"
+      maxFontSizeMultiplier={LARGEST_TEXT}
+      style={[{ width }, isNought && styles.nought]}
+    >
+      {text}
+    </Text>
+  );
+});
+
+const Cells = ({ counts, layout }: { counts: Counts; layout: Layout }) =>
+  layout.columns.map(column => {
     const value = counts[column.key];
     const swing = value > 0 ? 'action' : 'danger';
-    const ink = column.key === 'plusMinus' ? swing : 'text';
     return (
-      <Text
+      <Cell
         key={column.key}
-        role="cell"
         testID={column.testID}
-        variant="figureSmall"
-        color={value === 0 ? 'textSecond' : ink}
-        align="center"
-        maxFontSizeMultiplier={LARGEST_TEXT}
-        style={[column.style, value === 0 && styles.nought]}
-      >
-        {cellText(counts, column)}
-      </Text>
+        text={cellText(counts, column)}
+        ink={column.key === 'plusMinus' ? swing : 'text'}
+        isNought={value === 0}
+        width={column.width}
+      />
     );
   });
-}
 
 /** Each row speaks its columns' names, so a screen reader skips these. */
 export const HeadingRow = memo(({ layout, children }: RowProps) => {
@@ -94,7 +113,10 @@ export const HeadingRow = memo(({ layout, children }: RowProps) => {
         <Text variant="eyebrow" color="textSecond">{t`Player`}</Text>
       </Stack>
       {layout.columns.map(column => (
-        <View key={column.key} style={[column.style, styles.centred]}>
+        <View
+          key={column.key}
+          style={[{ width: column.width }, styles.centred]}
+        >
           {column.card ? (
             <CardMark card={column.card} />
           ) : (

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement } from 'react';
+import { Children, Fragment, isValidElement, memo } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 import { inkFrame, makeStyles } from '../themes/theme';
 import { radius, space } from '../tokens/measures';
@@ -8,6 +8,8 @@ export function Card({ style, ...props }: ViewProps) {
   const styles = useStyles();
   return <View {...props} style={[styles.card, styles.padded, style]} />;
 }
+
+const Hairline = memo(() => <View style={useStyles().hairline} />);
 
 type ListProps = ViewProps & {
   /** Fills its space, and scrolls inside its frame. */
@@ -27,7 +29,7 @@ export function ListCard({
   const styles = useStyles();
   const rows = Children.toArray(children).map((row, index) => (
     <Fragment key={isValidElement(row) ? row.key : index}>
-      {index > 0 && <View style={styles.hairline} />}
+      {index > 0 && <Hairline />}
       {row}
     </Fragment>
   ));

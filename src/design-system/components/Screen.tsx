@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastSpot } from '../overlays/ToastView';
-import { useIsOverlayOpen } from '../overlays/useOverlay';
+import { useIsOverlayOpen, useUnlessCovered } from '../overlays/useOverlay';
 import { makeStyles } from '../themes/theme';
 import { useIsCramped } from '../themes/useIsCramped';
 import { size, space } from '../tokens/measures';
@@ -24,6 +24,26 @@ type Props = {
   children: ReactNode;
 };
 
+/** The keyboard of a form that lies over the page leaves the page as it is. */
+function AboveKeyboard({
+  offset,
+  children,
+}: {
+  offset: number;
+  children: ReactNode;
+}) {
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!useIsOverlayOpen()}
+      keyboardVerticalOffset={offset}
+      style={useStyles().page}
+    >
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
 /** A page that stays clear of the system's bars and the keyboard. */
 export function Screen({
   header,
@@ -41,8 +61,7 @@ export function Screen({
     paddingRight: right,
     paddingBottom: aboveTabs ? undefined : bottom,
   };
-  const isCovered = useIsOverlayOpen();
-  const isCramped = useIsCramped() && !isCovered;
+  const isCramped = useUnlessCovered(useIsCramped());
   const width = narrow && styles.narrow;
   const toasts = <ToastSpot edge="bottom" />;
   const buttons = footer ? (
@@ -51,12 +70,7 @@ export function Screen({
     </View>
   ) : null;
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={!isCovered}
-      keyboardVerticalOffset={aboveTabs ? 0 : -bottom}
-      style={styles.page}
-    >
+    <AboveKeyboard offset={aboveTabs ? 0 : -bottom}>
       <View style={[styles.fill, insets]}>
         {scrolls ? (
           <FormPane
@@ -78,7 +92,7 @@ export function Screen({
           </>
         )}
       </View>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 

@@ -9,6 +9,10 @@ const useOverlays = create<{ open: string[] }>(() => ({ open: [] }));
 export const useIsOverlayOpen = () =>
   useOverlays(({ open }) => open.length > 0);
 
+/** Whether something holds with no overlay open. While it does not hold, overlays cause no redraw. */
+export const useUnlessCovered = (holds: boolean) =>
+  useOverlays(({ open }) => holds && open.length === 0);
+
 /**
  * For anything drawn over the screen: the keyboard and a toast make way, Android's back button closes it,
  * and what lies under it is hidden from screen readers. Returns whether it is itself covered.

@@ -35,6 +35,9 @@ export const isIn =
   (word: string) =>
     vocabularies.some(each => each.has(word));
 
+const isTelling = isIn(...TELLING);
+const isKnown = isIn(...TELLING, SIDE_WORDS, FILLER_WORDS);
+
 /** The first that is named: "Fixo/Ala" is a defender. */
 export const positionIn = (words: string[]) =>
   words.map(word => POSITION_WORDS.get(word)).find(Boolean);
@@ -54,10 +57,7 @@ export const namesStaff = (words: string[]) =>
 /** What "ala zurdo" or "Keepers" says of people. Undefined for text that has any other word. */
 export function traitsOf(text: string): Traits | undefined {
   const words = wordsOf(text);
-  if (
-    !words.some(isIn(...TELLING)) ||
-    !words.every(isIn(...TELLING, SIDE_WORDS, FILLER_WORDS))
-  ) {
+  if (!words.some(isTelling) || !words.every(isKnown)) {
     return undefined;
   }
   if (namesStaff(words)) {

@@ -15,13 +15,12 @@ export type UnevenPlay = {
 function stretchesOf(record: MatchRecord, now: number) {
   const { spells, opposition } = replay(record);
   const playedMs = timePlayedMs(record, now);
-  const turns = opposition.absences.flatMap(each => [each.fromMs, each.toMs]);
+  const turns = sortBy(
+    opposition.absences.flatMap(each => [each.fromMs, each.toMs]),
+  );
   return spells.flatMap(spell => {
     const { fromMs, toMs = playedMs } = spell;
-    const starts = sortBy([
-      fromMs,
-      ...turns.filter(ms => fromMs < ms && ms < toMs),
-    ]);
+    const starts = [fromMs, ...turns.filter(ms => fromMs < ms && ms < toMs)];
     return starts.map((startMs, index) => ({
       lengthMs: (starts[index + 1] ?? toMs) - startMs,
       situations: situationsOf(spell, opposition, startMs),
