@@ -2,6 +2,8 @@ import { foldText } from '../text';
 
 const INVISIBLE =
   /[\xad\u200b-\u200f\u202a-\u202e\u2060-\u206f\ufeff]|[\ufe00-\ufe0f]/g;
+// eslint-disable-next-line no-control-regex
+const COLOUR_CODES = /\x1b\[[\d;]*m/g;
 const CONTROL = /[^\t\n -~\xa1-\uffff]/g;
 const PICTURES = /[\u2190-\u2bff]|[\ud83c-\ud83e\udb40][\udc00-\udfff]/g;
 
@@ -10,6 +12,8 @@ export const cleanText = (text: string) =>
   text
     .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')
     .replace(INVISIBLE, '')
+    .replace(COLOUR_CODES, '')
+    .replace(/™|®/g, '')
     .replace(/©|Ⓒ/g, ' (C) ')
     .replace(/🧤|🥅/g, ' (GK) ')
     .replace(/🔟/g, '10 ')

@@ -21,8 +21,7 @@ const AND = / (?:and|&) /;
 /** These also stand inside surnames, so they part only the end of a run of names. */
 const LAST_AND = / [ye] /;
 /** In "14 años" the number is no shirt, and the word no name. */
-const MEASURE =
-  /^\d+ (years?|yrs|anos|kg|cm|min|mins|euros?|goals|goles|golos)\b/;
+const MEASURE = /^\d+ (years?|yrs|anos|kg|cm|min|mins|goals|goles|golos)\b/;
 
 const opensInLowerCase = ({ name }: Finding) =>
   name.charAt(0) !== name.charAt(0).toUpperCase();
@@ -101,7 +100,7 @@ export function readLine(written: string): Line {
   }
   const [, label = '', rest = ''] = /^(.*?):(?!\d\d)(.*)$/.exec(text) ?? [];
   const shared = traitsOf(label);
-  const labelled = peopleIn(rest, true);
+  const labelled = rest ? peopleIn(rest, true) : [];
   if (areNames(labelled) && (shared || labelled.length > 2)) {
     return {
       text,

@@ -1,34 +1,35 @@
 import compact from 'lodash/compact';
 import defaults from 'lodash/defaults';
 import isEmpty from 'lodash/isEmpty';
-import trim from 'lodash/trim';
 import * as v from 'valibot';
 import { shirtNumber } from '../../domain/fields';
-import { onOneLine, wordsOf } from './cleanText';
+import { wordsOf } from './cleanText';
 import { DATE } from './dates';
 import type { Finding } from './finding';
 import { fitsInName, LETTER } from './names';
+import { AMOUNT, CONTACT, TIME } from './otherNumbers';
 import { isIn, traitsOf } from './traits';
 import { NOTICE_WORDS, PARTICLES, REMARK_WORDS } from './vocabulary';
 
 const BRACKETED = /[([{]([^()[\]{}]*)[)\]}]?/g;
-const CONTACT =
-  /\S{1,64}@\S+\.\S+|(?:https?:|www\.)\S+|(?:\+\d{1,3} ?)?\b\d{3}(?:[ .-]?\d){5,}|\+\d[\d ]{7,}/g;
-const TIME = /\b\d{1,2}(?:[:.h]\d\d ?(?:[ap]m|h)?|h| ?[ap]m)\b/gi;
 const MARKED_SHIRT =
   /(?:#|\b(?:n\.? ?[º°]|(?:no|nr|num|n[uú]mero|number|shirt|jersey|dorsal|camisa|camisola)\b)[.:]?) ?(\d{1,3})\b/gi;
 const LEADING_NUMBER = /^[([]?(\d{1,3})(?!\d)[.º°ª)\]]*/;
 const SEPARATOR = /[,;:|/=–—·•)]| -|- |\.{2,}/;
-/** One that is not inside brackets. */
-export const COMMA = /[,;](?![^()]{0,80}\))/;
+/** One that is neither inside brackets nor in or before an amount. */
+export const COMMA = new RegExp(
+  `[,;](?![^()]{0,80}\\)| ?${AMOUNT.source})`,
+  'i',
+);
 const MOST_WORDS_BEFORE_REMARK = 14;
-const DECORATION = ' -+>•·‣⁃–—@!¡?¿';
+const DECORATION = '- +>•·‣⁃–—@!¡?¿';
+const WITHIN_DECORATION = new RegExp(`[^${DECORATION}](?:.*[^${DECORATION}])?`);
 
 /** Words for a trait that are surnames too. */
 const SURNAME = /^(Portero|Ala|Capit[aá]n|Zurdo|Wing|Forward|Redes|Gol)$/;
 
 export const undecorated = (text: string) =>
-  trim(onOneLine(text.replace(/[*_~]/g, ' ')), DECORATION);
+  WITHIN_DECORATION.exec(text.replace(/[*_~\s]+/g, ' '))?.[0] ?? '';
 
 /** A spreadsheet may have written 7 as "7,00". */
 export const numberIn = (text: string) => Number(text.replace(',', '.'));
@@ -61,8 +62,8 @@ function takeAside(finding: Finding, text: string) {
 
 /** A lone letter is an initial, as in "Dani C". */
 const isTrait = (words: string[]) =>
-  wordsOf(words.join('')).join('').length > 1 &&
-  !isEmpty(traitsOf(words.join(' ')));
+  !isEmpty(traitsOf(words.join(' '))) &&
+  wordsOf(words.join('')).join('').length > 1;
 
 const isLowerCase = (word: string) =>
   word === word.toLowerCase() && word !== word.toUpperCase();
@@ -101,8 +102,8 @@ function aroundName(text: string, isNumbered: boolean): string[] {
   const traitAt = words.findIndex(
     (word, at) =>
       at > 0 &&
-      wordsOf(word).join('').length > 1 &&
       isTrait(words.slice(at)) &&
+      wordsOf(word).join('').length > 1 &&
       !(words.length === 2 && SURNAME.test(word)),
   );
   const trait = traitAt < 0 ? [] : words.splice(traitAt);
@@ -139,6 +140,7 @@ export function readMention(text: string): Finding {
     source
       .replace(DATE, lift(takeDate))
       .replace(CONTACT, lift(ignore))
+      .replace(AMOUNT, lift(ignore))
       .replace(TIME, lift(ignore))
       .replace(
         MARKED_SHIRT,

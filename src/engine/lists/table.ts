@@ -7,6 +7,7 @@ import { columnsByContent, columnsHeaded, type Columns } from './columns';
 import { holdsForMost, nobody, type Finding } from './finding';
 import { under } from './message';
 import { LETTER, looksLikeName } from './names';
+import { AMOUNT } from './otherNumbers';
 import { readRow } from './tableRow';
 import { traitsOf, type Traits } from './traits';
 
@@ -53,7 +54,7 @@ function headedTable(rows: string[][]): Table | undefined {
 function bareTable(text: string, delimiter: string): Table | undefined {
   const rows = rowsOf(text, delimiter);
   // A program puts no space after its commas, and a person does.
-  const isTyped = delimiter === ',' && !/,\S/.test(text);
+  const isTyped = delimiter === ',' && !/,\S/.test(text.replace(AMOUNT, '0'));
   if (isTyped || !holdsForMost(rows, row => filled(row) > 1)) {
     return undefined;
   }
