@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { Stack } from '../../design-system';
+import { StyleSheet } from 'react-native';
 import { FormText } from '../forms/FormText';
 
 /** Minutes and seconds in one field, for `typedTime` to read. */
@@ -8,8 +8,13 @@ export function TimeField<Values extends FieldValues, Parsed>(
   props: ComponentProps<typeof FormText<Values, Parsed>>,
 ) {
   return (
-    <Stack fill>
-      <FormText inputMode="decimal" selectTextOnFocus {...props} />
-    </Stack>
+    <FormText
+      inputMode="decimal"
+      selectTextOnFocus
+      style={styles.field}
+      {...props}
+    />
   );
 }
+
+const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0 } });

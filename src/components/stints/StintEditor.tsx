@@ -21,6 +21,7 @@ import type { People } from '../../engine/match/queries/people';
 import type { Stint, Times } from '../../engine/match/queries/stints';
 import { figuresOf, replay } from '../../engine/match/replay';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import type { TrackChange } from '../../presenters/charts/rotationChart';
 import { minutesSummary } from '../../presenters/corrections';
 import { periodName } from '../../presenters/periods';
 import { usePeople, useRun } from '../../store/matchHooks';
@@ -40,7 +41,7 @@ import {
   stintFormSchema,
   type StintStart,
 } from './stintForm';
-import { StintTracks, type Track } from './StintTracks';
+import { StintTracks } from './StintTracks';
 
 type Props = {
   record: MatchRecord;
@@ -64,7 +65,7 @@ function tracksOf(
   people: People,
   { after, minutes }: Rehearsal,
   start: StintStart,
-): Track[] {
+): TrackChange[] {
   const trackOf = (id: string) => ({
     person: people.get(id)!,
     was: figuresOf(replay(record), id).stints,

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useFormState, type Control } from 'react-hook-form';
-import { Row, Stack } from '../../design-system';
+import { StyleSheet } from 'react-native';
+import { Row } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { endOfPeriod } from '../../engine/match/queries/stints';
 import { byShirtNumber } from '../../engine/teams/squad';
@@ -25,42 +26,38 @@ export function StintFields({ record, control, isKept, isNew, period }: Props) {
     ...byShirtNumber([...usePeople(record).values()]).map(personOption),
     { value: NOBODY, label: t`Nobody` },
   ];
-  const picker = { control, options };
+  const picker = { control, options, style: styles.field };
   return (
     <>
       <Row gap="sm" align="top">
-        <Stack fill>
-          <FormPicker {...picker} name="played" label={t`Who played`} />
-        </Stack>
-        <Stack fill>
-          {isKept ? (
-            <FormPicker
-              {...picker}
-              key="partner"
-              name="partner"
-              label={t`Changed with`}
-              blank={t`As in the log`}
-            />
-          ) : (
-            <FormPicker
-              {...picker}
-              key="replaced"
-              name="replaced"
-              label={t`In place of`}
-            />
-          )}
-        </Stack>
+        <FormPicker {...picker} name="played" label={t`Who played`} />
+
+        {isKept ? (
+          <FormPicker
+            {...picker}
+            key="partner"
+            name="partner"
+            label={t`Changed with`}
+            blank={t`As in the log`}
+          />
+        ) : (
+          <FormPicker
+            {...picker}
+            key="replaced"
+            name="replaced"
+            label={t`In place of`}
+          />
+        )}
       </Row>
       <Row gap="sm" align="top">
         {isNew && (
-          <Stack fill>
-            <FormPicker
-              control={control}
-              name="period"
-              label={t`Period`}
-              options={periodOptions(record.match, record.match.currentPeriod)}
-            />
-          </Stack>
+          <FormPicker
+            control={control}
+            name="period"
+            label={t`Period`}
+            style={styles.field}
+            options={periodOptions(record.match, record.match.currentPeriod)}
+          />
         )}
         <Row fill gap="sm">
           <TimeField
@@ -85,3 +82,5 @@ export function StintFields({ record, control, isKept, isNew, period }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0 } });

@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Row, space, Text, useSize } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import { withClockPaused } from '../../engine/match/commands/clock';
-import type { Person } from '../../engine/match/queries/people';
 import { timePlayedMs } from '../../engine/match/queries/reading';
-import type { Span } from '../../engine/match/replay/figures';
-import { rotationChart } from '../../presenters/charts/rotationChart';
+import {
+  rotationChart,
+  type TrackChange,
+} from '../../presenters/charts/rotationChart';
 import { numbered } from '../../presenters/people';
 import { ChartDrawing } from '../MatchReport/ChartDrawing';
 
-export type Track = { person: Person; was: Span[]; is: Span[] };
+const [ROW_HEIGHT, SCALE_HEIGHT] = [26, 18];
 
 /** Players' stints over the match, with the time that they gain in yellow and the time that they lose dashed. */
 export function StintTracks({
@@ -17,7 +18,7 @@ export function StintTracks({
   tracks,
 }: {
   record: MatchRecord;
-  tracks: Track[];
+  tracks: TrackChange[];
 }) {
   const { size, measured } = useSize({ width: 0, height: 0 });
   if (timePlayedMs(record, Date.now()) === 0) {
@@ -28,7 +29,7 @@ export function StintTracks({
     rotationChart(withClockPaused(record, Date.now()), size.width);
   return (
     <Card aria-hidden style={styles.card}>
-      <Row gap="xs" align="top">
+      <Row gap="xs" align="stretch">
         <View style={styles.names}>
           {tracks.map(({ person }) => (
             <Row key={person.id} style={styles.row}>
@@ -39,14 +40,7 @@ export function StintTracks({
           ))}
         </View>
         <View {...measured} style={styles.tracks}>
-          {tracks.map(({ person, was, is }) => (
-            <Row key={person.id} style={styles.row}>
-              {chart && <ChartDrawing {...chart.changeOf(person, was, is)} />}
-            </Row>
-          ))}
-          <Row style={styles.scale}>
-            {chart && <ChartDrawing {...chart.scale} />}
-          </Row>
+          {chart && <ChartDrawing {...chart.changes(tracks, ROW_HEIGHT)} />}
         </View>
       </Row>
     </Card>
@@ -55,8 +49,7 @@ export function StintTracks({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm, paddingRight: space.sm },
-  names: { width: '24%' },
+  names: { width: '24%', paddingBottom: SCALE_HEIGHT },
   tracks: { flex: 1, minWidth: 0 },
-  row: { height: 26 },
-  scale: { height: 18 },
+  row: { height: ROW_HEIGHT },
 });

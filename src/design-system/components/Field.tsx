@@ -5,6 +5,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { Chevron } from '../primitives/Chevron';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
@@ -84,6 +85,27 @@ export function FieldFace({ text, isBlank, icon }: FaceProps) {
         {text}
       </Text>
       <Icon name={icon} size={18} />
+    </View>
+  );
+}
+
+/** Looks like a text field, and opens a list. Its child takes the touch, and carries the words. */
+export function MenuFace({
+  text,
+  isBlank,
+  children,
+}: Omit<FaceProps, 'icon'> & { children: ReactNode }) {
+  return (
+    <View style={useStyles().face}>
+      <Text
+        color={isBlank ? 'textSecond' : 'text'}
+        numberOfLines={1}
+        aria-hidden
+      >
+        {text}
+      </Text>
+      <Chevron points="down" />
+      {children}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../themes/theme';
 import { size, space } from '../tokens/measures';
 import { MenuChip } from './Chip';
-import { Field, FieldFace, type FieldProps } from './Field';
+import { Field, MenuFace, type FieldProps } from './Field';
 
 export type Option<Value> = { value: Value; label: string };
 
@@ -143,13 +143,9 @@ export function PickerField<Value extends string>({
   const chosen = labelOf(props);
   return (
     <Field label={props.label} error={error} style={style}>
-      <Picker {...props}>
-        <FieldFace
-          text={chosen ?? props.blank ?? t`Choose`}
-          isBlank={!chosen}
-          icon="expand"
-        />
-      </Picker>
+      <MenuFace text={chosen ?? props.blank ?? t`Choose`} isBlank={!chosen}>
+        <Target {...props} isInFrame />
+      </MenuFace>
     </Field>
   );
 }

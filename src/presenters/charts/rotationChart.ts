@@ -32,6 +32,11 @@ export const noMinutesNote = () =>
 /** One player's stints, `top` points down the drawing. */
 type Lane = { person: Person; stints: Span[]; top: number };
 
+export type TrackChange = { person: Person; was: Span[]; is: Span[] };
+
+const topInRow = (index: number, rowHeight: number) =>
+  (index + 0.5) * rowHeight - HEIGHT / 2;
+
 const goalMarks = (places: { x: number; top: number }[]): Shape => ({
   d: places
     .map(({ x, top }) => diamond({ x, y: top + HEIGHT / 2 }, MARK_RADIUS))
@@ -77,10 +82,10 @@ export function rotationChart(record: MatchRecord, width: number) {
       Math.max(xOf(toMs), xOf(fromMs) + THINNEST_BAR),
       top + HEIGHT,
     );
-  const outlines = (spans: Span[], others: Span[]) =>
+  const outlines = (spans: Span[], others: Span[], top: number) =>
     uncovered(spans, others, totalMs)
       .map(({ fromMs, toMs = totalMs }) =>
-        box(xOf(fromMs), 1, xOf(toMs), HEIGHT - 1),
+        box(xOf(fromMs), top + 1, xOf(toMs), top + HEIGHT - 1),
       )
       .join('');
   const stintBars = (lanes: Lane[]) =>
@@ -119,34 +124,55 @@ export function rotationChart(record: MatchRecord, width: number) {
   ];
 
   return {
-    /** A track after a correction, with the time gained and lost marked. */
-    changeOf: (person: Person, was: Span[], is: Span[]) =>
-      drawing(width, HEIGHT, [
-        ...tracks([{ person, stints: is, top: 0 }]),
-        {
-          d: outlines(was, is),
-          stroke: 'textSecond',
-          strokeWidth: 1.5,
-          dashes: '4 3',
-        },
-        { d: outlines(is, was), fill: 'signal', stroke: 'ink', strokeWidth: 2 },
-      ]),
+    /** Tracks after a correction, with the time gained and lost marked, over the scale. */
+    changes(changes: TrackChange[], rowHeight: number) {
+      const lanes = changes.map(({ person, was, is }, index) => ({
+        person,
+        was,
+        stints: is,
+        top: topInRow(index, rowHeight),
+      }));
+      const foot = changes.length * rowHeight;
+      return drawing(
+        width,
+        foot + HEIGHT,
+        [
+          ...tracks(lanes),
+          {
+            d: lanes
+              .map(({ was, stints, top }) => outlines(was, stints, top))
+              .join(''),
+            stroke: 'textSecond',
+            strokeWidth: 1.5,
+            dashes: '4 3',
+          },
+          {
+            d: lanes
+              .map(({ was, stints, top }) => outlines(stints, was, top))
+              .join(''),
+            fill: 'signal',
+            stroke: 'ink',
+            strokeWidth: 2,
+          },
+        ],
+        labels(foot + SCALE_BASELINE),
+      );
+    },
     scale: drawing(width, HEIGHT, [], labels(SCALE_BASELINE)),
     trackOf: ({ person, stints }: PlayerLine) =>
       drawing(width, HEIGHT, withGoals([{ person, stints, top: 0 }])),
     /** The scale and every track as one drawing, each in the middle of a row. */
     stacked(lines: PlayerLine[], rowHeight: number) {
-      const inset = (rowHeight - HEIGHT) / 2;
       const lanes = lines.map(({ person, stints }, index) => ({
         person,
         stints,
-        top: (index + 1) * rowHeight + inset,
+        top: topInRow(index + 1, rowHeight),
       }));
       return drawing(
         width,
         (lines.length + 1) * rowHeight,
         withGoals(lanes),
-        labels(inset + SCALE_BASELINE),
+        labels(topInRow(0, rowHeight) + SCALE_BASELINE),
       );
     },
   };

@@ -1,4 +1,5 @@
 import countBy from 'lodash/countBy';
+import uniq from 'lodash/uniq';
 import { firstLetters } from '../../../domain/letters';
 import type { MatchPlayer } from '../../../domain/match';
 import type { Player, Position } from '../../../domain/team';
@@ -67,20 +68,23 @@ function nameForms(name: string) {
 export function withShortNames<Wearer extends Pick<Player, 'name' | 'number'>>(
   wearers: Wearer[],
 ) {
-  const named = wearers.map(wearer => ({
-    wearer,
-    forms: nameForms(wearer.name),
-  }));
-  const uses = countBy(
-    named.flatMap(({ forms }) => [...new Set(forms.map(foldText))]),
-  );
-  const bearers = countBy(wearers, ({ name }) => foldText(name));
+  const named = wearers.map(wearer => {
+    const forms = uniq(nameForms(wearer.name));
+    return {
+      wearer,
+      forms,
+      keys: forms.map(foldText),
+      folded: foldText(wearer.name),
+    };
+  });
+  const uses = countBy(named.flatMap(({ keys }) => uniq(keys)));
+  const bearers = countBy(named, 'folded');
   const unnumbered = new Map<string, number>();
-  return named.map(({ wearer, forms }) => {
+
+  return named.map(({ wearer, forms, keys, folded }) => {
     const { name, number } = wearer;
-    let shortName = forms.find(form => uses[foldText(form)] === 1) ?? name;
+    let shortName = forms[keys.findIndex(key => uses[key] === 1)] ?? name;
     // Namesakes are told apart by their shirts, or failing that by a count.
-    const folded = foldText(name);
     if (number === undefined) {
       const place = (unnumbered.get(folded) ?? 0) + 1;
       unnumbered.set(folded, place);
