@@ -3,7 +3,8 @@ import { isNameHeading } from './columns';
 import { nobody, type Finding } from './finding';
 import { COMMA, joinMentions, readMention, undecorated } from './mention';
 import { looksLikeName } from './names';
-import { traitsOf, type Traits } from './traits';
+import { isIn, traitsOf, type Traits } from './traits';
+import { MONTHS } from './vocabulary';
 
 export type Line = {
   text: string;
@@ -52,8 +53,9 @@ function addChunk(people: Finding[], chunk: string): Finding[] {
   return [...people.slice(0, -1), joinMentions(last, more)];
 }
 
-/** "1. Rui 2. Leo 3. Gil" and "Rui / Leo / Gil" are lists that have lost their line breaks. */
+/** "Rui 1 Leo 7 Gil 9", "1. Rui 2. Leo 3. Gil" and "Rui / Leo / Gil" are lists that have lost their line breaks. */
 const RUNS = [
+  { shape: /^\D{2}.*\d$/, between: /(?<=\d) (?=\D)/, least: 3 },
   { between: / (?=#?\d{1,2}\b[-.) ]+[^\d\s])/, least: 3 },
   { between: /[/|•·]/, least: 3 },
   // Dashes also part one player's facts.
@@ -61,10 +63,11 @@ const RUNS = [
 ];
 
 function withCommas(text: string) {
-  for (const { between, least } of RUNS) {
+  for (const { shape, between, least } of RUNS) {
     const parts = text.split(between);
     const isRun =
       parts.length >= least &&
+      shape?.test(text) !== false &&
       parts.every(part => looksLikeName(readMention(part).name));
     if (isRun) {
       return parts.join(',');
@@ -82,10 +85,12 @@ function peopleIn(text: string, isRun = false) {
 }
 
 /** "Domingo 10:30" is a time of day, though Domingo is a name. */
-const isAppointment = ({ name, leadingNumber, source }: Finding) =>
+const isAppointment = ({ name, leadingNumber, source, born }: Finding) =>
   leadingNumber === undefined &&
-  /^domingo( |$)/i.test(name) &&
-  /\d([:./]\d| ?h| de )/i.test(source);
+  /^(domingo|dom|sun|mon)\.?( |$)/i.test(name) &&
+  !(born && name.includes(' ')) &&
+  (/\d([:./]\d| ?h| de )/i.test(source) ||
+    wordsOf(source.replace(name, '')).some(isIn(...MONTHS)));
 
 const areNames = (people: Finding[]) =>
   people.length > 0 &&

@@ -4,15 +4,14 @@ import { isIn } from './traits';
 import { NOTICE_WORDS, PARTICLES } from './vocabulary';
 
 const LETTERS = 'A-Za-zªÀ-ÖØ-öø-\\u1fff\\u3040-\\ud7af';
-const NAME = new RegExp(`^[${LETTERS}][-${LETTERS} .'’´\`"“”]*$`);
+const NAME = new RegExp(`^["“'‘]?[${LETTERS}][-${LETTERS} .'‘’´\`"“”]*$`);
 const RUN_OF_LETTERS = new RegExp(`[${LETTERS}]+`, 'g');
 const INITIALS = /^([A-Z]J|[B-DF-HJ-NP-TV-XZ]{2}|II+)$/;
 const MOST_WORDS = 6;
 
 export const LETTER = new RegExp(`[${LETTERS}]`);
 
-export const fitsInName = (word: string) =>
-  NAME.test(word.replace(/^["“'‘]/, ''));
+export const fitsInName = (word: string) => NAME.test(word);
 
 export function looksLikeName(text: string) {
   // Before a surname, Kit is no strip.

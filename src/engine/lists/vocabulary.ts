@@ -83,12 +83,12 @@ export const NOTICE_WORDS = setOf(`
   squad team roster players total vs versus against time date league cup tournament season
   futsal football fc sports centre center arena gym home away bring reminder message omitted
   monday tuesday wednesday thursday friday saturday sunday today tomorrow tonight the we you your
-  who january february september october november december
+  tues wed thurs fri sat who january february september october november december
   hola buenas buenos gracias chicos chicas todos saludos vamos partido entreno entrenamiento
   convocatoria convocados plantilla equipo jugadores lista listado hora lugar fecha pabellon
   polideportivo equipacion camiseta jornada liga copa torneo temporada futbol club cd cf fs contra rival
   quedamos traer traed nos mensaje lunes martes miercoles jueves viernes sabado hoy manana
-  quien enero febrero septiembre octubre noviembre diciembre
+  sab quien enero febrero septiembre octubre noviembre diciembre
   ola bom boa obrigado obrigada pessoal malta galera valeu abraco bora jogo treino convocacao
   plantel equipa elenco jogadores horario local data pavilhao ginasio quadra equipamento
   uniforme torneio taca epoca futebol clube pelada pix valor adversario levar mensagem
@@ -103,7 +103,7 @@ export const REMARK_WORDS = setOf(`
   llega llego llegara tarde viene voy va si duda lesionado lesionada lesionados sancionado baja
   bajas pagado confirmado confirmada confirmados ausente ausentes invitado nuevo quizas solo
   sale antes despues hasta con para que
-  chego chega vou vai nao sim talvez atrasado duvida machucado castigado pago convidado novo
+  chego chega vou vai nao sim talvez atrasado duvida machucado castigado pago pg convidado novo
   sai depois ate com`);
 
 /** "Março" keeps its cedilla, since Marco plays. */
