@@ -21,3 +21,15 @@ test.each([
     expect(drawn).toEqual(['abcd', atFirst, next]);
   },
 );
+
+test('the rows on screen keep their keys when fewer of them fit', async () => {
+  const rows = Array.from({ length: 60 }, (_, index) => `match ${index}`);
+  const { result, rerender } = await renderHook(
+    inView => rows.map(useFirstInView(rows, inView, row => row).keyExtractor),
+    { initialProps: 9 },
+  );
+  const keys = result.current;
+  await rerender(6);
+  expect(result.current).toEqual(keys);
+  expect([keys[8], keys[59]]).toEqual(['8', 'match 59']);
+});

@@ -89,11 +89,15 @@ describe.each([
   test('everything is drawn inside its chart, and no two labels meet', () => {
     fc.assert(
       fc.property(fc.integer({ min: 240, max: 900 }), fullWidth => {
-        const { scale, trackOf } = rotationChart(match.record, fullWidth / 2);
+        const { scale, trackOf, stacked } = rotationChart(
+          match.record,
+          fullWidth / 2,
+        );
         const drawings = [
           goalsChart(match.record, fullWidth, 144),
           scale,
           ...linesOf(match).map(trackOf),
+          stacked(linesOf(match), 32),
         ];
         for (const { width, height, shapes, labels } of drawings) {
           const outside = [
@@ -222,7 +226,7 @@ describe('the rotation', () => {
   const match = wonMatch();
   const lineOf = number =>
     linesOf(match).find(({ person }) => person.number === number);
-  const { trackOf } = rotationChart(match.record, 412);
+  const { trackOf, stacked, changes } = rotationChart(match.record, 412);
   const minuteAt = ({ x }) => Math.round(x - 6) / 10;
   const bars = (number, ink) =>
     filled(trackOf(lineOf(number)), ink).map(corners =>
@@ -238,6 +242,37 @@ describe('the rotation', () => {
     expect(
       filled(trackOf(lineOf(20)), 'signal').map(([top]) => minuteAt(top)),
     ).toEqual([30.8]);
+  });
+
+  const inRows = (drawing, ink) =>
+    filled(drawing, ink).map(
+      ([first, second]) =>
+        `${Math.floor(first.y / 30)}: ${minuteAt(first)}–${minuteAt(second)}`,
+    );
+
+  test('stacks each player’s stints and goals in their own row, under the scale', () => {
+    const drawing = stacked([7, 20].map(lineOf), 30);
+    expect(inRows(drawing, 'blue')).toEqual(['1: 0–5', '1: 14–20', '1: 26–32']);
+    expect(inRows(drawing, 'guest')).toEqual([
+      '2: 0–5',
+      '2: 14–20',
+      '2: 26–34',
+    ]);
+    expect(inRows(drawing, 'signal').at(-1)).toMatch(/^2: 30.8–/);
+  });
+
+  test('marks the time that a correction gives, in the row of whoever gains it', () => {
+    const [giver, taker] = [7, 21].map(lineOf);
+    const [given, ...kept] = giver.stints;
+    const drawing = changes(
+      [
+        { ...giver, was: giver.stints, is: kept },
+        { ...taker, was: [], is: [given] },
+      ],
+      30,
+    );
+    expect(inRows(drawing, 'blue')).toEqual(['0: 14–20', '0: 26–32']);
+    expect(inRows(drawing, 'signal')).toEqual(['1: 0–5']);
   });
 
   test('lists starters, then substitutes as they came on, then the unused', () => {
