@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import { memo } from 'react';
 import { useFormState, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../design-system';
@@ -20,7 +21,8 @@ type Props = {
   period: number;
 };
 
-export function StintFields({ record, control, isKept, isNew, period }: Props) {
+export const StintFields = memo((props: Props) => {
+  const { record, control, isKept, isNew, period } = props;
   const { errors } = useFormState({ control });
   const options = [
     ...byShirtNumber([...usePeople(record).values()]).map(personOption),
@@ -81,6 +83,6 @@ export function StintFields({ record, control, isKept, isNew, period }: Props) {
       </Row>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0 } });
