@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../primitives/Icon';
+import { Chevron } from '../primitives/Chevron';
 import { size } from '../tokens/measures';
 import { Picker } from './Picker';
 import { TextField, type TextFieldProps } from './TextField';
@@ -21,7 +21,7 @@ export function ComboField({ suggestions, ...field }: Props) {
       onChange={text => field.onChangeText?.(text ?? '')}
     >
       <View style={styles.button}>
-        <Icon name="expand" size={18} />
+        <Chevron points="down" />
       </View>
     </Picker>
   );
