@@ -68,7 +68,7 @@ export { Slab } from './sports/Slab';
 
 export { inkFrame, makeStyles, useTheme } from './themes/theme';
 export { ThemeProvider } from './themes/ThemeProvider';
-export { useLayout } from './themes/useLayout';
+export { useClearHeight, useLayout } from './themes/useLayout';
 
 export type { ColorRole } from './tokens/colors';
 export { radius, size, space } from './tokens/measures';

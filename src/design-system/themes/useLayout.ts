@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const USUAL_PHONE_WIDTH = 380;
 const TABLET_SIDE = 600;
@@ -24,4 +25,10 @@ export function useLayout() {
     /** Room for a list, and two columns beside it. */
     isVeryWide: width >= THREE_COLUMN_WIDTH,
   };
+}
+
+/** The window's height between the status bar and the home bar. */
+export function useClearHeight() {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom;
 }

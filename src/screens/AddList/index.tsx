@@ -16,6 +16,7 @@ import {
   space,
   Stack,
   Text,
+  useClearHeight,
   useLayout,
 } from '../../design-system';
 import { addPlayers, tickedPlayers } from '../../engine/lists/preview';
@@ -50,6 +51,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
   const [editedId, setEditedId] = useState<string>();
   const release = useLeaveGuard(rows.length > 0);
   const { isLandscape, height } = useLayout();
+  const room = useClearHeight() - BARS_HEIGHT;
   const fieldHeight = Math.round(height * (isLandscape ? 0.27 : 0.19));
   const joining = tickedPlayers(rows);
   const edited = rows.find(({ player }) => player.id === editedId);
@@ -144,10 +146,7 @@ export function AddList({ route, navigation }: RootScreenProps<'AddList'>) {
             data={rows}
             keyExtractor={({ player }) => player.id}
             initialNumToRender={Math.ceil(
-              (height -
-                BARS_HEIGHT -
-                (lead ? fieldHeight + LABELS_HEIGHT : 0)) /
-                size.row,
+              (room - (lead ? fieldHeight + LABELS_HEIGHT : 0)) / size.row,
             )}
             // Android would take the field's focus along with its view.
             removeClippedSubviews={false}

@@ -12,7 +12,7 @@ import {
   size,
   space,
   Stack,
-  useLayout,
+  useClearHeight,
 } from '../../design-system';
 import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
@@ -58,7 +58,7 @@ export const Matches = memo((props: Props) => {
       ),
     [groups],
   );
-  const { height } = useLayout();
+  const height = useClearHeight();
   const inView = countWithin(
     rows,
     height - BARS_HEIGHT - live.length * LIVE_CARD_HEIGHT,

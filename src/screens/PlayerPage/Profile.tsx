@@ -17,7 +17,7 @@ import {
   space,
   Stack,
   Text,
-  useLayout,
+  useClearHeight,
 } from '../../design-system';
 import { AVAILABILITIES, type Player } from '../../domain/team';
 import type { MatchFilter } from '../../engine/history/filter';
@@ -61,7 +61,7 @@ export function Profile({ career, player, initialFilter }: Props) {
     [career, filter],
   );
   const openMatch = useOpenMatch();
-  const { height } = useLayout();
+  const height = useClearHeight();
   const { isBeside, width } = useLeadLayout();
   const listing = useFirstInView(
     appearances,

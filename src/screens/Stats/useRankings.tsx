@@ -2,7 +2,13 @@ import { t } from '@lingui/core/macro';
 import chunk from 'lodash/chunk';
 import clamp from 'lodash/clamp';
 import { useState } from 'react';
-import { LinkButton, Section, size, useLayout } from '../../design-system';
+import {
+  LinkButton,
+  Section,
+  size,
+  useClearHeight,
+  useLayout,
+} from '../../design-system';
 import type { StatsOverview } from '../../engine/stats/overview';
 import { MEASURES, type Measure } from '../../engine/stats/rankings';
 import { measureNoun } from '../../presenters/season/rankings';
@@ -41,7 +47,8 @@ export function useRankings(
       WIDEST_COLUMN,
     );
   const layout = { measures, sortedBy, nameWidth: room - figuresWidth };
-  const { height, isTablet, isLandscape } = useLayout();
+  const { isTablet, isLandscape } = useLayout();
+  const height = useClearHeight();
   const leadHeight =
     LEAD_HEIGHTS[isTablet ? (isLandscape ? 'beside' : 'tablet') : 'phone'];
   const rowsInView = Math.max(0, Math.ceil((height - leadHeight) / size.touch));
