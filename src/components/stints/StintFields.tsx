@@ -57,32 +57,34 @@ export const StintFields = memo((props: Props) => {
             control={control}
             name="period"
             label={t`Period`}
-            style={styles.field}
+            style={styles.period}
             options={periodOptions(record.match, record.match.currentPeriod)}
           />
         )}
-        <Row fill gap="sm">
-          <TimeField
-            control={control}
-            name="from"
-            label={t({ message: 'From', context: 'a time in a match' })}
-            error={Boolean(errors.from)}
-          />
-          <TimeField
-            control={control}
-            name="to"
-            label={t({ message: 'To', context: 'a time in a match' })}
-            placeholder={
-              endOfPeriod(record, period)
-                ? t({ message: 'End', context: 'of a period' })
-                : t`Now`
-            }
-            error={Boolean(errors.to)}
-          />
-        </Row>
+
+        <TimeField
+          control={control}
+          name="from"
+          label={t({ message: 'From', context: 'a time in a match' })}
+          error={Boolean(errors.from)}
+        />
+        <TimeField
+          control={control}
+          name="to"
+          label={t({ message: 'To', context: 'a time in a match' })}
+          placeholder={
+            endOfPeriod(record, period)
+              ? t({ message: 'End', context: 'of a period' })
+              : t`Now`
+          }
+          error={Boolean(errors.to)}
+        />
       </Row>
     </>
   );
 });
 
-const styles = StyleSheet.create({ field: { flex: 1, minWidth: 0 } });
+const styles = StyleSheet.create({
+  field: { flex: 1, minWidth: 0 },
+  period: { flex: 1.5, minWidth: 0 },
+});
