@@ -1,6 +1,9 @@
 import { useDeferredValue } from 'react';
 import { size, useLayout } from '../design-system';
 
+/** About how many points of rows are ready on either side of those in view. */
+const DRAWN_AHEAD = 800;
+
 /**
  * For a list that a filter changes while its start is in view. The first rows follow at once,
  * and the others keep what they held until those are drawn.
@@ -12,14 +15,15 @@ export function useFirstInView<Row>(
 ) {
   const inView = Math.max(1, rowsInView);
   const earlier = useDeferredValue(rows);
-  const mostInView = Math.max(inView, useLayout().height / size.row);
+  const { height } = useLayout();
+  const mostInView = Math.max(inView, height / size.row);
   return {
     data:
       earlier === rows
         ? rows
         : [...rows.slice(0, inView), ...earlier.slice(inView, rows.length)],
     initialNumToRender: inView,
-    windowSize: 3,
+    windowSize: 1 + 2 * Math.ceil(DRAWN_AHEAD / height),
     // Redrawing the rows that are there is quicker than replacing them.
     keyExtractor: (row: Row, index: number) =>
       index < mostInView ? String(index) : idOf(row),
