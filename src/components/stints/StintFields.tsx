@@ -33,7 +33,6 @@ export const StintFields = memo((props: Props) => {
     <>
       <Row gap="sm" align="top">
         <FormPicker {...picker} name="played" label={t`Who played`} />
-
         {isKept ? (
           <FormPicker
             {...picker}
@@ -61,7 +60,6 @@ export const StintFields = memo((props: Props) => {
             options={periodOptions(record.match, record.match.currentPeriod)}
           />
         )}
-
         <TimeField
           control={control}
           name="from"

@@ -27,61 +27,68 @@ type Props = {
   testID?: string;
 };
 
+type FaceProps = Omit<Props, 'flex' | 'style'> & {
+  onHold: (isHeld: boolean) => void;
+};
+
 /** Paper's is slow to draw, so it is left alone until what it shows changes. */
-const Block = memo(
+const Face = memo(
   ({
     label,
     text = label,
     onPress,
+    onHold,
     tone = 'plain',
     icon,
     note,
     disabled,
     busy,
-    flex,
-    style,
     testID,
-  }: Props) => {
-    const [isPressed, setPressed] = useState(false);
+  }: FaceProps) => {
     const { colors } = useTheme();
-    const blocks = useBlockStyles();
     const ink = disabled ? 'textSecond' : TONES[tone].text;
     const drawIcon = icon && (() => <Icon name={icon} size={18} color={ink} />);
     return (
-      <View
-        style={[
-          blocks[disabled ? 'disabled' : tone],
-          isPressed && styles.pressed,
-          { flex },
-          style,
-        ]}
+      <PaperButton
+        compact
+        accessibilityLabel={label}
+        testID={testID}
+        icon={drawIcon}
+        loading={busy}
+        disabled={disabled || busy}
+        onPress={guardTap({ onPress })}
+        onPressIn={() => onHold(true)}
+        onPressOut={() => onHold(false)}
+        rippleColor="transparent"
+        maxFontSizeMultiplier={1.15}
+        style={styles.button}
+        contentStyle={styles.content}
+        labelStyle={[styles.label, { color: colors[ink] }]}
       >
-        <PaperButton
-          compact
-          accessibilityLabel={label}
-          testID={testID}
-          icon={drawIcon}
-          loading={busy}
-          disabled={disabled || busy}
-          onPress={guardTap({ onPress })}
-          onPressIn={() => setPressed(true)}
-          onPressOut={() => setPressed(false)}
-          rippleColor="transparent"
-          maxFontSizeMultiplier={1.15}
-          style={styles.button}
-          contentStyle={styles.content}
-          labelStyle={[styles.label, { color: colors[ink] }]}
-        >
-          {note ? `${text} · ${note}` : text}
-        </PaperButton>
-      </View>
+        {note ? `${text} · ${note}` : text}
+      </PaperButton>
     );
   },
 );
 
-export const Button = (props: Props) => (
-  <Block {...props} onPress={useLatestCallback(props.onPress)} />
-);
+export function Button({ flex, style, onPress, ...face }: Props) {
+  const [isHeld, setHeld] = useState(false);
+  const blocks = useBlockStyles();
+  const { disabled, tone = 'plain' } = face;
+  const press = useLatestCallback(onPress);
+  return (
+    <View
+      style={[
+        blocks[disabled ? 'disabled' : tone],
+        isHeld && styles.pressed,
+        { flex },
+        style,
+      ]}
+    >
+      <Face {...face} onPress={press} onHold={setHeld} />
+    </View>
+  );
+}
 
 const styles = StyleSheet.create({
   button: { borderRadius: radius.tag },

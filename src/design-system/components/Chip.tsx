@@ -11,7 +11,6 @@ import { radius, size, space } from '../tokens/measures';
 type FaceProps = {
   label: string;
   icon?: IconName;
-
   /** The label is then only spoken. */
   iconOnly?: boolean;
   /** Given only for a chip that is on or off; a screen reader then says which. */

@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
   tag: {
     paddingHorizontal: 4,
     borderRadius: radius.tag,
-
     flexShrink: 0,
   },
   large: { fontSize: 14, lineHeight: 22, paddingHorizontal: 6 },

@@ -24,7 +24,6 @@ function Underlay({ children }: { children: ReactNode }) {
 /** Draws sheets, forms, confirmations and toasts over the app. */
 export function OverlayHost({ children }: { children: ReactNode }) {
   const question = useOpenQuestion(state => state.question);
-
   const [dialog, showDialog] = useState<ReactNode>();
   return (
     <ShowDialog value={showDialog}>

@@ -36,7 +36,6 @@ export const ListedPlayer = memo(
           onChange={value => onChange(id, { isTicked: value })}
           style={styles.tick}
         />
-
         <ListRow
           ruled={ruled}
           label={spokenList(numbered(number, name), detail, clash)}
