@@ -1,5 +1,5 @@
-import { useDeferredValue } from 'react';
-import { size, useLayout } from '../design-system';
+import { useDeferredValue, useState } from 'react';
+import { useLayout } from '../design-system';
 
 /** About how many points of rows are ready on either side of those in view. */
 const DRAWN_AHEAD = 800;
@@ -16,13 +16,16 @@ export function useFirstInView<Row>(
   const inView = Math.max(1, rowsInView);
   const earlier = useDeferredValue(rows);
   const { height } = useLayout();
-  const mostInView = Math.max(inView, height / size.row);
+  const [mostInView, setMostInView] = useState(inView);
+  if (inView > mostInView) {
+    setMostInView(inView);
+  }
   return {
     data:
       earlier === rows
         ? rows
         : [...rows.slice(0, inView), ...earlier.slice(inView, rows.length)],
-    initialNumToRender: inView,
+    initialNumToRender: mostInView,
     windowSize: 1 + 2 * Math.ceil(DRAWN_AHEAD / height),
     // Redrawing the rows that are there is quicker than replacing them.
     keyExtractor: (row: Row, index: number) =>
