@@ -86,7 +86,6 @@ export const Matches = memo((props: Props) => {
       <FlatList
         {...useFirstInView(rows, inView, ({ match }) => match.id)}
         ref={list}
-
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <Stack gap="md">

@@ -112,7 +112,6 @@ export function MinutesChart({ appearances, width }: Props) {
             horizontal
             inverted
             tabIndex={0}
-
             contentContainerStyle={[
               styles.columns,
               { minHeight: tallest + 40 },

@@ -104,7 +104,6 @@ export function Profile({ career, player, initialFilter }: Props) {
         <CardList
           {...scrolling}
           {...listing}
-
           ListHeaderComponent={
             <Stack gap="md" style={styles.above}>
               {lead}
