@@ -28,5 +28,5 @@ export const isPlayer = ({ kind }: Pick<Finding, 'kind'>) => kind === 'player';
 /** Whether at least half pass, and so at least one. */
 export const holdsForMost = <Item>(
   items: Item[],
-  passes: (item: Item, index: number) => unknown,
+  passes: (item: Item, index: number, items: Item[]) => unknown,
 ) => items.length > 0 && items.filter(passes).length * 2 >= items.length;

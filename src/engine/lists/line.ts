@@ -19,7 +19,7 @@ export type Line = {
 };
 
 const AND = / (?:and|&) /;
-/** These also stand inside surnames, so they part only the end of a run of names. */
+/** These also stand inside surnames, so they part only the end of a run of names, or two names of one length. */
 const LAST_AND = / [ye] /;
 /** In "14 años" the number is no shirt, and the word no name. */
 const MEASURE = /^\d+ (years?|yrs|anos|kg|cm|min|mins|goals|goles|golos)\b/;
@@ -76,7 +76,14 @@ function withCommas(text: string) {
   return text;
 }
 
-function peopleIn(text: string, isRun = false) {
+function isCouple(text: string) {
+  const [first, second] = text
+    .split(LAST_AND)
+    .map(name => name.split(' ').length);
+  return first === second && !/\d/.test(text);
+}
+
+function peopleIn(text: string, isRun = isCouple(text)) {
   const chunks = withCommas(text).split(COMMA).filter(undecorated);
   const last = chunks.splice(chunks.length > 1 || isRun ? -1 : chunks.length);
   return [...chunks, ...last.flatMap(chunk => chunk.split(LAST_AND))]

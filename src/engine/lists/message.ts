@@ -12,9 +12,6 @@ const SENDER =
   /^(?:\[(?=[^\]\n]*\d:\d\d)[\d/.:, apm-]{8,30}\]|[\d/.-]{6,10},? \d{1,2}:\d\d[ apm.]* -) [^:\n]{1,60}:/gim;
 const BULLET = /^\s*[-+•·‣⁃–—]|^\s*\* /;
 
-/** "a) Rui" and "b. Leo", but not the initial of "C. Vidal". */
-const LETTERING = /^ *(?:[A-Za-z]\)|[a-z]\. (?=[A-ZÀ-Þ]))/gm;
-
 export const withoutSenders = (text: string) => text.replace(SENDER, '');
 
 type MarkedLine = Line & { isMarked: boolean };
@@ -107,7 +104,7 @@ function withCaptainMarked(findings: Finding[], lines: Line[]) {
 
 /** Reads a list as it is typed in a chat or a note. */
 export function readMessage(text: string, chosen?: CommaReading) {
-  const written = paragraphsOf(withOneLineEach(text.replace(LETTERING, '- ')));
+  const written = paragraphsOf(withOneLineEach(text));
   const hasPeople = (line: Line) => line.people.length > 0;
   const marks = written
     .flat()

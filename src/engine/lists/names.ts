@@ -19,6 +19,7 @@ export function looksLikeName(text: string) {
   return (
     text.length <= LIMITS.name &&
     NAME.test(text) &&
+    !/^[a-z]$/i.test(text) &&
     words.filter(word => !PARTICLES.has(word)).length <= MOST_WORDS &&
     !words.some(isIn(NOTICE_WORDS))
   );

@@ -9,7 +9,7 @@ const AMOUNTS = [
   // A fee, a share or a measure: "5,50 €", "100%", "10' late", "1,75 m".
   /\b\d{1,4}(?:[.,]\d\d?)? ?(?:[%'’]|[€$£](?! \d)|euros?|eur|reais|°[CF]|µm|m[23])/,
   /(?:\b\d[.,]|(?<=\b\d,))\d\d ?m/,
-  /\b50\/50/,
+  /\b(?:50\/50|1\/2)/,
   // Friends who come along.
   /\+ ?\d(?: (?:friends?|amig[oa]s?))?(?= *(?:[),;]|$))/,
   // An age group, a half or a class at school.

@@ -6,10 +6,12 @@ import { accept, refuse, type Outcome } from '../outcome';
 import { cleanText, wordsOf } from './cleanText';
 import { dateReadings, orderShownBy, type DateOrder } from './dates';
 import { holdsForMost, isPlayer, type Finding } from './finding';
+import { takeKitSizes } from './kitSizes';
+import { countsOn, withoutLettering } from './lettering';
 import { takeShirt } from './mention';
 import { readMessage, withoutSenders, type CommaReading } from './message';
 import { tidyName } from './names';
-import { readTable } from './table';
+import { readBareTable, readHeadedTable } from './table';
 
 type NumberReading = 'shirts' | 'order';
 
@@ -38,19 +40,34 @@ export const listTooLarge = () =>
 
 const listTooLong = () => refuse({ code: 'listTooLong', limit: LIMITS.squad });
 
+type Found = {
+  findings: Finding[];
+  places: number[];
+  ignoredColumns: string[];
+  hasHeadings?: boolean;
+  commas?: CommaReading;
+};
+
+/** Without headings, only the list as a whole shows what a letter beside a name means. */
+function readUnheaded(text: string, commas?: CommaReading): Found {
+  const { rest, sizes } = takeKitSizes(withoutLettering(text));
+  const table = readBareTable(rest);
+  return {
+    ...(table ?? readMessage(rest, commas)),
+    ignoredColumns: compact([...(table?.ignoredColumns ?? []), sizes]),
+  };
+}
+
 /** What the numbers before the names are likely to be, and whether the list leaves any doubt. */
-function judgeNumbers(
-  places: number[],
-  findings: Finding[],
-  hasHeadings?: boolean,
-): { likely: NumberReading; isOpen?: boolean } {
+function judgeNumbers({ places, findings, hasHeadings }: Found): {
+  likely: NumberReading;
+  isOpen?: boolean;
+} {
   const numbered = findings.filter(each => each.leadingNumber !== undefined);
-  const counts = (place: number, at: number) =>
-    place === 1 || place - 1 === places[at - 1];
-  if (numbered.length === 0 || !holdsForMost(places, counts)) {
+  if (numbered.length === 0 || !holdsForMost(places, countsOn)) {
     return { likely: 'shirts' };
   }
-  if (!places.every(counts)) {
+  if (!places.every(countsOn)) {
     return { likely: 'shirts', isOpen: true };
   }
   const restarts = places.lastIndexOf(1) > 0;
@@ -92,7 +109,7 @@ export function readList(
   if (written.length > LIMITS.listBytes) {
     return listTooLarge();
   }
-  const text = withoutSenders(cleanText(written));
+  const text = withoutSenders(cleanText(written)).replace(/^sep=.\n/, '');
   const lines = text.split('\n');
   if (
     lines.filter(line => /[^\s,;"]/.test(line)).length > MOST_LINES ||
@@ -100,14 +117,14 @@ export function readList(
   ) {
     return listTooLong();
   }
-  const table = readTable(text);
-  const message = table ? undefined : readMessage(text, chosen.commas);
-  const { findings = [], places = [] } = table ?? message ?? {};
+  const found: Found =
+    readHeadedTable(text) ?? readUnheaded(text, chosen.commas);
+  const { findings, commas, ignoredColumns } = found;
   if (findings.filter(isPlayer).length > LIMITS.squad) {
     return listTooLong();
   }
 
-  const { likely, isOpen } = judgeNumbers(places, findings, table?.hasHeadings);
+  const { likely, isOpen } = judgeNumbers(found);
   const numbers = (isOpen && chosen.numbers) || likely;
   const dates = findings.map(({ born }) =>
     born ? dateReadings(born, now) : {},
@@ -123,9 +140,9 @@ export function readList(
     open: {
       numbers: isOpen ? numbers : undefined,
       dates: shownOrder ? undefined : order,
-      commas: message?.commas,
+      commas,
     },
-    ignoredColumns: table?.ignoredColumns ?? [],
+    ignoredColumns,
   });
 }
 

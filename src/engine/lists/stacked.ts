@@ -24,7 +24,8 @@ export function withOneLineEach(text: string) {
   const isStacked =
     pattern.includes('name') &&
     !pattern.includes('numberedName') &&
-    pattern.length > 1 &&
+    // A position over names is their heading.
+    pattern.length > (pattern[0] === 'traits' ? 2 : 1) &&
     lines.length >= 2 * pattern.length &&
     lines.every((line, at) => contentOf(line) === pattern[at % pattern.length]);
   return isStacked

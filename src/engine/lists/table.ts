@@ -73,22 +73,7 @@ function bareTable(text: string, delimiter: string): Table | undefined {
     : undefined;
 }
 
-function tableIn(text: string) {
-  const delimiters = DELIMITERS.filter(each => text.includes(each));
-  const headed = delimiters.map(each => headedTable(rowsOf(text, each)));
-  return (
-    maxBy(compact(headed), ({ columns }) => filled(columns)) ??
-    delimiters.map(each => bareTable(text, each)).find(Boolean)
-  );
-}
-
-/** Reads a CSV file, or cells copied from a spreadsheet. Undefined if the text is neither. */
-export function readTable(text: string) {
-  const table = tableIn(text.replace(/^sep=.\n/, ''));
-  if (!table) {
-    return undefined;
-  }
-  const { rows, columns, headingsAt } = table;
+function readRows({ rows, columns, headingsAt }: Table) {
   const headings = rows[headingsAt] ?? [];
   const findings: Finding[] = [];
   let section: Traits = {};
@@ -127,4 +112,24 @@ export function readTable(text: string) {
       ),
     ),
   };
+}
+
+const delimitersIn = (text: string) =>
+  DELIMITERS.filter(each => text.includes(each));
+
+/** Reads a CSV file, or cells copied from a spreadsheet. Undefined unless it is one, with headings. */
+export function readHeadedTable(text: string) {
+  const table = maxBy(
+    compact(delimitersIn(text).map(each => headedTable(rowsOf(text, each)))),
+    ({ columns }) => filled(columns),
+  );
+  return table && readRows(table);
+}
+
+/** Reads a table by what its columns hold. Undefined if the text is none. */
+export function readBareTable(text: string) {
+  const table = delimitersIn(text)
+    .map(each => bareTable(text, each))
+    .find(Boolean);
+  return table && readRows(table);
 }

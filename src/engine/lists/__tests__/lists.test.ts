@@ -108,6 +108,9 @@ test('what is not read is kept to be shown', () => {
     '31/02/2011',
   ]);
   expect(ignoredColumns).toEqual(['Fee']);
+  expect(read('Rui 7 G\nLeo 9 M\nGil 4 G').value.ignoredColumns).toEqual([
+    'G/M',
+  ]);
 });
 
 test('only new players start ticked, and other lines come last', () => {
