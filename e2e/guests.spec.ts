@@ -77,7 +77,7 @@ test('a late squad player whose number a guest wears is offered a free one', asy
   await expect(
     app.text('Leo (Guest) already wears 14 in this match.'),
   ).toBeVisible();
-  await app.tap('Give Leo 15');
+  await app.tap('Give Leo (Guest) 15');
   await expect(app.id('player-14')).toContainText('Jon');
   await expect(app.id('player-15')).toContainText('Leo');
 });

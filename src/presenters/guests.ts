@@ -1,9 +1,11 @@
 import { plural, t } from '@lingui/core/macro';
-import type { Match } from '../domain/match';
+import type { MatchRecord } from '../domain/match';
 import type { Player } from '../domain/team';
+import { canStillJoin } from '../engine/guests/joining';
 import type { Guest } from '../engine/guests/roster';
 import { withShortNames } from '../engine/match/queries/people';
 import { dotted, listInWords } from '../i18n/phrases';
+import { numbered } from './people';
 
 export type Labelled<Someone> = Someone & { shortName: string; label: string };
 
@@ -37,12 +39,18 @@ export const numberChanged = (
     ? t`${wanted} is taken, so ${name} wears ${given}.`
     : t`${wanted} is taken, so ${name} has no number.`;
 
+export const hasJoinedQuestion = (guest: Guest, player: Player) => ({
+  title: t`Has ${guest.name} joined the squad?`,
+  message: t`${numbered(player.number, player.name)} is in the squad, and ${numbered(guest.number, guest.name)} is a guest in this match.`,
+  confirm: t`Same person`,
+});
+
 /** What joining the squad means for a guest in this match, or that they already have. */
-export function joiningNote({ status }: Match, joined: Player | undefined) {
+export function joiningNote(record: MatchRecord, joined: Player | undefined) {
   if (joined) {
     return t`${joined.name} is in the squad, and a guest in this match.`;
   }
-  return status === 'setup'
+  return canStillJoin(record)
     ? t`Someone added to the squad before kick-off plays this match as a squad player.`
     : t`Someone added to the squad stays a guest in this match and in earlier ones.`;
 }

@@ -26,6 +26,18 @@ export function useAllTeams() {
   return useMemo(() => [...teams.values()], [teams]);
 }
 
+/** The players of all the coach's own teams. */
+export function useClub() {
+  const teams = useAllTeams();
+  return useMemo(
+    () =>
+      teams.flatMap(({ team, players }) =>
+        team.kind === 'own' ? players : [],
+      ),
+    [teams],
+  );
+}
+
 /** A team's code depends on the others', so all are worked out together, once for each change. */
 const identitiesOf = onceEach((records: ReadonlyMap<string, TeamRecord>) => {
   const teams = [...records.values()].map(({ team }) => team);

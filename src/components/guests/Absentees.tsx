@@ -1,19 +1,10 @@
-import { t } from '@lingui/core/macro';
-import { ask, Chip, Row, Section } from '../../design-system';
+import { Chip, Row, Section } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
-import type { Player } from '../../domain/team';
-import {
-  absentees,
-  addSquadPlayer,
-  clashInMatch,
-  editGuest,
-} from '../../engine/guests/roster';
+import { absentees } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { hasText } from '../../engine/text';
-import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { askIfUnavailable } from '../../flows/askIfUnavailable';
+import { bringIn } from '../../flows/guests/arriving';
 import { numbered } from '../../presenters/people';
-import { refusalText } from '../../presenters/refusals';
 import { useSquad } from '../../store/teams';
 import { arrivalChip } from './arrivalChip';
 
@@ -23,7 +14,7 @@ type Props = {
   run: RunCommand;
   /** Part of a name, to narrow the list. */
   named?: string;
-  onAdded: (player: Player) => void;
+  onAdded?: () => void;
 };
 
 /** The squad players who are not in the match. A tap brings one onto the bench. */
@@ -31,35 +22,6 @@ export function Absentees({ title, record, run, named = '', onAdded }: Props) {
   const absent = absentees(record, useSquad(record.match.teamId)).filter(
     ({ name }) => hasText(name, named),
   );
-
-  /** Settles who wears a number that is taken. Undefined if the coach backs out. */
-  async function shirtFor(player: Player) {
-    const refusal = clashInMatch(record, player.number);
-    if (!refusal) {
-      return player;
-    }
-    const { holder, freeNumber: number } = refusal.reason;
-    const give = (name: string) =>
-      number ? t`Give ${name} ${number}` : t`Give ${name} no number`;
-    const answer = await ask({
-      title: t`Number ${refusal.reason.number} is taken`,
-      message: refusalText(refusal),
-      confirm: give(holder.isGuest ? holder.shortName : player.name),
-      alternative: holder.isGuest ? give(player.name) : undefined,
-    });
-    if (answer === 'confirm' && holder.isGuest) {
-      run(editGuest(holder.id, { ...holder, number }));
-      return player;
-    }
-    return answer && { number };
-  }
-
-  async function add(player: Player) {
-    const shirt = (await askIfUnavailable(player)) && (await shirtFor(player));
-    if (shirt && acceptedOrTold(run(addSquadPlayer(player, shirt)))) {
-      onAdded(player);
-    }
-  }
 
   return absent.length === 0 ? null : (
     <Section title={title}>
@@ -71,7 +33,9 @@ export function Absentees({ title, record, run, named = '', onAdded }: Props) {
               numbered(player.number, player.name),
               player.availability,
             )}
-            onPress={() => add(player)}
+            onPress={async () =>
+              (await bringIn(player, record, run)) && onAdded?.()
+            }
           />
         ))}
       </Row>

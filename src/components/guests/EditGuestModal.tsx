@@ -82,7 +82,7 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
       </Row>
       <FieldError message={refusal} />
       <Text variant="caption" color="textSecond">
-        {joiningNote(record.match, joined)}
+        {joiningNote(record, joined)}
       </Text>
     </FormModal>
   );

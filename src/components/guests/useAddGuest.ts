@@ -6,15 +6,15 @@ import { isSamePerson } from '../../engine/guests/identity';
 import type { Offer } from '../../engine/guests/offers';
 import {
   addGuest,
+  clashInMatch,
   guestFormSchema,
   guestsIn,
   removeFromMatch,
   withFreeNumber,
-  type Guest,
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { acceptedOrTold, showRefusal } from '../../flows/acceptedOrTold';
-import { askIfUnavailable } from '../../flows/askIfUnavailable';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { isWelcome } from '../../flows/guests/arriving';
 import { numberChanged, type Labelled } from '../../presenters/guests';
 import { guestAsTyped, useGuestForm } from './useGuestForm';
 
@@ -30,14 +30,20 @@ export function useAddGuest(
   const [added, setAdded] = useState<Added[]>([]);
   const staysOpen = record.match.status === 'setup';
 
-  function seat(guest: Guest, numberNote?: string) {
+  async function seat(wanted: Offer, shortName = wanted.name) {
+    if (!(await isWelcome(wanted, record))) {
+      return false;
+    }
+    const guest = withFreeNumber(record, wanted);
     const outcome = run(addGuest(guest));
-    if (!outcome.ok) {
-      // A clash is already written under the number.
-      outcome.reason.code === 'numberTakenInMatch'
-        ? form.setFocus('number')
-        : showRefusal(outcome);
-    } else if (staysOpen) {
+    if (!acceptedOrTold(outcome)) {
+      return false;
+    }
+    const numberNote =
+      wanted.number && wanted.number !== guest.number
+        ? numberChanged(shortName, wanted.number, guest.number)
+        : undefined;
+    if (staysOpen) {
       const seated = outcome.value.players
         .slice(-1)
         .map(({ id }) => ({ id, numberNote }));
@@ -47,25 +53,18 @@ export function useAddGuest(
       onClose();
       numberNote && showToast(numberNote);
     }
-    return outcome.ok;
+    return true;
   }
 
   /** A number or position that has been typed goes before the offered one. */
-  async function addOffered(offer: Labelled<Offer>) {
-    const { name, shortName, availability = 'available' } = offer;
+  function addOffered(offer: Labelled<Offer>) {
+    const { name, shortName } = offer;
     const typed = v.safeParse(guestFormSchema, { ...form.getValues(), name });
     if (!typed.success) {
-      form.trigger('number', { shouldFocus: true });
-    } else if (await askIfUnavailable({ name, availability })) {
-      const { number = offer.number, position = offer.position } = typed.output;
-      const guest = withFreeNumber(record, { ...offer, number, position });
-      seat(
-        guest,
-        number && number !== guest.number
-          ? numberChanged(shortName, number, guest.number)
-          : undefined,
-      );
+      return form.trigger('number', { shouldFocus: true });
     }
+    const { number = offer.number, position = offer.position } = typed.output;
+    return seat({ ...offer, number, position }, shortName);
   }
 
   function toggle(offer: Labelled<Offer>) {
@@ -75,10 +74,15 @@ export function useAddGuest(
       : addOffered(offer);
   }
 
-  const submit = form.handleSubmit(typed => seat(identify(typed)));
-  const submitAndClose = form.handleSubmit(
-    typed => seat(identify(typed)) && onClose(),
-  );
+  const addTyped = (next?: () => void) =>
+    form.handleSubmit(async typed => {
+      if (clashInMatch(record, typed.number)) {
+        // It is already written under the number.
+        form.setFocus('number');
+      } else if (await seat(identify(typed))) {
+        next?.();
+      }
+    })();
 
   return {
     form,
@@ -87,8 +91,8 @@ export function useAddGuest(
     staysOpen,
     added,
     toggle,
-    submit,
+    submit: () => addTyped(),
     /** A guest who has been typed and not yet added is not lost. */
-    finish: () => (form.formState.isDirty ? submitAndClose() : onClose()),
+    finish: () => (form.formState.isDirty ? addTyped(onClose) : onClose()),
   };
 }

@@ -46,8 +46,16 @@ export const isSamePerson = (one: Identity, other: Identity) =>
     id => id && (id === other.playerId || id === other.guestIdentity),
   );
 
+/** Who someone in a match is among these players: themselves, the one who was lent, or the one they became. */
+export const playerBehind = (someone: Identity, players: Player[]) =>
+  players.find(player => isSamePerson(identityOfPlayer(player), someone));
+
 export const haveSameName = (one: Shirt, other: Shirt) =>
   foldText(one.name) === foldText(other.name);
+
+/** Two people often share a first name, and seldom a full one. */
+export const haveSameFullName = (one: Shirt, other: Shirt) =>
+  haveSameName(one, other) && wordsOf(one.name).length > 1;
 
 export const namesAgree = (one: Shirt, other: Shirt) =>
   wordsAgree(wordsOf(one.name), wordsOf(other.name));

@@ -1,17 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
+import { isBeforeKickOff } from '../match/commands/beforeKickOff';
 import type { Command } from '../match/commands/command';
 import { peopleIn } from '../match/events';
 import { accept, refuse } from '../outcome';
 import { tookKick } from '../shootout/standing';
 import type { TeamCommand } from '../teams/editing';
-import {
-  identityOfPlayer,
-  isSamePerson,
-  namesAgree,
-  recognised,
-} from './identity';
+import { namesAgree, playerBehind, recognised } from './identity';
 import {
   absentees,
   clashInMatch,
@@ -21,15 +17,21 @@ import {
   squadFields,
   type Guest,
 } from './roster';
+
+/** Whether a guest who joins the squad now plays this match as a squad player. */
+export const canStillJoin = (record: MatchRecord) =>
+  record.match.status === 'setup' || isBeforeKickOff(record);
+
+/** The guest whom a player who was added to the squad by hand seems to be. */
+export const guestTakenFor = <Known extends Guest>(
+  player: Player,
+  guests: Known[],
+) => (player.guestIdentity ? undefined : recognised(player, guests));
+
 /** The squad player that a guest of this match has since become. */
-export function joinedAs(record: MatchRecord, guest: Guest, squad: Player[]) {
-  return (
-    squad.find(player => isSamePerson(identityOfPlayer(player), guest)) ??
-    absentees(record, squad).find(
-      player => !player.guestIdentity && recognised(player, [guest]),
-    )
-  );
-}
+export const joinedAs = (record: MatchRecord, guest: Guest, squad: Player[]) =>
+  playerBehind(guest, squad) ??
+  absentees(record, squad).find(player => guestTakenFor(player, [guest]));
 
 /** The players added to the squad since a draft was made who may be one of its guests. */
 export function possibleJoiners(record: MatchRecord, squad: Player[]) {

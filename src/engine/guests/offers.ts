@@ -1,3 +1,4 @@
+import defaults from 'lodash/defaults';
 import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
@@ -8,11 +9,12 @@ import { earlierMatches } from '../history/history';
 import { byShirtNumber } from '../teams/squad';
 import { foldText } from '../text';
 import {
+  haveSameFullName,
   haveSameName,
-  identityOfPlayer,
-  isSamePerson,
+  playerBehind,
   recognised,
 } from './identity';
+import { guestTakenFor } from './joining';
 import { isInMatch, type Guest } from './roster';
 
 /** A borrowed player comes with their availability in their own team. */
@@ -36,7 +38,13 @@ const asGuest = ({
 }: Player): Offer => ({ name, number, position, availability, guestIdentity });
 
 const isAmong = (players: Player[], guest: Guest) =>
-  players.some(player => isSamePerson(identityOfPlayer(player), guest));
+  Boolean(playerBehind(guest, players));
+
+/** Someone may be on the books of two teams, or have been added to one by hand. */
+const hasDoubleIn = (players: Player[], guest: Guest) =>
+  players.some(
+    each => haveSameName(each, guest) && each.number === guest.number,
+  );
 
 /** The guests who were since added to the squad by hand. One who played beside a player is someone else. */
 const joinedByHand = (
@@ -45,7 +53,7 @@ const joinedByHand = (
   matches: MatchDigest[],
 ) =>
   squad.flatMap(player => {
-    const guest = player.guestIdentity ? undefined : recognised(player, guests);
+    const guest = guestTakenFor(player, guests);
     const playedBeside = (match: MatchDigest) =>
       match.guests.some(each => each.guestIdentity === guest?.guestIdentity) &&
       match.squad.some(({ playerId }) => playerId === player.id);
@@ -63,20 +71,24 @@ export function guestOffers(
     ({ team }) =>
       team.kind === 'own' && !team.archived && team.id !== match.teamId,
   );
-  const club = [...squad, ...others.flatMap(({ players }) => players)];
+  const lendable = others.flatMap(({ players }) => players);
   const matches = earlierMatches(history, match);
   const known = uniqBy(
     matches.flatMap(({ guests }) => guests),
     'guestIdentity',
   ).map(guest => omit(guest, 'startSlot'));
-  const outsiders = known.filter(guest => !isAmong(club, guest));
-  const joined = joinedByHand(outsiders, squad, matches);
-  const playsForBoth = (guest: Guest) =>
+  const joined = joinedByHand(known, squad, matches);
+  const isInSquad = (guest: Guest) =>
     isAmong(squad, guest) ||
-    squad.some(own => haveSameName(own, guest) && own.number === guest.number);
+    joined.some(({ guestIdentity }) => guestIdentity === guest.guestIdentity);
 
   return {
-    earlier: outsiders.filter(guest => !joined.includes(guest)),
+    earlier: known.filter(
+      guest =>
+        !isInSquad(guest) &&
+        !isAmong(lendable, guest) &&
+        !hasDoubleIn(lendable, guest),
+    ),
     lenders: sortBy(others, [
       ({ players }) => !known.some(guest => isAmong(players, guest)),
       ({ team }) => foldText(team.name),
@@ -85,28 +97,31 @@ export function guestOffers(
         team,
         guests: byShirtNumber(players)
           .map(asGuest)
-          .filter(guest => !playsForBoth(guest)),
+          .filter(guest => !isInSquad(guest) && !hasDoubleIn(squad, guest)),
       }))
       .filter(({ guests }) => guests.length > 0),
   };
 }
 
-/** A typed guest is the offered one with that name, unless another number says otherwise. */
+/**
+ * A typed guest is the offered one with that name, who gives what was left blank.
+ * A first name with another number is someone else.
+ */
 export function asOffered(
   typed: Guest,
   { earlier, lenders }: GuestOffers,
   record: MatchRecord,
-): Guest {
+): Offer {
   const candidates = [
     ...earlier,
     ...lenders.flatMap(({ guests }) => guests),
   ].filter(
     offer =>
-      (!offer.number || !typed.number || offer.number === typed.number) &&
+      (!offer.number ||
+        !typed.number ||
+        offer.number === typed.number ||
+        haveSameFullName(offer, typed)) &&
       !isInMatch(record, offer),
   );
-  return {
-    ...typed,
-    guestIdentity: recognised(typed, candidates)?.guestIdentity,
-  };
+  return defaults({}, typed, recognised(typed, candidates));
 }

@@ -13,6 +13,7 @@ import { numberClash } from '../shirtNumbers';
 import { tookKick } from '../shootout/standing';
 import { byShirtNumber } from '../teams/squad';
 import {
+  haveSameFullName,
   identified,
   identityOfPlayer,
   isSamePerson,
@@ -104,6 +105,9 @@ const addToBench =
 /** Whether someone is on the match's list already, as a squad player or as a guest. */
 export const isInMatch = ({ players }: MatchRecord, who: Identity) =>
   identified(players).some(listed => isSamePerson(listed, who));
+
+export const hasNamesakeIn = ({ players }: MatchRecord, who: Guest) =>
+  players.some(listed => haveSameFullName({ name: storedName(listed) }, who));
 
 export const addGuest =
   (guest: Guest): Command =>

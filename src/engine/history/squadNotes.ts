@@ -5,6 +5,7 @@ import type { MatchDigest } from '../../domain/digest';
 import type { Match } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { dayAsWritten } from '../dates';
+import { playerBehind } from '../guests/identity';
 import { byShirtNumber } from '../teams/squad';
 import { foldText } from '../text';
 import { matching } from './filter';
@@ -30,6 +31,12 @@ const totalsByPlayer = (
     lines => sumBy(lines, figure),
   );
 
+/** A match that is entered late owes nothing to those played since. */
+const matchesUpTo = (history: MatchDigest[], fixture: Fixture) =>
+  matching(earlierMatches(history, fixture), {
+    to: dayAsWritten(fixture.dateTime),
+  });
+
 export type CardWarnings<Member> = {
   sentOff: Member[];
   booked: { player: Member; yellows: number }[];
@@ -41,7 +48,7 @@ export function cardWarnings<Member extends Player>(
   fixture: Fixture,
   squad: Member[],
 ): CardWarnings<Member> {
-  const earlier = earlierMatches(history, fixture);
+  const earlier = matchesUpTo(history, fixture);
   const competition = foldText(fixture.competition ?? '');
   const last = earlier.find(
     ({ match }) => foldText(match.competition ?? '') === competition,
@@ -60,12 +67,30 @@ export function cardWarnings<Member extends Player>(
   };
 }
 
-/** By player id, the time played in the team's other matches of that day. Undefined if there were none. */
-export function playedThatDayMs(history: MatchDigest[], fixture: Fixture) {
+/**
+ * By player id, the time played in the team's other matches of that day. Undefined if there were none.
+ * Someone who was a guest in one has no figure, since a guest's stay in that match's summary.
+ */
+export function playedThatDayMs(
+  history: MatchDigest[],
+  fixture: Fixture,
+  squad: Player[],
+) {
   const day = dayAsWritten(fixture.dateTime);
   const matches = matching(earlierMatches(history, fixture), {
     from: day,
     to: day,
   }).filter(({ match }) => !match.untimed);
-  return matches.length > 0 ? totalsByPlayer(matches, 'playedMs') : undefined;
+  if (matches.length === 0) {
+    return undefined;
+  }
+  const totals = totalsByPlayer(matches, 'playedMs');
+  const joined = matches.flatMap(({ guests }) =>
+    guests.map(guest => playerBehind(guest, squad)),
+  );
+  return Object.fromEntries(
+    squad
+      .filter(player => !joined.includes(player))
+      .map(({ id }) => [id, totals[id] ?? 0]),
+  );
 }

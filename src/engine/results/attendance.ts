@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import xor from 'lodash/xor';
 import type { MatchPlayer } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { absentees, addSquadPlayer, squadFields } from '../guests/roster';
+import { absentees, squadFields } from '../guests/roster';
 import type { Command } from '../match/commands/command';
 import { peopleOf, personIn, type Person } from '../match/queries/people';
 import { accept, refuse, type Context } from '../outcome';
@@ -63,12 +63,6 @@ export const onDraft =
   };
 
 export const togglePlayed =
-  (personId: string, squad: Player[], context: Context): SheetChange =>
-  sheet => {
-    const absentee = absentees(sheet.draft, squad).find(
-      ({ id }) => id === personId,
-    );
-    return absentee
-      ? onDraft(addSquadPlayer(absentee), context)(sheet)
-      : accept({ ...sheet, unticked: xor(sheet.unticked, [personId]) });
-  };
+  (personId: string): SheetChange =>
+  sheet =>
+    accept({ ...sheet, unticked: xor(sheet.unticked, [personId]) });

@@ -8,6 +8,7 @@ import { EditDetailsModal } from '../../components/MatchDetails/EditDetailsModal
 import { Details } from '../../components/MatchReport/Details';
 import { TotalsForm } from '../../components/penalties/TotalsForm';
 import {
+  ask,
   Button,
   Header,
   IconButton,
@@ -16,12 +17,16 @@ import {
   Stack,
   useLayout,
 } from '../../design-system';
+import { absentees } from '../../engine/guests/roster';
+import { isDateToCome } from '../../engine/match/commands/setup';
 import { removePenalties } from '../../engine/match/commands/tiebreak';
 import { matchFrom } from '../../engine/results/asMatch';
 import { attendeesOf, togglePlayed } from '../../engine/results/attendance';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
+import { bringIn } from '../../flows/guests/arriving';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { toMatchAlone } from '../../flows/useLeaveMatch';
+import { formatAsWritten } from '../../presenters/matchFacts';
 import type { RootScreenProps } from '../../routes';
 import { engineContext } from '../../store/context';
 import { forgetTypedOpponents, saveWithOpponent } from '../../store/opponents';
@@ -45,9 +50,42 @@ export function EnterResult({
   const close = () => setPanel(undefined);
   useEffect(() => forgetTypedOpponents, []);
 
-  function save() {
+  function tick(personId: string) {
+    const absentee = absentees(sheet.draft, squad).find(
+      ({ id }) => id === personId,
+    );
+    return absentee
+      ? bringIn(absentee, sheet.draft, run)
+      : change(togglePlayed(personId));
+  }
+
+  /** A result from a day to come most likely has a slip in its year. */
+  async function confirmDate() {
+    const { match } = sheet.draft;
+    const isKept = !isNew && match.dateTime === record.match.dateTime;
+    if (isKept || !isDateToCome(match, Date.now())) {
+      return true;
+    }
+    const day = formatAsWritten(match.dateTime, 'date');
+    const answer = await ask({
+      title: t`This match is dated ${day}`,
+      message: t`That day has not come yet.`,
+      confirm: t`Change the date`,
+      alternative: t`Keep ${day}`,
+    });
+    if (answer === 'confirm') {
+      setPanel('details');
+    }
+    return answer === 'alternative';
+  }
+
+  async function save() {
     const outcome = matchFrom(sheet, engineContext());
-    if (!navigation.isFocused() || !acceptedOrTold(outcome)) {
+    if (
+      !acceptedOrTold(outcome) ||
+      !(await confirmDate()) ||
+      !navigation.isFocused()
+    ) {
       return;
     }
     saveWithOpponent(outcome.value);
@@ -57,22 +95,12 @@ export function EnterResult({
     );
   }
 
-  const scoreAndSegments = (
+  const score = (
     <Stack gap="md">
       <ResultSlab
         sheet={sheet}
         onChange={change}
         onPenalties={() => setPanel('penalties')}
-      />
-      <Segments
-        label={t`What to count`}
-        options={[
-          { value: 'goals', label: t`Goals` },
-          { value: 'assists', label: t`Assists` },
-          { value: 'cards', label: t`Cards` },
-        ]}
-        value={counted}
-        onChange={setCounted}
       />
       {isTablet && isLandscape && <Details match={sheet.draft.match} />}
     </Stack>
@@ -97,16 +125,28 @@ export function EnterResult({
       }
       footer={<Button label={t`Save result`} tone="primary" onPress={save} />}
     >
-      <LeadAndList lead={scoreAndSegments}>
+      <LeadAndList lead={score}>
         {(scrolling, lead) => (
           <ScrollView {...scrolling}>
-            {lead}
+            <Stack gap="md">
+              {lead}
+              <Segments
+                label={t`What to count`}
+                options={[
+                  { value: 'goals', label: t`Goals` },
+                  { value: 'assists', label: t`Assists` },
+                  { value: 'cards', label: t`Cards` },
+                ]}
+                value={counted}
+                onChange={setCounted}
+              />
+            </Stack>
             <WhoPlayed
               sheet={sheet}
               counted={counted}
               attendees={attendeesOf(sheet, squad, record.players)}
               onChange={change}
-              onTick={id => change(togglePlayed(id, squad, engineContext()))}
+              onTick={tick}
               onAddGuest={() => setPanel('guests')}
             />
           </ScrollView>

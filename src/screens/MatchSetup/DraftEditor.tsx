@@ -152,12 +152,7 @@ export function DraftEditor({ initial, isSaved, teams }: Props) {
         )}
         <CardAdvice warnings={warnings} />
         {isCompact && detailsLine && <ListCard>{detailsLine}</ListCard>}
-        <Absentees
-          title={t`Not playing`}
-          record={record}
-          run={run}
-          onAdded={({ id }) => finish.vouchFor(id)}
-        />
+        <Absentees title={t`Not playing`} record={record} run={run} />
         {showsDetails && <DetailsFields details={details} />}
       </SetupPage>
       <SetupPanels

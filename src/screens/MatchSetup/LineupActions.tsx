@@ -11,7 +11,7 @@ import { onCourt } from '../../engine/match/lineup';
 import { replay } from '../../engine/match/replay';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { useHistory } from '../../store/history';
-import { useSquad } from '../../store/teams';
+import { useClub } from '../../store/teams';
 
 type Props = {
   record: MatchRecord;
@@ -23,7 +23,7 @@ type Props = {
 /** The line above the court: the count of starters, or what can be done with the selected player. */
 export function LineupActions({ record, run, onEdit }: Props) {
   const { person, place } = useBoardState(state => state.selected) ?? {};
-  const squad = useSquad(record.match.teamId);
+  const club = useClub();
   const lastMatch = lastTimedMatch(useHistory() ?? [], record.match);
   const starters = onCourt(replay(record).lineup).length;
 
@@ -35,7 +35,7 @@ export function LineupActions({ record, run, onEdit }: Props) {
           lastMatch ? (
             <LinkButton
               label={t`Use last line-up`}
-              onPress={() => run(copyLineup(lastMatch, squad))}
+              onPress={() => run(copyLineup(lastMatch, club))}
             />
           ) : (
             <Row />

@@ -1,9 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
+import intersectionBy from 'lodash/intersectionBy';
 import { useEffect, useState } from 'react';
 import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
 import { ask } from '../../design-system';
 import type { Match, MatchRecord } from '../../domain/match';
+import { unfitPlayer } from '../../engine/match/commands/draftSquad';
 import {
   editDetails,
   isDatePassed,
@@ -22,6 +24,7 @@ import { availabilityInText } from '../../presenters/teams';
 import { useMatches } from '../../store/matches';
 import { forgetTypedOpponents, saveWithOpponent } from '../../store/opponents';
 import { useSettings } from '../../store/settings';
+import { useClub } from '../../store/teams';
 import type { Draft } from './useDraft';
 
 /** The ways out of setup. `onBadDetail` shows a mistake that is out of sight. */
@@ -32,21 +35,17 @@ export function useFinishSetup(
 ) {
   const navigation = useNavigation();
   const release = useLeaveGuard(form.formState.isDirty || isChanged);
-  const [vouchedFor] = useState(() => new Set<string>());
+  const club = useClub();
+  const [atFirst] = useState(record.players);
   useEffect(() => forgetTypedOpponents, []);
 
   const ifDetailsAreGood = (next: Parameters<typeof form.handleSubmit>[0]) =>
     form.handleSubmit(next, errors => errors.opponent ?? onBadDetail());
 
-  /** Someone may have been injured or suspended since the draft was saved. */
+  /** Someone may have been injured since the draft was saved. Later arrivals have been asked about. */
   function confirmAvailability() {
-    const doubts = squad
-      .filter(
-        ({ id, availability }) =>
-          availability !== 'available' &&
-          !vouchedFor.has(id) &&
-          record.players.some(({ playerId }) => playerId === id),
-      )
+    const doubts = intersectionBy(record.players, atFirst, 'id')
+      .flatMap(listed => unfitPlayer(listed, club) ?? [])
       .map(availabilityInText);
     return (
       doubts.length === 0 ||
@@ -128,11 +127,5 @@ export function useFinishSetup(
     }
   }
 
-  return {
-    saveDraft,
-    start,
-    enterResult,
-    deleteDraft,
-    vouchFor: (playerId: string) => vouchedFor.add(playerId),
-  };
+  return { saveDraft, start, enterResult, deleteDraft };
 }

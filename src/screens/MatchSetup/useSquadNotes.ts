@@ -5,12 +5,12 @@ import type { DetailsForm } from '../../components/MatchDetails/detailsForm';
 import type { MatchRecord } from '../../domain/match';
 import { MINUTE } from '../../domain/time';
 import { cardWarnings, playedThatDayMs } from '../../engine/history/squadNotes';
-import { isAvailable } from '../../engine/match/commands/draftSquad';
+import { unfitPlayer } from '../../engine/match/commands/draftSquad';
 import { withShortNames } from '../../engine/match/queries/people';
 import { cardWarningTexts } from '../../presenters/cardWarnings';
 import { availabilityName } from '../../presenters/names';
 import { useHistory } from '../../store/history';
-import { useSquad } from '../../store/teams';
+import { useClub, useSquad } from '../../store/teams';
 
 /** What the squad and its earlier matches say about the people in a draft, for its details as they are typed. */
 export function useSquadNotes(
@@ -19,6 +19,7 @@ export function useSquadNotes(
 ) {
   const history = useHistory();
   const squad = useSquad(teamId);
+  const club = useClub();
   const [season, competition, dateTime] = useWatch({
     control: form.control,
     name: ['season', 'competition', 'dateTime'],
@@ -35,22 +36,21 @@ export function useSquadNotes(
       warnings: cardWarningTexts(
         cardWarnings(history ?? [], fixture, withShortNames(squad)),
       ),
-      playedMs: playedThatDayMs(history ?? [], fixture),
+      playedMs: playedThatDayMs(history ?? [], fixture, squad),
     };
   }, [history, squad, id, teamId, season, competition, dateTime]);
 
   const notes: SetupNotes = new Map(
-    players.flatMap(listed => {
-      const player = squad.find(each => each.id === listed.playerId);
-      if (!player) {
-        return [];
-      }
-      const reasonOut = isAvailable(player)
-        ? undefined
-        : availabilityName(player.availability);
-      const minutesToday =
-        playedMs && Math.round((playedMs[player.id] ?? 0) / MINUTE);
-      return [[listed.id, { reasonOut, minutesToday }]];
+    players.map(listed => {
+      const unfit = unfitPlayer(listed, club);
+      const todayMs = listed.playerId ? playedMs?.[listed.playerId] : undefined;
+      return [
+        listed.id,
+        {
+          reasonOut: unfit && availabilityName(unfit.availability),
+          minutesToday: todayMs && Math.round(todayMs / MINUTE),
+        },
+      ];
     }),
   );
   return { notes, warnings, hasPlayedToday: Boolean(playedMs) };

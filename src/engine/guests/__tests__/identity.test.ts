@@ -89,7 +89,8 @@ describe('offers', () => {
   test.each([
     [{ name: 'gael rios' }, true],
     [{ name: 'Gael', number: 15 }, true],
-    [{ name: 'Gael Ríos', number: 30 }, false],
+    [{ name: 'Gael Ríos', number: 30 }, true],
+    [{ name: 'Gael', number: 30 }, false],
     [{ name: 'Gael Puig', number: 15 }, false],
   ])('typing %j means the borrowed Gael: %s', (typed, isHim) => {
     const guest = asOffered(
@@ -109,6 +110,33 @@ describe('offers', () => {
     expect(namesOf(offersAfter(matches, [joinedBy(player)]).earlier)).toEqual(
       offered,
     );
+  });
+
+  test('give a typed guest what was left blank', () => {
+    const typed = { name: 'Gael Ríos', number: undefined, position: 'DEF' };
+    expect(
+      asOffered(typed, offersAfter([]), draftMatch({ team }).record),
+    ).toMatchObject({ number: 15, position: 'DEF', availability: 'available' });
+  });
+
+  test('drop a borrowed player who is then added in Teams under another number', () => {
+    const [biel] = offersAfter([]).lenders[0].guests;
+    const matches = [liveMatch({ team, guests: [{ ...biel, number: 12 }] })];
+    const { lenders } = offersAfter(matches, [
+      joinedBy({ name: biel.name, number: 30 }),
+      juniors,
+    ]);
+    expect(namesOf(lenders[0].guests)).toEqual(
+      namesOf(juniors.players.slice(1)),
+    );
+  });
+
+  test('have an earlier guest who has joined another team under that team alone', () => {
+    const { earlier, lenders } = offersAfter(
+      [liveMatch({ team, guests: [LEO] })],
+      [team, buildTeam({ name: 'Alevín', players: [LEO] })],
+    );
+    expect([earlier, namesOf(lenders[0].guests)]).toEqual([[], ['Leo']]);
   });
 
   test('keep a guest who has played beside the squad player of the same name', () => {
@@ -136,6 +164,18 @@ describe('a borrowed guest', () => {
         playerTotals(season, players).filter(({ goals }) => goals),
       ).toEqual([]);
     }
+  });
+
+  test('is in the draft once, however often it changes teams', () => {
+    const match = draftMatch({ team: juniors, starters: [] });
+    const gaels = () =>
+      match.record.players.filter(({ number }) => number === 15);
+    const asJuniors = match.record;
+    const asSeniors = match.run(changeTeam(team)).run(addGuest(gael)).record;
+    match.run(changeTeam(juniors, asJuniors));
+    expect(gaels()).toMatchObject([{ isGuest: false }]);
+    match.run(changeTeam(team, asSeniors));
+    expect(gaels()).toMatchObject([{ isGuest: true }]);
   });
 
   test('is a squad player while the draft belongs to their own team', () => {

@@ -126,10 +126,19 @@ describe('the next match', () => {
     expect(next.onCourt).toEqual([1, 4, 7, 20, 9]);
     expect(next.id(2)).toBeUndefined();
     expect(
-      playedThatDayMs([digestOf(last.record)], next.record.match),
+      playedThatDayMs([digestOf(last.record)], next.record.match, team.players),
     ).toMatchObject({
       [wearer(9).id]: ms('5:00'),
       [wearer(10).id]: ms('7:00'),
+    });
+  });
+
+  test('gives 0 minutes to one who sat out, and no figure to a guest who has joined since', () => {
+    const digest = digestOf(last.record);
+    const leo = { ...digest.guests[0], id: newId() };
+    const { match } = nextAfter(last, ms('20:00')).record;
+    expect(playedThatDayMs([digest], match, [wearer(2), leo])).toEqual({
+      [wearer(2).id]: 0,
     });
   });
 
@@ -138,7 +147,7 @@ describe('the next match', () => {
     expect(next.onCourt).toEqual([1, 4, 7, undefined, 9]);
     expect([2, 20].filter(next.id)).toEqual([2]);
     expect(
-      playedThatDayMs([digestOf(last.record)], next.record.match),
+      playedThatDayMs([digestOf(last.record)], next.record.match, team.players),
     ).toBeUndefined();
   });
 
@@ -189,4 +198,16 @@ test('warnings name the reds of the competition’s last match, and three yellow
     sentOff: [wearer(7)],
     booked: [{ player: wearer(9), yellows: 3 }],
   });
+});
+
+test('warnings leave out the matches after the one that is being set up', () => {
+  const on = day => ({ team, details: { dateTime: `${day}T10:00:00+00:00` } });
+  const history = [
+    liveMatch(on('2027-01-09')).event('red', 4),
+    liveMatch(on('2026-12-19')).event('red', 7),
+  ].map(match => digestOf(match.finish().record));
+  const { match } = draftMatch(on('2027-01-02')).record;
+  expect(cardWarnings(history, match, team.players).sentOff).toEqual([
+    wearer(7),
+  ]);
 });

@@ -7,6 +7,8 @@ import {
   identified,
   identityOfPlayer,
   isSamePerson,
+  playerBehind,
+  type Identity,
 } from '../../guests/identity';
 import { absentees, clashInMatch, squadFields } from '../../guests/roster';
 import { accept, refuse, type Context } from '../../outcome';
@@ -17,6 +19,13 @@ import { changeLineup } from './substitutions';
 
 export const isAvailable = (player: Player) =>
   player.availability === 'available';
+
+/** The player who should not play, if this is one. A borrowed guest goes by what their own team says. */
+export function unfitPlayer(listed: Identity, club: Player[]) {
+  const player =
+    club.find(({ id }) => id === listed.playerId) ?? playerBehind(listed, club);
+  return player && !isAvailable(player) ? player : undefined;
+}
 
 /** A match that was stored without the list has left out everyone who is not in it. */
 export const leftOutOf = (record: MatchRecord, squad: Player[]) =>
@@ -36,9 +45,11 @@ export function withTodaysSquad(
   const leftOut = leftOutOf(record, squad);
   const [guests, members] = partition(identified(record.players), 'isGuest');
   const players = byShirtNumber(squad).flatMap((player): MatchPlayer | [] => {
-    const listed =
-      members.find(({ playerId }) => playerId === player.id) ??
-      remove(guests, guest => isSamePerson(guest, identityOfPlayer(player)))[0];
+    const entries = [
+      ...members.filter(({ playerId }) => playerId === player.id),
+      ...remove(guests, guest => isSamePerson(guest, identityOfPlayer(player))),
+    ];
+    const listed = entries.find(({ startSlot }) => startSlot) ?? entries[0];
     if (listed) {
       const keepsShirt = listed.ownNumber || (listed.isGuest && !player.number);
       return {
@@ -102,6 +113,9 @@ export const wearNumber =
     );
   };
 
+const isSameEntry = (one: MatchPlayer, other: MatchPlayer) =>
+  one.id === other.id || isSamePerson(one, other);
+
 /** Gives a draft to another of the coach's teams. Its guests stay, and `before` is how that team last had it. */
 export const changeTeam =
   ({ team, players: squad }: TeamRecord, before?: MatchRecord): Command =>
@@ -110,14 +124,14 @@ export const changeTeam =
       return accept(record);
     }
     const restored = (before?.players ?? []).flatMap(old => {
-      const current = record.players.find(({ id }) => id === old.id);
+      const current = record.players.find(each => isSameEntry(each, old));
       if (old.isGuest && current?.isGuest) {
         return { ...current, role: old.role, startSlot: old.startSlot };
       }
       return old.isGuest && !current ? [] : old;
     });
     const added = record.players.filter(
-      ({ id, isGuest }) => isGuest && !restored.some(old => old.id === id),
+      each => each.isGuest && !restored.some(old => isSameEntry(each, old)),
     );
     const changed = withTodaysSquad(
       {

@@ -20,7 +20,7 @@ import { createEvents } from '../events';
 import { emptySlots, slotOf, startingLineup, type Lineup } from '../lineup';
 import { peopleOf, storedName } from '../queries/people';
 import type { Command } from './command';
-import { isAvailable, withTodaysSquad } from './draftSquad';
+import { unfitPlayer, withTodaysSquad } from './draftSquad';
 import { changeLineup } from './substitutions';
 
 export type MatchDetails = Pick<
@@ -93,6 +93,9 @@ export const isDatePassed = (
   now: number,
 ) => !undated && dayAsWritten(dateTime) < toDay(new Date(now));
 
+export const isDateToCome = ({ dateTime }: Match, now: number) =>
+  dayAsWritten(dateTime) > toDay(new Date(now));
+
 /** The rules that a draft would kick off with. Whether cards count as fouls is no part of a format. */
 export const rulesAtKickOff = (
   match: Match,
@@ -121,12 +124,10 @@ export const startersAsIn = (
  * A slot that it cannot fill keeps whoever has been picked for it.
  */
 export const copyLineup =
-  (earlier: MatchDigest, squad: Player[]): Command =>
+  (earlier: MatchDigest, club: Player[]): Command =>
   (record, context) => {
     const ready = identified(record.players).filter(
-      ({ isGuest, playerId }) =>
-        isGuest ||
-        squad.some(player => player.id === playerId && isAvailable(player)),
+      listed => !unfitPlayer(listed, club),
     );
     const copied = startersAsIn(earlier, ready);
     const kept = pickBy(

@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import { draftMatch, LEO, liveMatch } from '../../../../test/builders';
 import { changed, CONTEXT, enteredResult } from '../../../../test/results';
 import { differencesIn } from '../../files/differences';
-import { removeFromMatch } from '../../guests/roster';
+import { addSquadPlayer, removeFromMatch } from '../../guests/roster';
 import { digestOf } from '../../history/digest';
 import { lastTimedMatch } from '../../history/history';
 import { reopenMatch } from '../../match/commands/periods';
@@ -76,9 +76,9 @@ test('those left out in setup start unticked, and keep their place once ticked',
 
   const ticked = changed(
     sheet,
-    togglePlayed(last(sheet).id, squad, CONTEXT),
+    onDraft(addSquadPlayer(squad.find(({ number }) => number === 2)), CONTEXT),
     goal(20),
-    togglePlayed(draft.id(20), squad, CONTEXT),
+    togglePlayed(draft.id(20)),
   );
   expect(last(ticked)).toMatchObject({ number: 2, hasPlayed: true });
   const saved = matchFrom(ticked, CONTEXT).value;

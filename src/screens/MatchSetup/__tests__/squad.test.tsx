@@ -7,7 +7,8 @@ import { dataOn } from '../../../../test/storeData';
 
 test('a reopened draft marks a starter who has been injured, benches a new player, and advises on cards', async () => {
   const draft = draftMatch();
-  const last = liveMatch({ ...draft })
+  const details = { dateTime: '2020-12-19T10:00:00+00:00' };
+  const last = liveMatch({ ...draft, details })
     .event('red', 9)
     .finish();
   const { players } = draft.team;
