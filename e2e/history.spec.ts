@@ -200,3 +200,18 @@ test('a tablet shows the chosen result in full beside the list, and can reopen i
   await app.tap('More', 'Reopen match');
   await expect(app.button('Undo reopening')).toBeVisible();
 });
+
+test('a filter takes a player’s chart back to the latest match', async ({
+  app,
+}) => {
+  await app.open(
+    demoSeason({ now: KICK_OFF, finished: 40, eventsPerMatch: 60 }),
+  );
+  await app.tap(app.tab('Stats'), app.id('scorer').first());
+  await expect(app.text('Swipe for more')).toBeVisible();
+  const bars = app.id('minutes-bars');
+  await bars.nth(1).scrollIntoViewIfNeeded();
+  await expect(bars.first()).not.toBeInViewport({ ratio: 0.5 });
+  await app.picker('Competition').selectOption('League');
+  await expect(bars.first()).toBeInViewport({ ratio: 0.9 });
+});

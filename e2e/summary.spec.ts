@@ -98,3 +98,19 @@ test('a match is deleted only once that is confirmed, and stays deleted', async 
     app.text('No finished matches match these filters'),
   ).toBeVisible();
 });
+
+test('on a small phone a late substitution that is added comes into view', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize(SIZES.small);
+  await openSummary(app, wonMatch());
+  await app.tap(app.tab('Timeline'), 'Add event');
+  await app.picker('Event').selectOption({ label: 'Substitution' });
+  await app.field('Minutes').fill('19');
+  await app.picker('Off').selectOption({ label: '1 Álex' });
+  await app.picker('On').selectOption({ label: '13 Raúl' });
+  await app.tap('Add to log');
+  await expect(app.id('added-row')).toContainText('Raúl for Álex');
+  await expect(app.id('added-row')).toBeInViewport({ ratio: 1 });
+});

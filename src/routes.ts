@@ -2,15 +2,11 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MatchRecord } from './domain/match';
 import type { Player, Team } from './domain/team';
+import type { MatchFilter } from './engine/history/filter';
 
 /** In Teams and in Stats. */
 export type PlayerPageParams = {
-  Player: {
-    teamId: string;
-    playerId: string;
-    season?: string;
-    competition?: string;
-  };
+  Player: MatchFilter & { teamId: string; playerId: string };
 };
 
 export type StatsStackParams = PlayerPageParams & { StatsHome: undefined };

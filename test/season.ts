@@ -12,6 +12,6 @@ export function seasonOf(records, teamRecords, filter = {}) {
   );
   return {
     overview: statsOverview(history, teams, filter),
-    teamOf: id => identityOf(teams.get(id).team),
+    teamOf: id => identityOf(teams.get(id)?.team),
   };
 }

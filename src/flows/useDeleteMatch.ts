@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { useNavigation } from '@react-navigation/native';
 import type { MatchRecord } from '../domain/match';
 import { withClockPaused } from '../engine/match/commands/clock';
 import { replay } from '../engine/match/replay';
@@ -7,11 +6,11 @@ import { formatScore } from '../presenters/figures';
 import { deviceTime } from '../store/matches';
 import { useTeamIdentity } from '../store/teams';
 import { askHowToDelete, deleteAndTell } from './deleting';
-import { TO_MATCHES } from './useLeaveMatch';
+import { useWayOut } from './useLeaveMatch';
 
 /** Asks, then deletes the match on screen and leaves it. */
 export function useDeleteMatch(record: MatchRecord) {
-  const navigation = useNavigation();
+  const leave = useWayOut();
   const opponent = useTeamIdentity(record.match.opponentId);
   return async () => {
     const way = await askHowToDelete({
@@ -20,7 +19,7 @@ export function useDeleteMatch(record: MatchRecord) {
       confirm: t`Delete match`,
     });
     if (way) {
-      navigation.dispatch(TO_MATCHES);
+      leave();
       const paused = withClockPaused(record, deviceTime());
       deleteAndTell([paused], way, t`Match deleted`);
     }

@@ -7,7 +7,6 @@ import {
   type PartialState,
 } from '@react-navigation/native';
 import { useCallback } from 'react';
-import type { RootScreenProps } from '../routes';
 import { useSystemBack } from './useSystemBack';
 
 export const TO_MATCHES = StackActions.popTo('Tabs', { screen: 'Matches' });
@@ -23,15 +22,21 @@ export const toMatchAlone =
       ] as PartialState<NavigationState>['routes'],
     });
 
-/** Leaves a match for the list that opened it, or else for Matches, also when the app opened straight into it. */
-export function useLeaveMatch() {
+/** Leads to the list that opened a match, or else to Matches, also when the app opened straight into it. */
+export function useWayOut() {
   const navigation = useNavigation();
-  const { fromList } = useRoute<RootScreenProps<'Match'>['route']>().params;
-  const leave = useCallback(
+  const { params = {} } = useRoute();
+  const isFromList = 'fromList' in params && params.fromList;
+  return useCallback(
     () =>
-      navigation.dispatch(fromList ? StackActions.popTo('Tabs') : TO_MATCHES),
-    [navigation, fromList],
+      navigation.dispatch(isFromList ? StackActions.popTo('Tabs') : TO_MATCHES),
+    [navigation, isFromList],
   );
+}
+
+/** The way out of a match's screen, which the system's back button takes too. */
+export function useLeaveMatch() {
+  const leave = useWayOut();
   useSystemBack(leave);
   return leave;
 }

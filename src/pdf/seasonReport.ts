@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import mapValues from 'lodash/mapValues';
 import orderBy from 'lodash/orderBy';
 import { storedScore } from '../engine/match/queries/result';
@@ -28,6 +28,7 @@ import {
   seasonUnevenRows,
 } from '../presenters/season/teamPlay';
 import {
+  conductInWords,
   figureInWords,
   resultLabels,
   unrankedGoalsNote,
@@ -70,9 +71,6 @@ function slab({ overview: { record, filter }, teamOf }: Season) {
         <p class="eyebrow">${label}</p>
       </div>`,
   );
-  const conduct = (['fouls', 'yellows', 'reds'] as const).map(key =>
-    figureInWords(record[key], key),
-  );
   return whole(
     104 + 20 * linesOf(team.name, 17, TEAM_NAME_WIDTH),
     html`<div class="slab">
@@ -80,7 +78,7 @@ function slab({ overview: { record, filter }, teamOf }: Season) {
       <div class="record">
         <div class="columns">${figures}</div>
         <p class="eyebrow">
-          ${dotted(figureInWords(record.results.length, 'matches'), ...conduct)}
+          ${dotted(figureInWords(record.results.length, 'matches'), ...conductInWords(record))}
         </p>
       </div>
     </div>`,
@@ -143,6 +141,13 @@ function noteBlock(text: string | undefined) {
   return Boolean(text) && whole(height, content);
 }
 
+const unendedNote = (count: number) =>
+  count > 0 &&
+  plural(count, {
+    one: '# match not yet ended is left out',
+    other: '# matches not yet ended are left out',
+  });
+
 function goalBands({ overview }: Season) {
   const { bands, most, withoutTime } = goalsByBand(overview);
   const rows = bands.map(band => ({
@@ -193,6 +198,7 @@ export const seasonReport = (season: Season, paper: Paper) => ({
       noteBlock(
         dotted(
           filterInWords(season),
+          unendedNote(season.overview.unended.length),
           unrankedGoalsNote(season.overview.record),
         ),
       ),

@@ -20,11 +20,18 @@ export function penaltiesLine(match: Pick<Match, 'shootout'>) {
   }
   const score = formatScore(standing.score);
   if (!standing.winner) {
-    return t`Penalties ${score}`;
+    return penaltiesScore(match);
   }
   return standing.winner === 'for'
     ? t`Won ${score} on penalties`
     : t`Lost ${score} on penalties`;
+}
+
+/** "Penalties 3–4", where there is no room to say who won. */
+export function penaltiesScore(match: Pick<Match, 'shootout'>) {
+  const standing = penaltiesOf(match);
+  const score = standing && formatScore(standing.score);
+  return score && t`Penalties ${score}`;
 }
 
 /** What ending the match now would make of its shoot-out. */

@@ -1,7 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
 import type { Measure } from '../engine/stats/rankings';
-import type { TeamTotals } from '../engine/stats/totals';
+import { knowsFouls, type TeamTotals } from '../engine/stats/totals';
 import { listInWords } from '../i18n/phrases';
 import { signed } from './figures';
 
@@ -22,6 +22,12 @@ const FIGURES: Record<Measure, (count: number) => string> = {
   minutesPerMatch: count =>
     plural(count, { one: '# minute per match', other: '# minutes per match' }),
 };
+
+export const conductInWords = (totals: TeamTotals) => [
+  knowsFouls(totals) && figureInWords(totals.fouls, 'fouls'),
+  figureInWords(totals.yellows, 'yellows'),
+  figureInWords(totals.reds, 'reds'),
+];
 
 /** Explains the goals that are in the team's total and in no player's line. */
 export function unrankedGoalsNote({

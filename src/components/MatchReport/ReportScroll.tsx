@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles, space } from '../../design-system';
+import { makeStyles, size, space } from '../../design-system';
+import { ShowInPane } from '../showInPane';
 
 const HEADING_INDEX = [1];
 
@@ -15,8 +16,18 @@ type Props = {
 
 export function ReportScroll({ gap, top, heading, children }: Props) {
   const styles = useStyles();
+  const pane = useRef<ComponentRef<typeof ScrollView>>(null);
+  const show = useCallback((view: ComponentRef<typeof View>) => {
+    const content = pane.current?.getInnerViewRef();
+    if (content) {
+      view.measureLayout(content, (_x, y) =>
+        pane.current?.scrollTo({ y: y - 2 * size.row, animated: false }),
+      );
+    }
+  }, []);
   return (
     <ScrollView
+      ref={pane}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={HEADING_INDEX}
@@ -25,7 +36,9 @@ export function ReportScroll({ gap, top, heading, children }: Props) {
     >
       <View style={{ gap, paddingBottom: gap }}>{top}</View>
       <View style={styles.heading}>{heading}</View>
-      <View style={[styles.body, { gap }]}>{children}</View>
+      <View style={[styles.body, { gap }]}>
+        <ShowInPane value={show}>{children}</ShowInPane>
+      </View>
     </ScrollView>
   );
 }

@@ -18,6 +18,7 @@ import { useCast } from '../../store/matchHooks';
 import { openCorrection } from '../corrections/openCorrection';
 import { useFollowFlag } from '../corrections/useFollowFlag';
 import { EventRow } from './EventRow';
+import { JustAdded } from './JustAdded';
 
 const FIRST_ROWS = { log: 12, story: 60 };
 
@@ -50,15 +51,22 @@ export function Timeline({ record, as, action, scrolls }: Props) {
   );
   const addStint = useFollowFlag(record);
   const all = useMemo(() => timelineOf(record, cast), [record, cast]);
-  // A substitution that a correction has just added must not stay hidden.
+  const [isAdding, setAdding] = useState(false);
+  const [addedKey, setAddedKey] = useState<string>();
+  // What a correction has just added must not stay hidden.
   const [known, setKnown] = useState(all);
-  if (known !== all) {
+  if (known !== all && as === 'story') {
+    const added = differenceBy(all, known, 'key');
+    const [first] = added;
     setKnown(all);
-    const [added] = differenceBy(all, known, 'key').filter(isChangeRow);
-    if (added && as === 'story') {
-      setShowsChanges(true);
-      setLimit(Math.max(limit, all.indexOf(added) + 1));
-    }
+    setShowsChanges(showsChanges || added.some(isChangeRow));
+    setLimit(first ? Math.max(limit, all.indexOf(first) + 1) : limit);
+    setAddedKey(isAdding ? first?.key : undefined);
+    setAdding(false);
+  }
+  function add() {
+    setAdding(true);
+    openCorrection(matchId, { of: 'event', events: [] });
   }
   const rows = all.filter(row => showsChanges || !isChangeRow(row));
   if (as === 'log') {
@@ -68,7 +76,7 @@ export function Timeline({ record, as, action, scrolls }: Props) {
   const hasChip = as === 'story' && all.some(isChangeRow);
   return (
     <Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
-      <Row gap="xs" wrap={hasChip} style={styles.controls}>
+      <Row gap="sm" wrap={hasChip} style={styles.controls}>
         <Row fill={!hasChip} style={styles.grows}>
           {hasChip ? (
             <Chip
@@ -83,11 +91,7 @@ export function Timeline({ record, as, action, scrolls }: Props) {
             </Text>
           )}
         </Row>
-        <LinkButton
-          label={t`Add event`}
-          icon="add"
-          onPress={() => openCorrection(matchId, { of: 'event', events: [] })}
-        />
+        <LinkButton label={t`Add event`} icon="add" onPress={add} />
         {action}
       </Row>
       <ListCard scrolls={scrolls}>
@@ -97,14 +101,21 @@ export function Timeline({ record, as, action, scrolls }: Props) {
             detail={t`Goals, fouls, cards and changes show here as you enter them.`}
           />
         )}
-        {rows.slice(0, limit).map(row => (
-          <EventRow
-            key={row.key}
-            row={row}
-            onPress={edit}
-            onPressFlag={addStint}
-          />
-        ))}
+        {rows.slice(0, limit).map(row => {
+          const drawn = (
+            <EventRow
+              key={row.key}
+              row={row}
+              onPress={edit}
+              onPressFlag={addStint}
+            />
+          );
+          return row.key === addedKey ? (
+            <JustAdded key={row.key}>{drawn}</JustAdded>
+          ) : (
+            drawn
+          );
+        })}
         {rows.length > limit && (
           <LinkButton
             label={as === 'log' ? t`Show earlier events` : t`Show later events`}

@@ -28,12 +28,13 @@ type Props = {
 
 function StillRow({ match, facts, title, team, onPress, ...row }: Props) {
   const opponent = useTeamIdentity(match.opponentId);
+  const [first, ...others] = facts;
   const heading = title ?? opponent.name;
   return (
     <ListRow
       {...row}
       title={heading}
-      detail={dotted(penaltiesLine(match), team?.code, ...facts)}
+      detail={dotted(team?.code, first, penaltiesLine(match), ...others)}
       label={spokenList(heading, standingInWords(match), team?.name, ...facts)}
       onPress={onPress && (() => onPress(match))}
       leading={title === undefined && <Crest team={opponent} />}

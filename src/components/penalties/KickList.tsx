@@ -55,7 +55,7 @@ export function KickList({ match, cast }: { match: Match; cast: Cast }) {
         {kickRounds(standing, cast.people).map(
           ({ round, ours, taker, theirs }) => (
             <Row key={round} gap="sm" style={styles.round}>
-              <Row fill gap="xs">
+              <Row fill wrap style={styles.taker}>
                 {taker ? (
                   <Text variant="name" numberOfLines={1}>
                     {taker.shortName}
@@ -89,6 +89,7 @@ export function KickList({ match, cast }: { match: Match; cast: Cast }) {
 
 const styles = StyleSheet.create({
   round: { minHeight: size.touch, paddingHorizontal: space.md },
+  taker: { columnGap: space.xs },
   number: { minWidth: 16 },
   notTaken: { width: MARK },
   theirs: { justifyContent: 'flex-end' },

@@ -15,6 +15,15 @@ const lineOf = (playerId: string, { squad }: MatchDigest) =>
       (line.appeared || line.yellows + line.reds > 0),
   );
 
+function mostlyKeptGoal(appearances: Appearance[]) {
+  const timed = appearances.filter(({ match }) => !match.untimed);
+  const inGoal = timed.filter(
+    ({ line: { conceded, startSlot = 'GK' } }) =>
+      conceded !== undefined && startSlot === 'GK',
+  );
+  return inGoal.length * 2 > timed.length;
+}
+
 /** A squad or former player and all their finished matches, newest first. Undefined for anyone else. */
 export function careerOf(
   history: MatchDigest[],
@@ -26,9 +35,8 @@ export function careerOf(
   const appearances = played
     .map(digest => ({ match: digest.match, line: lineOf(playerId, digest) }))
     .filter((each): each is Appearance => each.line !== undefined);
-  const keepsGoal =
-    squad.find(({ id }) => id === playerId)?.position === 'GK' ||
-    appearances.some(({ line }) => line.startSlot === 'GK');
+  const position = squad.find(({ id }) => id === playerId)?.position;
+  const keepsGoal = position ? position === 'GK' : mostlyKeptGoal(appearances);
   return member && { member, appearances, keepsGoal };
 }
 

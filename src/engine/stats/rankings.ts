@@ -24,16 +24,19 @@ export type Measure = (typeof MEASURES)[number];
 
 export type SeasonLine = Member & Totals;
 
+export const isFromMemory = ({ matches, timedMatches }: Totals) =>
+  matches > 0 && timedMatches === 0;
+
 /** Undefined where a figure needs a clock, and none of the player's matches had one. */
 export function figureOf(totals: Totals, measure: Measure) {
-  const { matches, timedMatches, playedMs } = totals;
-  const isUntimed = matches > 0 && timedMatches === 0;
+  const { timedMatches, matchesWithMinutes, playedMs } = totals;
+  const isUntimed = isFromMemory(totals);
   switch (measure) {
     case 'minutes':
       return isUntimed ? undefined : Math.round(playedMs / MINUTE);
     case 'minutesPerMatch':
-      return timedMatches > 0
-        ? Math.round(playedMs / timedMatches / MINUTE)
+      return matchesWithMinutes > 0
+        ? Math.round(playedMs / matchesWithMinutes / MINUTE)
         : undefined;
     case 'plusMinus':
       return timedMatches > 0 ? totals.plusMinus : undefined;

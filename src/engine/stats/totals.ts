@@ -42,6 +42,9 @@ export function teamTotals(digests: MatchDigest[]) {
 
 export type TeamTotals = ReturnType<typeof teamTotals>;
 
+/** Nobody counts the fouls of a result from memory. */
+export const knowsFouls = ({ timed }: TeamTotals) => timed > 0;
+
 /** The last five results in the order they were played, from totals over matches newest first. */
 export const recentForm = ({ results }: TeamTotals) =>
   results.slice(0, 5).reverse();
@@ -52,6 +55,8 @@ export const blankTotals = () => ({
   matches: 0,
   /** Those of their matches that had a clock. */
   timedMatches: 0,
+  /** Those in which it ran while they were on court. */
+  matchesWithMinutes: 0,
   starts: 0,
   playedMs: 0,
   goals: 0,
@@ -70,6 +75,7 @@ export type Totals = ReturnType<typeof blankTotals>;
 export function addLine(totals: Totals, line: SquadLine, { untimed }: Match) {
   totals.matches += line.appeared ? 1 : 0;
   totals.timedMatches += line.appeared && !untimed ? 1 : 0;
+  totals.matchesWithMinutes += line.playedMs > 0 ? 1 : 0;
   totals.starts += line.startSlot ? 1 : 0;
   totals.playedMs += line.playedMs;
   totals.goals += line.goals;

@@ -6,6 +6,7 @@ import { dayAsWritten } from '../../engine/dates';
 import { resultOf, storedScore } from '../../engine/match/queries/result';
 import {
   figureOf,
+  isFromMemory,
   MEASURES,
   rankPlayers,
   type Measure,
@@ -63,7 +64,7 @@ export function playersCsv({ overview }: Season) {
     conceded(),
     [
       t({ message: 'Starts', context: 'matches started' }),
-      ({ starts }) => starts,
+      line => (isFromMemory(line) ? undefined : line.starts),
     ],
     [
       t`Status`,

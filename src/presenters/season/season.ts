@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import compact from 'lodash/compact';
+import type { MatchFilter } from '../../engine/history/filter';
 import type { StatsOverview } from '../../engine/stats/overview';
 import { dotted, isolated } from '../../i18n/phrases';
 import { fileSlug } from '../fileName';
@@ -12,21 +13,26 @@ export type Season = {
   teamOf: (teamId?: string) => TeamIdentity;
 };
 
-/** "2026/27 · League · Against Unión Sur". */
-export function filterInWords({ overview: { filter }, teamOf }: Season) {
+/** The words for each part of a filter that is not its own name: "Against Unión Sur". */
+export function limitsInWords(filter: MatchFilter, opponentName: string) {
   const [from, to] = [filter.from, filter.to].map(
     day => day && formatAsWritten(day, 'date'),
   );
-  const opponent =
-    filter.opponentId && isolated(teamOf(filter.opponentId).name);
-  return dotted(
-    filter.season ?? (!from && !to && t`All seasons`),
-    filter.competition,
-    opponent && t`Against ${opponent}`,
-    from && t`From ${from}`,
-    to && t`To ${to}`,
-  );
+  const opponent = isolated(opponentName);
+  return {
+    opponentId: filter.opponentId && t`Against ${opponent}`,
+    from: from && t`From ${from}`,
+    to: to && t`To ${to}`,
+  };
 }
+
+/** "2026/27 · League · Against Unión Sur". */
+export const filterInWords = ({ overview: { filter }, teamOf }: Season) =>
+  dotted(
+    filter.season ?? (!filter.from && !filter.to && t`All seasons`),
+    filter.competition,
+    ...Object.values(limitsInWords(filter, teamOf(filter.opponentId).name)),
+  );
 
 /** "atletico-norte-2026-27-league". */
 export function fileStem({ overview: { filter }, teamOf }: Season) {

@@ -1,10 +1,11 @@
 import { t } from '@lingui/core/macro';
 import takeWhile from 'lodash/takeWhile';
-import { memo, useEffect, useMemo, useRef } from 'react';
+import { memo, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { TeamFilter } from '../../components/history/TeamFilter';
 import { TextFilter } from '../../components/history/TextFilter';
 import { useFirstInView } from '../../components/useFirstInView';
+import { useRewind } from '../../components/useRewind';
 import {
   Button,
   EmptyState,
@@ -63,11 +64,7 @@ export const Matches = memo((props: Props) => {
     rows,
     height - BARS_HEIGHT - live.length * LIVE_CARD_HEIGHT,
   );
-  const list = useRef<FlatList<Listed>>(null);
-  useEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [filter],
-  );
+  const list = useRewind<Listed>(filter);
   const filtering = { history, filter, onChange: onFilter };
   const namesTeam = teamIds.length > 1 && !filter.teamId;
   return (

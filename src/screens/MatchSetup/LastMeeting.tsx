@@ -1,4 +1,5 @@
 import { t } from '@lingui/core/macro';
+import compact from 'lodash/compact';
 import { useMemo, useState } from 'react';
 import { MatchStanding } from '../../components/history/MatchStanding';
 import { MeetingRow } from '../../components/teams/MeetingRow';
@@ -22,7 +23,7 @@ import { teamTotals } from '../../engine/stats/totals';
 import { spokenList } from '../../i18n/phrases';
 import { formatAsWritten } from '../../presenters/matchFacts';
 import { standingInWords } from '../../presenters/meetings';
-import { penaltiesLine } from '../../presenters/penalties';
+import { penaltiesScore } from '../../presenters/penalties';
 import { useHistory } from '../../store/history';
 
 const MEETINGS_SHOWN = 3;
@@ -73,7 +74,9 @@ export function LastMeeting({ opponent, teamId }: Props) {
             numberOfLines={2}
             maxFontSizeMultiplier={1}
           >
-            {last ? (penaltiesLine(last) ?? t`Last time`) : t`Notes`}
+            {last
+              ? compact([t`Last time`, penaltiesScore(last)]).join('\n')
+              : t`Notes`}
           </Text>
         </Row>
         {last && (
@@ -104,7 +107,7 @@ export function LastMeeting({ opponent, teamId }: Props) {
 const useStyles = makeStyles(colors => ({
   caption: { maxWidth: '100%' },
   button: {
-    // A shoot-out's line wraps, and leaves the opponent's name its room.
+    // Leaves the opponent's name its room.
     maxWidth: 104,
     alignSelf: 'stretch',
     alignItems: 'center',

@@ -39,9 +39,8 @@ export const AppearanceRow = memo(
           formatAsWritten(match.dateTime, namesYear ? 'date' : 'day'),
           !match.untimed && (line.appeared ? t`${minutes} min` : t`Unused`),
           ...figuresInWords(totals, DEEDS),
-          // The score says it already, unless they shared the goal.
-          keepsGoal &&
-            line.conceded !== match.scoreAgainst &&
+          // For a goalkeeper the score says it already, unless they shared the goal.
+          !(keepsGoal && line.conceded === match.scoreAgainst) &&
             concededInWords(line),
           ...figuresInWords(totals, CARDS),
         ].map(unbroken)}

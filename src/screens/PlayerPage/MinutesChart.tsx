@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk';
 import { memo, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { useFirstInView } from '../../components/useFirstInView';
+import { useRewind } from '../../components/useRewind';
 import {
   Card,
   makeStyles,
@@ -15,6 +16,7 @@ import {
 import { MINUTE } from '../../domain/time';
 import { resultOf, storedScore } from '../../engine/match/queries/result';
 import type { Appearance } from '../../engine/stats/career';
+import { dotted } from '../../i18n/phrases';
 import { resultLetter } from '../../presenters/names';
 import { measureName } from '../../presenters/season/rankings';
 
@@ -77,15 +79,13 @@ const renderBars = ({ item }: { item: Stretch }) => <Bars {...item} />;
 
 type Props = { appearances: Appearance[]; width: number };
 
-/** A bar for each timed match, ending with the latest. Earlier ones scroll in from the side. */
+/** A bar for each match with minutes, ending with the latest. Earlier ones scroll in from the side. */
 export function MinutesChart({ appearances, width }: Props) {
   const styles = useStyles();
   const room = width - 2 * (size.frame + space.sm);
   const tallest = TALLEST[useLayout().isTablet ? 'tablet' : 'phone'];
   const stretches = useMemo(() => {
-    const timed = appearances.filter(
-      ({ match, line }) => line.appeared && !match.untimed,
-    );
+    const timed = appearances.filter(({ line }) => line.playedMs > 0);
     const scale = {
       width: Math.min(
         WIDEST,
@@ -103,12 +103,19 @@ export function MinutesChart({ appearances, width }: Props) {
     1,
     ({ shown }) => shown[0]!.match.id,
   );
+  const list = useRewind<Stretch>(appearances);
   return (
     stretches.length > 0 && (
-      <Section title={t`Minutes in each match`}>
+      <Section
+        title={dotted(
+          t`Minutes in each match`,
+          stretches.length > 1 && t`Swipe for more`,
+        )}
+      >
         <Card style={styles.chart}>
           <FlatList
             {...listing}
+            ref={list}
             horizontal
             inverted
             tabIndex={0}

@@ -86,8 +86,7 @@ export function PlayerBanner({
   player,
   totals,
 }: Props) {
-  const shown =
-    keepsGoal && (player?.position ?? 'GK') === 'GK' ? IN_GOAL : OUTFIELD;
+  const shown = keepsGoal ? IN_GOAL : OUTFIELD;
   const lines = totals
     ? [
         dotted(
@@ -95,7 +94,7 @@ export function PlayerBanner({
             totals,
             MEASURES.filter(measure => !shown.includes(measure)),
           ),
-          keepsGoal && shown === OUTFIELD && concededInWords(totals),
+          !keepsGoal && concededInWords(totals),
         ),
         coverageNote(totals.timedMatches, totals.matches),
       ].filter(Boolean)

@@ -27,6 +27,7 @@ import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { availabilityName } from '../../presenters/names';
 import { runOnTeam } from '../../store/teams';
 import { AppearanceRow } from './AppearanceRow';
+import { LimitChips } from './LimitChips';
 import { MinutesChart } from './MinutesChart';
 import { PlayerBanner } from './PlayerBanner';
 
@@ -85,6 +86,7 @@ export function Profile({ career, player, initialFilter }: Props) {
       <Row gap="sm" wrap>
         {hasPlayed && <TextFilter by="season" {...filtering} />}
         {hasPlayed && <TextFilter by="competition" {...filtering} />}
+        <LimitChips filter={filter} onChange={setFilter} />
         {player && <Availability player={player} />}
       </Row>
       <MinutesChart appearances={appearances} width={width} />

@@ -3,9 +3,14 @@ import { StyleSheet } from 'react-native';
 import { FormBadges } from '../../components/history/FormBadges';
 import { RecordFigures } from '../../components/history/RecordFigures';
 import { CardMark, Row, Slab, space, Stack, Text } from '../../design-system';
-import { recentForm, type TeamTotals } from '../../engine/stats/totals';
+import {
+  knowsFouls,
+  recentForm,
+  type TeamTotals,
+} from '../../engine/stats/totals';
+import { spokenList } from '../../i18n/phrases';
 import { formInWords } from '../../presenters/meetings';
-import { figureInWords, unrankedGoalsNote } from '../../presenters/stats';
+import { conductInWords, unrankedGoalsNote } from '../../presenters/stats';
 
 type Props = { totals: TeamTotals };
 
@@ -26,23 +31,19 @@ function Form({ totals }: Props) {
 }
 
 function Discipline({ totals }: Props) {
-  const spoken = (['fouls', 'yellows', 'reds'] as const)
-    .map(key => figureInWords(totals[key], key))
-    .join(', ');
-
   return (
     <Row
       gap="lg"
       align="top"
       accessible
       role="img"
-      aria-label={spoken}
+      aria-label={spokenList(...conductInWords(totals))}
       style={styles.discipline}
     >
       <Stack gap="xs">
         <Text variant="eyebrow" color="onSlabSecond">{t`Fouls`}</Text>
         <Text variant="figure" color="onSlab" testID="record-fouls">
-          {totals.fouls}
+          {knowsFouls(totals) ? totals.fouls : '–'}
         </Text>
       </Stack>
       <Stack gap="xs">

@@ -54,8 +54,8 @@ export const StatsPage = memo(({ overview, filter, onFilter }: Props) => {
   const hasTable = pane === 'rankings' && overview.players.length > 0;
   const openPlayer = useOpenPlayer();
   const onOpen = useLatestCallback((playerId: string) => {
-    const { teamId = '', season, competition } = filter;
-    openPlayer({ teamId, playerId, season, competition });
+    const { teamId = '' } = overview.filter;
+    openPlayer({ ...overview.filter, teamId, playerId });
   });
   const table = useRankings(overview, width - sideWidth - 2 * space.lg, onOpen);
 

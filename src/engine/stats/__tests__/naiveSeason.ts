@@ -53,7 +53,7 @@ export function naiveSeason(records) {
       addTo(season.players, playerId, {
         ...line,
         matches: Boolean(appeared || match.untimed),
-        timed: appeared && !match.untimed,
+        timed: line.ms > 0,
         conceded: sheet.beatenKeepers.filter(keeper => keeper === id).length,
       });
       addTo(

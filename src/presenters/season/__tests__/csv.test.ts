@@ -49,7 +49,9 @@ test('Excel gets a byte order mark, whole words, numbers as numbers and formulas
 test('a result from memory leaves empty what nobody timed', () => {
   const { record, team } = enteredResult({ opponent, details });
   const season = seasonOf([record], [team, opponent]);
-  expect(playersCsv(season)).toContain('Dani Castro,9,2,0,1,,,,');
+  expect(playersCsv(season)).toContain(
+    'Dani Castro,9,2,0,1,,,,,,0,0,,,In the squad',
+  );
   expect(matchesCsv(season)).toContain('Dani Castro,9,1,2,0,0,0,,,,,,\r\n');
 });
 

@@ -69,3 +69,27 @@ test('a former player’s page opens from the chart under Stats’ filter, with 
   expect(screen.getByText('Former player')).toBeVisible();
   expect(screen.queryByRole('button', { name: 'Edit player' })).toBeNull();
 });
+
+test('Stats’ opponent follows to the page until it is dropped, and a deleted match leads back there', async () => {
+  const other = buildOpponent('Ribera');
+  const away = liveMatch({ ...on('10-03'), opponent: other })
+    .goal(9)
+    .finish();
+  await renderApp({
+    teams: [...Object.values(sides), other],
+    matches: [...matches, away.record],
+  });
+  await press('Stats', 'tab');
+  await pick('Opponent', 'Ribera');
+  await tapFirst('scorer');
+  expect(await screen.findByTestId('total-goals')).toHaveTextContent('1');
+  await press('Against Ribera', 'checkbox');
+  expect(screen.getByTestId('total-goals')).toHaveTextContent('4');
+
+  await tapFirst('appearance');
+  await press('More');
+  await press('Delete');
+  await screen.findByText('Delete this match?');
+  await press('Delete match');
+  expect(await screen.findByTestId('total-goals')).toHaveTextContent('3');
+});
