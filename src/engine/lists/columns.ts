@@ -86,6 +86,16 @@ const NAMING: Columns = [
 export const isNameHeading = (text: string) =>
   !text.includes(':') && NAMING.includes(roleOf(text));
 
+/** "Position: Pivot" gives "Pivot". A side needs its word for a foot. */
+export function withoutFieldName(line: string) {
+  const [, field, value = ''] = /^([^:\d]+): *(\S.*)$/.exec(line) ?? [];
+  const role = field && roleOf(field);
+  if (!role || role === 'captain') {
+    return line;
+  }
+  return role === 'foot' ? `${field} ${value}` : value;
+}
+
 const isFoot = (words: string[]) =>
   words.every(isIn(SIDE_WORDS, FOOTED_WORDS)) &&
   words.join('').length > 1 &&

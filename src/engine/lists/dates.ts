@@ -9,7 +9,7 @@ const YOUNGEST = 2;
 const DAY_MS = 86_400_000;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
-const MONTH_NAME = `(?:${MONTHS.flatMap(names => [...names]).join('|')})\\.?`;
+export const MONTH_NAME = `(?:${MONTHS.flatMap(names => [...names]).join('|')})\\.?`;
 
 /** Finds a date among other words. */
 export const DATE = new RegExp(

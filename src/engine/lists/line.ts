@@ -4,7 +4,7 @@ import { nobody, type Finding } from './finding';
 import { COMMA, joinMentions, readMention, undecorated } from './mention';
 import { looksLikeName } from './names';
 import { isIn, traitsOf, type Traits } from './traits';
-import { MONTHS } from './vocabulary';
+import { MONTHS, REMARK_WORDS } from './vocabulary';
 
 export type Line = {
   text: string;
@@ -12,17 +12,22 @@ export type Line = {
   heading?: Traits;
   /** Its place in a numbered list, which a line without a name holds too. */
   place?: number;
+  isBulleted?: boolean;
   people: Finding[];
   /** Two names round one comma, which may be a surname and a first name. */
   isPair?: boolean;
-  namesCaptain?: boolean;
+  /** The words that lead into its names, and what they say of them. */
+  label?: { text: string; traits?: Traits };
 };
 
 const AND = / (?:and|&) /;
 /** These also stand inside surnames, so they part only the end of a run of names, or two names of one length. */
 const LAST_AND = / [ye] /;
-/** In "14 años" the number is no shirt, and the word no name. */
-const MEASURE = /^\d+ (years?|yrs|anos|kg|cm|min|mins|goals|goles|golos)\b/;
+/** What leads into names: "Alas:", "GR -" or "Tonight's team is". */
+const LABELS = [
+  /^(.*?):(?!\d\d)(.+)$/,
+  /^([^\d,]+?) (?:[-–—]|is|are|es|son|são) (.+)$/,
+];
 
 const opensInLowerCase = ({ name }: Finding) =>
   name.charAt(0) !== name.charAt(0).toUpperCase();
@@ -38,9 +43,8 @@ function addChunk(people: Finding[], chunk: string): Finding[] {
     mention.name &&
     last.name &&
     (!looksLikeName(mention.name) ||
-      MEASURE.test(wordsOf(chunk).join(' ')) ||
-      (mention.name.includes(' ') &&
-        last.leadingNumber !== undefined &&
+      (mention.source.includes(' ') &&
+        last.source !== last.name &&
         mention.leadingNumber === undefined &&
         opensInLowerCase(mention) &&
         !opensInLowerCase(last)));
@@ -103,6 +107,23 @@ const areNames = (people: Finding[]) =>
   people.length > 0 &&
   people.every(each => looksLikeName(each.name) && !isAppointment(each));
 
+function labelledLine(text: string, shape: RegExp): Line | undefined {
+  const [, label = '', rest] = shape.exec(text) ?? [];
+  if (!rest) {
+    return undefined;
+  }
+  const traits = traitsOf(label);
+  const isAboutPeople = traits || wordsOf(label).every(isIn(REMARK_WORDS));
+  const names = isAboutPeople ? rest.replace(/ ?\/ ?(?=[A-ZÀ-Þ])/g, ',') : rest;
+  const people = peopleIn(names, true).map(each => ({ ...each, ...traits }));
+  // Dashes may part a run of names, whose first is no label.
+  const isRun =
+    people.length > 2 && (text.includes(':') || !areNames(peopleIn(label)));
+  return areNames(people) && (isAboutPeople || isRun)
+    ? { text, people, label: { text: label, traits } }
+    : undefined;
+}
+
 /** Reads one line of a message by itself. */
 export function readLine(written: string): Line {
   const text = undecorated(written).replace(/^"([^"]*)"$/, '$1');
@@ -110,15 +131,9 @@ export function readLine(written: string): Line {
   if (heading || /\D:$/.test(text) || isNameHeading(text)) {
     return { text, heading: heading ?? {}, people: [] };
   }
-  const [, label = '', rest = ''] = /^(.*?):(?!\d\d)(.*)$/.exec(text) ?? [];
-  const shared = traitsOf(label);
-  const labelled = rest ? peopleIn(rest, true) : [];
-  if (areNames(labelled) && (shared || labelled.length > 2)) {
-    return {
-      text,
-      namesCaptain: shared?.captain,
-      people: labelled.map(each => ({ ...each, ...shared })),
-    };
+  const labelled = LABELS.map(shape => labelledLine(text, shape)).find(Boolean);
+  if (labelled) {
+    return labelled;
   }
   const people = peopleIn(text);
   const [first, second] = people;

@@ -15,12 +15,18 @@ const BRACKETED = /[([{]([^()[\]{}]*)[)\]}]?/g;
 const MARKED_SHIRT =
   /(?:#|\b(?:n\.? ?[º°]|(?:no|nr|num|n[uú]mero|number|shirt|jersey|dorsal|camisa|camisola)\b)[.:]?) ?(\d{1,3})\b/gi;
 const LEADING_NUMBER = /^[([]?(\d{1,3})(?!\d)[.º°ª)\]]*/;
+const DATE_AND_AGE = new RegExp(`(${DATE.source})(?: \\(\\d\\d?\\))?`, 'gi');
+/** As in "2º portero". */
+const RANK = /^(\d)(?:[º°ª]|er|ro|do|st|nd|rd)\.? /;
 const SEPARATOR = /[,;:|/=–—·•)]| -|- |\.{2,}/;
 /** One that is neither inside brackets nor in or before an amount. */
 export const COMMA = new RegExp(
   `[,;](?![^()]{0,80}\\)| ?${AMOUNT.source})`,
   'i',
 );
+/** "Rui7", "Rui-7" and "Rui con el 7", but not "CR7". */
+const BEFORE_SHIRT =
+  /([a-zà-ÿ]{2}|[A-Z]{3})(?:-?|(?: co[nm])? (?:el|la|[oa]) )(?=\d+$)/;
 const MOST_WORDS_BEFORE_REMARK = 14;
 const DECORATION = '- +>•·‣⁃–—@!¡?¿';
 const WITHIN_DECORATION = new RegExp(`[^${DECORATION}](?:.*[^${DECORATION}])?`);
@@ -45,10 +51,14 @@ export function takeShirt(finding: Finding, text: string) {
 
 /** Takes what stands beside a name: a shirt, traits, or else a remark. */
 function takeAside(finding: Finding, text: string) {
+  const unranked = text.replace(RANK, '');
   const [, before = '', shirt, after = ''] =
-    /^(\D*)\b(\d+)\b(\D*)$/.exec(text) ?? [];
-  const words = shirt ? `${before}${after}`.trim() : text;
+    /^(\D*)\b(\d+)\b(\D*)$/.exec(unranked) ?? [];
+  const words = shirt ? `${before}${after}`.trim() : unranked;
   const traits = traitsOf(words);
+  if (Number(RANK.exec(text)?.[1]) > 1) {
+    delete traits?.captain;
+  }
   if (words && isEmpty(traits)) {
     finding.ignored.push(text);
     return;
@@ -84,7 +94,7 @@ function opensRemark(words: string[], at: number, isNumbered: boolean) {
 
 /** Parts "GK Rui Paz 12 arriving late" into the name and what stands around it. */
 function aroundName(text: string, isNumbered: boolean): string[] {
-  const words = text.replace(/([a-z]{2})-?(\d+)$/i, '$1 $2').split(' ');
+  const words = text.replace(BEFORE_SHIRT, '$1 ').split(' ');
   const opensWithTrait =
     isTrait(words.slice(0, 1)) && !SURNAME.test(words[0] ?? '');
   const before = words.splice(0, opensWithTrait ? 1 : 0);
@@ -128,8 +138,10 @@ export function readMention(text: string): Finding {
       return gap;
     };
   const ignore = (words: string) => finding.ignored.push(words.trim());
-  const takeDate = (date: string) =>
-    finding.born ? ignore(date) : (finding.born = date);
+  function takeDate(whole: string, date: string) {
+    ignore(finding.born ? whole : whole.slice(date.length));
+    finding.born ??= date;
+  }
   const takeLeading = lift((_, digits) =>
     finding.leadingNumber === undefined
       ? (finding.leadingNumber = Number(digits))
@@ -138,7 +150,7 @@ export function readMention(text: string): Finding {
 
   const pieces = piecesOf(
     source
-      .replace(DATE, lift(takeDate))
+      .replace(DATE_AND_AGE, lift(takeDate))
       .replace(CONTACT, lift(ignore))
       .replace(AMOUNT, lift(ignore))
       .replace(TIME, lift(ignore))

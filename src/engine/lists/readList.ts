@@ -3,13 +3,14 @@ import sumBy from 'lodash/sumBy';
 import truncate from 'lodash/truncate';
 import { LIMITS } from '../../domain/limits';
 import { accept, refuse, type Outcome } from '../outcome';
+import { withoutSenders } from './chat';
 import { cleanText, wordsOf } from './cleanText';
 import { dateReadings, orderShownBy, type DateOrder } from './dates';
 import { holdsForMost, isPlayer, type Finding } from './finding';
 import { takeKitSizes } from './kitSizes';
 import { countsOn, withoutLettering } from './lettering';
 import { takeShirt } from './mention';
-import { readMessage, withoutSenders, type CommaReading } from './message';
+import { readMessage, type CommaReading } from './message';
 import { tidyName } from './names';
 import { readBareTable, readHeadedTable } from './table';
 

@@ -53,12 +53,14 @@ function headedTable(rows: string[][]): Table | undefined {
 
 function bareTable(text: string, delimiter: string): Table | undefined {
   const rows = rowsOf(text, delimiter);
-  // A program puts no space after its commas, and a person does.
-  const isTyped = delimiter === ',' && !/,\S/.test(text.replace(AMOUNT, '0'));
-  if (isTyped || !holdsForMost(rows, row => filled(row) > 1)) {
+  const wide = rows.filter(row => filled(row) > 1);
+  // A program puts no space after its commas, and a person does. A line-up has one semicolon, after the keeper.
+  const isTyped =
+    (delimiter === ',' && !/,\S/.test(text.replace(AMOUNT, '0'))) ||
+    (delimiter === ';' && wide.length === 1 && text.includes('; '));
+  if (isTyped || wide.length === 0 || wide.length * 2 < rows.length) {
     return undefined;
   }
-  const wide = rows.filter(row => filled(row) > 1);
   const columns = columnsByContent(wide);
   const isRunOfNames = wide.some(
     row =>
@@ -86,11 +88,12 @@ function readRows({ rows, columns, headingsAt }: Table) {
     const heading = isAlone && at > headingsAt && traitsOf(source);
     section = heading || section;
     const person = !heading && at > headingsAt && readRow(row, columns);
-    // A footnote stands in the first column too.
+    // A footnote stands in the first column too. Without headings, a title may fill any.
     const isNote =
       person &&
-      isAlone &&
-      (!looksLikeName(person.name) || /[:#\d]/.test(source));
+      (looksLikeName(person.name)
+        ? isAlone && /[:#\d]/.test(source)
+        : isAlone || headingsAt < 0);
     findings.push(
       person && !isNote
         ? under(section, { ...person, source })

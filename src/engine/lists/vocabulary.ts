@@ -14,13 +14,13 @@ const meanings = <Meaning extends string>(table: Record<Meaning, string>) =>
 export const POSITION_WORDS = meanings<Position>({
   GK: `g gk gks goalkeeper goalkeepers keeper keepers goalie goalies goal
     por pt portero porteros portera porteras arquero arqueros arquera arq guardameta
-    gr gol goleiro goleiros goleira goleiras redes`,
+    gr gol goleiro goleiros goleira goleiras redes baliza porteria`,
   DEF: `def df defender defenders defence defense cierre cierres cie defensa defensas defensor
-    libero ultimo fixo fixos fixa fixas fx defesa defesas zagueiro zagueiros beque`,
-  WING: `w lw rw wing wings winger wingers midfielder midfielders midfield mid
-    ala alas lateral laterales laterais extremo extremos`,
-  PIV: `piv pv pivot pivots pivote pivotes pivo pivos forward forwards fwd striker strikers
-    attacker attackers delantero delanteros delantera avancado avancados atacante atacantes`,
+    libero ultimo fixo fixos fixa fixas fix fx defesa defesas zagueiro zagueiros beque`,
+  WING: `w lw rw wing wings winger wingers midfielder midfielders midfield mid mf
+    ad ae ala alas lateral laterales laterais extremo extremos`,
+  PIV: `piv pv pivot pivots pivote pivotes pivo pivos forward forwards fw fwd striker strikers
+    attack attacker attackers delantero delanteros delantera avancado avancados atacante atacantes`,
 });
 
 type Foot = NonNullable<Player['foot']>;
@@ -48,15 +48,15 @@ export const CAPTAIN_WORDS = setOf(
 );
 
 export const STAFF_WORDS = setOf(`
-  coach coaches coaching manager assistant physio staff trainer referee parent parents
+  coach coaches coaching manager assistant physio staff trainer referee parent parents mr mrs
   entrenador entrenadora entrenadores delegado delegada delegados mister dt fisio
-  fisioterapeuta preparador ayudante utillero arbitro tecnico tecnica tecnicos
-  treinador treinadora treinadores adjunto auxiliar massagista diretor dirigente`);
+  fisioterapeuta preparador ayudante utillero arbitro tecnico tecnica tecnicos profe
+  treinador treinadora treinadores adjunto auxiliar massagista diretor dirigente prof professor professora`);
 
 /** Words for players that name no position. */
 export const GROUP_WORDS = setOf(`
   player players squad roster team outfield starters starting five subs substitutes reserves
-  bench guests universal utility name names
+  bench guests universal uni utility name names
   jugador jugadora jugadores jugadoras plantilla equipo titular titulares suplente suplentes
   banquillo convocados convocadas invitados campo pista nombre nombres universales
   jogador jogadora jogadores jogadoras atleta atletas plantel elenco equipa equipe reserva
@@ -83,17 +83,20 @@ export const NOTICE_WORDS = setOf(`
   squad team roster players total vs versus against time date league cup tournament season
   futsal football fc sports centre center arena gym home away bring reminder message omitted
   monday tuesday wednesday thursday friday saturday sunday today tomorrow tonight the we you your
+  ko school shorts socks year anyone me
   tues wed thurs fri sat who january february september october november december
   hola buenas buenos gracias chicos chicas todos saludos vamos partido entreno entrenamiento
   convocatoria convocados plantilla equipo jugadores lista listado hora lugar fecha pabellon
   polideportivo equipacion camiseta jornada liga copa torneo temporada futbol club cd cf fs contra rival
   quedamos traer traed nos mensaje lunes martes miercoles jueves viernes sabado hoy manana
+  saludo favor falta faltan descansa descansan colegio alguien yo
   sab quien enero febrero septiembre octubre noviembre diciembre
   ola bom boa obrigado obrigada pessoal malta galera valeu abraco bora jogo treino convocacao
   plantel equipa elenco jogadores horario local data pavilhao ginasio quadra equipamento
   uniforme torneio taca epoca futebol clube pelada pix valor adversario levar mensagem
+  concentracao chegar confirmem faltam escola att cumprimentos alguem eu
   feira terca sexta hoje amanha quem fevereiro setembro outubro novembro dezembro
-  prebenjamin alevin infantil cadete juvenil iniciados infantis juvenis juniores seniores`);
+  prebenjamin benjamins alevin infantil cadete juvenil iniciados infantis juvenis juniores seniores`);
 
 /** A name ends before one of these, and the rest is a remark. */
 export const REMARK_WORDS = setOf(`

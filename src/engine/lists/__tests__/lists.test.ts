@@ -108,6 +108,10 @@ test('what is not read is kept to be shown', () => {
     '31/02/2011',
   ]);
   expect(ignoredColumns).toEqual(['Fee']);
+  expect(read('Rui says: Leo, Gil, Ana').value.entries[0]).toMatchObject({
+    kind: 'other',
+    name: 'Rui says',
+  });
   expect(read('Rui 7 G\nLeo 9 M\nGil 4 G').value.ignoredColumns).toEqual([
     'G/M',
   ]);
