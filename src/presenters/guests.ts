@@ -39,11 +39,8 @@ export const numberChanged = (
     ? t`${wanted} is taken, so ${name} wears ${given}.`
     : t`${wanted} is taken, so ${name} has no number.`;
 
-export const hasJoinedQuestion = (guest: Guest, player: Player) => ({
-  title: t`Has ${guest.name} joined the squad?`,
-  message: t`${numbered(player.number, player.name)} is in the squad, and ${numbered(guest.number, guest.name)} is a guest in this match.`,
-  confirm: t`Same person`,
-});
+export const playerAndGuest = (player: Player, guest: Guest) =>
+  t`${numbered(player.number, player.name)} is in the squad, and ${numbered(guest.number, guest.name)} is a guest in this match.`;
 
 /** What joining the squad means for a guest in this match, or that they already have. */
 export function joiningNote(record: MatchRecord, joined: Player | undefined) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, FieldError, FormModal, Row, Text } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
+import { haveSameName } from '../../engine/guests/identity';
 import { joinedAs } from '../../engine/guests/joining';
 import {
   editGuest,
@@ -10,6 +11,7 @@ import {
   type Guest,
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
+import { isWelcome } from '../../flows/guests/arriving';
 import { joiningNote } from '../../presenters/guests';
 import { refusalText } from '../../presenters/refusals';
 import { useSquad } from '../../store/teams';
@@ -32,11 +34,16 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
   const [refusal, setRefusal] = useState<string>();
 
   const saveAnd = (next?: (saved: Guest) => void) =>
-    form.handleSubmit(typed => {
+    form.handleSubmit(async typed => {
       // A mended name may turn out to be someone who is already known.
-      const known =
-        typed.name === guest.name ? undefined : identify(typed).guestIdentity;
-      const edited = { ...typed, guestIdentity: known ?? guest.guestIdentity };
+      const known = haveSameName(typed, guest) ? undefined : identify(typed);
+      if (known && !(await isWelcome(known, record))) {
+        return;
+      }
+      const edited = {
+        ...typed,
+        guestIdentity: known?.guestIdentity ?? guest.guestIdentity,
+      };
       if (!isDirty || run(editGuest(guest.id, edited)).ok) {
         onClose();
         next?.(edited);

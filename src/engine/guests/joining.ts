@@ -33,6 +33,13 @@ export const joinedAs = (record: MatchRecord, guest: Guest, squad: Player[]) =>
   playerBehind(guest, squad) ??
   absentees(record, squad).find(player => guestTakenFor(player, [guest]));
 
+/** The guests of a match who may be this player, the likeliest first. */
+export const guestsLike = (player: Player, record: MatchRecord) =>
+  sortBy(
+    guestsIn(record).filter(guest => namesAgree(guest, player)),
+    ({ number }) => number !== player.number,
+  );
+
 /** The players added to the squad since a draft was made who may be one of its guests. */
 export function possibleJoiners(record: MatchRecord, squad: Player[]) {
   const pairs = absentees(record, squad)
@@ -41,9 +48,7 @@ export function possibleJoiners(record: MatchRecord, squad: Player[]) {
         !guestIdentity && !record.match.leftOut?.includes(id),
     )
     .flatMap(player =>
-      guestsIn(record)
-        .filter(guest => namesAgree(guest, player))
-        .map(guest => ({ guest, player })),
+      guestsLike(player, record).map(guest => ({ guest, player })),
     );
   return sortBy(pairs, ({ guest, player }) => guest.number !== player.number);
 }
@@ -88,7 +93,7 @@ export const turnIntoPlayer =
     );
     // A match that has kicked off keeps the number that was worn.
     const number = (
-      record.match.status === 'setup'
+      canStillJoin(record)
         ? [player.number, guest.number]
         : [guest.number, player.number]
     ).find(

@@ -46,7 +46,7 @@ const hasDoubleIn = (players: Player[], guest: Guest) =>
     each => haveSameName(each, guest) && each.number === guest.number,
   );
 
-/** The guests who were since added to the squad by hand. One who played beside a player is someone else. */
+/** The guests who were since added to the squad by hand. One who played beside a player, or for them, is someone else. */
 const joinedByHand = (
   guests: Guest[],
   squad: Player[],
@@ -54,9 +54,10 @@ const joinedByHand = (
 ) =>
   squad.flatMap(player => {
     const guest = guestTakenFor(player, guests);
-    const playedBeside = (match: MatchDigest) =>
-      match.guests.some(each => each.guestIdentity === guest?.guestIdentity) &&
-      match.squad.some(({ playerId }) => playerId === player.id);
+    const playedBeside = (digest: MatchDigest) =>
+      digest.guests.some(each => each.guestIdentity === guest?.guestIdentity) &&
+      (digest.match.leftOut?.includes(player.id) ||
+        digest.squad.some(({ playerId }) => playerId === player.id));
     return guest && !matches.some(playedBeside) ? guest : [];
   });
 
@@ -77,7 +78,14 @@ export function guestOffers(
     matches.flatMap(({ guests }) => guests),
     'guestIdentity',
   ).map(guest => omit(guest, 'startSlot'));
-  const joined = joinedByHand(known, squad, matches);
+  // A first name is too little to take someone from the team that lends them.
+  const mayHaveJoined = known.filter(
+    guest =>
+      !isAmong(lendable, guest) ||
+      hasDoubleIn(squad, guest) ||
+      squad.some(own => haveSameFullName(own, guest)),
+  );
+  const joined = joinedByHand(mayHaveJoined, squad, matches);
   const isInSquad = (guest: Guest) =>
     isAmong(squad, guest) ||
     joined.some(({ guestIdentity }) => guestIdentity === guest.guestIdentity);

@@ -16,7 +16,7 @@ const MANY_YELLOWS = 3;
 
 type Fixture = Pick<
   Match,
-  'id' | 'teamId' | 'season' | 'competition' | 'dateTime'
+  'id' | 'teamId' | 'season' | 'competition' | 'dateTime' | 'undated'
 >;
 
 const totalsByPlayer = (
@@ -34,7 +34,7 @@ const totalsByPlayer = (
 /** A match that is entered late owes nothing to those played since. */
 const matchesUpTo = (history: MatchDigest[], fixture: Fixture) =>
   matching(earlierMatches(history, fixture), {
-    to: dayAsWritten(fixture.dateTime),
+    to: fixture.undated ? undefined : dayAsWritten(fixture.dateTime),
   });
 
 export type CardWarnings<Member> = {

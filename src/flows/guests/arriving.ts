@@ -1,23 +1,21 @@
 import { t } from '@lingui/core/macro';
-import { ask, showToast } from '../../design-system';
+import { ask } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { canStillJoin, guestTakenFor } from '../../engine/guests/joining';
+import { guestsLike, turnIntoPlayer } from '../../engine/guests/joining';
 import type { Offer } from '../../engine/guests/offers';
 import {
   addSquadPlayer,
   clashInMatch,
   editGuest,
-  guestsIn,
   hasNamesakeIn,
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { hasJoinedQuestion, joiningNote } from '../../presenters/guests';
+import { playerAndGuest } from '../../presenters/guests';
 import { nameInText } from '../../presenters/people';
 import { refusalText } from '../../presenters/refusals';
 import { availabilityInText } from '../../presenters/teams';
 import { acceptedOrTold } from '../acceptedOrTold';
-import { acceptAsJoined } from './joining';
 
 const isSomeoneElse = async (record: MatchRecord, { name }: Offer) =>
   !hasNamesakeIn(record, { name }) ||
@@ -61,21 +59,27 @@ async function shirtFor(player: Player, record: MatchRecord, run: RunCommand) {
   return answer && { number };
 }
 
-/** Brings a squad player into a match, unless they are there as a guest. False if the coach backs out. */
+/** Brings a squad player into a match, in place of a guest who turns out to be them. False if the coach backs out. */
 export async function bringIn(
   player: Player,
   record: MatchRecord,
   run: RunCommand,
 ) {
-  const guest = guestTakenFor(player, guestsIn(record));
+  const [guest] = guestsLike(player, record);
   const answer = await (guest
-    ? ask({ ...hasJoinedQuestion(guest, player), alternative: t`Two people` })
+    ? ask({
+        title: t`Are they the same person?`,
+        message: `${playerAndGuest(player, guest)} ${t`If they are one, the guest’s place, minutes and events go to the player, and count in the rankings.`}`,
+        confirm: t`Same person`,
+        alternative: t`Two people`,
+      })
     : isSomeoneElse(record, player));
-  if (guest && answer === 'confirm') {
-    !canStillJoin(record) && showToast(joiningNote(record, player));
-    return acceptAsJoined({ guest, player }, record, run);
+  if (!answer || !(await isWanted(player))) {
+    return false;
   }
-  const shirt =
-    answer && (await isWanted(player)) && (await shirtFor(player, record, run));
+  if (guest && answer === 'confirm') {
+    return acceptedOrTold(run(turnIntoPlayer(guest.id, player)));
+  }
+  const shirt = await shirtFor(player, record, run);
   return Boolean(shirt && acceptedOrTold(run(addSquadPlayer(player, shirt))));
 }

@@ -4,35 +4,17 @@ import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
 import { playerBehind } from '../../engine/guests/identity';
 import {
-  canStillJoin,
   noteAsJoined,
   possibleJoiners,
   turnIntoPlayer,
 } from '../../engine/guests/joining';
-import { guestsIn, type Guest } from '../../engine/guests/roster';
+import { guestsIn } from '../../engine/guests/roster';
 import { isBeforeKickOff } from '../../engine/match/commands/beforeKickOff';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { hasJoinedQuestion } from '../../presenters/guests';
+import { playerAndGuest } from '../../presenters/guests';
 import { runOnMatch, useMatches } from '../../store/matches';
 import { runOnTeam } from '../../store/teams';
 import { acceptedOrTold } from '../acceptedOrTold';
-
-type Joiner = { guest: Guest & { id: string }; player: Player };
-
-/** The guest is that player from now on, and in this match too unless it is under way. */
-export function acceptAsJoined(
-  { guest, player }: Joiner,
-  record: MatchRecord,
-  run: RunCommand,
-) {
-  const isSettled =
-    !canStillJoin(record) ||
-    acceptedOrTold(run(turnIntoPlayer(guest.id, player)));
-  if (isSettled) {
-    runOnTeam(player.teamId, noteAsJoined(player.id, guest));
-  }
-  return isSettled;
-}
 
 /** Asks whether each player who is new to the squad is the draft's guest of that name. */
 export async function askAboutJoiners(
@@ -46,23 +28,27 @@ export async function askAboutJoiners(
       !settled.has(guest.id) &&
       !settled.has(player.id) &&
       (await ask({
-        ...hasJoinedQuestion(guest, player),
+        title: t`Has ${guest.name} joined the squad?`,
+        message: playerAndGuest(player, guest),
+        confirm: t`Same person`,
         cancel: t`Two people`,
       }));
-    if (isSame && acceptAsJoined({ guest, player }, record, run)) {
+    if (isSame && acceptedOrTold(run(turnIntoPlayer(guest.id, player)))) {
       settled.add(guest.id).add(player.id);
+      runOnTeam(player.teamId, noteAsJoined(player.id, guest));
     }
   }
 }
 
 /** A draft follows the squad by itself. A match that waits on Live for its clock to start has to be told. */
-export function seatJoinersOnLive(teamId: string, squad: Player[]) {
+export function seatJoinerOnLive(player: Player) {
   for (const record of useMatches.getState().records.values()) {
-    if (record?.match.teamId === teamId && isBeforeKickOff(record)) {
-      for (const guest of guestsIn(record)) {
-        const player = playerBehind(guest, squad);
-        player && runOnMatch(record.match.id, turnIntoPlayer(guest.id, player));
-      }
+    if (record?.match.teamId === player.teamId && isBeforeKickOff(record)) {
+      const run: RunCommand = command => runOnMatch(record.match.id, command);
+      const guest = guestsIn(record).find(each => playerBehind(each, [player]));
+      guest
+        ? run(turnIntoPlayer(guest.id, player))
+        : askAboutJoiners(record, [player], run);
     }
   }
 }

@@ -20,9 +20,9 @@ export function useSquadNotes(
   const history = useHistory();
   const squad = useSquad(teamId);
   const club = useClub();
-  const [season, competition, dateTime] = useWatch({
+  const [season, competition, dateTime, undated] = useWatch({
     control: form.control,
-    name: ['season', 'competition', 'dateTime'],
+    name: ['season', 'competition', 'dateTime', 'undated'],
   });
   const { warnings, playedMs } = useMemo(() => {
     const fixture = {
@@ -30,6 +30,7 @@ export function useSquadNotes(
       teamId,
       season,
       dateTime,
+      undated: Boolean(undated),
       competition: competition ?? undefined,
     };
     return {
@@ -38,7 +39,7 @@ export function useSquadNotes(
       ),
       playedMs: playedThatDayMs(history ?? [], fixture, squad),
     };
-  }, [history, squad, id, teamId, season, competition, dateTime]);
+  }, [history, squad, id, teamId, season, competition, dateTime, undated]);
 
   const notes: SetupNotes = new Map(
     players.map(listed => {

@@ -12,7 +12,7 @@ import {
   putPlayerSwapping,
 } from '../../engine/teams/players';
 import { showRefusal } from '../../flows/acceptedOrTold';
-import { seatJoinersOnLive } from '../../flows/guests/joining';
+import { seatJoinerOnLive } from '../../flows/guests/joining';
 import { tellOnceSaved } from '../../flows/storageWarnings';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { newId } from '../../platform/newId';
@@ -56,7 +56,7 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
       }
       squad = outcome.value.players;
       if (!player.id) {
-        seatJoinersOnLive(teamId, squad);
+        seatJoinerOnLive({ ...typed, teamId });
         tellOnceSaved(t`${typed.name} added: ${squad.length} in the squad`);
       }
     })();

@@ -131,6 +131,15 @@ describe('offers', () => {
     );
   });
 
+  test('keep a borrowed player who covered for someone with their first name', () => {
+    const lender = buildTeam({ name: 'Alevín', players: [LEO] });
+    const teams = [joinedBy({ name: 'Leo', number: 12 }), lender];
+    const { guests } = offersAfter([], teams).lenders[0];
+    expect(
+      offersAfter([liveMatch({ team, guests })], teams).lenders,
+    ).toMatchObject([{ guests }]);
+  });
+
   test('have an earlier guest who has joined another team under that team alone', () => {
     const { earlier, lenders } = offersAfter(
       [liveMatch({ team, guests: [LEO] })],

@@ -200,14 +200,14 @@ test('warnings name the reds of the competition’s last match, and three yellow
   });
 });
 
-test('warnings leave out the matches after the one that is being set up', () => {
+test('warnings leave out the matches after a date that has been chosen', () => {
   const on = day => ({ team, details: { dateTime: `${day}T10:00:00+00:00` } });
   const history = [
     liveMatch(on('2027-01-09')).event('red', 4),
     liveMatch(on('2026-12-19')).event('red', 7),
   ].map(match => digestOf(match.finish().record));
   const { match } = draftMatch(on('2027-01-02')).record;
-  expect(cardWarnings(history, match, team.players).sentOff).toEqual([
-    wearer(7),
-  ]);
+  const sentOff = undated =>
+    cardWarnings(history, { ...match, undated }, team.players).sentOff;
+  expect([false, true].flatMap(sentOff)).toEqual([7, 4].map(wearer));
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   buildTeam,
   draftMatch,
@@ -9,7 +9,7 @@ import {
 } from '../../../../test/builders';
 import { press, type } from '../../../../test/hands';
 import { buildJuniors } from '../../../../test/juniors';
-import { renderMatch } from '../../../../test/setupScreen';
+import { openFirstMatch, renderMatch } from '../../../../test/setupScreen';
 
 const button = name => screen.queryByRole('button', { name });
 const seat = number => screen.findByTestId(`player-${number}`);
@@ -76,28 +76,55 @@ test('a guest who is added in Teams during play does not arrive a second time', 
 
   await press('20 Leo');
   await press('Same person');
+  expect(await seat(20)).not.toHaveTextContent(/Guest/);
+  await press('Undo guest edit');
   expect(await seat(20)).toHaveTextContent(/Leo.*Guest/);
   await press('Add guest');
-  expect(button('20 Leo')).toBeNull();
+  expect(button('20 Leo')).toBeOnTheScreen();
 });
 
-test.each([
-  ['in Teams', withLeoAddedInTeams, ['20 Leo', 'Same person']],
-  ['by Add to squad', match => match, ['Leo · 20', 'Add to squad', 'Save']],
-])(
-  'a guest who joins %s before the clock has run plays as a squad player',
-  async (_, prepare, buttons) => {
-    await renderMatch(
-      prepare(liveMatch({ guests: [LEO], starters: [1, 4, 7, 20, 9] })),
-    );
-    for (const name of ['Add guest', ...buttons]) {
-      await press(name);
-    }
-    expect(
-      await screen.findByRole('button', { name: /^20 Leo, Right wing/ }),
-    ).toBeVisible();
-  },
-);
+describe('a guest who joins before the clock has run plays as that player', () => {
+  const waiting = () =>
+    liveMatch({ guests: [LEO], starters: [1, 4, 7, 20, 9] });
+  const onTheWing = () =>
+    screen.findByRole('button', { name: /^30 Leo, Right wing/ });
+
+  test('by Add to squad', async () => {
+    await renderMatch(waiting());
+    await press('Add guest');
+    await press('Leo · 20');
+    await press('Add to squad');
+    await screen.findByText('New player');
+    await type('Number', '30');
+    await press('Save');
+    expect(await onTheWing()).toBeVisible();
+  });
+
+  test('in Teams, after asking', async () => {
+    await renderMatch(waiting());
+    await press('Back');
+    await press('Teams', 'tab');
+    await fireEvent.press(await screen.findByTestId('team-row'));
+    await press('Add player');
+    await type('Name', 'Leo Paz');
+    await type('Number', '30');
+    await press('Save');
+    await press('Same person');
+    await openFirstMatch();
+    expect(await onTheWing()).toBeVisible();
+  });
+});
+
+test('a mended name that is in the match is asked about', async () => {
+  await renderMatch(liveMatch({ guests: [LEO] }));
+  await press('Add guest');
+  await press('Leo · 20');
+  await type('Name', 'Dani Castro');
+  await press('Save guest');
+  await screen.findByText('Dani Castro is already in this match');
+  await press('Add anyway');
+  expect(await seat(20)).toHaveTextContent(/Dani/);
+});
 
 test('in a result, a player whose number is taken is offered another, and a day to come is asked about', async () => {
   const jon = { name: 'Jon', number: 20, availability: 'injured' };
