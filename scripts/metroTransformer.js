@@ -4,16 +4,30 @@ const path = require('node:path');
 const lingui = require('@lingui/metro-transformer/react-native');
 const { root } = require('./run');
 
-/** Libraries that come as one module and count on tree shaking, which Metro lacks, with the folders that import them. */
-const IMPORTERS = {
-  valibot: ['src', 'node_modules/@hookform/resolvers/valibot'],
-  fflate: ['src', 'node_modules/read-excel-file/modules'],
+/** Libraries that count on tree shaking, which Metro lacks: the module that exports it all, and the packages that import it. */
+const LIBRARIES = {
+  valibot: {
+    entry: 'dist/index.mjs',
+    importers: ['@hookform/resolvers/valibot'],
+  },
+  fflate: { entry: 'esm/browser.js', importers: ['read-excel-file/modules'] },
+  'react-hook-form': {
+    entry: 'dist/index.esm.mjs',
+    importers: ['@hookform/resolvers/dist', '@hookform/resolvers/valibot'],
+  },
+  'read-excel-file': { entry: 'universal/index.js', importers: [] },
+  uuid: { entry: 'dist/index.js', importers: [] },
 };
+
+const entryOf = library =>
+  path.join('node_modules', library, LIBRARIES[library].entry);
+
+const wordsIn = source => source.match(/[\w$]+/g);
 
 /** Every word in the files that mention a library, and so every export that they can use. */
 const wordsNear = library =>
   new Set(
-    IMPORTERS[library]
+    ['src', ...LIBRARIES[library].importers.map(name => `node_modules/${name}`)]
       .flatMap(folder =>
         fs
           .readdirSync(path.join(root, folder), { recursive: true })
@@ -21,12 +35,13 @@ const wordsNear = library =>
           .map(file => fs.readFileSync(path.join(root, folder, file), 'utf8')),
       )
       .filter(source => source.includes(library))
-      .flatMap(source => source.match(/[\w$]+/g)),
+      .flatMap(wordsIn),
   );
 
 function usedExports(library) {
-  const words = wordsNear(library);
-  return Object.keys(require(library)).filter(name => words.has(name));
+  const words = wordsNear(library).add('default');
+  const entry = fs.readFileSync(path.join(root, entryOf(library)), 'utf8');
+  return [...new Set(wordsIn(entry))].filter(name => words.has(name));
 }
 
 function unexport(statement, kept) {
@@ -36,6 +51,9 @@ function unexport(statement, kept) {
     node.specifiers = node.specifiers.filter(({ exported }) =>
       kept.includes(exported.name),
     );
+    if (node.specifiers.length === 0) {
+      statement.remove();
+    }
   } else if (!declared.some(name => kept.includes(name))) {
     statement.replaceWith(node.declaration);
   }
@@ -83,8 +101,8 @@ const escapeAccents = {
 };
 
 function pluginsFor(filename) {
-  const library = Object.keys(IMPORTERS).find(name =>
-    filename.startsWith(path.join('node_modules', name, path.sep)),
+  const library = Object.keys(LIBRARIES).find(
+    name => filename === entryOf(name),
   );
   if (library) {
     return [keepExports(usedExports(library))];
@@ -101,4 +119,4 @@ exports.transform = ({ plugins = [], ...file }) =>
     ],
   });
 
-exports.getCacheKey = () => Object.keys(IMPORTERS).map(usedExports).join();
+exports.getCacheKey = () => Object.keys(LIBRARIES).map(usedExports).join();

@@ -33,6 +33,27 @@ test('a release keeps the part of valibot that the app calls, and drops the rest
   expect(code.includes('function creditCard')).toBe(false);
 });
 
+test('a release keeps every form helper that the app and its resolver import', async () => {
+  const { exported } = await released(
+    'node_modules/react-hook-form/dist/index.esm.mjs',
+  );
+  const imported = [
+    ...filesUnder('src', /\.tsx?$/),
+    'node_modules/@hookform/resolvers/dist/resolvers.mjs',
+    'node_modules/@hookform/resolvers/valibot/dist/valibot.mjs',
+  ]
+    .flatMap(file =>
+      captures(read(file), /import ?{([^}]+)} ?from ?.react-hook-form/g),
+    )
+    .flatMap(names => names.split(',').map(name => name.trim().split(' ')[0]))
+    .filter(name => name && name !== 'type');
+  expect(imported).toEqual(expect.arrayContaining(['useForm', 'appendErrors']));
+  expect(Object.keys(exported)).toEqual(expect.arrayContaining(imported));
+  expect(Object.keys(exported).length).toBeLessThan(
+    Object.keys(require('react-hook-form')).length,
+  );
+});
+
 test('a released catalogue keeps its accents', async () => {
   const { exported } = await released('src/i18n/locales/es.po');
   expect(Object.values(exported.messages).flat()).toContain(
