@@ -3,7 +3,7 @@ const SENT =
   /^(?:\[(?=[^\]\n]*\d:\d\d)[\d/.:, apm-]{8,30}\]|[\d/.-]{6,10},? \d{1,2}:\d\d[ apm.]* -) ([^:\n]{1,60}):(.*)/gim;
 /** "7", "yo el 7" or "eu": the sender is the player. */
 const OF_THEMSELVES =
-  /^ (?:(?:yo|eu|me)\b ?)?(?:(?:el |la |[oa] |#)?(\d\d?)(?: para m[ií]m?| please)?)? *$/i;
+  /^ (?:(?:yo|eu|me|I['’]m|in|too|voy|vou|tambi?é[nm]|cuenta conmigo)(?: |$))*(?:(?:el |la |[oa] |#)?(\d\d?)(?: para m[ií]m?| please)?)? *$/i;
 
 export const withoutSenders = (text: string) =>
   text.replace(SENT, (_, sender: string, message: string) => {

@@ -50,7 +50,8 @@ const isInSentenceCase = (name: string) =>
 
 const readsAsProse = (line: Line) =>
   !isMarked(line) &&
-  (line.text.search(TIME) >= 0 ||
+  (line.text.includes(':') ||
+    line.text.search(TIME) >= 0 ||
     line.people.some(({ name }) => isInSentenceCase(name)));
 
 /** At either end of names that are written as names. */

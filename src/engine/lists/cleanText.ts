@@ -7,7 +7,10 @@ const COLOUR_CODES = /\x1b\[[\d;]*m/g;
 const CONTROL = /[^\t\n -~\xa1-\uffff]/g;
 const PICTURES = /[\u2190-\u2bff]|[\ud83c-\ud83e\udb40][\udc00-\udfff]/g;
 
-/** Plain text: a chat's fancy letters, key caps and gloves are spelt out, and other pictures go. */
+/** These open a line about the match, and stay to show that it names no player. */
+const FIXTURE_SIGNS = ['🆚', '📅', '📆', '🗓', '⏰', '📍', '🏟'];
+
+/** Plain text: a chat's fancy letters, key caps and gloves are spelt out, and most other pictures go. */
 export const cleanText = (text: string) =>
   text
     .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')
@@ -24,7 +27,11 @@ export const cleanText = (text: string) =>
     .replace(/[\u0100-\uffff]+/g, run => run.normalize('NFKC'))
     .replace(/[\u2010\u2011\u2212]/g, '-')
     .replace(/, (?=[js]r\b)/gi, ' ')
-    .replace(PICTURES, ' ')
+    .replace(PICTURES, (picture, at: number, all: string) =>
+      FIXTURE_SIGNS.includes(picture) && (all[at - 1] ?? '\n') === '\n'
+        ? picture
+        : ' ',
+    )
     .replace(CONTROL, ' ');
 
 export const onOneLine = (text: string) => text.replace(/\s+/g, ' ').trim();

@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import unzip from 'lodash/unzip';
+import { foldText } from '../text';
 import { wordsOf } from './cleanText';
 import { DATE } from './dates';
 import { holdsForMost } from './finding';
@@ -40,7 +41,8 @@ const HEADINGS = [
     /\b(pos|positions?|posicion|posiciones|posicao|posicoes|puesto|demarcacion)\b/,
   ],
   ['role', /^(role|rol|type|tipo|cargo|funcion|funcao)$/],
-  ['captain', /\b(captain|capt|capitana?|capitao|capita)\b/],
+  ['captain', /\b(captain|capt|capitana?|capitao|capita)\b|^cap$/],
+  ['keeper', /^(gk|goalkeeper|portero|goleiro|guarda redes)$/],
   [
     'shirt',
     /\b(shirt|jersey|dorsal|dorsales|camisola|camisa|camiseta|playera|(squad|kit|uniform|player) (number|no))\b/,
@@ -139,6 +141,16 @@ export function columnsByContent(rows: string[][]): Columns {
   });
 }
 
+/** An "Apelido" is a surname in Portugal. In Brazil it is a nickname, and many start as the name does. */
+function areNicknames(rows: string[][], at: number, nameAt: number) {
+  const opening = (cell = '') => foldText(cell).slice(0, 2);
+  const alike = rows.filter(
+    row =>
+      row[nameAt]?.includes(' ') && opening(row[at]) === opening(row[nameAt]),
+  );
+  return alike.length > 1 && alike.length * 4 >= rows.length;
+}
+
 /** Undefined unless the row is one of headings. Names under an unknown heading are found by their look. */
 export function columnsHeaded(
   row: string[],
@@ -146,7 +158,11 @@ export function columnsHeaded(
 ): Columns | undefined {
   const columns = row.map(roleOf);
   if (columns.some(role => NAMING.includes(role))) {
-    return columns;
+    return columns.map((role, at) =>
+      role === 'lastName' && areNicknames(below, at, columns.indexOf('name'))
+        ? 'nickname'
+        : role,
+    );
   }
   if (uniq(compact(columns)).length < 2 || row.some(cell => /\d/.test(cell))) {
     return undefined;

@@ -15,7 +15,7 @@ export const MONTH_NAME = `(?:${MONTHS.flatMap(names => [...names]).join('|')})\
 export const DATE = new RegExp(
   [
     '\\b\\d{1,4}[-/.]\\d{1,2}[-/.]\\d{1,4}\\b',
-    `\\b\\d{1,2}(?:st|nd|rd|th| de)? ${MONTH_NAME}(?: de|,)? \\d{4}\\b`,
+    `\\b\\d{1,2}(?:st|nd|rd|th| de)? ${MONTH_NAME}(?: del?|,)? \\d{4}\\b`,
     `\\b\\d{1,2}[-/]${MONTH_NAME}[-/]\\d{2,4}\\b`,
     `\\b${MONTH_NAME} \\d{1,2}(?:st|nd|rd|th)?, \\d{4}\\b`,
   ].join('|'),

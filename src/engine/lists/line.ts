@@ -26,7 +26,7 @@ const LAST_AND = / [ye] /;
 /** What leads into names: "Alas:", "GR -" or "Tonight's team is". */
 const LABELS = [
   /^(.*?):(?!\d\d)(.+)$/,
-  /^([^\d,]+?) (?:[-–—]|is|are|es|son|são) (.+)$/,
+  /^(.*?[^\d ]) (?:[-–—]|is|are|es|son|são) (.+)$/,
 ];
 
 const opensInLowerCase = ({ name }: Finding) =>
@@ -113,7 +113,7 @@ function labelledLine(text: string, shape: RegExp): Line | undefined {
     return undefined;
   }
   const traits = traitsOf(label);
-  const isAboutPeople = traits || wordsOf(label).every(isIn(REMARK_WORDS));
+  const isAboutPeople = traits || REMARK_WORDS.has(wordsOf(label)[0] ?? '');
   const names = isAboutPeople ? rest.replace(/ ?\/ ?(?=[A-ZÀ-Þ])/g, ',') : rest;
   const people = peopleIn(names, true).map(each => ({ ...each, ...traits }));
   // Dashes may part a run of names, whose first is no label.

@@ -9,7 +9,12 @@ import type { Finding } from './finding';
 import { fitsInName, LETTER } from './names';
 import { AMOUNT, CONTACT, TIME } from './otherNumbers';
 import { isIn, traitsOf } from './traits';
-import { NOTICE_WORDS, PARTICLES, REMARK_WORDS } from './vocabulary';
+import {
+  NOTICE_WORDS,
+  PARTICLES,
+  REMARK_WORDS,
+  SIDE_WORDS,
+} from './vocabulary';
 
 const BRACKETED = /[([{]([^()[\]{}]*)[)\]}]?/g;
 const MARKED_SHIRT =
@@ -31,8 +36,9 @@ const MOST_WORDS_BEFORE_REMARK = 14;
 const DECORATION = '- +>•·‣⁃–—@!¡?¿';
 const WITHIN_DECORATION = new RegExp(`[^${DECORATION}](?:.*[^${DECORATION}])?`);
 
-/** Words for a trait that are surnames too. */
-const SURNAME = /^(Portero|Ala|Capit[aá]n|Zurdo|Wing|Forward|Redes|Gol)$/;
+/** Words for a trait that are surnames too, or start a club's name. */
+const SURNAME =
+  /^(Portero|Ala|Capit[aá]n|Zurdo|Wing|Forward|Redes|Gol|St\.?|A\.?[DE]\.?)$/;
 
 export const undecorated = (text: string) =>
   WITHIN_DECORATION.exec(text.replace(/[*_~\s]+/g, ' '))?.[0] ?? '';
@@ -92,12 +98,20 @@ function opensRemark(words: string[], at: number, isNumbered: boolean) {
   );
 }
 
+/** One word in "GK Rui", and two in "Ala dcha Rui". */
+function openingTraitLength([first = '', second = '', third]: string[]) {
+  if (!isTrait([first])) {
+    return 0;
+  }
+  return third && SIDE_WORDS.has(second) && !PARTICLES.has(second)
+    ? 2
+    : Number(!SURNAME.test(first));
+}
+
 /** Parts "GK Rui Paz 12 arriving late" into the name and what stands around it. */
 function aroundName(text: string, isNumbered: boolean): string[] {
   const words = text.replace(BEFORE_SHIRT, '$1 ').split(' ');
-  const opensWithTrait =
-    isTrait(words.slice(0, 1)) && !SURNAME.test(words[0] ?? '');
-  const before = words.splice(0, opensWithTrait ? 1 : 0);
+  const before = words.splice(0, openingTraitLength(words));
   before.push(...words.splice(0, /^\d+$/.test(words[0] ?? '') ? 1 : 0));
 
   const remarkAt = words.findIndex((_, at) =>

@@ -9,7 +9,7 @@ import type { Traits } from './traits';
 
 export type CommaReading = 'surnameFirst' | 'twoPlayers';
 
-const BULLET = /^\s*[-+•·‣⁃–—]|^\s*\* /;
+const BULLET = /^\s*[-+@•·‣⁃–—]|^\s*\* /;
 
 /** Runs of lines with a blank line between them. A double-spaced list is one run. */
 function paragraphsOf(text: string) {

@@ -2,7 +2,7 @@
 import { MONTH_NAME } from './dates';
 
 export const CONTACT =
-  /\S{1,64}@\S+\.\S+|(?:https?:|www\.)\S+|\(?\b\d\d\)? 9\d{4}-\d{4}|(?:\+\d{1,3} ?)?\b\d{3}(?:[ .-]?\d){5,}|\+\d[\d ]{7,}/g;
+  /\S{1,64}@\S+\.\S+|(?:https?:|www\.)\S+|\(?\b\d\d\)? 9\d{4}-\d{4}|(?:\+\d{1,3} ?)?\b\d{3}(?:[ .-]?\d){5,}(?:-?[A-Z]\b)?|\+\d[\d ]{7,}/g;
 
 export const TIME = /\b\d{1,2}(?:[:.h]\d\d ?(?:[ap]m|h)?|h| ?[ap]m)\b/gi;
 
@@ -10,6 +10,7 @@ const AMOUNTS = [
   // A fee, a share or a measure: "5,50 €", "100%", "10' late", "1,75 m".
   /\b\d{1,4}(?:[.,]\d\d?)? ?(?:[%'’]|[€$£](?! \d)|euros?|eur|reais|°[CF]|µm|m[23])/,
   /(?:\b\d[.,]|(?<=\b\d,))\d\d ?m/,
+  /(?:R?\$|[€£])\d+(?:[.,]\d\d)?|\bc\/u|(?:\b\d+[.,]|(?<=\d,))[05]0/,
   /\b1\/2/,
   // An age, a size or a tally.
   /\b\d+ (?:years?(?: old)?|yrs|a[nñ]os|kg|cm|mins?|goals|goles|golos)/,

@@ -31,11 +31,17 @@ const isHalfAPlayer = (line: string) =>
 
 /** How the lines make up players. Undefined if each player has just one. */
 function layoutOf(contents: Content[]) {
-  const { name = 0, number = 0, traits = 0, fact = 0 } = countBy(contents);
-  const opensBefore = (one: Content, other: Content) =>
-    contents.indexOf(one) < contents.indexOf(other);
-  const endsAfter = (one: Content, other: Content) =>
-    contents.lastIndexOf(one) > contents.lastIndexOf(other);
+  const {
+    name = 0,
+    number = 0,
+    traits = 0,
+    fact = 0,
+    other = 0,
+  } = countBy(contents);
+  const opensBefore = (a: Content, b: Content) =>
+    contents.indexOf(a) < contents.indexOf(b);
+  const endsAfter = (a: Content, b: Content) =>
+    contents.lastIndexOf(a) > contents.lastIndexOf(b);
   const hasTwoNames = name === 2 * number;
   // Otherwise a position is the heading of those under it.
   const ownsTraits =
@@ -44,6 +50,7 @@ function layoutOf(contents: Content[]) {
   const owned = number + fact + (ownsTraits ? traits : 0);
   // Numbers in a row are the empty places of a sign-up list.
   if (
+    other > name ||
     owned < Math.max(2, (hasTwoNames ? number : name) - 1) ||
     contents.join().includes('number,number')
   ) {

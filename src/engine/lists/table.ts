@@ -1,6 +1,8 @@
+import chunk from 'lodash/chunk';
 import compact from 'lodash/compact';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
+import unzip from 'lodash/unzip';
 import Papa from 'papaparse';
 import { onOneLine } from './cleanText';
 import { columnsByContent, columnsHeaded, type Columns } from './columns';
@@ -51,6 +53,26 @@ function headedTable(rows: string[][]): Table | undefined {
   return maxBy(candidates, ({ columns }) => filled(columns));
 }
 
+/** Two tables side by side under the same headings, as one above the other. */
+function stacked(table: Table): Table {
+  const { rows, columns, headingsAt } = table;
+  const headings = rows[headingsAt] ?? [];
+  const [first = '', second] = compact(headings);
+  const start = headings.indexOf(first);
+  const width = headings.indexOf(first, start + 1) - start;
+  if (width <= 1 || compact(headings.slice(start + width))[1] !== second) {
+    return table;
+  }
+  const parts = unzip(
+    rows.slice(headingsAt).map(row => chunk(row.slice(start), width)),
+  );
+  return {
+    rows: [...rows.slice(0, headingsAt), ...compact(parts.flat())],
+    columns: columns.slice(start, start + width),
+    headingsAt,
+  };
+}
+
 function bareTable(text: string, delimiter: string): Table | undefined {
   const rows = rowsOf(text, delimiter);
   const wide = rows.filter(row => filled(row) > 1);
@@ -81,7 +103,7 @@ function readRows({ rows, columns, headingsAt }: Table) {
   let section: Traits = {};
   for (const [at, row] of rows.entries()) {
     const source = compact(row).join(' ');
-    if (isEqual(row, headings) || !LETTER.test(source)) {
+    if (isEqual(compact(row), compact(headings)) || !LETTER.test(source)) {
       continue;
     }
     const isAlone = filled(row) === 1;
@@ -126,7 +148,7 @@ export function readHeadedTable(text: string) {
     compact(delimitersIn(text).map(each => headedTable(rowsOf(text, each)))),
     ({ columns }) => filled(columns),
   );
-  return table && readRows(table);
+  return table && readRows(stacked(table));
 }
 
 /** Reads a table by what its columns hold. Undefined if the text is none. */

@@ -10,7 +10,7 @@ import {
   readMention,
   takeShirt,
 } from './mention';
-import { footIn, isIn, namesStaff, positionIn } from './traits';
+import { footIn, isIn, namesCaptain, namesStaff, positionIn } from './traits';
 import { CAPTAIN_WORDS, GROUP_WORDS, YES_WORDS } from './vocabulary';
 
 /** How people and programs write that a cell is empty. */
@@ -51,7 +51,7 @@ function takePosition(person: Finding, cell: string, isRole: boolean) {
   const words = wordsOf(cell);
   const position = positionIn(words);
   // "C" alone may be a cierre.
-  const isCaptain = cell.length > 1 && words.some(isIn(CAPTAIN_WORDS));
+  const isCaptain = cell.length > 1 && namesCaptain(words);
   if (isCaptain) {
     person.captain = true;
   }
@@ -88,6 +88,9 @@ export function readRow(row: string[], columns: Columns): Finding | undefined {
         takeShirt(person, cell);
       }
     }
+  }
+  if (cellsOf('keeper').some(isYes)) {
+    person.position = 'GK';
   }
   cellsOf('position').forEach(cell => takePosition(person, cell, false));
   cellsOf('role').forEach(cell => takePosition(person, cell, true));

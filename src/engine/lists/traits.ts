@@ -28,6 +28,7 @@ const TELLING = [
   STAFF_WORDS,
   GROUP_WORDS,
 ];
+const DEPUTY = /^(vice|sub|segundo)$/;
 const PLAYER = /^(player|jugadora?|jogadora?)$/;
 
 export const isIn =
@@ -50,6 +51,9 @@ export function footIn(words: string[]) {
   return feet.length > 1 ? 'B' : feet[0];
 }
 
+export const namesCaptain = (words: string[]) =>
+  words.some(isIn(CAPTAIN_WORDS)) && !words.some(word => DEPUTY.test(word));
+
 /** A player-coach plays. */
 export const namesStaff = (words: string[]) =>
   words.some(isIn(STAFF_WORDS)) && !words.some(word => PLAYER.test(word));
@@ -68,6 +72,6 @@ export function traitsOf(text: string): Traits | undefined {
     foot: footIn(
       words.some(isIn(FOOT_WORDS)) ? words : words.filter(isIn(FOOTED_WORDS)),
     ),
-    captain: words.some(isIn(CAPTAIN_WORDS)),
+    captain: namesCaptain(words),
   });
 }

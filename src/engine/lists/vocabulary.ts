@@ -15,11 +15,11 @@ export const POSITION_WORDS = meanings<Position>({
   GK: `g gk gks goalkeeper goalkeepers keeper keepers goalie goalies goal
     por pt portero porteros portera porteras arquero arqueros arquera arq guardameta
     gr gol goleiro goleiros goleira goleiras redes baliza porteria`,
-  DEF: `def df defender defenders defence defense cierre cierres cie defensa defensas defensor
+  DEF: `def df cb defender defenders defence defense cierre cierres cie defensa defensas defensor
     libero ultimo fixo fixos fixa fixas fix fx defesa defesas zagueiro zagueiros beque`,
   WING: `w lw rw wing wings winger wingers midfielder midfielders midfield mid mf
     ad ae ala alas lateral laterales laterais extremo extremos`,
-  PIV: `piv pv pivot pivots pivote pivotes pivo pivos forward forwards fw fwd striker strikers
+  PIV: `piv pv pivot pivots pivote pivotes pivo pivos forward forwards st fw fwd striker strikers
     attack attacker attackers delantero delanteros delantera avancado avancados atacante atacantes`,
 });
 
@@ -55,7 +55,7 @@ export const STAFF_WORDS = setOf(`
 
 /** Words for players that name no position. */
 export const GROUP_WORDS = setOf(`
-  player players squad roster team outfield starters starting five subs substitutes reserves
+  player players squad roster team outfield starters starting five sub subs substitutes reserves
   bench guests universal uni utility name names
   jugador jugadora jugadores jugadoras plantilla equipo titular titulares suplente suplentes
   banquillo convocados convocadas invitados campo pista nombre nombres universales
@@ -69,7 +69,7 @@ export const PARTICLES = setOf(
 
 /** Words that go with the ones above, and add nothing. */
 export const FILLER_WORDS = setOf(
-  'the our and or in head de del do y o e ou guarda cuerpo comissao segundo fisico',
+  'the our and or in head de del do nas y o e ou guarda cuerpo comissao segundo fisico',
 );
 
 export const YES_WORDS = setOf(
@@ -83,18 +83,18 @@ export const NOTICE_WORDS = setOf(`
   squad team roster players total vs versus against time date league cup tournament season
   futsal football fc sports centre center arena gym home away bring reminder message omitted
   monday tuesday wednesday thursday friday saturday sunday today tomorrow tonight the we you your
-  ko school shorts socks year anyone me
+  ko four subs need school shorts socks year anyone me
   tues wed thurs fri sat who january february september october november december
   hola buenas buenos gracias chicos chicas todos saludos vamos partido entreno entrenamiento
   convocatoria convocados plantilla equipo jugadores lista listado hora lugar fecha pabellon
   polideportivo equipacion camiseta jornada liga copa torneo temporada futbol club cd cf fs contra rival
   quedamos traer traed nos mensaje lunes martes miercoles jueves viernes sabado hoy manana
-  saludo favor falta faltan descansa descansan colegio alguien yo
+  saludo favor faltan alineacion cuarteto pagos colegio alguien yo
   sab quien enero febrero septiembre octubre noviembre diciembre
   ola bom boa obrigado obrigada pessoal malta galera valeu abraco bora jogo treino convocacao
   plantel equipa elenco jogadores horario local data pavilhao ginasio quadra equipamento
   uniforme torneio taca epoca futebol clube pelada pix valor adversario levar mensagem
-  concentracao chegar confirmem faltam escola att cumprimentos alguem eu
+  concentracao escalacao quarteto chegar confirmem faltam escola att cumprimentos alguem eu
   feira terca sexta hoje amanha quem fevereiro setembro outubro novembro dezembro
   prebenjamin benjamins alevin infantil cadete juvenil iniciados infantis juvenis juniores seniores`);
 
@@ -102,12 +102,12 @@ export const NOTICE_WORDS = setOf(`
 export const REMARK_WORDS = setOf(`
   is has cant cannot wont might maybe not no yes ok out off if at only late arriving arrives coming
   leaving injured ill sick absent paid confirmed tbc new trial guest vice unavailable suspended
-  until after before with from for this
+  as available owes owed cash born until after before with from for this
   llega llego llegara tarde viene voy va si duda lesionado lesionada lesionados sancionado baja
   bajas pagado confirmado confirmada confirmados ausente ausentes invitado nuevo quizas solo
-  sale antes despues hasta con para que
+  falta debe bizum descansa descansan suben nacido nacida dni sale antes despues hasta con para que
   chego chega vou vai nao sim talvez atrasado duvida machucado castigado pago pg convidado novo
-  sai depois ate com`);
+  deve mbway nascido nascida rg cpf nif sai depois ate com`);
 
 /** "Março" keeps its cedilla, since Marco plays. */
 export const MONTHS = [
