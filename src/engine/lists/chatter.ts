@@ -1,8 +1,10 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import dropWhile from 'lodash/dropWhile';
 import findLast from 'lodash/findLast';
+import partition from 'lodash/partition';
 import { wordsOf } from './cleanText';
-import { holdsForMost } from './finding';
+import { holdsForMost, type Finding } from './finding';
+import { countsOn } from './lettering';
 import type { Line } from './line';
 import { TIME } from './otherNumbers';
 import { isIn } from './traits';
@@ -12,6 +14,7 @@ import { NOTICE_WORDS, PARTICLES } from './vocabulary';
 
 /** So many names in a row are a list. */
 const SHORTEST_RUN = 3;
+const OPENS_IN_CAPITAL = /^[A-ZÀ-Þ]/;
 
 const hasPeople = (line: Line) => line.people.length > 0;
 
@@ -42,7 +45,7 @@ function titlesIn(paragraphs: Line[][]) {
 }
 
 const isInSentenceCase = (name: string) =>
-  /^[A-ZÀ-Þ]/.test(name) &&
+  OPENS_IN_CAPITAL.test(name) &&
   name
     .split(' ')
     .slice(1)
@@ -105,13 +108,36 @@ const unknownHeadingsIn = (lines: Line[]) =>
       lines[at - 1]?.place,
   );
 
+/** Among counted or bulleted lines, one that is neither must be just a name, or say what the player is. */
+function remarksAmong(named: Line[]) {
+  const isCounted = named.flatMap(({ place }) => place ?? []).every(countsOn);
+  const [listed, others] = partition(
+    named,
+    line => line.isBulleted || (isCounted && line.place),
+  );
+  const isPlainPlayer = ({ name, source, position, captain, kind }: Finding) =>
+    position ||
+    captain ||
+    kind === 'staff' ||
+    (name === source && OPENS_IN_CAPITAL.test(name));
+  return listed.length >= SHORTEST_RUN * others.length
+    ? others.filter(
+        ({ label, people }) => !label && !people.some(isPlainPlayer),
+      )
+    : [];
+}
+
 /** Takes the people off the lines that only seem to name some. */
 export function withoutChatter(paragraphs: Line[][]): Line[][] {
   const lines = paragraphs.flat();
   const headings = unknownHeadingsIn(lines);
   const apart = [...headings, ...titlesIn(paragraphs), ...straysAround(lines)];
   const named = lines.filter(line => hasPeople(line) && !apart.includes(line));
-  const chatter = new Set([...apart, ...proseAround(named)]);
+  const chatter = new Set([
+    ...apart,
+    ...proseAround(named),
+    ...remarksAmong(named),
+  ]);
   return paragraphs.map(paragraph =>
     paragraph.map(line =>
       chatter.has(line)

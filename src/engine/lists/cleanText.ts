@@ -7,6 +7,9 @@ const COLOUR_CODES = /\x1b\[[\d;]*m/g;
 const CONTROL = /[^\t\n -~\xa1-\uffff]/g;
 const PICTURES = /[\u2190-\u2bff]|[\ud83c-\ud83e\udb40][\udc00-\udfff]/g;
 
+/** Words in lower case after a picture are a note, and no more of the name. */
+const BEFORE_NOTE = new RegExp(`(?:${PICTURES.source})(?= ?[a-z])`, 'g');
+
 /** These open a line about the match, and stay to show that it names no player. */
 const FIXTURE_SIGNS = ['🆚', '📅', '📆', '🗓', '⏰', '📍', '🏟'];
 
@@ -16,6 +19,7 @@ export const cleanText = (text: string) =>
     .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')
     .replace(INVISIBLE, '')
     .replace(COLOUR_CODES, '')
+    .replace(BEFORE_NOTE, '$& - ')
     .replace(/™|®/g, '')
     .replace(/©|Ⓒ/g, ' (C) ')
     .replace(/🧤|🥅/g, ' (GK) ')

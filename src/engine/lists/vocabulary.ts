@@ -58,9 +58,9 @@ export const GROUP_WORDS = setOf(`
   player players squad roster team outfield starters starting five sub subs substitutes reserves
   bench guests universal uni utility name names
   jugador jugadora jugadores jugadoras plantilla equipo titular titulares suplente suplentes
-  banquillo convocados convocadas invitados campo pista nombre nombres universales
+  banquillo cambios convocados convocadas invitados campo pista nombre nombres universales
   jogador jogadora jogadores jogadoras atleta atletas plantel elenco equipa equipe reserva
-  reservas banco linha convidados nome nomes universais`);
+  reservas avulsos mensalistas banco linha convidados nome nomes universais`);
 
 /** Lower case inside a name. */
 export const PARTICLES = setOf(
@@ -101,7 +101,7 @@ export const NOTICE_WORDS = setOf(`
 /** A name ends before one of these, and the rest is a remark. */
 export const REMARK_WORDS = setOf(`
   is has cant cannot wont might maybe not no yes ok out off if at only late arriving arrives coming
-  leaving injured ill sick absent paid confirmed tbc new trial guest vice unavailable suspended
+  leaving injured ill sick absent paid pd confirmed tbc new trial guest vice unavailable suspended
   as available owes owed cash born until after before with from for this
   llega llego llegara tarde viene voy va si duda lesionado lesionada lesionados sancionado baja
   bajas pagado confirmado confirmada confirmados ausente ausentes invitado nuevo quizas solo
