@@ -6,7 +6,7 @@ export const pressPlayer = async number =>
   fireEvent.press(await screen.findByTestId(`player-${number}`));
 
 /** Opens the first row of Matches: a draft if there is one. */
-export async function openFirstMatch() {
+async function openFirstMatch() {
   await press('Matches', 'tab');
   await fireEvent.press((await screen.findAllByTestId('match-row'))[0]);
 }

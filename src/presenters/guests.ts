@@ -1,7 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
-import type { MatchRecord } from '../domain/match';
+import type { Match } from '../domain/match';
 import type { Player } from '../domain/team';
-import { canStillJoin } from '../engine/guests/joining';
 import type { Guest } from '../engine/guests/roster';
 import { withShortNames } from '../engine/match/queries/people';
 import { dotted, listInWords } from '../i18n/phrases';
@@ -43,11 +42,11 @@ export const playerAndGuest = (player: Player, guest: Guest) =>
   t`${numbered(player.number, player.name)} is in the squad, and ${numbered(guest.number, guest.name)} is a guest in this match.`;
 
 /** What joining the squad means for a guest in this match, or that they already have. */
-export function joiningNote(record: MatchRecord, joined: Player | undefined) {
+export function joiningNote({ status }: Match, joined: Player | undefined) {
   if (joined) {
     return t`${joined.name} is in the squad, and a guest in this match.`;
   }
-  return canStillJoin(record)
+  return status === 'setup'
     ? t`Someone added to the squad before kick-off plays this match as a squad player.`
     : t`Someone added to the squad stays a guest in this match and in earlier ones.`;
 }

@@ -76,7 +76,7 @@ export function Timeline({ record, as, action, scrolls }: Props) {
   const hasChip = as === 'story' && all.some(isChangeRow);
   return (
     <Stack gap={as === 'story' ? 'sm' : undefined} fill={scrolls}>
-      <Row gap="sm" wrap={hasChip} style={styles.controls}>
+      <Row gap={hasChip ? 'sm' : 'xs'} wrap={hasChip} style={styles.controls}>
         <Row fill={!hasChip} style={styles.grows}>
           {hasChip ? (
             <Chip

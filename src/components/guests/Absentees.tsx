@@ -3,7 +3,7 @@ import type { MatchRecord } from '../../domain/match';
 import { absentees } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { hasText } from '../../engine/text';
-import { bringIn } from '../../flows/guests/arriving';
+import { bringIn } from '../../flows/arriving';
 import { numbered } from '../../presenters/people';
 import { useSquad } from '../../store/teams';
 import { arrivalChip } from './arrivalChip';

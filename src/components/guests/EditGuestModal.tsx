@@ -11,7 +11,7 @@ import {
   type Guest,
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
-import { isWelcome } from '../../flows/guests/arriving';
+import { isWelcome } from '../../flows/arriving';
 import { joiningNote } from '../../presenters/guests';
 import { refusalText } from '../../presenters/refusals';
 import { useSquad } from '../../store/teams';
@@ -89,7 +89,7 @@ export function EditGuestModal({ record, guest, run, onClose }: Props) {
       </Row>
       <FieldError message={refusal} />
       <Text variant="caption" color="textSecond">
-        {joiningNote(record, joined)}
+        {joiningNote(record.match, joined)}
       </Text>
     </FormModal>
   );

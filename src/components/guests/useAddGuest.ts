@@ -14,7 +14,7 @@ import {
 } from '../../engine/guests/roster';
 import type { RunCommand } from '../../engine/match/commands/command';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { isWelcome } from '../../flows/guests/arriving';
+import { isWelcome } from '../../flows/arriving';
 import { numberChanged, type Labelled } from '../../presenters/guests';
 import { guestAsTyped, useGuestForm } from './useGuestForm';
 

@@ -1,7 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { isBeforeKickOff } from '../match/commands/beforeKickOff';
 import type { Command } from '../match/commands/command';
 import { peopleIn } from '../match/events';
 import { accept, refuse } from '../outcome';
@@ -17,10 +16,6 @@ import {
   squadFields,
   type Guest,
 } from './roster';
-
-/** Whether a guest who joins the squad now plays this match as a squad player. */
-export const canStillJoin = (record: MatchRecord) =>
-  record.match.status === 'setup' || isBeforeKickOff(record);
 
 /** The guest whom a player who was added to the squad by hand seems to be. */
 export const guestTakenFor = <Known extends Guest>(
@@ -93,7 +88,7 @@ export const turnIntoPlayer =
     );
     // A match that has kicked off keeps the number that was worn.
     const number = (
-      canStillJoin(record)
+      record.match.status === 'setup'
         ? [player.number, guest.number]
         : [guest.number, player.number]
     ).find(

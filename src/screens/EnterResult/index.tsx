@@ -23,7 +23,7 @@ import { removePenalties } from '../../engine/match/commands/tiebreak';
 import { matchFrom } from '../../engine/results/asMatch';
 import { attendeesOf, togglePlayed } from '../../engine/results/attendance';
 import { acceptedOrTold } from '../../flows/acceptedOrTold';
-import { bringIn } from '../../flows/guests/arriving';
+import { bringIn } from '../../flows/arriving';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { toMatchAlone } from '../../flows/useLeaveMatch';
 import { formatAsWritten } from '../../presenters/matchFacts';

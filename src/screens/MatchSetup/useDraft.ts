@@ -8,9 +8,9 @@ import {
   withTodaysSquad,
 } from '../../engine/match/commands/draftSquad';
 import { withTodaysDate } from '../../engine/match/commands/setup';
-import { askAboutJoiners } from '../../flows/guests/joining';
 import { engineContext } from '../../store/context';
 import { useSquad } from '../../store/teams';
+import { askAboutJoiners } from './askAboutJoiners';
 
 /** The match being set up. It is stored only by Save draft or Start match. */
 export function useDraft(initial: MatchRecord) {

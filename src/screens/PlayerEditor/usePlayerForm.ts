@@ -12,7 +12,6 @@ import {
   putPlayerSwapping,
 } from '../../engine/teams/players';
 import { showRefusal } from '../../flows/acceptedOrTold';
-import { seatJoinerOnLive } from '../../flows/guests/joining';
 import { tellOnceSaved } from '../../flows/storageWarnings';
 import { useLeaveGuard } from '../../flows/useLeaveGuard';
 import { newId } from '../../platform/newId';
@@ -56,7 +55,6 @@ export function usePlayerForm(teamId: string, player: Partial<Player> = {}) {
       }
       squad = outcome.value.players;
       if (!player.id) {
-        seatJoinerOnLive({ ...typed, teamId });
         tellOnceSaved(t`${typed.name} added: ${squad.length} in the squad`);
       }
     })();

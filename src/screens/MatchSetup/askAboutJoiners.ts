@@ -2,19 +2,15 @@ import { t } from '@lingui/core/macro';
 import { ask } from '../../design-system';
 import type { MatchRecord } from '../../domain/match';
 import type { Player } from '../../domain/team';
-import { playerBehind } from '../../engine/guests/identity';
 import {
   noteAsJoined,
   possibleJoiners,
   turnIntoPlayer,
 } from '../../engine/guests/joining';
-import { guestsIn } from '../../engine/guests/roster';
-import { isBeforeKickOff } from '../../engine/match/commands/beforeKickOff';
 import type { RunCommand } from '../../engine/match/commands/command';
+import { acceptedOrTold } from '../../flows/acceptedOrTold';
 import { playerAndGuest } from '../../presenters/guests';
-import { runOnMatch, useMatches } from '../../store/matches';
 import { runOnTeam } from '../../store/teams';
-import { acceptedOrTold } from '../acceptedOrTold';
 
 /** Asks whether each player who is new to the squad is the draft's guest of that name. */
 export async function askAboutJoiners(
@@ -36,19 +32,6 @@ export async function askAboutJoiners(
     if (isSame && acceptedOrTold(run(turnIntoPlayer(guest.id, player)))) {
       settled.add(guest.id).add(player.id);
       runOnTeam(player.teamId, noteAsJoined(player.id, guest));
-    }
-  }
-}
-
-/** A draft follows the squad by itself. A match that waits on Live for its clock to start has to be told. */
-export function seatJoinerOnLive(player: Player) {
-  for (const record of useMatches.getState().records.values()) {
-    if (record?.match.teamId === player.teamId && isBeforeKickOff(record)) {
-      const run: RunCommand = command => runOnMatch(record.match.id, command);
-      const guest = guestsIn(record).find(each => playerBehind(each, [player]));
-      guest
-        ? run(turnIntoPlayer(guest.id, player))
-        : askAboutJoiners(record, [player], run);
     }
   }
 }

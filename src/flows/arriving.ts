@@ -1,21 +1,21 @@
 import { t } from '@lingui/core/macro';
-import { ask } from '../../design-system';
-import type { MatchRecord } from '../../domain/match';
-import type { Player } from '../../domain/team';
-import { guestsLike, turnIntoPlayer } from '../../engine/guests/joining';
-import type { Offer } from '../../engine/guests/offers';
+import { ask } from '../design-system';
+import type { MatchRecord } from '../domain/match';
+import type { Player } from '../domain/team';
+import { guestsLike, turnIntoPlayer } from '../engine/guests/joining';
+import type { Offer } from '../engine/guests/offers';
 import {
   addSquadPlayer,
   clashInMatch,
   editGuest,
   hasNamesakeIn,
-} from '../../engine/guests/roster';
-import type { RunCommand } from '../../engine/match/commands/command';
-import { playerAndGuest } from '../../presenters/guests';
-import { nameInText } from '../../presenters/people';
-import { refusalText } from '../../presenters/refusals';
-import { availabilityInText } from '../../presenters/teams';
-import { acceptedOrTold } from '../acceptedOrTold';
+} from '../engine/guests/roster';
+import type { RunCommand } from '../engine/match/commands/command';
+import { playerAndGuest } from '../presenters/guests';
+import { nameInText } from '../presenters/people';
+import { refusalText } from '../presenters/refusals';
+import { availabilityInText } from '../presenters/teams';
+import { acceptedOrTold } from './acceptedOrTold';
 
 const isSomeoneElse = async (record: MatchRecord, { name }: Offer) =>
   !hasNamesakeIn(record, { name }) ||
