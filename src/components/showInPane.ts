@@ -1,7 +1,7 @@
-import { createContext, type ComponentRef } from 'react';
-import type { View } from 'react-native';
+import { createContext } from 'react';
+import type { ViewRef } from '../design-system';
 
 /** Scrolls the pane around a view until that is near its top. */
-export const ShowInPane = createContext<
-  ((view: ComponentRef<typeof View>) => void) | undefined
->(undefined);
+export const ShowInPane = createContext<((view: ViewRef) => void) | undefined>(
+  undefined,
+);

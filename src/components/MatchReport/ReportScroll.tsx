@@ -1,6 +1,6 @@
 import { useCallback, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { makeStyles, size, space } from '../../design-system';
+import { makeStyles, size, space, type ViewRef } from '../../design-system';
 import { ShowInPane } from '../showInPane';
 
 const HEADING_INDEX = [1];
@@ -17,7 +17,7 @@ type Props = {
 export function ReportScroll({ gap, top, heading, children }: Props) {
   const styles = useStyles();
   const pane = useRef<ComponentRef<typeof ScrollView>>(null);
-  const show = useCallback((view: ComponentRef<typeof View>) => {
+  const show = useCallback((view: ViewRef) => {
     const content = pane.current?.getInnerViewRef();
     if (content) {
       view.measureLayout(content, (_x, y) =>

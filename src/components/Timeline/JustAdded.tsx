@@ -1,12 +1,12 @@
-import { use, useRef, type ComponentRef, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { makeStyles } from '../../design-system';
+import { makeStyles, type ViewRef } from '../../design-system';
 import { ShowInPane } from '../showInPane';
 
 /** Marks a new row, and brings it into view once it has its place. */
 export function JustAdded({ children }: { children: ReactNode }) {
   const show = use(ShowInPane);
-  const view = useRef<ComponentRef<typeof View>>(null);
+  const view = useRef<ViewRef>(null);
   const isShown = useRef(false);
   function showOnce() {
     if (view.current && !isShown.current) {

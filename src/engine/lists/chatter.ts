@@ -97,6 +97,9 @@ function straysAround(lines: Line[]) {
     );
 }
 
+const areCounted = (lines: Line[]) =>
+  lines.flatMap(({ place }) => place ?? []).every(countsOn);
+
 /** Bare words where a count starts again are a heading, whatever they say. */
 const unknownHeadingsIn = (lines: Line[]) =>
   lines.filter(
@@ -110,7 +113,7 @@ const unknownHeadingsIn = (lines: Line[]) =>
 
 /** Among counted or bulleted lines, one that is neither must be just a name, or say what the player is. */
 function remarksAmong(named: Line[]) {
-  const isCounted = named.flatMap(({ place }) => place ?? []).every(countsOn);
+  const isCounted = areCounted(named);
   const [listed, others] = partition(
     named,
     line => line.isBulleted || (isCounted && line.place),
@@ -130,7 +133,7 @@ function remarksAmong(named: Line[]) {
 /** Takes the people off the lines that only seem to name some. */
 export function withoutChatter(paragraphs: Line[][]): Line[][] {
   const lines = paragraphs.flat();
-  const headings = unknownHeadingsIn(lines);
+  const headings = areCounted(lines) ? unknownHeadingsIn(lines) : [];
   const apart = [...headings, ...titlesIn(paragraphs), ...straysAround(lines)];
   const named = lines.filter(line => hasPeople(line) && !apart.includes(line));
   const chatter = new Set([

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import compact from 'lodash/compact';
 import { useMemo, useState } from 'react';
 import { MatchStanding } from '../../components/history/MatchStanding';
 import { MeetingRow } from '../../components/teams/MeetingRow';
@@ -16,17 +15,42 @@ import {
   Text,
   Touchable,
 } from '../../design-system';
+import type { Match } from '../../domain/match';
 import type { Team } from '../../domain/team';
 import { matching } from '../../engine/history/filter';
 import { withStatus } from '../../engine/history/history';
+import { storedScore } from '../../engine/match/queries/result';
 import { teamTotals } from '../../engine/stats/totals';
 import { spokenList } from '../../i18n/phrases';
+import { formatScore } from '../../presenters/figures';
 import { formatAsWritten } from '../../presenters/matchFacts';
 import { standingInWords } from '../../presenters/meetings';
 import { penaltiesScore } from '../../presenters/penalties';
 import { useHistory } from '../../store/history';
 
 const MEETINGS_SHOWN = 3;
+
+/** A shoot-out's line takes the room of the badge. */
+function LastScore({ match }: { match: Match }) {
+  const penalties = penaltiesScore(match);
+  return penalties ? (
+    <>
+      <Text variant="figure">{formatScore(storedScore(match))}</Text>
+      <Text
+        variant="tag"
+        color="textSecond"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+      >
+        {penalties}
+      </Text>
+    </>
+  ) : (
+    <Row gap="md">
+      <MatchStanding match={match} />
+    </Row>
+  );
+}
 
 type Props = { opponent: Team; teamId: string };
 
@@ -63,7 +87,7 @@ export function LastMeeting({ opponent, teamId }: Props) {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <Row gap="xs" style={styles.caption}>
+        <Row gap="xs">
           {opponent.notes ? (
             <Icon name="notes" size={14} color="action" />
           ) : null}
@@ -71,19 +95,13 @@ export function LastMeeting({ opponent, teamId }: Props) {
             variant="tag"
             color="action"
             align="center"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={1}
           >
-            {last
-              ? compact([t`Last time`, penaltiesScore(last)]).join('\n')
-              : t`Notes`}
+            {last ? t`Last time` : t`Notes`}
           </Text>
         </Row>
-        {last && (
-          <Row gap="md">
-            <MatchStanding match={last} />
-          </Row>
-        )}
+        {last && <LastScore match={last} />}
       </Touchable>
       {isOpen && (
         <Sheet title={t`Opponent`} onClose={() => setOpen(false)}>
@@ -105,10 +123,7 @@ export function LastMeeting({ opponent, teamId }: Props) {
 }
 
 const useStyles = makeStyles(colors => ({
-  caption: { maxWidth: '100%' },
   button: {
-    // Leaves the opponent's name its room.
-    maxWidth: 104,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -84,6 +84,7 @@ export const SHAPES = [
   ['two tables side by side', 'Nº\tNome\t\tNº\tNome\n13\tÁlex Moreno\t\t10\tJoão da Costa\n4\tHugo Peña', SHIRTS],
   ['a remark under counted lines', '1. Álex Moreno\n2. Hugo Peña\n3. João da Costa\nCancha 3', NAMES],
   ['a name under counted lines', '1. Álex Moreno\n2. Hugo Peña\n3. João da Costa\nNico', [...NAMES, 'Nico']],
+  ['a name between shirts', '7 Leo\nNico\n1 Rui', ['7 Leo', 'Nico', '1 Rui']],
   ['notes after emoji', 'Álex Moreno 🧤 isento\nHugo Peña ✅ lleva balones\n⚽ joão da costa', IN_GOAL],
   ['one line with shirts after names', 'Álex Moreno 13 Hugo Peña #4 João da Costa 10', SHIRTS],
   ['short weekdays', 'Sat 9 Jan v Rovers\nSun 10 Jan\nDom 10:30\nÁlex Moreno\nHugo Peña pg\nJoão da Costa', NAMES],
