@@ -34,6 +34,8 @@ function rowsOf(text: string, delimiter: string): string[][] {
 
 const filled = (row: unknown[]) => compact(row).length;
 
+const hasSeveralCells = (row: string[]) => filled(row) > 1;
+
 const isWide = (row: string[]) => row.length > 1;
 
 function headedTable(rows: string[][]): Table | undefined {
@@ -41,7 +43,7 @@ function headedTable(rows: string[][]): Table | undefined {
     .slice(0, HEADINGS_WITHIN)
     .flatMap((row, headingsAt) => {
       const below = rows.slice(headingsAt + 1);
-      const columns = filled(row) > 1 && columnsHeaded(row, below);
+      const columns = hasSeveralCells(row) && columnsHeaded(row, below);
       // "Name, number please" above a chat's lines heads no table.
       const isTable =
         below.length === 0 ||
@@ -54,7 +56,7 @@ function headedTable(rows: string[][]): Table | undefined {
 }
 
 /** Two tables side by side under the same headings, as one above the other. */
-function stacked(table: Table): Table {
+function asOneTable(table: Table): Table {
   const { rows, columns, headingsAt } = table;
   const headings = rows[headingsAt] ?? [];
   const [first = '', second] = compact(headings);
@@ -75,12 +77,12 @@ function stacked(table: Table): Table {
 
 function bareTable(text: string, delimiter: string): Table | undefined {
   const rows = rowsOf(text, delimiter);
-  const wide = rows.filter(row => filled(row) > 1);
+  const wide = rows.filter(hasSeveralCells);
   // A program puts no space after its commas, and a person does. A line-up has one semicolon, after the keeper.
   const isTyped =
     (delimiter === ',' && !/,\S/.test(text.replace(AMOUNT, '0'))) ||
     (delimiter === ';' && wide.length === 1 && text.includes('; '));
-  if (isTyped || wide.length === 0 || wide.length * 2 < rows.length) {
+  if (isTyped || !holdsForMost(rows, hasSeveralCells)) {
     return undefined;
   }
   const columns = columnsByContent(wide);
@@ -133,7 +135,7 @@ function readRows({ rows, columns, headingsAt }: Table) {
           // A column without a heading goes by its first cell.
           rows
             .slice(Math.max(headingsAt, 0))
-            .find(row => filled(row) > 1 && row[at])?.[at],
+            .find(row => hasSeveralCells(row) && row[at])?.[at],
       ),
     ),
   };
@@ -148,7 +150,7 @@ export function readHeadedTable(text: string) {
     compact(delimitersIn(text).map(each => headedTable(rowsOf(text, each)))),
     ({ columns }) => filled(columns),
   );
-  return table && readRows(stacked(table));
+  return table && readRows(asOneTable(table));
 }
 
 /** Reads a table by what its columns hold. Undefined if the text is none. */
