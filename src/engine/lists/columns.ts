@@ -159,8 +159,9 @@ export function columnsHeaded(
   const columns = row.map(roleOf);
   if (columns.some(role => NAMING.includes(role))) {
     return columns.map((role, at) =>
-      role === 'lastName' && areNicknames(below, at, columns.indexOf('name'))
-        ? 'nickname'
+      foldText(row[at] ?? '') === 'apelido' &&
+      areNicknames(below, at, columns.indexOf('name'))
+        ? undefined
         : role,
     );
   }

@@ -108,6 +108,10 @@ test('what is not read is kept to be shown', () => {
     '31/02/2011',
   ]);
   expect(ignoredColumns).toEqual(['Fee']);
+  expect(
+    read('Nome,Apelido\nRui Paz,Ruizinho\nLeo Mora,Leozão').value
+      .ignoredColumns,
+  ).toEqual(['Apelido']);
   expect(read('Rui says: Leo, Gil, Ana').value.entries[0]).toMatchObject({
     kind: 'other',
     name: 'Rui says',

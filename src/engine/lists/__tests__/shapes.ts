@@ -80,6 +80,7 @@ export const SHAPES = [
   ['replies in words', '8/1/27, 18:02 - Álex Moreno: voy\n8/1/27, 18:03 - Hugo Peña: Yo también\n8/1/27, 18:05 - João da Costa: I’m in', NAMES],
   ['Brazilian nicknames', 'Nome,Apelido\nÁlex Moreno,Alemão\nHugo Peña,Huguinho\nJoão da Costa,Tico', NAMES],
   ['Portuguese surnames', 'Nome,Apelido\nJoão Pedro,Matos\nRui Miguel,Ruas', ['João Pedro Matos', 'Rui Miguel Ruas']],
+  ['Spanish surnames that start as the name does', 'Nombre,Apellidos\nMaría José,Martín\nMaría Luz,Marín', ['María José Martín', 'María Luz Marín']],
   ['columns of crosses', 'Name\tGK\tCap.\tRole\nÁlex\tX\t\tVice-captain\nHugo\t\tX\t', ['Álex GK', 'Hugo captain']],
   ['two tables side by side', 'Nº\tNome\t\tNº\tNome\n13\tÁlex Moreno\t\t10\tJoão da Costa\n4\tHugo Peña', SHIRTS],
   ['a remark under counted lines', '1. Álex Moreno\n2. Hugo Peña\n3. João da Costa\nCancha 3', NAMES],
